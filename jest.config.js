@@ -1,0 +1,12 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./jest.setup.js'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  // The first test of a file that renders the app also pays for compiling React Native.
+  testTimeout: 60_000,
+  transformIgnorePatterns: [
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@gorhom|pbf))',
+  ],
+};
