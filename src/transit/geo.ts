@@ -1,0 +1,76 @@
+export interface Position {
+  lat: number;
+  lon: number;
+}
+
+/** A point of a drawn line. */
+export type Point = [lat: number, lon: number];
+
+export interface Bounds {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+}
+
+const EARTH_RADIUS_METRES = 6_371_000;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+export const METRES_PER_DEGREE = EARTH_RADIUS_METRES * RADIANS_PER_DEGREE;
+
+/** Haversine distance. */
+export function metresBetween(a: Position, b: Position): number {
+  const latA = a.lat * RADIANS_PER_DEGREE;
+  const latB = b.lat * RADIANS_PER_DEGREE;
+  const northward = Math.sin((latB - latA) / 2);
+  const eastward = Math.sin(((b.lon - a.lon) * RADIANS_PER_DEGREE) / 2);
+  const haversine = northward * northward + Math.cos(latA) * Math.cos(latB) * (eastward * eastward);
+  return 2 * EARTH_RADIUS_METRES * Math.asin(Math.sqrt(haversine));
+}
+
+/** How long a degree of longitude is at a latitude, as a share of a degree of latitude. */
+export function longitudeScale(lat: number): number {
+  return Math.cos(lat * RADIANS_PER_DEGREE);
+}
+
+/** A box that holds every position within a distance of the centre. */
+export function boundsAround({ lat, lon }: Position, metres: number): Bounds {
+  const halfHeight = metres / METRES_PER_DEGREE;
+  const halfWidth = halfHeight / longitudeScale(Math.min(Math.abs(lat) + halfHeight, 90));
+  return {
+    south: lat - halfHeight,
+    west: lon - halfWidth,
+    north: lat + halfHeight,
+    east: lon + halfWidth,
+  };
+}
+
+export function boundsOf(positions: readonly Position[]): Bounds {
+  const bounds = { south: 90, west: 180, north: -90, east: -180 };
+  for (const { lat, lon } of positions) {
+    bounds.south = Math.min(bounds.south, lat);
+    bounds.west = Math.min(bounds.west, lon);
+    bounds.north = Math.max(bounds.north, lat);
+    bounds.east = Math.max(bounds.east, lon);
+  }
+  return bounds;
+}
+
+export function isInside({ lat, lon }: Position, bounds: Bounds): boolean {
+  return lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east;
+}
+
+/** Zero inside the box. */
+export function metresToBounds(position: Position, bounds: Bounds): number {
+  return metresBetween(position, {
+    lat: Math.min(Math.max(position.lat, bounds.south), bounds.north),
+    lon: Math.min(Math.max(position.lon, bounds.west), bounds.east),
+  });
+}
+
+export function toPoint({ lat, lon }: Position): Point {
+  return [lat, lon];
+}
+
+export function toPosition([lat, lon]: Point): Position {
+  return { lat, lon };
+}

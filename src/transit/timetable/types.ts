@@ -1,0 +1,152 @@
+import type { Bounds, Point, Position } from '../geo';
+import type { LineKind, Mode } from '../modes';
+import type { LiveSource } from '../region/liveSource';
+import type { Region } from '../region/region';
+import type { Day } from '../time/units';
+import type { TimeZone } from '../time/zone';
+import type { Barrier } from '../walking';
+
+/** Whole numbers from zero up, in the narrowest array that holds them. */
+export type Column = Uint8Array | Uint16Array | Uint32Array;
+
+export interface TimetableInfo {
+  region: Region;
+  zone: TimeZone;
+  firstDay: Day;
+  lastDay: Day;
+  feeds: FeedInfo[];
+  calendar: Calendar;
+  modes: Mode[];
+  bounds: Bounds;
+  barriers: Barrier[];
+  liveSources: LiveSource[];
+  patternCount: number;
+}
+
+export interface FeedInfo {
+  name: string;
+  operator: string;
+  /** The last day of the operator's own timetable, which may be before or after the package's. */
+  lastDay: Day;
+}
+
+export interface Calendar {
+  /** Earlier than the package's first day, for runs that are still under way when it begins. */
+  firstDay: Day;
+  /** For each service, one character a day: `1` where it runs. */
+  services: string[];
+}
+
+/** A line. One whose trips are partly replacement buses appears once for each kind. */
+export interface Route extends LineKind {
+  /** `<feed name>:<route_id>` */
+  id: string;
+  /** The feed's own `agency_id` and `route_type`, which alerts can select lines by. */
+  agencyId: string;
+  routeType: number;
+  shortName: string;
+  longName: string;
+  color: string | null;
+}
+
+export interface Stop extends Position {
+  index: number;
+  /** `<feed name>:<stop_id>` */
+  id: string;
+  name: string;
+  platform: string | null;
+  parentStationId: string | null;
+  /** Indexes of the patterns that call here. */
+  patterns: number[];
+}
+
+/** The stops that riders think of as one place. */
+export interface Station extends Position {
+  index: number;
+  name: string;
+  /** The name in other languages, English first. */
+  otherNames: string[];
+  /** Indexes of the routes that call here, rail first. */
+  routes: number[];
+  stops: Stop[];
+}
+
+/**
+ * Trips of one line that make the same calls and never overtake each other.
+ * A call is a position in `stops`; a trip is a position in `tripStarts`.
+ */
+export interface Pattern {
+  index: number;
+  route: number;
+  /** The feed's `direction_id`. */
+  direction: number | null;
+  variants: TripVariant[];
+  /** The number of this pattern's first trip among all trips of the package. */
+  firstTripNumber: number;
+
+  stops: Column;
+  /** 1 where riders may get on or off. Nobody boards at the last call or alights at the first. */
+  canBoard: Column;
+  canAlight: Column;
+
+  /** Seconds after a trip's start, at `profile * stops.length + call`. */
+  arrivals: Column;
+  departures: Column;
+
+  /** Seconds into the service day, rising. */
+  tripStarts: Column;
+  tripProfiles: Column;
+  tripServices: Column;
+  tripVariants: Column;
+}
+
+/** What can differ between a pattern's trips, apart from times. */
+export interface TripVariant {
+  /** What the vehicle shows, from each listed call on. The first entry is for call 0. */
+  headsigns: [call: number, headsign: string][];
+  course: number;
+}
+
+/** The details of a trip's way that boards and searches do not need. */
+export interface Course {
+  /** The feed's `stop_sequence` for each call. */
+  sequences: number[];
+  points: Point[];
+  /** For each call, its index in `points`. */
+  callPoints: number[];
+}
+
+export interface TripName {
+  /** `<feed name>:<trip_id>`. Every run of a frequency trip has the same one. */
+  id: string;
+  /** Usually a train number; empty where the feed has none. */
+  shortName: string;
+}
+
+/** Every walk between two stops, a stop to itself included. */
+export interface Footpaths {
+  /** A stop's footpaths lie from `firsts[stop]` up to `firsts[stop + 1]`, shortest first. */
+  firsts: Column;
+  targets: Column;
+  /** Straight-line length in units of `FOOTPATH_UNIT_METRES`, rounded up. */
+  lengths: Column;
+}
+
+export const FOOTPATH_UNIT_METRES = 5;
+
+/** The feed's own word on changing from one stop to another. */
+export interface ChangeRule {
+  from: number;
+  to: number;
+  /** Null forbids the change. */
+  minSeconds: number | null;
+}
+
+/** All that the planner holds in memory. */
+export interface Network {
+  /** By stop index, which runs from south to north. */
+  stopPositions: Position[];
+  patterns: Pattern[];
+  footpaths: Footpaths;
+  changeRules: ChangeRule[];
+}

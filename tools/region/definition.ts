@@ -1,0 +1,99 @@
+import * as v from 'valibot';
+import { MODES } from '../../src/transit/modes';
+import { liveSourceSchema } from '../../src/transit/region/liveSource';
+import {
+  boundsSchema,
+  latitudeSchema,
+  longitudeSchema,
+  regionSchema,
+  slugSchema,
+} from '../../src/transit/region/region';
+import { InputError } from '../cli/InputError';
+
+const modeSchema = v.picklist(MODES);
+const expressionSchema = v.pipe(v.string(), v.check(isExpression, 'Expected a regular expression'));
+
+const feedSchema = v.pipe(
+  v.strictObject({
+    name: slugSchema,
+    /** The name that riders know. Defaults to the first in agency.txt. */
+    operator: v.optional(v.string()),
+    url: v.optional(v.pipe(v.string(), v.url())),
+    /** For a source with no fixed address: where a maintainer gets it. */
+    fetchByHand: v.optional(v.string()),
+    encoding: v.optional(v.string()),
+    /** Lines to leave out, by their whole `route_id`, short name or long name. */
+    dropRoutes: v.optional(expressionSchema),
+  }),
+  v.check(
+    feed => (feed.url === undefined) !== (feed.fetchByHand === undefined),
+    'Expected either "url" or "fetchByHand"',
+  ),
+);
+
+const modeRuleSchema = v.strictObject({
+  feed: v.optional(slugSchema),
+  route: v.optional(expressionSchema),
+  routeType: v.optional(v.number()),
+  trip: v.optional(v.record(v.string(), expressionSchema)),
+  mode: modeSchema,
+  vehicle: v.optional(modeSchema),
+  replaces: v.optional(modeSchema),
+});
+
+const barrierSchema = v.strictObject({
+  name: v.string(),
+  line: v.pipe(v.array(v.strictTuple([latitudeSchema, longitudeSchema])), v.minLength(2)),
+});
+
+const definitionSchema = v.strictObject({
+  ...regionSchema.entries,
+  feeds: v.array(feedSchema),
+  /** Calls outside this box are cut from every trip. */
+  clip: v.optional(boundsSchema),
+  places: v.optional(v.strictObject({ file: v.string(), credit: v.string() })),
+  modeRules: v.optional(v.array(modeRuleSchema), []),
+  barriers: v.optional(v.array(barrierSchema), []),
+  liveSources: v.optional(v.array(liveSourceSchema), []),
+});
+
+export type RegionDefinition = v.InferOutput<typeof definitionSchema>;
+export type FeedDefinition = RegionDefinition['feeds'][number];
+
+export function parseDefinition(fileName: string, json: unknown): RegionDefinition {
+  const result = v.safeParse(definitionSchema, json);
+  if (!result.success) {
+    const [issue] = result.issues;
+    throw new InputError(fileName, `${v.getDotPath(issue) ?? 'top level'}: ${issue.message}`);
+  }
+  return result.output;
+}
+
+/** What a region with no definition gets: planning, no live data, modes from `route_type`. */
+export function defaultDefinition(id: string): RegionDefinition {
+  return parseDefinition('--id', {
+    id,
+    name: id,
+    plannerSupported: true,
+    liveSupport: 'none',
+    alertsSupported: false,
+    signStyle: {
+      background: '#18211d',
+      text: '#ffffff',
+      capitals: false,
+      stripe: null,
+      badge: 'rounded',
+    },
+    credits: [],
+    feeds: [],
+  });
+}
+
+function isExpression(text: string): boolean {
+  try {
+    RegExp(text);
+    return true;
+  } catch {
+    return false;
+  }
+}
