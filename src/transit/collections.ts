@@ -64,6 +64,10 @@ export function range(count: number): number[] {
   return Array.from({ length: count }, (_, index) => index);
 }
 
+export function chunks<T>(items: readonly T[], size: number): T[][] {
+  return range(Math.ceil(items.length / size)).map(at => items.slice(at * size, (at + 1) * size));
+}
+
 /** Each item with the one after it. */
 export function neighbours<T>(items: readonly T[]): [T, T][] {
   return items.slice(1).map((item, index) => [itemAt(items, index), item]);

@@ -1,4 +1,4 @@
-import { neighbours } from './collections';
+import { firstIndexWhere, itemAt, neighbours } from './collections';
 import { boundsAround, boundsOf, metresBetween, toPosition } from './geo';
 import type { Bounds, Point, Position } from './geo';
 
@@ -23,6 +23,11 @@ export function walkMinutes(metres: number, speedMps: number): number {
 
 /** Straight-line metres to a position, or null where it is too far or behind a barrier. */
 export type WalkMeasure = (to: Position) => number | null;
+
+export interface StopInRange {
+  stop: number;
+  metres: number;
+}
 
 interface Segment {
   start: Position;
@@ -49,6 +54,22 @@ export class Terrain {
         metres <= WALK_RANGE_METRES && !inReach.some(segment => crosses(from, to, segment));
       return isWalkable ? metres : null;
     };
+  }
+
+  /** The stops that one walk reaches, out of a list that runs from south to north. */
+  stopsInRange(from: Position, stops: readonly Position[]): StopInRange[] {
+    const { south, west, north, east } = boundsAround(from, WALK_RANGE_METRES);
+    const first = firstIndexWhere(stops.length, stop => itemAt(stops, stop).lat >= south);
+    const end = firstIndexWhere(stops.length, stop => itemAt(stops, stop).lat > north);
+    const measure = this.walksFrom(from);
+    const found: StopInRange[] = [];
+    stops.slice(first, end).forEach((position, offset) => {
+      const metres = position.lon >= west && position.lon <= east ? measure(position) : null;
+      if (metres !== null) {
+        found.push({ stop: first + offset, metres });
+      }
+    });
+    return found;
   }
 }
 

@@ -7,8 +7,9 @@ import {
   longitudeSchema,
   regionSchema,
   slugSchema,
+  type Region,
 } from '../../src/transit/region/region';
-import { InputError } from '../cli/InputError';
+import { validate } from '../cli/validate';
 
 const modeSchema = v.picklist(MODES);
 const expressionSchema = v.pipe(v.string(), v.check(isExpression, 'Expected a regular expression'));
@@ -61,12 +62,16 @@ export type RegionDefinition = v.InferOutput<typeof definitionSchema>;
 export type FeedDefinition = RegionDefinition['feeds'][number];
 
 export function parseDefinition(fileName: string, json: unknown): RegionDefinition {
-  const result = v.safeParse(definitionSchema, json);
-  if (!result.success) {
-    const [issue] = result.issues;
-    throw new InputError(fileName, `${v.getDotPath(issue) ?? 'top level'}: ${issue.message}`);
-  }
-  return result.output;
+  return validate(fileName, definitionSchema, json);
+}
+
+/** The part of a definition that riders' phones get to see. */
+export function regionOf(definition: RegionDefinition): Region {
+  const { credits, places } = definition;
+  return v.parse(regionSchema, {
+    ...definition,
+    credits: places ? [...credits, places.credit] : credits,
+  });
 }
 
 /** What a region with no definition gets: planning, no live data, modes from `route_type`. */

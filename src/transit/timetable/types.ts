@@ -2,7 +2,7 @@ import type { Bounds, Point, Position } from '../geo';
 import type { LineKind, Mode } from '../modes';
 import type { LiveSource } from '../region/liveSource';
 import type { Region } from '../region/region';
-import type { Day } from '../time/units';
+import type { Day, Instant } from '../time/units';
 import type { TimeZone } from '../time/zone';
 import type { Barrier } from '../walking';
 
@@ -33,6 +33,8 @@ export interface FeedInfo {
 export interface Calendar {
   /** Earlier than the package's first day, for runs that are still under way when it begins. */
   firstDay: Day;
+  /** When each service day starts, from `firstDay` on. */
+  dayStarts: Instant[];
   /** For each service, one character a day: `1` where it runs. */
   services: string[];
 }
@@ -60,6 +62,9 @@ export interface Stop extends Position {
   patterns: number[];
 }
 
+/** A stop as a ride lists it, under the name of its station. */
+export type StopLabel = Pick<Stop, 'id' | 'name' | 'lat' | 'lon' | 'platform'>;
+
 /** The stops that riders think of as one place. */
 export interface Station extends Position {
   index: number;
@@ -69,6 +74,11 @@ export interface Station extends Position {
   /** Indexes of the routes that call here, rail first. */
   routes: number[];
   stops: Stop[];
+}
+
+/** A named spot that is not a station, such as a museum. */
+export interface Place extends Position {
+  name: string;
 }
 
 /**
@@ -83,6 +93,8 @@ export interface Pattern {
   variants: TripVariant[];
   /** The number of this pattern's first trip among all trips of the package. */
   firstTripNumber: number;
+  /** From the first call to the last, on the slowest trip. */
+  longestSeconds: number;
 
   stops: Column;
   /** 1 where riders may get on or off. Nobody boards at the last call or alights at the first. */

@@ -1,0 +1,64 @@
+import { itemAt, lastOf, neighbours, sum, uniqueBy } from '../../src/transit/collections';
+import { metresBetween } from '../../src/transit/geo';
+import type { ListedCall } from './readStopTimes';
+import type { FeedStop } from './types';
+
+type PlacedCall = ListedCall & { stop: FeedStop };
+export type Call = PlacedCall & { arrival: number; departure: number };
+
+export type TripFault =
+  'fewer than two calls' | 'an unknown stop' | 'no first or last time' | 'times that run backwards';
+
+/** Puts a trip's calls in order and gives each a time, or says why the trip cannot be used. */
+export function cleanCalls(listed: readonly ListedCall[]): Call[] | TripFault {
+  const calls = withoutRepeatedRows(listed.toSorted((a, b) => a.sequence - b.sequence));
+  if (calls.length < 2) {
+    return 'fewer than two calls';
+  }
+  if (!calls.every(isPlaced)) {
+    return 'an unknown stop';
+  }
+  if (!isTimed(itemAt(calls, 0)) || !isTimed(lastOf(calls))) {
+    return 'no first or last time';
+  }
+  const timed = calls.filter(isTimed);
+  const runsBackwards = timed.some(
+    (call, index) =>
+      call.departure < call.arrival || call.arrival < (timed[index - 1]?.departure ?? 0),
+  );
+  if (runsBackwards) {
+    return 'times that run backwards';
+  }
+  return timed.length === calls.length ? timed : fillBlankTimes(calls, timed);
+}
+
+function withoutRepeatedRows(calls: ListedCall[]): ListedCall[] {
+  const hasRepeats = calls.some((call, index) => call.sequence === calls[index + 1]?.sequence);
+  return hasRepeats
+    ? uniqueBy(calls, call => [call.sequence, call.stop?.id, call.arrival].join())
+    : calls;
+}
+
+/** Spreads the time between two timed calls over the blank ones, by straight-line distance. */
+function fillBlankTimes(calls: PlacedCall[], timed: Call[]): Call[] {
+  const stretches = neighbours(timed).map(([from, to]) => {
+    const stretch = calls.slice(calls.indexOf(from), calls.indexOf(to) + 1);
+    const hops = neighbours(stretch).map(([a, b]) => metresBetween(a.stop, b.stop));
+    const length = sum(hops);
+    const between = stretch.slice(1, -1).map((call, index) => {
+      const share = length === 0 ? 0 : sum(hops.slice(0, index + 1)) / length;
+      const time = from.departure + Math.floor((to.arrival - from.departure) * share);
+      return { ...call, arrival: time, departure: time };
+    });
+    return [from, ...between];
+  });
+  return [...stretches.flat(), lastOf(timed)];
+}
+
+function isPlaced(call: ListedCall): call is PlacedCall {
+  return call.stop !== undefined;
+}
+
+function isTimed(call: PlacedCall): call is Call {
+  return call.arrival !== null;
+}

@@ -1,0 +1,45 @@
+import type { FeedTables } from './FeedTables';
+import type { Translations } from './readTranslations';
+import type { FeedStop } from './types';
+
+const LOCATION_TYPE_STATION = 1;
+
+/** Stops and stations by their GTFS id. Entrances and pathway nodes are of no use to us. */
+export async function readStops(
+  tables: FeedTables,
+  translations: Translations,
+): Promise<Map<string, FeedStop>> {
+  const stops = new Map<string, FeedStop>();
+  const parentOf = new Map<FeedStop, string>();
+
+  await tables.read('stops.txt', ['stop_id', 'stop_name', 'stop_lat', 'stop_lon'], row => {
+    if (row.integer('location_type', 0) > LOCATION_TYPE_STATION || row.text('stop_lat') === '') {
+      return;
+    }
+    const id = row.text('stop_id');
+    const name = row.label('stop_name') || id;
+    const parent = row.text('parent_station');
+    const stop: FeedStop = {
+      id: tables.id(id),
+      name,
+      otherNames: translations.all('stop_name', id, name),
+      ...row.position('stop_lat', 'stop_lon'),
+      platform: row.label('platform_code') || null,
+      parentId: parent ? tables.id(parent) : null,
+      parent: null,
+    };
+    stops.set(id, stop);
+    if (parent) {
+      parentOf.set(stop, parent);
+    }
+  });
+
+  parentOf.forEach((parent, stop) => {
+    stop.parent = stops.get(parent) ?? null;
+  });
+  const orphans = [...parentOf.keys()].filter(stop => !stop.parent);
+  if (orphans.length > 0) {
+    tables.warn(`${orphans.length} stops name a parent_station that stops.txt does not list`);
+  }
+  return stops;
+}
