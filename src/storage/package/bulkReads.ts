@@ -1,0 +1,84 @@
+import type { Database } from '../../services/Database';
+import { chunks, itemAt, range } from '../../transit/collections';
+import type { Position } from '../../transit/geo';
+import type { Pacer } from '../../transit/Pacer';
+import type { SearchIndex } from '../../transit/search/SearchIndex';
+import type { Timetable } from '../../transit/timetable/Timetable';
+import type { ChangeRule, Network, Pattern } from '../../transit/timetable/types';
+import { unpackColumns } from './columnBytes';
+import { blobBytes } from './encodings';
+import { FOOTPATH_COLUMNS, SEARCH_COLUMNS } from './format';
+import { selectRows } from './IndexedTable';
+
+const PATTERNS_PER_QUERY = 64;
+const STOPS_PER_QUERY = 2000;
+
+export async function readNetwork(
+  database: Database,
+  timetable: Timetable,
+  pacer: Pacer,
+): Promise<Network> {
+  const patterns: Pattern[] = [];
+  for (const indexes of chunks(range(timetable.info.patternCount), PATTERNS_PER_QUERY)) {
+    patterns.push(...(await timetable.patterns(indexes)));
+    await pacer.breathe();
+  }
+  return {
+    patterns,
+    stopPositions: await readStopPositions(database, pacer),
+    footpaths: unpackColumns(FOOTPATH_COLUMNS, await readBlob(database, 'footpaths', pacer)),
+    changeRules: await selectRows<ChangeRule>(
+      database,
+      'SELECT from_stop AS "from", to_stop AS "to", min_seconds AS minSeconds FROM change_rules',
+    ),
+  };
+}
+
+export async function readSearchIndex(database: Database, pacer: Pacer): Promise<SearchIndex> {
+  const parts = await selectRows<{ words: string }>(
+    database,
+    'SELECT words FROM search_words ORDER BY idx',
+  );
+  return {
+    words: parts.flatMap(({ words }) => JSON.parse(words) as string[]),
+    stationCount: await selectNumber(database, 'SELECT count(*) AS value FROM stations'),
+    ...unpackColumns(SEARCH_COLUMNS, await readBlob(database, 'search', pacer)),
+  };
+}
+
+async function readStopPositions(database: Database, pacer: Pacer): Promise<Position[]> {
+  const count = await selectNumber(database, 'SELECT count(*) AS value FROM stops');
+  const positions: Position[] = [];
+  for (let first = 0; first < count; first += STOPS_PER_QUERY) {
+    const sql = `SELECT lat, lon FROM stops WHERE idx >= ${first} ORDER BY idx LIMIT ${STOPS_PER_QUERY}`;
+    positions.push(...(await selectRows<Position>(database, sql)));
+    await pacer.breathe();
+  }
+  return positions;
+}
+
+async function readBlob(database: Database, name: string, pacer: Pacer): Promise<ArrayBuffer> {
+  const size = await selectNumber(
+    database,
+    'SELECT sum(length(data)) AS value FROM blobs WHERE name = ?',
+    [name],
+  );
+  const bytes = new Uint8Array(size);
+  for (let start = 0; start < size;) {
+    const sql = 'SELECT data FROM blobs WHERE name = ? AND start = CAST(? AS INTEGER)';
+    const rows = await selectRows<{ data: string }>(database, sql, [name, start]);
+    const part = blobBytes(itemAt(rows, 0).data);
+    bytes.set(part, start);
+    start += part.length;
+    await pacer.breathe();
+  }
+  return bytes.buffer;
+}
+
+async function selectNumber(
+  database: Database,
+  sql: string,
+  parameters?: string[],
+): Promise<number> {
+  return itemAt(await selectRows<{ value: number }>(database, sql, parameters), 0).value;
+}

@@ -1,0 +1,39 @@
+/** On a phone each pause costs about a frame, so slices are longer than one. */
+const SLICE_MILLISECONDS = 32;
+
+export class CanceledError extends Error {
+  constructor() {
+    super('The work was canceled');
+  }
+}
+
+export interface CancelSignal {
+  readonly aborted: boolean;
+}
+
+/** Lets long work share the JavaScript thread with the screen, and be canceled. */
+export class Pacer {
+  private sliceStart = Date.now();
+
+  constructor(private readonly signal?: CancelSignal) {}
+
+  /** Call between steps. Pauses when the slice is used up; throws once the work is canceled. */
+  async breathe(): Promise<void> {
+    if (Date.now() - this.sliceStart >= SLICE_MILLISECONDS) {
+      // Only a timer lets touches through: `await` and `setImmediate` are microtasks.
+      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      this.sliceStart = Date.now();
+    }
+    if (this.signal?.aborted) {
+      throw new CanceledError();
+    }
+  }
+
+  /** Works through a list in batches, breathing after each. */
+  async inBatches<T>(items: readonly T[], size: number, work: (batch: T[]) => void): Promise<void> {
+    for (let start = 0; start < items.length; start += size) {
+      work(items.slice(start, start + size));
+      await this.breathe();
+    }
+  }
+}

@@ -1,0 +1,106 @@
+import { neighbours, range, uniqueBy } from '../collections';
+import { metresBetween, type Position } from '../geo';
+import type { Timetable } from '../timetable/Timetable';
+import type { Place, Station } from '../timetable/types';
+import { isWord, isWordStart, matchEntries, type Match } from './matchEntries';
+import type { SearchIndex } from './SearchIndex';
+import { searchWords } from './words';
+
+/** The longest station names have about 80 characters. */
+export const MAX_SEARCH_LENGTH = 120;
+const MAX_RESULTS = 25;
+
+/** Words that people add to a name that may not have them: "the Met", "Jamaica station". */
+const OPTIONAL_WORDS = ['the', 'and', 'at', 'of', 'station', 'stop'];
+
+export interface SearchResult extends Place {
+  /** Null for a place. */
+  station: Station | null;
+}
+
+/** Stations and places for typed text, best first. Namesakes come nearest first. */
+export async function searchNames(
+  timetable: Timetable,
+  index: SearchIndex,
+  text: string,
+  near: Position | null = null,
+): Promise<SearchResult[]> {
+  if (text.length > MAX_SEARCH_LENGTH) {
+    throw new RangeError(`Search text is limited to ${MAX_SEARCH_LENGTH} characters`);
+  }
+  const matches = findMatches(index, searchWords(text));
+  const results = await readResults(timetable, index, matches);
+  const distance = (result: SearchResult): number => (near ? metresBetween(near, result) : 0);
+  return matches
+    .map(({ entry, score }) => ({ score, result: results.get(entry)! }))
+    .sort(
+      (a, b) =>
+        b.score - a.score ||
+        a.result.name.length - b.result.name.length ||
+        distance(a.result) - distance(b.result),
+    )
+    .map(({ result }) => result);
+}
+
+function findMatches(index: SearchIndex, typed: string[]): Match[] {
+  const readings = readingsOf(index.words, typed);
+  const match = (forgiveTypos: boolean): Match[] =>
+    readings
+      .flatMap(words => matchEntries(index, words, { limit: MAX_RESULTS, forgiveTypos }))
+      .sort((a, b) => b.score - a.score);
+
+  const asTyped = match(false);
+  const matches = asTyped.length > 0 ? asTyped : match(true);
+  return uniqueBy(matches, ({ entry }) => entry).slice(0, MAX_RESULTS);
+}
+
+/** The words as typed, and the other ways that a name might space them. */
+function readingsOf(known: readonly string[], typed: string[]): string[][] {
+  const replacing = (at: number, count: number, ...words: string[]): string[] => [
+    ...typed.slice(0, at),
+    ...words,
+    ...typed.slice(at + count),
+  ];
+
+  // "sky tree" for Skytree. Numbers stay apart: "4 2" is not 42.
+  const joined = neighbours(typed).flatMap(([first, second], at) =>
+    !/\d/.test(first + second) && isWordStart(known, first + second)
+      ? [replacing(at, 2, first + second)]
+      : [],
+  );
+  // "kingscross" for King's Cross.
+  const split = typed.flatMap((word, at) => {
+    const cut = isWordStart(known, word)
+      ? undefined
+      : range(word.length - 2).find(
+          length =>
+            length >= 3 &&
+            isWord(known, word.slice(0, length)) &&
+            isWordStart(known, word.slice(length)),
+        );
+    return cut === undefined ? [] : [replacing(at, 1, word.slice(0, cut), word.slice(cut))];
+  });
+  const essential = typed.filter(word => !OPTIONAL_WORDS.includes(word));
+
+  return uniqueBy([typed, ...joined, ...split, essential], words => words.join(' '));
+}
+
+async function readResults(
+  timetable: Timetable,
+  { stationCount }: SearchIndex,
+  matches: readonly Match[],
+): Promise<Map<number, SearchResult>> {
+  const entries = matches.map(({ entry }) => entry);
+  const placeEntries = entries.filter(entry => entry >= stationCount);
+  const [stations, places] = await Promise.all([
+    timetable.stationsByIndex(entries.filter(entry => entry < stationCount)),
+    timetable.places(placeEntries.map(entry => entry - stationCount)),
+  ]);
+
+  const results = new Map<number, SearchResult>();
+  stations.forEach(station => {
+    results.set(station.index, { name: station.name, lat: station.lat, lon: station.lon, station });
+  });
+  placeEntries.forEach((entry, at) => results.set(entry, { ...places[at]!, station: null }));
+  return results;
+}

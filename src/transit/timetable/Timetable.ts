@@ -1,0 +1,41 @@
+import type { Bounds, Position } from '../geo';
+import type { Mode } from '../modes';
+import type { Pacer } from '../Pacer';
+import type { SearchIndex } from '../search/SearchIndex';
+import type {
+  Course,
+  Network,
+  Pattern,
+  Place,
+  Route,
+  Station,
+  StopLabel,
+  TimetableInfo,
+  TripName,
+} from './types';
+
+/** An open region package. Each read takes only its own part of the file. */
+export interface Timetable {
+  readonly info: TimetableInfo;
+  /** By route index, in the order that screens list them. */
+  readonly routes: readonly Route[];
+
+  /** The stations that have a stop inside a box. */
+  stationsWithin(bounds: Bounds): Promise<Station[]>;
+  stationsByIndex(indexes: readonly number[]): Promise<Station[]>;
+  /** The stations that hold any of these stops. Unknown ids are passed over. */
+  stationsByStopId(stopIds: readonly string[]): Promise<Station[]>;
+  /** The nearest station where a mode can be boarded, at any distance. */
+  nearestStation(position: Position, mode: Mode | 'all'): Promise<Station | null>;
+
+  /** These answer in the order asked. */
+  stopLabels(indexes: readonly number[]): Promise<StopLabel[]>;
+  places(indexes: readonly number[]): Promise<Place[]>;
+  patterns(indexes: readonly number[]): Promise<Pattern[]>;
+  courses(indexes: readonly number[]): Promise<Course[]>;
+  tripNames(tripNumbers: readonly number[]): Promise<TripName[]>;
+
+  /** These read megabytes, a piece at a time. */
+  readNetwork(pacer: Pacer): Promise<Network>;
+  readSearchIndex(pacer: Pacer): Promise<SearchIndex>;
+}

@@ -1,0 +1,128 @@
+import { getOrCreate, itemAt, lastOf, range, unique } from '../../src/transit/collections';
+import { boundsOf } from '../../src/transit/geo';
+import { MODES, modesOf } from '../../src/transit/modes';
+import { DAY, isoDay, type Day } from '../../src/transit/time/units';
+import { serviceDayStart } from '../../src/transit/time/zone';
+import type {
+  ChangeRule,
+  Footpaths,
+  Place,
+  Route,
+  Station,
+  TimetableInfo,
+} from '../../src/transit/timetable/types';
+import { Terrain } from '../../src/transit/walking';
+import { InputError } from '../cli/InputError';
+import type { Reporter } from '../cli/Reporter';
+import type { DayRange, Feed, FeedTrip } from '../gtfs/types';
+import { regionOf, type RegionDefinition } from '../region/definition';
+import { buildChangeRules, buildFootpaths } from './footpaths';
+import { Numbering } from './Numbering';
+import { buildPatterns, type BuiltPatterns } from './patterns';
+import { buildStations } from './stations';
+import { regionTimeZone } from './timeZone';
+
+/** Everything that goes into a package. */
+export interface PackageContents extends BuiltPatterns {
+  info: TimetableInfo;
+  routes: Route[];
+  stations: Station[];
+  places: Place[];
+  footpaths: Footpaths;
+  changeRules: ChangeRule[];
+}
+
+interface ContentsContext {
+  definition: RegionDefinition;
+  days: DayRange;
+  places: Place[];
+  reporter: Reporter;
+}
+
+export function buildContents(
+  feeds: readonly Feed[],
+  { definition, days, places, reporter }: ContentsContext,
+): PackageContents {
+  checkForService(feeds, days, reporter);
+  const zone = regionTimeZone(itemAt(feeds, 0), feeds.slice(1), days);
+  const allTrips = feeds.flatMap(feed => feed.trips);
+  const serviceDays = serviceDaysFor(allTrips, days);
+  const trips = allTrips.filter(trip => lastOf(trip.days) >= itemAt(serviceDays, 0));
+  const transfers = feeds.flatMap(feed => feed.transfers);
+  const barriers = definition.barriers.map(barrier => barrier.line);
+
+  const routes = unique(trips.map(trip => trip.route)).sort(compareRoutes);
+  const stopLists = unique(trips.map(trip => trip.stopList));
+  const stops = unique(stopLists.flatMap(list => list.stops)).sort((a, b) => a.lat - b.lat);
+  const stopNumbering = new Numbering(stops);
+
+  const services = new Numbering<string>();
+  const serviceIndexes = new Map<readonly Day[], number>();
+  const built = buildPatterns(trips, {
+    stops: stopNumbering,
+    routes: new Numbering(routes),
+    dayStart: day => serviceDayStart(zone, day),
+    serviceOf: trip =>
+      getOrCreate(serviceIndexes, trip.days, () =>
+        services.indexOf(serviceDays.map(day => (trip.days.includes(day) ? '1' : '0')).join('')),
+      ),
+  });
+  const footpaths = buildFootpaths(stops, new Terrain(barriers));
+
+  return {
+    ...built,
+    routes,
+    places,
+    footpaths,
+    stations: buildStations(stopNumbering, transfers, built.patterns),
+    changeRules: buildChangeRules(stops, footpaths, transfers),
+    info: {
+      region: regionOf(definition),
+      zone,
+      firstDay: days.first,
+      lastDay: Math.min(days.last, Math.max(...feeds.map(feed => feed.lastDay))),
+      feeds: feeds.map(({ name, operator, lastDay }) => ({ name, operator, lastDay })),
+      calendar: {
+        firstDay: itemAt(serviceDays, 0),
+        dayStarts: serviceDays.map(day => serviceDayStart(zone, day)),
+        services: services.values(),
+      },
+      modes: MODES.filter(mode => routes.some(route => modesOf(route).includes(mode))),
+      bounds: boundsOf(stops),
+      barriers,
+      liveSources: definition.liveSources,
+      patternCount: built.patterns.length,
+    },
+  };
+}
+
+function checkForService(feeds: readonly Feed[], days: DayRange, reporter: Reporter): void {
+  const idle = feeds.filter(feed => !feed.trips.some(trip => lastOf(trip.days) >= days.first));
+  const cause = `no service from ${isoDay(days.first)} to ${isoDay(days.last)}`;
+  const describe = ({ label, lastDay }: Feed): string =>
+    lastDay > 0 && lastDay < days.first ? `${label} (ended ${isoDay(lastDay)})` : label;
+  if (idle.length === feeds.length) {
+    throw new InputError(idle.map(describe).join(', '), cause);
+  }
+  idle.forEach(feed => reporter.warn(`${describe(feed)}: ${cause}`));
+}
+
+/** The package's days, after those whose runs may still be under way when it begins. */
+function serviceDaysFor(trips: readonly FeedTrip[], days: DayRange): Day[] {
+  const latestTime = trips.reduce(
+    (latest, trip) => Math.max(latest, trip.start + lastOf(trip.times.arrivals)),
+    DAY,
+  );
+  const first = days.first - Math.floor(latestTime / DAY);
+  return range(days.last - first + 1).map(offset => first + offset);
+}
+
+const naturalOrder = new Intl.Collator('en', { numeric: true });
+
+/** Screens list lines by their index, so this is the order that riders see. */
+function compareRoutes(a: Route, b: Route): number {
+  return (
+    MODES.indexOf(a.mode) - MODES.indexOf(b.mode) ||
+    naturalOrder.compare(a.shortName || a.longName, b.shortName || b.longName)
+  );
+}

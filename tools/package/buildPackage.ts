@@ -1,0 +1,88 @@
+import { createHash } from 'node:crypto';
+import type { CatalogEntry } from '../../src/api/catalog';
+import { PACKAGE_FORMAT_VERSION } from '../../src/storage/package/format';
+import { MODE_FILTERS, passesFilter } from '../../src/transit/modes';
+import { isoDay, toDate, type Day } from '../../src/transit/time/units';
+import { instantAt } from '../../src/transit/time/zone';
+import type { Place, Route } from '../../src/transit/timetable/types';
+import type { Reporter } from '../cli/Reporter';
+import type { GtfsSource } from '../gtfs/GtfsSource';
+import { readFeed } from '../gtfs/readFeed';
+import { MAX_RUN_DAYS } from '../gtfs/Row';
+import type { Feed } from '../gtfs/types';
+import type { RegionDefinition } from '../region/definition';
+import { buildContents } from './buildContents';
+import { writeDatabase } from './writeDatabase';
+
+const PACKAGE_DAYS = 35;
+
+export interface FeedInput {
+  name: string;
+  open: () => Promise<GtfsSource>;
+}
+
+export interface PackageRecipe {
+  definition: RegionDefinition;
+  feeds: readonly FeedInput[];
+  places: Place[];
+  firstDay: Day;
+}
+
+export interface BuiltPackage {
+  entry: CatalogEntry;
+  bytes: Uint8Array;
+}
+
+/** GTFS in, package out. The same input always gives the same bytes. */
+export async function buildPackage(
+  recipe: PackageRecipe,
+  reporter: Reporter,
+): Promise<BuiltPackage> {
+  const { definition, places, firstDay } = recipe;
+  const days = { first: firstDay, last: firstDay + PACKAGE_DAYS - 1 };
+  const daysToRead = { ...days, first: firstDay - MAX_RUN_DAYS };
+
+  const feeds: Feed[] = [];
+  for (const { name, open } of recipe.feeds) {
+    reporter.progress(`Reading ${name} (${feeds.length + 1} of ${recipe.feeds.length})`);
+    const source = await open();
+    try {
+      feeds.push(await readFeed(name, source, { definition, days: daysToRead, reporter }));
+    } finally {
+      source.close();
+    }
+  }
+
+  reporter.progress('Finding patterns, stations and footpaths');
+  const contents = buildContents(feeds, { definition, days, places, reporter });
+  reporter.progress(
+    `${contents.stations.length} stations, ${contents.tripNames.length} trips, ${places.length} places`,
+  );
+  reporter.progress(`Lines under each chip: ${countLinesByChip(contents.routes)}`);
+
+  const bytes = await writeDatabase(contents);
+  const sha256 = createHash('sha256').update(bytes).digest('hex');
+  const packageVersion = `${isoDay(firstDay)}-${sha256.slice(0, 8)}`;
+  const { region, bounds, zone, lastDay } = contents.info;
+  return {
+    bytes,
+    entry: {
+      ...region,
+      bounds,
+      formatVersion: PACKAGE_FORMAT_VERSION,
+      packageVersion,
+      packageSizeBytes: bytes.length,
+      sha256,
+      firstDay: isoDay(firstDay),
+      lastDay: isoDay(lastDay),
+      startsAt: toDate(instantAt(zone, firstDay, 0)).toISOString(),
+    },
+  };
+}
+
+function countLinesByChip(routes: readonly Route[]): string {
+  return MODE_FILTERS.map(filter => {
+    const ids = routes.filter(route => passesFilter(route, filter)).map(route => route.id);
+    return `${filter} ${new Set(ids).size}`;
+  }).join(', ');
+}

@@ -1,0 +1,90 @@
+import { range } from '../../src/transit/collections';
+
+/** Words that people use for each other. `st` is in several rows, so it finds all of them. */
+const SYNONYMS = [
+  'st street',
+  'st saint',
+  'str strasse',
+  'av ave avenue',
+  'av avenida',
+  'sq square',
+  'rd road',
+  'blvd boulevard',
+  'pl place',
+  'pl platz',
+  'plz plaza',
+  'dr drive',
+  'ln lane',
+  'pkwy pky parkway',
+  'hwy highway',
+  'tpke turnpike',
+  'expy expwy expressway',
+  'ct court',
+  'ter terrace',
+  'cir circle',
+  'pk park',
+  'ctr center centre',
+  'hts heights',
+  'jct junction',
+  'mt mount',
+  'ft fort',
+  'pt point',
+  'bway broadway',
+  'bldg building',
+  'hosp hospital',
+  'univ university',
+  'intl international',
+  'sta stn station',
+  'term terminal',
+  'theater theatre',
+  'hbf hauptbahnhof',
+  'bf bhf bahnhof',
+  'n north',
+  's south',
+  'e east',
+  'w west',
+  '1 first',
+  '2 second',
+  '3 third',
+  '4 fourth',
+  '5 fifth',
+  '6 sixth',
+  '7 seventh',
+  '8 eighth',
+  '9 ninth',
+  '10 tenth',
+  '11 eleventh',
+  '12 twelfth',
+].map(row => row.split(' '));
+
+const UNSPACED_SCRIPT = /[\u3005-\u9fff]/;
+
+/** Every spelling that should find a word. They are indexed, so a search has none to work out. */
+export function wordForms(written: string): string[] {
+  const word = written.replace(/^(\d+)(st|nd|rd|th)$/, '$1');
+  const synonyms = [word, ...SYNONYMS.filter(row => row.includes(word)).flat()];
+  return [
+    ...synonyms,
+    ...synonyms.filter(form => /^\d{1,3}$/.test(form)).map(ordinalOf),
+    // German joins "Straße" to the name and often cuts it short: Friedrichstr.
+    word.replace(/str$/, 'strasse'),
+    // Chinese and Japanese put no spaces between words, so one may start at any character.
+    ...(UNSPACED_SCRIPT.test(word) ? range(word.length).map(start => word.slice(start)) : []),
+  ];
+}
+
+const ORDINAL_RULES = new Intl.PluralRules('en', { type: 'ordinal' });
+const ORDINAL_ENDINGS: Partial<Record<Intl.LDMLPluralRule, string>> = {
+  one: 'st',
+  two: 'nd',
+  few: 'rd',
+};
+
+function ordinalOf(digits: string): string {
+  return digits + (ORDINAL_ENDINGS[ORDINAL_RULES.select(Number(digits))] ?? 'th');
+}
+
+/** German without its keyboard: Duesseldorf. */
+export function withUmlautsSpelledOut(name: string): string {
+  return name.normalize('NFD').replace(/([aou])\u0308/gi, '$1e');
+}

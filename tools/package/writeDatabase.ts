@@ -1,0 +1,125 @@
+import initSqlJs, { type Database, type SqlValue } from 'sql.js';
+import { packColumns } from '../../src/storage/package/columnBytes';
+import {
+  encodeCourse,
+  encodePatternColumns,
+  encodeTripNames,
+} from '../../src/storage/package/encodings';
+import {
+  FOOTPATH_COLUMNS,
+  PACKAGE_FORMAT_VERSION,
+  PACKAGE_SCHEMA,
+  SEARCH_COLUMNS,
+  TRIP_NAMES_PER_BLOCK,
+} from '../../src/storage/package/format';
+import { chunks, itemAt, range, unique } from '../../src/transit/collections';
+import { modesOf } from '../../src/transit/modes';
+import type { Station } from '../../src/transit/timetable/types';
+import type { PackageContents } from './buildContents';
+import { buildSearchIndex } from './searchIndex';
+
+/** Small enough for Android's cursor, and for the app to decode one between two frames. */
+const BLOB_PART_BYTES = 192 * 1024;
+const WORDS_PER_PART = 5000;
+
+export async function writeDatabase(contents: PackageContents): Promise<Uint8Array> {
+  const database = new (await initSqlJs()).Database();
+  try {
+    // Small pages waste less room around rows of a kilobyte or two.
+    database.run('PRAGMA page_size = 1024');
+    database.run(PACKAGE_SCHEMA);
+    database.run('BEGIN');
+    Object.entries(rowsOf(contents)).forEach(([table, rows]) => insert(database, table, rows));
+    database.run('COMMIT; VACUUM');
+    return database.export();
+  } finally {
+    database.close();
+  }
+}
+
+/** Each table's rows, with their cells in the order of `PACKAGE_SCHEMA`. */
+function rowsOf(contents: PackageContents): Record<string, SqlValue[][]> {
+  const { info, routes, stations, places, patterns, tripNames, courses } = contents;
+  const search = buildSearchIndex(stations, places, routes);
+  const json = JSON.stringify;
+  return {
+    meta: [
+      ['formatVersion', json(PACKAGE_FORMAT_VERSION)],
+      ['info', json(info)],
+      ['routes', json(routes)],
+    ],
+    stations: stations.map(station => [
+      station.index,
+      station.name,
+      json(station.otherNames),
+      station.lat,
+      station.lon,
+      json(station.routes),
+      json(departingModes(station, contents)),
+    ]),
+    stops: stations.flatMap(station =>
+      station.stops.map(stop => [
+        stop.index,
+        stop.id,
+        station.index,
+        stop.name === station.name ? null : stop.name,
+        stop.lat,
+        stop.lon,
+        stop.platform,
+        stop.parentStationId,
+        json(stop.patterns),
+      ]),
+    ),
+    places: places.map(({ name, lat, lon }, index) => [index, name, lat, lon]),
+    patterns: patterns.map(pattern => [
+      pattern.index,
+      pattern.route,
+      pattern.direction,
+      pattern.firstTripNumber,
+      pattern.longestSeconds,
+      json(pattern.variants),
+      encodePatternColumns(pattern),
+    ]),
+    trip_names: chunks(tripNames, TRIP_NAMES_PER_BLOCK).map((names, block) => [
+      block,
+      encodeTripNames(names),
+    ]),
+    courses: courses.map((course, index) => [index, encodeCourse(course)]),
+    change_rules: contents.changeRules.map(({ from, to, minSeconds }) => [from, to, minSeconds]),
+    search_words: chunks(search.words, WORDS_PER_PART).map((words, part) => [part, json(words)]),
+    blobs: [
+      ...blobParts('footpaths', packColumns(FOOTPATH_COLUMNS, contents.footpaths)),
+      ...blobParts('search', packColumns(SEARCH_COLUMNS, search)),
+    ],
+  };
+}
+
+/** The modes that riders can board at a station, which is less than call there at a terminus. */
+function departingModes({ stops }: Station, { patterns, routes }: PackageContents): string[] {
+  const boarded = stops.flatMap(stop =>
+    stop.patterns
+      .map(index => itemAt(patterns, index))
+      .filter(pattern =>
+        pattern.stops.some((at, call) => at === stop.index && pattern.canBoard[call]),
+      ),
+  );
+  return unique(boarded.flatMap(pattern => modesOf(itemAt(routes, pattern.route))));
+}
+
+function blobParts(name: string, bytes: Uint8Array): SqlValue[][] {
+  return range(Math.ceil(bytes.length / BLOB_PART_BYTES)).map(part => {
+    const start = part * BLOB_PART_BYTES;
+    return [name, start, bytes.subarray(start, start + BLOB_PART_BYTES)];
+  });
+}
+
+function insert(database: Database, table: string, rows: SqlValue[][]): void {
+  const [first] = rows;
+  if (first) {
+    const statement = database.prepare(
+      `INSERT INTO ${table} VALUES (${first.map(() => '?').join()})`,
+    );
+    rows.forEach(row => statement.run(row));
+    statement.free();
+  }
+}

@@ -1,0 +1,49 @@
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { CATALOG_FILE, catalogSchema, packageFileName, parseCatalog } from '../../src/api/catalog';
+import { InputError } from '../cli/InputError';
+import { readJson } from '../cli/readJson';
+import { validate } from '../cli/validate';
+import type { BuiltPackage } from '../package/buildPackage';
+
+/** Puts a package in a folder in place of the region's last one. The folder is whole at each step. */
+export async function savePackage(folder: string, { entry, bytes }: BuiltPackage): Promise<string> {
+  const catalog = await readCatalog(folder);
+  const previous = parseCatalog(catalog).find(({ id }) => id === entry.id);
+  const regions = [...catalog.regions.filter(({ id }) => id !== entry.id), entry].sort((a, b) =>
+    a.id.localeCompare(b.id),
+  );
+
+  const file = path.join(folder, packageFileName(entry));
+  await mkdir(folder, { recursive: true });
+  await replaceFile(file, bytes);
+  await replaceFile(path.join(folder, CATALOG_FILE), `${JSON.stringify({ regions }, null, 2)}\n`);
+  if (previous && previous.packageVersion !== entry.packageVersion) {
+    await rm(path.join(folder, packageFileName(previous)), { force: true });
+  }
+  return file;
+}
+
+export async function loadPackage(folder: string, regionId: string): Promise<BuiltPackage> {
+  const entry = parseCatalog(await readCatalog(folder)).find(({ id }) => id === regionId);
+  if (!entry) {
+    throw new InputError(folder, `has no package for "${regionId}"; build one with region:build`);
+  }
+  return { entry, bytes: await readFile(path.join(folder, packageFileName(entry))) };
+}
+
+async function readCatalog(folder: string): Promise<{ regions: { id: string }[] }> {
+  const file = path.join(folder, CATALOG_FILE);
+  return existsSync(file) ? validate(file, catalogSchema, await readJson(file)) : { regions: [] };
+}
+
+async function replaceFile(file: string, contents: string | Uint8Array): Promise<void> {
+  const partial = `${file}.part`;
+  try {
+    await writeFile(partial, contents);
+    await rename(partial, file);
+  } finally {
+    await rm(partial, { force: true });
+  }
+}

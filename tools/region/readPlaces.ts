@@ -1,0 +1,57 @@
+import * as v from 'valibot';
+import { groupBy } from '../../src/transit/collections';
+import { metresBetween } from '../../src/transit/geo';
+import { latitudeSchema, longitudeSchema } from '../../src/transit/region/region';
+import type { Place } from '../../src/transit/timetable/types';
+import { InputError } from '../cli/InputError';
+import { readJson } from '../cli/readJson';
+import type { Reporter } from '../cli/Reporter';
+import { validate } from '../cli/validate';
+import { roundDegrees } from '../gtfs/Row';
+
+/** Sources often list one place several times, once for each entrance. */
+const SAME_PLACE_METRES = 100;
+
+const collectionSchema = v.object({ features: v.array(v.unknown()) });
+
+const namedPointSchema = v.object({
+  properties: v.object({ name: v.pipe(v.string(), v.trim(), v.nonEmpty()) }),
+  geometry: v.object({
+    type: v.literal('Point'),
+    coordinates: v.tuple([longitudeSchema, latitudeSchema]),
+  }),
+});
+
+/** The named points of a GeoJSON FeatureCollection. */
+export async function readPlaces(file: string, reporter: Reporter): Promise<Place[]> {
+  const { features } = validate(file, collectionSchema, await readJson(file));
+  const places = features.flatMap(feature => {
+    const point = v.safeParse(namedPointSchema, feature);
+    if (!point.success) {
+      return [];
+    }
+    const [lon, lat] = point.output.geometry.coordinates;
+    const name = point.output.properties.name.replace(/\s+/g, ' ');
+    return [{ name, lat: roundDegrees(lat), lon: roundDegrees(lon) }];
+  });
+
+  if (places.length === 0) {
+    throw new InputError(file, 'has no point with a "name" and coordinates in degrees');
+  }
+  if (places.length < features.length) {
+    reporter.warn(
+      `${file}: left out ${features.length - places.length} features that are not named points`,
+    );
+  }
+  return [...groupBy(places, place => place.name).values()].flatMap(withoutRepeats);
+}
+
+function withoutRepeats(namesakes: Place[]): Place[] {
+  const kept: Place[] = [];
+  for (const place of namesakes) {
+    if (kept.every(other => metresBetween(place, other) > SAME_PLACE_METRES)) {
+      kept.push(place);
+    }
+  }
+  return kept;
+}
