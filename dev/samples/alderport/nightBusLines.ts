@@ -1,0 +1,52 @@
+import type { Line } from '../gtfs/network';
+import type { StationId } from './stations';
+
+export const NIGHT_BUS_LINES: Line<StationId>[] = [
+  {
+    id: 'n1',
+    shortName: 'N1',
+    longName: 'Northgate – Southfields night bus',
+    mode: 'bus',
+    color: '283593',
+    stations: [
+      'northgate',
+      'beacon-hill',
+      'larkfield',
+      'university',
+      'museum-quarter',
+      'central',
+      'guildhall',
+      'water-lane',
+      'old-bridge',
+      'southbank',
+      'tanners-cross',
+      'hospital',
+      'orchard-park',
+      'southfields',
+    ],
+    services: [{ days: 'daily', from: '23:45', until: '29:30', everyMinutes: 30 }],
+  },
+  {
+    id: 'n2',
+    shortName: 'N2',
+    longName: 'Westmoor – Eastwick night bus',
+    mode: 'bus',
+    color: '283593',
+    stations: [
+      'westmoor',
+      'heron-way',
+      'millbrook',
+      'weavers-hall',
+      'botanic-garden',
+      'opera-house',
+      'central',
+      'lantern-street',
+      'printworks',
+      'kingfisher-park',
+      'stadium',
+      'copperfield',
+      'eastwick',
+    ],
+    services: [{ days: 'daily', from: '24:00', until: '29:30', everyMinutes: 30 }],
+  },
+];

@@ -1,0 +1,122 @@
+import type { Station } from '../gtfs/network';
+import { at } from './map';
+
+export const STATIONS = {
+  // Downtown
+  central: { name: 'Alderport Central', ...at(0, 250), hasBusBays: true },
+  'market-square': { name: 'Market Square', ...at(-350, -350) },
+  'corn-exchange': { name: 'Corn Exchange', ...at(-90, -20) },
+  guildhall: { name: 'Guildhall', ...at(200, -180) },
+  cathedral: { name: 'Cathedral', ...at(650, -350) },
+  'lantern-street': { name: 'Lantern Street', ...at(500, 300) },
+  'water-lane': { name: 'Water Lane', ...at(-150, -750) },
+  'opera-house': { name: 'Opera House', ...at(-780, 400) },
+  'city-library': { name: 'City Library', ...at(-350, 900) },
+  'museum-quarter': { name: 'Museum Quarter', ...at(100, 1200) },
+  'assembly-rooms': { name: 'Assembly Rooms', ...at(850, 950) },
+  printworks: { name: 'Printworks', ...at(1200, 600) },
+  'praca-do-sol': { name: 'Praça do Sol', ...at(-1300, -100) },
+  'old-bridge': { name: 'Old Bridge', ...at(-580, -1000) },
+  'customs-house': { name: 'Customs House', ...at(900, -900) },
+
+  // North
+  university: { name: 'University', ...at(-100, 2100) },
+  larkfield: { name: 'Larkfield', ...at(-400, 3000) },
+  'beacon-hill': { name: 'Beacon Hill', ...at(-700, 3900) },
+  northgate: { name: 'Northgate', ...at(-600, 4800) },
+  'science-park': { name: 'Science Park and Institute of Technology', ...at(700, 4500) },
+  'hawthorn-corner': { name: 'Hawthorn Corner', ...at(1800, 4100) },
+  'linden-avenue': { name: 'Linden Avenue', ...at(1150, 1650) },
+  'elm-cross': { name: 'Elm Cross', ...at(1400, 2300) },
+  'foxglove-vale': { name: 'Foxglove Vale', ...at(2900, 3700) },
+  highcombe: { name: 'Highcombe', ...at(4200, 4900) },
+
+  // The hills, to the north-west
+  'observatory-road': { name: 'Observatory Road', ...at(-2700, 2000) },
+  pinewood: { name: 'Pinewood', ...at(-2350, 2800) },
+  'alder-peak': { name: 'Alder Peak', ...at(-2000, 3600) },
+  'almond-grove': { name: 'Almond Grove', ...at(-3500, 3100) },
+  fernhill: { name: 'Fernhill', ...at(-4300, 3900) },
+  reservoir: { name: 'Reservoir', ...at(-3200, 4400) },
+  'kestrel-drive': { name: 'Kestrel Drive', ...at(-1900, 4700) },
+  'poplar-close': { name: 'Poplar Close', ...at(-4900, 3200) },
+  'church-street-west': { name: 'Church Street', ...at(-5600, 2400) },
+
+  // West
+  'botanic-garden': { name: 'Botanic Garden', ...at(-1900, 700) },
+  'weavers-hall': { name: "Weavers' Hall", ...at(-3100, 900) },
+  millbrook: { name: 'Millbrook', ...at(-4200, 1000) },
+  'heron-way': { name: 'Heron Way', ...at(-5200, 1300) },
+  westmoor: { name: 'Westmoor', ...at(-6200, 1500) },
+  'canal-basin': { name: 'Canal Basin', ...at(-1900, 100) },
+  'dyers-lane': { name: 'Dyers Lane', ...at(-2700, 350) },
+  'fullers-green': { name: "Fuller's Green", ...at(-3600, 500) },
+  brickfields: { name: 'Brickfields', ...at(-3600, -200) },
+  'kiln-road': { name: 'Kiln Road', ...at(-4300, 300) },
+  'willow-halt': { name: 'Willow Halt', ...at(-5300, -500) },
+  'otters-reach': { name: "Otter's Reach", ...at(-6300, 300) },
+  ashcombe: { name: 'Ashcombe', ...at(-6900, -800) },
+  boathouse: { name: 'Boathouse', ...at(-3100, -1050) },
+  'regatta-green': { name: 'Regatta Green', ...at(-1900, -900) },
+
+  // East
+  'bakers-yard': { name: "Baker's Yard", ...at(1750, 1100) },
+  'kingfisher-park': { name: 'Kingfisher Park', ...at(2300, 1000) },
+  lido: { name: 'Lido', ...at(2700, 1800) },
+  zoo: { name: 'Zoo', ...at(3200, 2600) },
+  'quarry-road': { name: 'Quarry Road', ...at(4000, 3100) },
+  'windmill-hill': { name: 'Windmill Hill', ...at(4900, 3600) },
+  'skylark-rise': { name: 'Skylark Rise', ...at(5800, 4100) },
+  stadium: { name: 'Stadium', ...at(3400, 1200) },
+  copperfield: { name: 'Copperfield', ...at(4500, 1600) },
+  eastwick: { name: 'Eastwick', ...at(5600, 1800) },
+  'eastgate-junction': { name: 'Eastgate Junction', ...at(2000, 100) },
+  'ironmonger-row': { name: 'Ironmonger Row', ...at(3700, 500) },
+  'clayton-works': { name: 'Clayton Works', ...at(3900, -200) },
+  'marsh-end': { name: 'Marsh End', ...at(5900, -800) },
+
+  // The docks, on the north bank
+  ropewalk: { name: 'Ropewalk', ...at(1700, -500) },
+  'fish-market': { name: 'Fish Market', ...at(1700, -1100) },
+  'north-pier': { name: 'North Pier', ...at(2420, -1400) },
+  gasworks: { name: 'Gasworks', ...at(3000, -700) },
+  'foundry-lane': { name: 'Foundry Lane', ...at(4700, -1200) },
+
+  // The south bank
+  'riverside-west': { name: 'Riverside West', ...at(-2200, -1900) },
+  southbank: { name: 'Southbank', ...at(-650, -1600) },
+  'chandlers-row': { name: 'Chandlers Row', ...at(100, -1800) },
+  'maritime-museum': { name: 'Maritime Museum', ...at(900, -1850) },
+  cooperage: { name: 'Cooperage', ...at(1700, -1950) },
+  'south-pier': { name: 'South Pier', ...at(2380, -1700) },
+  'harbour-street': { name: 'Harbour Street', ...at(2400, -1950) },
+  'net-lofts': { name: 'Net Lofts', ...at(3100, -2200) },
+  'lighthouse-point': { name: 'Lighthouse Point', ...at(3900, -2150) },
+  saltmarsh: { name: 'Saltmarsh', ...at(4900, -2100) },
+
+  // South
+  deepdale: { name: 'Deepdale', ...at(-5800, -4500) },
+  hazelmere: { name: 'Hazelmere', ...at(-3900, -3100) },
+  'cider-mill': { name: 'Cider Mill', ...at(-2900, -3400) },
+  'sao-tome-gardens': { name: 'São Tomé Gardens', ...at(-1800, -3500) },
+  'tanners-cross': { name: "Tanner's Cross", ...at(-900, -2500) },
+  hospital: { name: "St Brendan's Hospital and Medical School", ...at(-700, -3300) },
+  'orchard-park': { name: 'Orchard Park', ...at(-300, -4100) },
+  southfields: { name: 'Southfields', ...at(200, -4900) },
+  'albion-road': { name: 'Albion Road', ...at(-100, -2400) },
+  'church-street-south': { name: 'Church Street', ...at(600, -2900) },
+  allotments: { name: 'Allotments', ...at(1300, -3400) },
+  'meadowbank-school': { name: 'Meadowbank School', ...at(2100, -3800) },
+  'cherry-tree-estate': { name: 'Cherry Tree Estate', ...at(2900, -4300) },
+  'plover-fields': { name: 'Plover Fields', ...at(3800, -4600) },
+  glassworks: { name: 'Glassworks', ...at(1900, -2900) },
+  'sailmakers-way': { name: 'Sailmakers Way', ...at(3300, -3000) },
+  'dunlin-road': { name: 'Dunlin Road', ...at(4300, -2700) },
+  'exhibition-centre': {
+    name: 'International Exhibition and Conference Centre',
+    ...at(6100, -3000),
+  },
+  airport: { name: 'Alderport Airport', ...at(6800, -4400) },
+} satisfies Record<string, Station>;
+
+export type StationId = keyof typeof STATIONS;

@@ -1,0 +1,68 @@
+import Papa from 'papaparse';
+import { unique } from '../../src/transit/collections';
+import { metresBetween } from '../../src/transit/geo';
+import { Terrain } from '../../src/transit/walking';
+import { parseDefinition } from '../../tools/region/definition';
+import { STATIONS } from './alderport/stations';
+import { SAMPLE_POSITION, SAMPLE_REGIONS, sampleCity, tinyLondon } from '.';
+
+const rowsOf = (csv: string) => Papa.parse<Record<string, string>>(csv, { header: true }).data;
+const columnOf = (csv: string, name: string) => rowsOf(csv).map(row => row[name]);
+
+describe.each(SAMPLE_REGIONS)('$definition.name', ({ definition, tables }) => {
+  const feed = tables();
+
+  test('its definition is valid', () => {
+    expect(parseDefinition('sample', definition)).toEqual(definition);
+  });
+
+  test('no two trips share an id', () => {
+    const ids = columnOf(feed['trips.txt'], 'trip_id');
+    expect(unique(ids)).toHaveLength(ids.length);
+  });
+
+  test('trips call at every stop and at no other', () => {
+    const stops = rowsOf(feed['stops.txt']).filter(stop => stop.location_type === '0');
+    expect(new Set(columnOf(feed['stop_times.txt'], 'stop_id'))).toEqual(
+      new Set(stops.map(stop => stop.stop_id)),
+    );
+  });
+});
+
+describe('the layout of Alderport', () => {
+  const terrain = new Terrain(sampleCity.definition.barriers.map(barrier => barrier.line));
+
+  test('seven stations are near the sample position', () => {
+    const near = Object.values(STATIONS).filter(
+      station => metresBetween(SAMPLE_POSITION, station) <= 1000,
+    );
+    expect(near).toHaveLength(7);
+  });
+
+  test('the express reaches the airport before the stopping train that left ahead of it', () => {
+    const calls = rowsOf(sampleCity.tables()['stop_times.txt']);
+    const arrivalOf = (tripId: string) =>
+      calls.find(call => call.trip_id === tripId && call.stop_id === 'airport-r1-0').arrival_time;
+    expect(arrivalOf('r1-0-daily-0807')).toBe('08:24:00');
+    expect(arrivalOf('r1-0-daily-0800')).toBe('08:29:00');
+  });
+
+  test('nobody can walk between the ferry piers', () => {
+    expect(terrain.walksFrom(STATIONS['north-pier'])(STATIONS['south-pier'])).toBeNull();
+  });
+
+  test.each([
+    ['old-bridge', 'southbank'],
+    ['foundry-lane', 'saltmarsh'],
+  ])('a bridge carries the walk from %s to %s', (from, to) => {
+    expect(terrain.walksFrom(STATIONS[from])(STATIONS[to])).not.toBeNull();
+  });
+});
+
+test('a tiny region takes the flags of the real one under a name of its own', () => {
+  expect(tinyLondon.definition).toMatchObject({
+    id: 'sample-london',
+    name: 'London (sample)',
+    plannerSupported: false,
+  });
+});
