@@ -44,7 +44,7 @@ export default defineConfig(
     files: ['**/*.{ts,tsx,mts}'],
     extends: [tseslint.configs.strictTypeChecked],
     plugins: { import: imports },
-    settings: imports.flatConfigs.typescript.settings,
+    settings: { ...imports.flatConfigs.typescript.settings, 'import/ignore': ['node_modules'] },
     languageOptions: {
       parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
     },

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import type { CatalogEntry } from '../../src/api/catalog';
 import { PACKAGE_FORMAT_VERSION } from '../../src/storage/package/format';
 import { MODE_FILTERS, passesFilter } from '../../src/transit/modes';
-import { isoDay, toDate, type Day } from '../../src/transit/time/units';
+import { isoDay, isoInstant, type Day } from '../../src/transit/time/units';
 import { instantAt } from '../../src/transit/time/zone';
 import type { Place, Route } from '../../src/transit/timetable/types';
 import type { Reporter } from '../cli/Reporter';
@@ -75,7 +75,7 @@ export async function buildPackage(
       sha256,
       firstDay: isoDay(firstDay),
       lastDay: isoDay(lastDay),
-      startsAt: toDate(instantAt(zone, firstDay, 0)).toISOString(),
+      startsAt: isoInstant(instantAt(zone, firstDay, 0)),
     },
   };
 }

@@ -1,29 +1,35 @@
 import type { Position } from '../../src/transit/geo';
 import { listStarts, toColumn } from '../../src/transit/timetable/columns';
-import {
-  FOOTPATH_UNIT_METRES,
-  type ChangeRule,
-  type Footpaths,
-} from '../../src/transit/timetable/types';
+import type { ChangeRule, Footpaths } from '../../src/transit/timetable/types';
 import type { Terrain } from '../../src/transit/walking';
 import type { FeedStop, FeedTransfer } from '../gtfs/types';
 
 export function buildFootpaths(stops: readonly Position[], terrain: Terrain): Footpaths {
-  const lists = stops.map(stop =>
-    terrain.stopsInRange(stop, stops).sort((a, b) => a.metres - b.metres),
-  );
-  const all = lists.flat();
+  const walks = stops
+    .flatMap((position, from) =>
+      terrain
+        .stopsInRange(position, stops)
+        .filter(({ stop }) => stop >= from)
+        .map(({ stop, metres }) => ({ from, to: stop, metres })),
+    )
+    .sort((a, b) => a.metres - b.metres);
+
+  const tallies = stops.map(() => ({ length: 0 }));
+  for (const { from, to } of walks) {
+    tallies[from]!.length++;
+    tallies[to]!.length += from === to ? 0 : 1;
+  }
   return {
-    firsts: listStarts(lists),
-    targets: toColumn(all.map(({ stop }) => stop)),
-    lengths: toColumn(all.map(({ metres }) => Math.ceil(metres / FOOTPATH_UNIT_METRES))),
+    southEnds: toColumn(walks.map(({ from }) => from)),
+    northEnds: toColumn(walks.map(({ to }) => to)),
+    firsts: listStarts(tallies),
   };
 }
 
 /** Settles transfers.txt for each footpath, so that the planner knows nothing of stations. */
 export function buildChangeRules(
   stops: readonly FeedStop[],
-  { firsts, targets }: Footpaths,
+  { southEnds, northEnds }: Footpaths,
   transfers: readonly FeedTransfer[],
 ): ChangeRule[] {
   const minimums = new Map<string, number | null>();
@@ -35,22 +41,27 @@ export function buildChangeRules(
     }
   }
 
-  return stops.flatMap((leave, from) => {
-    if (!ruledIds.has(leave.id) && !ruledIds.has(leave.parentId)) {
-      return [];
+  const rules: ChangeRule[] = [];
+  const settle = (from: number, to: number): void => {
+    const leave = stops[from]!;
+    const board = stops[to]!;
+    const minSeconds = [leave.id, leave.parentId]
+      .filter(fromId => ruledIds.has(fromId))
+      // The closest rule wins: stop to stop, stop to station, station to stop, station to station.
+      .flatMap(fromId =>
+        [board.id, board.parentId].map(toId => minimums.get([fromId, toId].join('\n'))),
+      )
+      .find(minimum => minimum !== undefined);
+    if (minSeconds !== undefined) {
+      rules.push({ from, to, minSeconds });
     }
-    return [...targets.subarray(firsts[from], firsts[from + 1])].flatMap(to => {
-      const board = stops[to]!;
-      const closestFirst = [
-        [leave.id, board.id],
-        [leave.id, board.parentId],
-        [leave.parentId, board.id],
-        [leave.parentId, board.parentId],
-      ];
-      const minSeconds = closestFirst
-        .map(pair => minimums.get(pair.join('\n')))
-        .find(minimum => minimum !== undefined);
-      return minSeconds === undefined ? [] : [{ from, to, minSeconds }];
-    });
+  };
+  southEnds.forEach((south, footpath) => {
+    const north = northEnds[footpath]!;
+    settle(south, north);
+    if (north !== south) {
+      settle(north, south);
+    }
   });
+  return rules;
 }

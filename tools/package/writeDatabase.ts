@@ -25,8 +25,6 @@ const WORDS_PER_PART = 5000;
 export async function writeDatabase(contents: PackageContents): Promise<Uint8Array> {
   const database = new (await initSqlJs()).Database();
   try {
-    // Small pages waste less room around rows of a kilobyte or two.
-    database.run('PRAGMA page_size = 1024');
     database.run(PACKAGE_SCHEMA);
     database.run('BEGIN');
     Object.entries(rowsOf(contents)).forEach(([table, rows]) => insert(database, table, rows));

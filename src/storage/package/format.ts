@@ -43,6 +43,6 @@ export const PATTERN_COLUMNS = [
   'tripVariants',
 ] as const;
 
-export const FOOTPATH_COLUMNS = ['firsts', 'targets', 'lengths'] as const;
+export const FOOTPATH_COLUMNS = ['southEnds', 'northEnds', 'firsts'] as const;
 
 export const SEARCH_COLUMNS = ['firsts', 'entries', 'importance', 'wordCounts'] as const;

@@ -28,10 +28,12 @@ export function parseDay(text: string): Day | null {
   return Number.isInteger(day) && isoDay(day) === iso ? day : null;
 }
 
+export function isoInstant(instant: Instant): string {
+  return toDate(instant).toISOString().replace('.000', '');
+}
+
 export function isoDay(day: Day): string {
-  return toDate(day * DAY)
-    .toISOString()
-    .slice(0, 10);
+  return isoInstant(day * DAY).slice(0, 10);
 }
 
 /** 0 is Sunday. */

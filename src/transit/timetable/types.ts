@@ -135,16 +135,13 @@ export interface TripName {
   shortName: string;
 }
 
-/** Every walk between two stops, a stop to itself included. */
+/** Every pair of stops that a walk links, shortest first. Each stop is also linked to itself. */
 export interface Footpaths {
-  /** A stop's footpaths lie from `firsts[stop]` up to `firsts[stop + 1]`, shortest first. */
+  southEnds: Column;
+  northEnds: Column;
+  /** Where each stop's own footpaths start, once they are laid out stop by stop. */
   firsts: Column;
-  targets: Column;
-  /** Straight-line length in units of `FOOTPATH_UNIT_METRES`, rounded up. */
-  lengths: Column;
 }
-
-export const FOOTPATH_UNIT_METRES = 5;
 
 /** The feed's own word on changing from one stop to another. */
 export interface ChangeRule {
