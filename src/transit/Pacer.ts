@@ -1,6 +1,8 @@
 /** On a phone each pause costs about a frame, so slices are longer than one. */
 const SLICE_MILLISECONDS = 32;
 
+const ITEMS_PER_BREATH = 50;
+
 export class CanceledError extends Error {
   constructor() {
     super('The work was canceled');
@@ -27,6 +29,15 @@ export class Pacer {
     if (this.signal?.aborted) {
       throw new CanceledError();
     }
+  }
+
+  /** Like an array's `map`, for work that takes up to half a millisecond an item. */
+  async map<T, Result>(items: readonly T[], work: (item: T) => Result): Promise<Result[]> {
+    const batches: Result[][] = [];
+    await this.inBatches(items, ITEMS_PER_BREATH, batch =>
+      batches.push(batch.map(item => work(item))),
+    );
+    return batches.flat();
   }
 
   /** Works through a list in batches, breathing after each. */

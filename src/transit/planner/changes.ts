@@ -1,0 +1,85 @@
+import { firstIndexWhere, lastOf } from '../collections';
+import { metresBetween } from '../geo';
+import type { Pacer } from '../Pacer';
+import { MINUTE } from '../time/units';
+import type { Column, Footpaths, Network } from '../timetable/types';
+import { walkMinutes } from '../walking';
+import { findChange, FORBIDDEN, type Changes } from './graph';
+import { MIN_CHANGE_SECONDS } from './limits';
+import type { Mirrored } from './mirror';
+
+/** Times every change at a walking speed: the largest of two minutes, the walk and the feed's rule. */
+export async function timeChanges(
+  network: Network,
+  speedMps: number,
+  pacer: Pacer,
+): Promise<Mirrored<Changes>> {
+  const forward = await layOutByStop(network, speedMps, pacer);
+  const backward = { ...forward, costs: forward.costs.slice() };
+  for (const { from, to, minSeconds } of network.changeRules) {
+    const change = findChange(forward, from, to);
+    const cost = Math.min(Math.max(forward.costs[change]!, minSeconds ?? FORBIDDEN), FORBIDDEN);
+    forward.costs[change] = cost;
+    backward.costs[findChange(backward, to, from)] = cost;
+  }
+  return { forward, backward };
+}
+
+/** Footpaths come shortest first, so a few measurements find where each minute's walks end. */
+async function layOutByStop(
+  { footpaths, stopPositions }: Network,
+  speedMps: number,
+  pacer: Pacer,
+): Promise<Changes> {
+  const { southEnds, northEnds, firsts } = footpaths;
+  const minutesOf = (footpath: number): number =>
+    walkMinutes(
+      metresBetween(stopPositions[southEnds[footpath]!]!, stopPositions[northEnds[footpath]!]!),
+      speedMps,
+    );
+
+  const count = lastOf(firsts);
+  const changes = {
+    firsts,
+    targets: northEnds instanceof Uint32Array ? new Uint32Array(count) : new Uint16Array(count),
+    walkSeconds: new Uint16Array(count),
+    costs: new Uint16Array(count),
+  };
+  const nextFree = firsts.slice();
+  for (let first = 0; first < southEnds.length;) {
+    const minutes = minutesOf(first);
+    const end = firstIndexWhere(southEnds.length, footpath => minutesOf(footpath) > minutes);
+    const walks = {
+      southEnds: southEnds.subarray(first, end),
+      northEnds: northEnds.subarray(first, end),
+    };
+    addBothWays(walks, minutes * MINUTE, changes, nextFree);
+    first = end;
+    await pacer.breathe();
+  }
+  return changes;
+}
+
+function addBothWays(
+  { southEnds, northEnds }: Omit<Footpaths, 'firsts'>,
+  seconds: number,
+  { targets, walkSeconds, costs }: Changes,
+  nextFree: Column,
+): void {
+  const cost = Math.max(seconds, MIN_CHANGE_SECONDS);
+  const add = (from: number, to: number): void => {
+    const change = nextFree[from]!++;
+    targets[change] = to;
+    walkSeconds[change] = seconds;
+    costs[change] = cost;
+  };
+  const count = southEnds.length;
+  for (let footpath = 0; footpath < count; footpath++) {
+    const south = southEnds[footpath]!;
+    const north = northEnds[footpath]!;
+    add(south, north);
+    if (north !== south) {
+      add(north, south);
+    }
+  }
+}

@@ -1,0 +1,46 @@
+import { MINUTE } from '../time/units';
+import type { Itinerary, PlanRequest, RideLeg } from './types';
+
+// Requests that follow from a plan's results.
+
+export function ridesOf(itinerary: Itinerary): RideLeg[] {
+  return itinerary.legs.filter(leg => leg.kind === 'ride');
+}
+
+/** From where a ride is boarded, just after it has gone. */
+export function ifMissed(
+  { destination, modes, walkSpeedMps }: PlanRequest,
+  ride: RideLeg,
+): PlanRequest {
+  const { name, lat, lon } = ride.from;
+  const time = ride.depart + 1;
+  // With no window the planner looks for the fastest way alone.
+  return {
+    origin: { name, lat, lon },
+    destination,
+    mode: 'departAt',
+    time,
+    modes,
+    walkSpeedMps,
+    windowMinutes: 0,
+  };
+}
+
+/** The trips that leave after the fastest one shown. */
+export function laterThan(request: PlanRequest, fastest: Itinerary): PlanRequest {
+  return { ...request, mode: 'departAt', time: startOfMinute(fastest.departAt) + MINUTE };
+}
+
+/** The trips that arrive before the fastest one shown, even if they have left. */
+export function earlierThan(request: PlanRequest, fastest: Itinerary): PlanRequest {
+  return {
+    ...request,
+    mode: 'arriveBy',
+    time: startOfMinute(fastest.arriveAt - 1),
+    notBefore: undefined,
+  };
+}
+
+function startOfMinute(instant: number): number {
+  return instant - (instant % MINUTE);
+}

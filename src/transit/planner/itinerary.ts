@@ -1,0 +1,136 @@
+import { lastOf, range, sum } from '../collections';
+import { metresBetween, toPoint } from '../geo';
+import { MINUTE, type Instant } from '../time/units';
+import {
+  arrivalAt,
+  departureAt,
+  headsignAt,
+  servesRiders,
+  tripNumberOf,
+  variantOf,
+  type Run,
+} from '../timetable/runs';
+import type { Timetable } from '../timetable/Timetable';
+import type { Place } from '../timetable/types';
+import { walkMinutes } from '../walking';
+import type { Itinerary, Leg, PlanRequest, RideLeg, TripLabel, WalkLeg } from './types';
+
+/** A ride in real time, on a run of the timetable. */
+export interface TimedRide {
+  run: Run;
+  boardCall: number;
+  alightCall: number;
+  changeSeconds: number;
+}
+
+/** All that a search decides about a trip. */
+export interface TripOutline {
+  rides: TimedRide[];
+  /** With no rides, this is the whole trip. */
+  firstWalkSeconds: number;
+  lastWalkSeconds: number;
+}
+
+/** Adds names, stops and paths. Only the trips that are shown pay for reading them. */
+export async function buildItinerary(
+  timetable: Timetable,
+  request: PlanRequest,
+  outline: TripOutline,
+  labels: TripLabel[],
+): Promise<Itinerary> {
+  const rides = await Promise.all(outline.rides.map(ride => rideLeg(timetable, ride)));
+  const legs =
+    rides.length > 0 ? withWalks(rides, request, outline) : [walkAllTheWay(request, outline)];
+  const walks = legs.filter(leg => leg.kind === 'walk');
+  return {
+    id: legs
+      .map(leg => `${leg.kind === 'ride' ? leg.tripId : 'walk'}@${leg.depart}-${leg.arrive}`)
+      .join(' '),
+    labels,
+    departAt: legs[0]!.depart,
+    arriveAt: lastOf(legs).arrive,
+    changes: Math.max(rides.length - 1, 0),
+    walkSeconds: sum(walks.map(walk => walk.arrive - walk.depart)),
+    legs,
+  };
+}
+
+async function rideLeg(
+  timetable: Timetable,
+  { run, boardCall, alightCall, changeSeconds }: TimedRide,
+): Promise<RideLeg> {
+  const { pattern } = run;
+  const calls = range(alightCall + 1)
+    .slice(boardCall)
+    .filter(call => servesRiders(pattern, call));
+  const [stops, [name], [course]] = await Promise.all([
+    timetable.stopLabels(calls.map(call => pattern.stops[call]!)),
+    timetable.tripNames([tripNumberOf(run)]),
+    timetable.courses([variantOf(run).course]),
+  ]);
+  const { points, callPoints } = course!;
+  const from = stops[0]!;
+  const to = lastOf(stops);
+  return {
+    kind: 'ride',
+    route: timetable.routes[pattern.route]!,
+    tripId: name!.id,
+    headsign: headsignAt(run, boardCall),
+    from,
+    to,
+    depart: departureAt(run, boardCall),
+    arrive: arrivalAt(run, alightCall),
+    changeSeconds,
+    intermediateStops: stops
+      .map((stop, at) => ({ ...stop, arrive: arrivalAt(run, calls[at]!) }))
+      .slice(1, -1),
+    shapeSlice: [
+      toPoint(from),
+      ...points.slice(callPoints[boardCall], callPoints[alightCall]! + 1),
+      toPoint(to),
+    ],
+  };
+}
+
+function withWalks(
+  rides: RideLeg[],
+  request: PlanRequest,
+  { firstWalkSeconds, lastWalkSeconds }: TripOutline,
+): Leg[] {
+  const first = rides[0]!;
+  const legs: Leg[] = [
+    walkLeg(request.origin, first.from, first.depart - firstWalkSeconds, firstWalkSeconds),
+  ];
+  rides.forEach((ride, at) => {
+    const next = rides[at + 1];
+    const seconds = next
+      ? walkMinutes(metresBetween(ride.to, next.from), request.walkSpeedMps) * MINUTE
+      : lastWalkSeconds;
+    legs.push(ride, walkLeg(ride.to, next?.from ?? request.destination, ride.arrive, seconds));
+  });
+  return legs.filter(leg => leg.kind === 'ride' || leg.arrive > leg.depart);
+}
+
+function walkAllTheWay(
+  { origin, destination, mode, time }: PlanRequest,
+  { firstWalkSeconds }: TripOutline,
+): WalkLeg {
+  return walkLeg(
+    origin,
+    destination,
+    mode === 'arriveBy' ? time - firstWalkSeconds : time,
+    firstWalkSeconds,
+  );
+}
+
+function walkLeg(from: Place, to: Place, depart: Instant, seconds: number): WalkLeg {
+  const placeOf = ({ name, lat, lon }: Place): Place => ({ name, lat, lon });
+  return {
+    kind: 'walk',
+    from: placeOf(from),
+    to: placeOf(to),
+    depart,
+    arrive: depart + seconds,
+    shapeSlice: [toPoint(from), toPoint(to)],
+  };
+}

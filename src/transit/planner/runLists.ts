@@ -1,0 +1,41 @@
+import type { Instant } from '../time/units';
+import { runsUnderWay, timesRow } from '../timetable/runs';
+import type { Calendar, Column, Pattern } from '../timetable/types';
+
+/** A line's runs in a period, in order. Run `r` leaves call `c` at `starts[r] + departures[rows[r] + c]`. */
+export interface RunList {
+  starts: number[];
+  rows: number[];
+}
+
+export function listRuns(
+  calendar: Calendar,
+  pattern: Pattern,
+  from: Instant,
+  to: Instant,
+): RunList {
+  const runs = runsUnderWay(calendar, pattern, from, to);
+  return { starts: runs.map(run => run.start), rows: runs.map(run => timesRow(pattern, run.trip)) };
+}
+
+/** The first run whose time at a call is not before an instant, or `end` if no run before `end` is. */
+export function firstRunFrom(
+  { starts, rows }: RunList,
+  times: Column,
+  call: number,
+  instant: Instant,
+  end: number,
+): number {
+  // Written out, since `firstIndexWhere` would cost a function call for each step.
+  let low = 0;
+  let high = end;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (starts[middle]! + times[rows[middle]! + call]! >= instant) {
+      high = middle;
+    } else {
+      low = middle + 1;
+    }
+  }
+  return low;
+}

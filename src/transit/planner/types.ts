@@ -1,0 +1,73 @@
+import type { Point, Position } from '../geo';
+import type { Mode } from '../modes';
+import type { Instant } from '../time/units';
+import type { Place, Route, StopLabel } from '../timetable/types';
+
+/** Where a trip starts or ends. */
+export interface TripEnd extends Place {
+  /** For a station: where its stops are. Walks are measured from the nearest. */
+  stops?: readonly Position[];
+}
+
+export interface PlanRequest {
+  origin: TripEnd;
+  destination: TripEnd;
+  mode: 'departAt' | 'arriveBy';
+  time: Instant;
+  modes: readonly Mode[];
+  walkSpeedMps: number;
+  /** Arrive by offers no trip that leaves before this. */
+  notBefore?: Instant;
+  windowMinutes?: number;
+}
+
+export const TRIP_LABELS = ['fastest', 'fewestChanges', 'leastWalking'] as const;
+export type TripLabel = (typeof TRIP_LABELS)[number];
+
+export interface Itinerary {
+  id: string;
+  labels: TripLabel[];
+  departAt: Instant;
+  arriveAt: Instant;
+  changes: number;
+  walkSeconds: number;
+  legs: Leg[];
+}
+
+export type Leg = WalkLeg | RideLeg;
+
+export interface WalkLeg {
+  kind: 'walk';
+  from: Place;
+  to: Place;
+  depart: Instant;
+  arrive: Instant;
+  shapeSlice: Point[];
+}
+
+export interface RideLeg {
+  kind: 'ride';
+  route: Route;
+  tripId: string;
+  headsign: string;
+  from: StopLabel;
+  to: StopLabel;
+  depart: Instant;
+  arrive: Instant;
+  /** The least time that the change onto this ride needs. Zero for the first ride. */
+  changeSeconds: number;
+  intermediateStops: (StopLabel & { arrive: Instant })[];
+  shapeSlice: Point[];
+}
+
+export type NoRouteCause =
+  | 'outsideTimetable'
+  | 'noStopNearOrigin'
+  | 'noStopNearDestination'
+  | 'modesSwitchedOff'
+  | 'tooLateToLeave';
+
+export type PlanOutcome =
+  | { kind: 'trips'; itineraries: Itinerary[] }
+  | { kind: 'alreadyThere' }
+  | { kind: 'noRoute'; cause: NoRouteCause | null };

@@ -1,0 +1,93 @@
+import { firstIndexWhere } from '../collections';
+import type { Day, Instant } from '../time/units';
+import type { Calendar, Pattern, TripVariant } from './types';
+
+/** One trip on one day. */
+export interface Run {
+  pattern: Pattern;
+  trip: number;
+  serviceDay: Day;
+  start: Instant;
+}
+
+/** The runs that leave a pattern's first stop in a period, both ends included, in order. */
+export function runsStarting(
+  calendar: Calendar,
+  pattern: Pattern,
+  from: Instant,
+  to: Instant,
+): Run[] {
+  const { dayStarts, services } = calendar;
+  const { tripStarts, tripServices } = pattern;
+  const tripCount = tripStarts.length;
+  const earliestDayStart = from - tripStarts[tripCount - 1]!;
+  const runs: Run[] = [];
+
+  let day = firstIndexWhere(dayStarts.length, index => dayStarts[index]! >= earliestDayStart);
+  for (; day < dayStarts.length && dayStarts[day]! <= to; day++) {
+    const dayStart = dayStarts[day]!;
+    const serviceDay = calendar.firstDay + day;
+    let trip = firstIndexWhere(tripCount, index => dayStart + tripStarts[index]! >= from);
+    for (; trip < tripCount && dayStart + tripStarts[trip]! <= to; trip++) {
+      if (services[tripServices[trip]!]![day] === '1') {
+        insertInOrder(runs, { pattern, trip, serviceDay, start: dayStart + tripStarts[trip]! });
+      }
+    }
+  }
+  return runs;
+}
+
+/** The runs that may be on their way at some time in a period. */
+export function runsUnderWay(
+  calendar: Calendar,
+  pattern: Pattern,
+  from: Instant,
+  to: Instant,
+): Run[] {
+  return runsStarting(calendar, pattern, from - pattern.longestSeconds, to);
+}
+
+export function arrivalAt({ pattern, trip, start }: Run, call: number): Instant {
+  return start + pattern.arrivals[timesRow(pattern, trip) + call]!;
+}
+
+export function departureAt({ pattern, trip, start }: Run, call: number): Instant {
+  return start + pattern.departures[timesRow(pattern, trip) + call]!;
+}
+
+/** Where a trip's times begin in its pattern's `arrivals` and `departures`. */
+export function timesRow(pattern: Pattern, trip: number): number {
+  return pattern.tripProfiles[trip]! * pattern.stops.length;
+}
+
+export function variantOf({ pattern, trip }: Run): TripVariant {
+  return pattern.variants[pattern.tripVariants[trip]!]!;
+}
+
+export function headsignAt(run: Run, call: number): string {
+  const { headsigns } = variantOf(run);
+  return headsigns[firstIndexWhere(headsigns.length, at => headsigns[at]![0] > call) - 1]![1];
+}
+
+/** What `Timetable.tripNames` takes. */
+export function tripNumberOf({ pattern, trip }: Run): number {
+  return pattern.firstTripNumber + trip;
+}
+
+export function isSameRun(a: Run, b: Run): boolean {
+  return tripNumberOf(a) === tripNumberOf(b) && a.serviceDay === b.serviceDay;
+}
+
+/** False where a train passes through, or stops only for its own needs. */
+export function servesRiders(pattern: Pattern, call: number): boolean {
+  return pattern.canBoard[call] === 1 || pattern.canAlight[call] === 1;
+}
+
+/** Runs come almost sorted: only yesterday's 25:10 can follow today's 00:50. */
+function insertInOrder(runs: Run[], run: Run): void {
+  let at = runs.length;
+  for (; at > 0 && runs[at - 1]!.start > run.start; at--) {
+    runs[at] = runs[at - 1]!;
+  }
+  runs[at] = run;
+}
