@@ -1,0 +1,30 @@
+import type { LiveCall, ServiceAlert } from '../transit/live/types';
+
+/** `slow` is a timeout. `offline` covers unreachable, refusing, empty and garbled feeds. */
+export type FeedTrouble = 'slow' | 'offline';
+
+export interface LiveDepartures {
+  /** From every operator that answered, and the last word of those that did not. */
+  calls: LiveCall[];
+  trouble: FeedTrouble | null;
+}
+
+export interface LiveAlerts {
+  alerts: ServiceAlert[];
+  /** The asked routes whose operator could not be heard. `alerts` says nothing about them. */
+  unansweredRouteIds: string[];
+}
+
+export interface DepartureOptions {
+  /** Stops that no request may name. Feeds that come whole still answer for them. */
+  undisclosed?: readonly string[];
+}
+
+/** A region's live data. No method rejects because of a feed. */
+export interface LiveFeed {
+  /** Give the most wanted stops first: a service that is asked stop by stop gets only a few. */
+  getDepartures(stopIds: readonly string[], options?: DepartureOptions): Promise<LiveDepartures>;
+  /** What earlier requests have already brought in. Makes none itself. */
+  heldDepartures(stopIds: readonly string[]): Promise<LiveCall[]>;
+  getAlerts(routeIds: readonly string[]): Promise<LiveAlerts>;
+}

@@ -1,0 +1,81 @@
+import { lastOf, uniqueBy } from '../collections';
+import type { LiveCall } from '../live/types';
+import type { Instant } from '../time/units';
+import { departureAt, isSameRun } from '../timetable/runs';
+import type { Station } from '../timetable/types';
+import type { Departure, RunCall } from './types';
+
+/** A prediction that has gone stale is as good as none; what is known to be gone stays gone. */
+export function isInForce(call: LiveCall, now: Instant): boolean {
+  return call.status !== 'live' || now <= call.liveUntil;
+}
+
+/** Puts live rows in place of the timetable's, drops what is canceled, and lists each train once. */
+export function mergeLive(
+  station: Station,
+  scheduled: readonly Departure[],
+  liveCalls: readonly LiveCall[],
+  now: Instant,
+): Departure[] {
+  const calls = liveCalls.filter(call => isInForce(call, now));
+  const canceled = calls.flatMap(call => (call.status === 'canceled' && call.runCall) || []);
+  const tracked = new Set(
+    calls.flatMap(({ status, runCall }) =>
+      status !== 'canceled' && runCall ? [twinKey(runCall)] : [],
+    ),
+  );
+  const voidUntil = lastLiveTimes(calls);
+
+  const stillScheduled = scheduled.filter(
+    ({ stop, route, scheduledAt, runCall }) =>
+      runCall &&
+      !tracked.has(twinKey(runCall)) &&
+      !canceled.some(({ run, call }) => call === runCall.call && isSameRun(run, runCall.run)) &&
+      scheduledAt > (voidUntil.get(`${route.id} ${stop.id}`) ?? 0),
+  );
+  const live = calls.flatMap(call => liveDeparture(call, station) ?? []);
+  return withoutTwins([...live, ...stillScheduled]);
+}
+
+export function withoutTwins(departures: readonly Departure[]): Departure[] {
+  return uniqueBy(departures, departure =>
+    departure.runCall ? twinKey(departure.runCall) : departure,
+  );
+}
+
+/** Feeds often list one train under several trips: same line, stop, time and last stop. */
+function twinKey({ run, call }: RunCall): string {
+  const { route, stops } = run.pattern;
+  return `${route} ${stops[call] ?? ''} ${departureAt(run, call)} ${lastOf(stops)}`;
+}
+
+/** By line and stop, how far ahead a feed that lists every train has spoken. */
+function lastLiveTimes(calls: readonly LiveCall[]): Map<string, Instant> {
+  const times = new Map<string, Instant>();
+  for (const { route, stopId, departureAt: time, replacesTimetable } of calls) {
+    if (replacesTimetable && time !== null) {
+      const key = `${route.id} ${stopId}`;
+      times.set(key, Math.max(time, times.get(key) ?? 0));
+    }
+  }
+  return times;
+}
+
+function liveDeparture(call: LiveCall, station: Station): Departure | null {
+  const { route, direction, headsign, runCall, departureAt: estimatedAt } = call;
+  const stop = station.stops.find(({ id }) => id === call.stopId);
+  if (!stop || call.status !== 'live' || estimatedAt === null) {
+    return null;
+  }
+  return {
+    stop,
+    route,
+    direction,
+    headsign,
+    platform: call.platform ?? stop.platform,
+    scheduledAt: runCall ? departureAt(runCall.run, runCall.call) : estimatedAt,
+    estimatedAt,
+    runCall,
+    liveTripId: call.tripId,
+  };
+}

@@ -1,0 +1,67 @@
+import { unique } from '../collections';
+import type { Instant } from '../time/units';
+import { departureAt, headsignAt, runsUnderWay } from '../timetable/runs';
+import type { Timetable } from '../timetable/Timetable';
+import type { Calendar, Pattern, Station, Stop } from '../timetable/types';
+import { itemAt } from '../collections';
+import type { Departure, StationSchedule } from './types';
+
+/** Reads the patterns that call at some stations, in one query. */
+export async function readSchedules(
+  timetable: Timetable,
+  stations: readonly Station[],
+): Promise<StationSchedule[]> {
+  const indexes = unique(stations.flatMap(station => station.stops.flatMap(stop => stop.patterns)));
+  const patterns = new Map(
+    (await timetable.patterns(indexes)).map(pattern => [pattern.index, pattern]),
+  );
+
+  const boardingsAt = (stop: Stop): StationSchedule['boardings'] =>
+    stop.patterns
+      .flatMap(index => patterns.get(index) ?? [])
+      .flatMap(pattern => {
+        const route = itemAt(timetable.routes, pattern.route);
+        return boardingCalls(pattern, stop).map(call => ({ stop, route, pattern, call }));
+      });
+  return stations.map(station => ({ station, boardings: station.stops.flatMap(boardingsAt) }));
+}
+
+/** A station's timetable departures in a period, both ends included, in no order. */
+export function scheduledDepartures(
+  calendar: Calendar,
+  { boardings }: StationSchedule,
+  from: Instant,
+  to: Instant,
+): Departure[] {
+  const departures: Departure[] = [];
+  for (const { stop, route, pattern, call } of boardings) {
+    for (const run of runsUnderWay(calendar, pattern, from, to)) {
+      const scheduledAt = departureAt(run, call);
+      if (scheduledAt >= from && scheduledAt <= to) {
+        departures.push({
+          stop,
+          route,
+          direction: pattern.direction,
+          headsign: headsignAt(run, call),
+          platform: stop.platform,
+          scheduledAt,
+          estimatedAt: null,
+          runCall: { run, call },
+          liveTripId: null,
+        });
+      }
+    }
+  }
+  return departures;
+}
+
+/** A loop calls at a stop more than once. */
+function boardingCalls({ stops, canBoard }: Pattern, { index }: Stop): number[] {
+  const calls: number[] = [];
+  for (let call = stops.indexOf(index); call >= 0; call = stops.indexOf(index, call + 1)) {
+    if (canBoard[call]) {
+      calls.push(call);
+    }
+  }
+  return calls;
+}
