@@ -1,0 +1,33 @@
+import { Pacer } from '../../src/transit/Pacer';
+import { Planner } from '../../src/transit/planner/Planner';
+import type { SearchIndex } from '../../src/transit/search/SearchIndex';
+import { searchNames } from '../../src/transit/search/searchNames';
+import type { Timetable } from '../../src/transit/timetable/Timetable';
+import { answerDepartures, answerNearby } from './answerBoards';
+import { answerPlan } from './answerPlan';
+import type { AskRequest } from './requests';
+
+/** Answers requests with the code that the screens use. */
+export class Answerer {
+  private planner: Planner | undefined;
+  private searchIndex: SearchIndex | undefined;
+
+  constructor(private readonly timetable: Timetable) {}
+
+  async answer(request: AskRequest): Promise<object> {
+    switch (request.ask) {
+      case 'plan':
+        this.planner ??= await Planner.load(this.timetable, request.time, request.walkSpeedMps);
+        return answerPlan(this.planner, request);
+      case 'departures':
+        return answerDepartures(this.timetable, request);
+      case 'nearby':
+        return answerNearby(this.timetable, request);
+      case 'search': {
+        this.searchIndex ??= await this.timetable.readSearchIndex(new Pacer());
+        const results = await searchNames(this.timetable, this.searchIndex, request.text);
+        return { results: results.map(({ name, lat, lon }) => ({ name, lat, lon })) };
+      }
+    }
+  }
+}

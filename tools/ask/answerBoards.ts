@@ -1,0 +1,72 @@
+import { itemAt } from '../../src/transit/collections';
+import { buildBoard, expectedAt, filterBoard } from '../../src/transit/departures/board';
+import {
+  buildBoards,
+  filterBoards,
+  metresToStation,
+  NEARBY_DEPARTURES_PER_LINE,
+  readNearby,
+} from '../../src/transit/departures/nearby';
+import { readSchedules } from '../../src/transit/departures/schedule';
+import type { Departure } from '../../src/transit/departures/types';
+import { isoInstant } from '../../src/transit/time/units';
+import { tripNumberOf } from '../../src/transit/timetable/runs';
+import type { Timetable } from '../../src/transit/timetable/Timetable';
+import { DEFAULT_WALK_SPEED_MPS, walkMinutes } from '../../src/transit/walking';
+import type { Asked } from './requests';
+
+export async function answerDepartures(
+  timetable: Timetable,
+  request: Asked<'departures'>,
+): Promise<object> {
+  const [schedule] = await readSchedules(
+    timetable,
+    await timetable.stationsByStopId([request.stopId]),
+  );
+  if (!schedule) {
+    return { departures: [] };
+  }
+  const departures = filterBoard(buildBoard(timetable, schedule, request.time), request.filter)
+    .flatMap(line => line.departures)
+    .sort((a, b) => expectedAt(a) - expectedAt(b));
+  return { departures: await describeAll(timetable, departures) };
+}
+
+export async function answerNearby(
+  timetable: Timetable,
+  request: Asked<'nearby'>,
+): Promise<object> {
+  const boards = buildBoards(timetable, await readNearby(timetable, request), request.time);
+  const stations = filterBoards(boards, request.filter).map(
+    async ({ schedule: { station }, lines }) => ({
+      name: station.name,
+      stopIds: station.stops.map(stop => stop.id),
+      walkMinutes: walkMinutes(metresToStation(request, station), DEFAULT_WALK_SPEED_MPS),
+      departures: await describeAll(
+        timetable,
+        lines.flatMap(line => line.departures.slice(0, NEARBY_DEPARTURES_PER_LINE)),
+      ),
+    }),
+  );
+  return { stations: await Promise.all(stations) };
+}
+
+function describeAll(timetable: Timetable, departures: readonly Departure[]): Promise<object[]> {
+  return Promise.all(departures.map(departure => describe(timetable, departure)));
+}
+
+async function describe(timetable: Timetable, departure: Departure): Promise<object> {
+  const { runCall, estimatedAt } = departure;
+  return {
+    stopId: departure.stop.id,
+    routeId: departure.route.id,
+    tripId: runCall
+      ? itemAt(await timetable.tripNames([tripNumberOf(runCall.run)]), 0).id
+      : departure.liveTripId,
+    headsign: departure.headsign,
+    platform: departure.platform,
+    scheduledAt: isoInstant(departure.scheduledAt),
+    estimatedAt: estimatedAt === null ? null : isoInstant(estimatedAt),
+    status: estimatedAt === null ? 'scheduled' : 'live',
+  };
+}

@@ -1,0 +1,35 @@
+import { createInterface } from 'node:readline';
+import { program } from 'commander';
+import initSqlJs from 'sql.js';
+import * as v from 'valibot';
+import { openTimetable } from '../src/storage/package/openTimetable';
+import { Answerer } from './ask/Answerer';
+import { requestSchema } from './ask/requests';
+import { runCommand } from './cli/runCommand';
+import { validate } from './cli/validate';
+import { loadPackage } from './region/packageFolder';
+import { sqlJsDatabase } from './sqlite/sqlJsDatabase';
+
+program
+  .name('npm run region:ask --')
+  .description('Answers one JSON request a line from a built package. See docs/packages.md.')
+  .requiredOption('--id <id>', 'the region')
+  .requiredOption('--dir <folder>', 'the folder that region:build wrote')
+  .parse();
+
+const options = program.opts<{ id: string; dir: string }>();
+const lineSchema = v.pipe(v.string(), v.trim(), v.parseJson(), requestSchema);
+
+runCommand(async () => {
+  const { bytes } = await loadPackage(options.dir, options.id);
+  const answerer = new Answerer(await openTimetable(sqlJsDatabase(await initSqlJs(), bytes)));
+
+  let lineNumber = 0;
+  for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
+    lineNumber++;
+    if (line.trim() !== '') {
+      const answer = await answerer.answer(validate(`line ${lineNumber}`, lineSchema, line));
+      process.stdout.write(`${JSON.stringify(answer)}\n`);
+    }
+  }
+});
