@@ -1,0 +1,82 @@
+import { startPhone } from '../../__tests__/native/startPhone';
+
+const OPTIONS = { maxAgeSeconds: 60, timeoutSeconds: 10 };
+
+function setUp({ platform = 'ios', answers = {}, getCurrentPosition = () => {} }) {
+  const native = {
+    getCurrentPosition: jest.fn(getCurrentPosition),
+    requestAuthorization: jest.fn(async level => answers[level]),
+  };
+  const requestMultiplePermissions = async names =>
+    Object.fromEntries(names.map(name => [name, answers[name.split('.').pop()]]));
+  startPhone(platform, {
+    RNFusedLocation: native,
+    PermissionsAndroid: { requestMultiplePermissions },
+  });
+  return { native, locator: jest.requireActual('./locator').locator };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test.each([
+  ['granted', 'granted'],
+  ['denied', 'denied'],
+  ['disabled', 'denied'],
+  ['restricted', 'denied'],
+])('on iOS, "%s" means %s', async (whenInUse, permission) => {
+  const { locator } = setUp({ answers: { whenInUse } });
+  expect(await locator.requestPermission()).toBe(permission);
+});
+
+test.each([
+  ['granted', 'granted', 'granted'],
+  ['denied', 'granted', 'granted'],
+  ['never_ask_again', 'never_ask_again', 'denied'],
+])('on Android, precise "%s" with approximate "%s" means %s', async (fine, coarse, permission) => {
+  const answers = { ACCESS_FINE_LOCATION: fine, ACCESS_COARSE_LOCATION: coarse };
+  const { locator } = setUp({ platform: 'android', answers });
+  expect(await locator.requestPermission()).toBe(permission);
+});
+
+test('a fix comes with its accuracy', async () => {
+  const coords = { latitude: 40.75, longitude: -73.98, accuracy: 2000 };
+  const { locator } = setUp({ getCurrentPosition: (_, succeed) => succeed({ coords }) });
+  expect(await locator.locate(OPTIONS)).toEqual({
+    status: 'found',
+    position: { lat: 40.75, lon: -73.98 },
+    accuracyMetres: 2000,
+  });
+});
+
+test.each([
+  [1, 'denied'],
+  [2, 'noFix'],
+  [3, 'noFix'],
+  [5, 'noFix'],
+  [-1, 'noFix'],
+])('error code %i reads as %s', async (code, status) => {
+  const { locator } = setUp({ getCurrentPosition: (_, __, fail) => fail({ code }) });
+  expect(await locator.locate(OPTIONS)).toEqual({ status });
+});
+
+test('a phone that never answers gives no fix at the timeout', async () => {
+  const reading = setUp({}).locator.locate(OPTIONS);
+  jest.advanceTimersByTime(10_000);
+  expect(await reading).toEqual({ status: 'noFix' });
+});
+
+test('both limits reach the phone in milliseconds', () => {
+  const { locator, native } = setUp({});
+  locator.locate(OPTIONS);
+  const [options] = native.getCurrentPosition.mock.calls[0];
+  expect(options).toMatchObject({ maximumAge: 60_000, timeout: 10_000 });
+});
+
+test('locating asks the rider nothing', () => {
+  const { locator, native } = setUp({});
+  locator.locate(OPTIONS);
+  const [options] = native.getCurrentPosition.mock.calls[0];
+  expect(options).toMatchObject({ showLocationDialog: false, forceRequestLocation: true });
+  expect(native.requestAuthorization).not.toHaveBeenCalled();
+});
