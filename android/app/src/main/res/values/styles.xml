@@ -1,9 +1,13 @@
 <resources>
-
-    <!-- Base application theme. -->
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
-        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="android:windowBackground">@color/page</item>
+        <item name="colorAccent">@color/accent</item>
+        <!-- Fields draw their own frame, and AppCompat's underline can crash React Native. -->
+        <item name="android:editTextBackground">@android:color/transparent</item>
+        <item name="editTextBackground">@android:color/transparent</item>
     </style>
 
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:windowBackground">@drawable/launch_screen</item>
+    </style>
 </resources>
