@@ -1,5 +1,5 @@
 /** On a phone each pause costs about a frame, so slices are longer than one. */
-const SLICE_MILLISECONDS = 32;
+const SLICE_MILLISECONDS = 24;
 
 const ITEMS_PER_BREATH = 50;
 
@@ -11,6 +11,11 @@ export class CanceledError extends Error {
 
 export interface CancelSignal {
   readonly aborted: boolean;
+}
+
+interface Sliceable<Batch> {
+  length: number;
+  slice(start: number, end: number): Batch;
 }
 
 /** Lets long work share the JavaScript thread with the screen, and be canceled. */
@@ -41,7 +46,11 @@ export class Pacer {
   }
 
   /** Works through a list in batches, breathing after each. */
-  async inBatches<T>(items: readonly T[], size: number, work: (batch: T[]) => void): Promise<void> {
+  async inBatches<Batch>(
+    items: Sliceable<Batch>,
+    size: number,
+    work: (batch: Batch) => void,
+  ): Promise<void> {
     for (let start = 0; start < items.length; start += size) {
       work(items.slice(start, start + size));
       await this.breathe();

@@ -29,7 +29,7 @@ export const PACKAGE_SCHEMA = `
 `;
 
 /** Trip ids are deflated in blocks, so that naming one ride inflates only a few of them. */
-export const TRIP_NAMES_PER_BLOCK = 64;
+export const TRIP_NAMES_PER_BLOCK = 32;
 
 export const PATTERN_COLUMNS = [
   'stops',

@@ -38,12 +38,20 @@ export async function openTimetable(database: Database): Promise<Timetable> {
     throw new Error('The package is in a format that this version cannot read');
   }
 
-  const stopLabels = new IndexedTable(database, STOP_LABELS, toStopLabel);
-  const places = new IndexedTable(database, 'places', toPlace);
-  const patterns = new IndexedTable(database, 'patterns', toPattern);
-  const courses = new IndexedTable(database, 'courses', (row: DataRow) => decodeCourse(row.data));
-  const nameBlocks = new IndexedTable(database, 'trip_names', (row: DataRow) =>
-    decodeTripNames(row.data),
+  const stopLabels = new IndexedTable(database, STOP_LABELS, toStopLabel, 2000);
+  const places = new IndexedTable(database, 'places', toPlace, 2000);
+  const patterns = new IndexedTable(database, 'patterns', toPattern, Infinity);
+  const courses = new IndexedTable(
+    database,
+    'courses',
+    (row: DataRow) => decodeCourse(row.data),
+    100,
+  );
+  const nameBlocks = new IndexedTable(
+    database,
+    'trip_names',
+    (row: DataRow) => decodeTripNames(row.data),
+    1000,
   );
 
   const timetable: Timetable = {

@@ -15,7 +15,13 @@ import { LoadedNetwork } from './LoadedNetwork';
 import { mirrorCall } from './mirror';
 import type { Journey, Query, Ride, View } from './query';
 import { changeSeconds, trimWaits } from './trimWaits';
-import type { Itinerary, NoRouteCause, PlanOutcome, PlanRequest } from './types';
+import {
+  TRIP_LABELS,
+  type Itinerary,
+  type NoRouteCause,
+  type PlanOutcome,
+  type PlanRequest,
+} from './types';
 
 /** Plans trips from one region's package and nothing else. docs/planner.md explains how. */
 export class Planner {
@@ -59,7 +65,10 @@ export class Planner {
     }
 
     const itineraries: Itinerary[] = [];
-    for (const [journey, labels] of awardLabels(journeys)) {
+    for (const [journey, labels] of awardLabels(
+      journeys,
+      query.fastestOnly ? ['fastest'] : TRIP_LABELS,
+    )) {
       await pacer.breathe();
       const outline = this.outlineOf(journey, request, walks, query);
       itineraries.push(await buildItinerary(this.timetable, request, outline, labels));
@@ -69,7 +78,12 @@ export class Planner {
 
   /** Arrive by is the same search in the mirror, from the destination. */
   private async queryFor(request: PlanRequest, walks: EndWalks, pacer: Pacer): Promise<Query> {
-    const { time, notBefore = -Infinity, windowMinutes = DEFAULT_WINDOW_MINUTES } = request;
+    const {
+      time,
+      notBefore = -Infinity,
+      windowMinutes = DEFAULT_WINDOW_MINUTES,
+      fastestOnly = false,
+    } = request;
     const { forward, backward } = await this.loaded.viewsAround(time, request.walkSpeedMps, pacer);
     const isAllowed = this.timetable.routes.map(route =>
       modesOf(route).some(mode => request.modes.includes(mode)),
@@ -85,7 +99,8 @@ export class Planner {
         this.loaded.network.patterns.map(({ route }) => (isAllowed[route] ? 1 : 0)),
       ),
       horizonSeconds: HORIZON_SECONDS,
-      windowSeconds: windowMinutes * MINUTE,
+      windowSeconds: fastestOnly ? 0 : windowMinutes * MINUTE,
+      fastestOnly,
       stopSlots: this.loaded.stopSlots,
       cellSlots: this.loaded.cells.cellOf,
       pacer,
@@ -150,7 +165,7 @@ export class Planner {
     const { zone, firstDay, lastDay } = this.timetable.info;
     const day = localDay(zone, request.time);
     const wouldWorkWith = async (change: Partial<Query>): Promise<boolean> =>
-      (await findJourneys({ ...query, ...change, windowSeconds: 0 })).length > 0;
+      (await findJourneys({ ...query, ...change, windowSeconds: 0, fastestOnly: true })).length > 0;
 
     if (day < firstDay || day > lastDay) {
       return 'outsideTimetable';

@@ -9,44 +9,71 @@ export interface Label {
   previous: Label | null;
 }
 
-const EMPTY: readonly Label[] = [];
+/** A link in a stop's list of labels, newest first. */
+export interface BagEntry extends Label {
+  round: number;
+  older: BagEntry | undefined;
+}
 
 /** For each stop, the labels that no other beats on both time and walking: a Pareto set. */
 export class StopBags {
-  private readonly all = new Map<number, Label[]>();
-  private added = new Map<number, Label[]>();
+  /** By stop: the last round that gave it a label. */
+  readonly lastRounds: Uint8Array;
+  round = 1;
+  private readonly newest: (BagEntry | undefined)[];
+  private readonly touched: Int32Array;
+  private touchedCount = 0;
 
-  at(stop: number): readonly Label[] {
-    return this.all.get(stop) ?? EMPTY;
+  constructor(stopCount: number) {
+    this.lastRounds = new Uint8Array(stopCount);
+    this.newest = new Array<BagEntry | undefined>(stopCount);
+    this.touched = new Int32Array(stopCount);
   }
 
-  /** Whether the stop has a label that is at least as good. It never has more rides. */
-  beats(stop: number, seconds: number, walkSeconds: number): boolean {
-    for (const label of this.at(stop)) {
-      if (label.seconds <= seconds && label.walkSeconds <= walkSeconds) {
-        return true;
+  startRound(): void {
+    this.round++;
+    this.touchedCount = 0;
+  }
+
+  /** Keeps a label unless the stop has one as good, which never has more rides. */
+  offer(
+    stop: number,
+    seconds: number,
+    walkSeconds: number,
+    ride: Ride | null,
+    previous: Label | null,
+  ): void {
+    const { round } = this;
+    const older = this.lastRounds[stop] === 0 ? undefined : this.newest[stop];
+    for (let other = older; other; other = other.older) {
+      if (other.seconds <= seconds && other.walkSeconds <= walkSeconds) {
+        return;
       }
     }
-    return false;
+
+    const entry: BagEntry = { seconds, walkSeconds, ride, previous, round, older };
+    for (let kept = entry; kept.older;) {
+      if (seconds <= kept.older.seconds && walkSeconds <= kept.older.walkSeconds) {
+        kept.older = kept.older.older;
+      } else {
+        kept = kept.older;
+      }
+    }
+    this.newest[stop] = entry;
+    if (this.lastRounds[stop] !== round) {
+      this.lastRounds[stop] = round;
+      this.touched[this.touchedCount++] = stop;
+    }
   }
 
-  add(stop: number, label: Label): void {
-    this.all.set(stop, withLabel(this.all.get(stop), label));
-    this.added.set(stop, withLabel(this.added.get(stop), label));
+  /** The stops that have gained a label in this round. */
+  freshStops(): Int32Array {
+    return this.touched.subarray(0, this.touchedCount);
   }
 
-  /** The labels added since the last call, by stop. */
-  takeNew(): Map<number, Label[]> {
-    const { added } = this;
-    this.added = new Map();
-    return added;
+  forEachFresh(stop: number, visit: (label: Label, stop: number) => void): void {
+    for (let entry = this.newest[stop]; entry?.round === this.round; entry = entry.older) {
+      visit(entry, stop);
+    }
   }
-}
-
-function withLabel(bag: Label[] | undefined, label: Label): Label[] {
-  return bag
-    ? bag
-        .filter(old => old.seconds < label.seconds || old.walkSeconds < label.walkSeconds)
-        .concat(label)
-    : [label];
 }

@@ -1,8 +1,11 @@
-import { FORBIDDEN, forEachLineFrom } from './graph';
+import type { CostToGo } from './CostToGo';
+import { FORBIDDEN, forEachLineFrom, shortestOf } from './graph';
 import type { Journey, Query, Ride } from './query';
-import type { CostToGo } from './rounds';
 import { firstRunFrom } from './runLists';
 import { StopBags, type Label } from './StopBags';
+
+const LINES_PER_BREATH = 100;
+const STOPS_PER_BREATH = 200;
 
 /** What a trip must stay within, and what is known to lie ahead of each stop. */
 export interface Fence {
@@ -27,6 +30,7 @@ interface Rider {
  */
 export async function leastWalkingWithin(query: Query, fence: Fence): Promise<Journey | null> {
   const search = new WalkingSearch(query, fence);
+  search.walkFromOrigin();
   for (let ridesLeft = fence.rides - 1; ridesLeft >= 0; ridesLeft--) {
     await search.takeRides(ridesLeft);
     search.walkToDestination();
@@ -39,43 +43,46 @@ export async function leastWalkingWithin(query: Query, fence: Fence): Promise<Jo
 
 class WalkingSearch {
   best: Journey | null = null;
+  /** Falls to the best trip's walking as trips are found. */
   private walkBudget: number;
-  private readonly ready = new StopBags();
-  private readonly alighted = new StopBags();
+  private readonly ready: StopBags;
+  private readonly alighted: StopBags;
 
   constructor(
     private readonly query: Query,
     private readonly fence: Fence,
   ) {
     this.walkBudget = fence.walkSeconds;
-    const walkToGo = fence.walkToGo.alighted[fence.rides]!;
-    const timeToGo = fence.timeToGo.alighted[fence.rides]!;
-    for (const { stop, seconds } of query.firstWalks) {
-      if (
-        seconds + walkToGo[stop]! <= fence.walkSeconds &&
-        seconds + timeToGo[fence.timeToGo.slots[stop]!]! <= fence.seconds
-      ) {
-        this.ready.add(stop, { seconds, walkSeconds: seconds, ride: null, previous: null });
+    this.ready = new StopBags(query.ahead.map.stopCount);
+    this.alighted = new StopBags(query.ahead.map.stopCount);
+  }
+
+  walkFromOrigin(): void {
+    const { fence } = this;
+    const { costs: timeToGo, slots } = fence.timeToGo.onBoarding(fence.rides);
+    const walkAllowed = this.walkBudget - shortestOf(this.query.lastWalks);
+    for (const { stop, seconds } of this.query.firstWalks) {
+      if (seconds <= walkAllowed && seconds + timeToGo[slots[stop]!]! <= fence.seconds) {
+        this.ready.offer(stop, seconds, seconds, null, null);
       }
     }
   }
 
   async takeRides(ridesLeft: number): Promise<void> {
-    const boarders = this.ready.takeNew();
-    const scans: [line: number, firstCall: number][] = [];
-    forEachLineFrom(this.query.ahead.map, Array.from(boarders.keys()), (line, firstCall) => {
-      if (this.query.usable[line]) {
-        scans.push([line, firstCall]);
-      }
-    });
-    await this.query.pacer.map(scans, ([line, call]) =>
-      this.rideLine(line, call, boarders, ridesLeft),
+    const { ahead, usable, pacer } = this.query;
+    const scans: { line: number; firstCall: number }[] = [];
+    forEachLineFrom(ahead.map, this.ready.freshStops(), usable, (line, firstCall) =>
+      scans.push({ line, firstCall }),
+    );
+    this.alighted.startRound();
+    await pacer.inBatches(scans, LINES_PER_BREATH, batch =>
+      batch.forEach(({ line, firstCall }) => this.rideLine(line, firstCall, ridesLeft)),
     );
   }
 
   walkToDestination(): void {
     for (const last of this.query.lastWalks) {
-      for (const label of this.alighted.at(last.stop)) {
+      this.alighted.forEachFresh(last.stop, label => {
         const seconds = label.seconds + last.seconds;
         const walkSeconds = label.walkSeconds + last.seconds;
         const isBetter =
@@ -84,99 +91,108 @@ class WalkingSearch {
           this.best = { rides: ridesTo(label), seconds, walkSeconds };
           this.walkBudget = walkSeconds;
         }
-      }
+      });
     }
   }
 
   async makeChanges(ridesLeft: number): Promise<void> {
-    await this.query.pacer.map(Array.from(this.alighted.takeNew()), ([stop, labels]) =>
-      labels.forEach(label => this.changeFrom(stop, label, ridesLeft)),
+    const changeFrom = this.changeMaker(ridesLeft);
+    this.ready.startRound();
+    await this.query.pacer.inBatches(this.alighted.freshStops(), STOPS_PER_BREATH, stops =>
+      stops.forEach(stop => this.alighted.forEachFresh(stop, changeFrom)),
     );
   }
 
-  private rideLine(
-    line: number,
-    firstCall: number,
-    boarders: Map<number, Label[]>,
-    ridesLeft: number,
-  ): void {
-    const { stops, canBoard, canAlight, arrivals, departures } = this.query.ahead.map.lines[line]!;
-    const runs = this.query.ahead.runs[line]!;
-    const { start } = this.query;
-    const { walkBudget, fence } = this;
-    const walkToGo = fence.walkToGo.ready[ridesLeft]!;
-    const timeToGo = fence.timeToGo.ready[ridesLeft]!;
-    const { slots } = fence.timeToGo;
+  private rideLine(line: number, firstCall: number, ridesLeft: number): void {
+    const {
+      ready,
+      alighted,
+      fence,
+      walkBudget,
+      query: { ahead, start },
+    } = this;
+    const { stops, canBoard, canAlight, arrivals } = ahead.map.lines[line]!;
+    const { starts, rows } = ahead.runs[line]!;
+    const { costs: walkToGo, slots: walkSlots } = fence.walkToGo.onAlighting(ridesLeft);
+    const { costs: timeToGo, slots: timeSlots } = fence.timeToGo.onAlighting(ridesLeft);
     const callCount = stops.length;
     let riders: Rider[] = [];
 
     for (let call = firstCall; call < callCount; call++) {
       const stop = stops[call]!;
-      for (const { run, boardCall, from } of riders) {
-        const { walkSeconds } = from;
-        if (walkSeconds + walkToGo[stop]! <= walkBudget && canAlight[call]) {
-          const seconds = runs.starts[run]! + arrivals[runs.rows[run]! + call]! - start;
-          if (
-            seconds + timeToGo[slots[stop]!]! <= fence.seconds &&
-            !this.alighted.beats(stop, seconds, walkSeconds)
-          ) {
-            const ride = { line, run, boardCall, alightCall: call };
-            this.alighted.add(stop, { seconds, walkSeconds, ride, previous: from });
+      const walkAllowed = walkBudget - walkToGo[walkSlots[stop]!]!;
+      for (const rider of riders) {
+        if (rider.from.walkSeconds <= walkAllowed && canAlight[call]) {
+          const { run, boardCall, from } = rider;
+          const seconds = starts[run]! + arrivals[rows[run]! + call]! - start;
+          if (seconds + timeToGo[timeSlots[stop]!]! <= fence.seconds) {
+            alighted.offer(
+              stop,
+              seconds,
+              from.walkSeconds,
+              { line, run, boardCall, alightCall: call },
+              from,
+            );
           }
         }
       }
-      const waiting = boarders.get(stop);
-      if (waiting && canBoard[call]) {
-        for (const from of waiting) {
-          const run = firstRunFrom(
-            runs,
-            departures,
-            call,
-            start + from.seconds,
-            runs.starts.length,
-          );
-          if (run < runs.starts.length) {
-            riders = withRider(riders, { run, boardCall: call, from });
-          }
-        }
+      if (ready.lastRounds[stop] === ready.round && canBoard[call]) {
+        riders = this.board(riders, line, call);
       }
     }
   }
 
-  private changeFrom(stop: number, previous: Label, ridesLeft: number): void {
+  private board(onBoard: Rider[], line: number, call: number): Rider[] {
+    const { ahead, start } = this.query;
+    const { stops, departures } = ahead.map.lines[line]!;
+    const runs = ahead.runs[line]!;
+    let riders = onBoard;
+    this.ready.forEachFresh(stops[call]!, from => {
+      // An earlier run is earlier at every stop, so a newcomer is of use only on a run that comes
+      // before those of all riders who have walked as little.
+      let runToBeat = runs.starts.length;
+      for (const rider of riders) {
+        if (rider.from.walkSeconds <= from.walkSeconds && rider.run < runToBeat) {
+          runToBeat = rider.run;
+        }
+      }
+      const run = firstRunFrom(runs, departures, call, start + from.seconds, runToBeat);
+      if (run < runToBeat) {
+        riders = riders.filter(
+          rider => rider.run < run || rider.from.walkSeconds < from.walkSeconds,
+        );
+        riders.push({ run, boardCall: call, from });
+      }
+    });
+    return riders;
+  }
+
+  private changeMaker(ridesLeft: number): (from: Label, stop: number) => void {
+    const { ready, fence, walkBudget } = this;
     const { firsts, targets, walkSeconds: walks, costs } = this.query.ahead.changes;
-    const { walkBudget, fence } = this;
-    const walkToGo = fence.walkToGo.alighted[ridesLeft]!;
-    const timeToGo = fence.timeToGo.alighted[ridesLeft]!;
-    const { slots } = fence.timeToGo;
-    const end = firsts[stop + 1]!;
+    const { costs: walkToGo, slots: walkSlots } = fence.walkToGo.onBoarding(ridesLeft);
+    const { costs: timeToGo, slots: timeSlots } = fence.timeToGo.onBoarding(ridesLeft);
+    const walkAllowed = walkBudget - shortestOf(this.query.lastWalks);
 
-    for (let change = firsts[stop]!; change < end; change++) {
-      const walkSeconds = previous.walkSeconds + walks[change]!;
-      if (walkSeconds > walkBudget) {
-        break;
+    return (from, stop) => {
+      const end = firsts[stop + 1]!;
+      for (let change = firsts[stop]!; change < end; change++) {
+        const walkSeconds = from.walkSeconds + walks[change]!;
+        if (walkSeconds > walkAllowed) {
+          break;
+        }
+        const target = targets[change]!;
+        const seconds = from.seconds + costs[change]!;
+        if (
+          walkSeconds + walkToGo[walkSlots[target]!]! <= walkBudget &&
+          seconds + timeToGo[timeSlots[target]!]! <= fence.seconds &&
+          costs[change] !== FORBIDDEN
+        ) {
+          ready.offer(target, seconds, walkSeconds, null, from);
+        }
       }
-      const target = targets[change]!;
-      const seconds = previous.seconds + costs[change]!;
-      if (
-        walkSeconds + walkToGo[target]! <= walkBudget &&
-        seconds + timeToGo[slots[target]!]! <= fence.seconds &&
-        costs[change] !== FORBIDDEN &&
-        !this.ready.beats(target, seconds, walkSeconds)
-      ) {
-        this.ready.add(target, { seconds, walkSeconds, ride: null, previous });
-      }
-    }
+    };
   }
-}
-
-/** An earlier run is earlier at every stop, so riders compare by run and walking. */
-function withRider(riders: Rider[], newcomer: Rider): Rider[] {
-  const beats = (a: Rider, b: Rider): boolean =>
-    a.run <= b.run && a.from.walkSeconds <= b.from.walkSeconds;
-  return riders.some(rider => beats(rider, newcomer))
-    ? riders
-    : riders.filter(rider => !beats(newcomer, rider)).concat(newcomer);
 }
 
 function ridesTo(label: Label | null): Ride[] {

@@ -67,19 +67,19 @@ function addBothWays(
   nextFree: Column,
 ): void {
   const cost = Math.max(seconds, MIN_CHANGE_SECONDS);
-  const add = (from: number, to: number): void => {
-    const change = nextFree[from]!++;
-    targets[change] = to;
-    walkSeconds[change] = seconds;
-    costs[change] = cost;
-  };
+
   const count = southEnds.length;
   for (let footpath = 0; footpath < count; footpath++) {
     const south = southEnds[footpath]!;
     const north = northEnds[footpath]!;
-    add(south, north);
-    if (north !== south) {
-      add(north, south);
-    }
+    // For a stop's footpath to itself, these two are the same place.
+    const northward = nextFree[south]!;
+    const southward = nextFree[north]!;
+    nextFree[south] = northward + 1;
+    nextFree[north] = southward + 1;
+    targets[northward] = north;
+    targets[southward] = south;
+    walkSeconds[northward] = walkSeconds[southward] = seconds;
+    costs[northward] = costs[southward] = cost;
   }
 }

@@ -14,7 +14,7 @@ export function ifMissed(
 ): PlanRequest {
   const { name, lat, lon } = ride.from;
   const time = ride.depart + 1;
-  // With no window the planner looks for the fastest way alone.
+
   return {
     origin: { name, lat, lon },
     destination,
@@ -22,7 +22,7 @@ export function ifMissed(
     time,
     modes,
     walkSpeedMps,
-    windowMinutes: 0,
+    fastestOnly: true,
   };
 }
 

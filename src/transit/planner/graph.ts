@@ -9,6 +9,7 @@ export type Line = Pick<
 /** The lines of a network, by pattern index, and where each can be boarded. */
 export interface LineMap {
   lines: Line[];
+  stopCount: number;
   /** A stop's boardings lie from `firsts[stop]` up to `firsts[stop + 1]`. */
   firsts: Uint32Array;
   boardedLines: Uint32Array;
@@ -50,30 +51,39 @@ export function mapLines(lines: Line[], stopCount: number): LineMap {
     boardedLines[at] = line;
     boardedCalls[at] = call;
   });
-  return { lines, firsts, boardedLines, boardedCalls };
+  return { lines, stopCount, firsts, boardedLines, boardedCalls };
 }
 
-/** Visits each line that can be boarded at any of the stops, with the first such call. */
+/** Visits each usable line that can be boarded at any of the stops, with the first such call. */
 export function forEachLineFrom(
   { lines, firsts, boardedLines, boardedCalls }: LineMap,
-  stops: readonly number[],
+  stops: Int32Array,
+  usable: Uint8Array,
   visit: (line: number, firstCall: number) => void,
 ): void {
   const firstCalls = new Uint16Array(lines.length).fill(NOT_BOARDED);
-  for (const stop of stops) {
+  const queue = new Int32Array(lines.length);
+  const stopCount = stops.length;
+  let queued = 0;
+
+  for (let at = 0; at < stopCount; at++) {
+    const stop = stops[at]!;
     const end = firsts[stop + 1]!;
     for (let boarding = firsts[stop]!; boarding < end; boarding++) {
       const line = boardedLines[boarding]!;
       if (boardedCalls[boarding]! < firstCalls[line]!) {
+        if (firstCalls[line] === NOT_BOARDED && usable[line]) {
+          queue[queued++] = line;
+        }
         firstCalls[line] = boardedCalls[boarding]!;
       }
     }
   }
-  for (let line = 0; line < lines.length; line++) {
-    if (firstCalls[line] !== NOT_BOARDED) {
-      visit(line, firstCalls[line]!);
-    }
-  }
+  queue.subarray(0, queued).forEach(line => visit(line, firstCalls[line]!));
+}
+
+export function shortestOf(walks: readonly EndWalk[]): number {
+  return Math.min(...walks.map(({ seconds }) => seconds));
 }
 
 /** Where the change between two stops lies in `targets`. */

@@ -1,6 +1,6 @@
 import { groupBy } from '../collections';
 import { changesOf, type Journey } from './query';
-import { TRIP_LABELS, type TripLabel } from './types';
+import type { TripLabel } from './types';
 
 type Comparison = (a: Journey, b: Journey) => number;
 
@@ -15,8 +15,11 @@ const ORDER: Record<TripLabel, Comparison> = {
 };
 
 /** Gives each label to its best journey. Of equal journeys the first takes all, so they show once. */
-export function awardLabels(journeys: readonly Journey[]): Map<Journey, TripLabel[]> {
-  return groupBy(TRIP_LABELS, label =>
+export function awardLabels(
+  journeys: readonly Journey[],
+  labels: readonly TripLabel[],
+): Map<Journey, TripLabel[]> {
+  return groupBy(labels, label =>
     journeys.reduce((best, journey) => (ORDER[label](journey, best) < 0 ? journey : best)),
   );
 }

@@ -30,14 +30,9 @@ export function mirrorLine(line: Line): Line {
 export function mirrorRuns({ starts, rows }: RunList, line: Line): RunList {
   const lastRow = line.arrivals.length - line.stops.length;
   return {
-    starts: starts.map(start => mirrorStart(start, line)).reverse(),
+    starts: starts.map(start => -start - line.longestSeconds).reverse(),
     rows: rows.map(row => lastRow - row).reverse(),
   };
-}
-
-/** This and `mirrorCall` undo themselves when applied twice. */
-export function mirrorStart(start: number, line: Line): number {
-  return -start - line.longestSeconds;
 }
 
 export function mirrorCall(call: number, line: Line): number {

@@ -1,7 +1,7 @@
 import type { Pacer } from '../Pacer';
 import type { Column } from '../timetable/types';
 import type { Changes, EndWalk, LineMap } from './graph';
-import type { RunList } from './runLists';
+import { firstRunFrom, type RunList } from './runLists';
 
 /** The network in one direction of time, for some days and one walking speed. */
 export interface View {
@@ -25,6 +25,7 @@ export interface Query {
   usable: Uint8Array;
   horizonSeconds: number;
   windowSeconds: number;
+  fastestOnly: boolean;
   /** By stop: its own index, and its cell's in the sketch. */
   stopSlots: Column;
   cellSlots: Column;
@@ -45,6 +46,25 @@ export interface Journey {
   /** From the query's start to the arrival. */
   seconds: number;
   walkSeconds: number;
+}
+
+/** The same query with a nearer horizon, and only the lines that have a run under way before it. */
+export function narrowedTo(query: Query, seconds: number): Query {
+  const { map, runs } = query.ahead;
+  const horizonSeconds = Math.min(seconds, query.horizonSeconds);
+  const usable = query.usable.map((isUsable, line) => {
+    const { departures, longestSeconds } = map.lines[line]!;
+    const { starts } = runs[line]!;
+    const first = firstRunFrom(
+      runs[line]!,
+      departures,
+      0,
+      query.start - longestSeconds,
+      starts.length,
+    );
+    return first < starts.length && starts[first]! <= query.start + horizonSeconds ? isUsable : 0;
+  });
+  return { ...query, horizonSeconds, usable };
 }
 
 export function changesOf({ rides }: Journey): number {

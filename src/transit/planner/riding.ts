@@ -1,7 +1,7 @@
 import type { Instant } from '../time/units';
 import type { Line } from './graph';
-import { UNREACHED, type Round } from './rounds';
 import { firstRunFrom, type RunList } from './runLists';
+import { UNREACHED, type StopCosts } from './StopCosts';
 
 /** Rides a line by its timetable. A cost is the seconds since the search's start. */
 export function rideByTimetable(
@@ -9,11 +9,16 @@ export function rideByTimetable(
   runs: RunList,
   searchStart: Instant,
   firstCall: number,
-  { boardable, alighted, before, improved }: Round,
+  boardable: Int32Array,
+  alighted: StopCosts,
 ): void {
   const { starts, rows } = runs;
+  const earliest = alighted.current;
   const callCount = stops.length;
+  // Metro turns each use of an import into a call, which this loop cannot afford.
   const unreached = UNREACHED;
+
+  // Until a run is boarded, the rider is on one that comes after all others and never arrives.
   let run = starts.length;
   let runStart = unreached;
   let row = 0;
@@ -21,16 +26,12 @@ export function rideByTimetable(
   for (let call = firstCall; call < callCount; call++) {
     const stop = stops[call]!;
     const arrival = runStart + arrivals[row + call]!;
-    if (arrival < alighted[stop]! && canAlight[call]) {
-      if (alighted[stop] === before[stop]) {
-        improved.push(stop);
-      }
-      alighted[stop] = arrival;
+    if (arrival < earliest[stop]! && canAlight[call]) {
+      alighted.lower(stop, arrival);
     }
 
-    const readyAfter = boardable[stop]!;
-    if (readyAfter < unreached && run > 0) {
-      const readyAt = searchStart + readyAfter;
+    if (boardable[stop]! < unreached && run > 0) {
+      const readyAt = searchStart + boardable[stop]!;
       const catchesEarlierRun = starts[run - 1]! + departures[rows[run - 1]! + call]! >= readyAt;
       if (catchesEarlierRun && canBoard[call]) {
         run = firstRunFrom(runs, departures, call, readyAt, run - 1);
@@ -46,8 +47,10 @@ export function rideWithoutWaiting(
   { stops, canBoard, canAlight }: Line,
   { arrivals, departures }: Pick<Line, 'arrivals' | 'departures'>,
   firstCall: number,
-  { boardable, alighted, before, improved }: Round,
+  boardable: Int32Array,
+  alighted: StopCosts,
 ): void {
+  const least = alighted.current;
   const callCount = stops.length;
   let costAtLineStart = UNREACHED;
 
@@ -56,16 +59,13 @@ export function rideWithoutWaiting(
     let cost = costAtLineStart + arrivals[call]!;
 
     const boardingCost = boardable[stop]!;
-    if (boardingCost < UNREACHED && canBoard[call]) {
-      costAtLineStart = Math.min(costAtLineStart, boardingCost - departures[call]!);
+    if (boardingCost < costAtLineStart + departures[call]! && canBoard[call]) {
+      costAtLineStart = boardingCost - departures[call]!;
       // A call can stand for several stops, so a ride may end at the call where it began.
-      cost = Math.min(cost, boardingCost);
+      cost = boardingCost < cost ? boardingCost : cost;
     }
-    if (cost < alighted[stop]! && canAlight[call]) {
-      if (alighted[stop] === before[stop]) {
-        improved.push(stop);
-      }
-      alighted[stop] = cost;
+    if (cost < least[stop]! && canAlight[call]) {
+      alighted.lower(stop, cost);
     }
   }
 }

@@ -19,6 +19,8 @@ export interface PlanRequest {
   /** Arrive by offers no trip that leaves before this. */
   notBefore?: Instant;
   windowMinutes?: number;
+  /** Skips the search for the other two options. */
+  fastestOnly?: boolean;
 }
 
 export const TRIP_LABELS = ['fastest', 'fewestChanges', 'leastWalking'] as const;
