@@ -2,7 +2,7 @@ import { lastOf, uniqueBy } from '../collections';
 import type { LiveCall } from '../live/types';
 import type { Instant } from '../time/units';
 import { departureAt, isSameRun } from '../timetable/runs';
-import type { Station } from '../timetable/types';
+import type { Route, Station } from '../timetable/types';
 import type { Departure, RunCall } from './types';
 
 /** A prediction that has gone stale is as good as none; what is known to be gone stays gone. */
@@ -27,11 +27,11 @@ export function mergeLive(
   const voidUntil = lastLiveTimes(calls);
 
   const stillScheduled = scheduled.filter(
-    ({ stop, route, scheduledAt, runCall }) =>
+    ({ stop, route, direction, scheduledAt, runCall }) =>
       runCall &&
       !tracked.has(twinKey(runCall)) &&
       !canceled.some(({ run, call }) => call === runCall.call && isSameRun(run, runCall.run)) &&
-      scheduledAt > (voidUntil.get(`${route.id} ${stop.id}`) ?? 0),
+      scheduledAt > (voidUntil.get(wayKey(route, direction, stop.id)) ?? 0),
   );
   const live = calls.flatMap(call => liveDeparture(call, station) ?? []);
   return withoutTwins([...live, ...stillScheduled]);
@@ -49,12 +49,17 @@ function twinKey({ run, call }: RunCall): string {
   return `${route} ${stops[call] ?? ''} ${departureAt(run, call)} ${lastOf(stops)}`;
 }
 
-/** By line and stop, how far ahead a feed that lists every train has spoken. */
+/** Both of a line's directions can share a stop, and a feed can see further in one of them. */
+function wayKey(route: Route, direction: number | null, stopId: string): string {
+  return `${route.id} ${direction ?? ''} ${stopId}`;
+}
+
+/** By line, direction and stop, how far ahead a feed that lists every train has spoken. */
 function lastLiveTimes(calls: readonly LiveCall[]): Map<string, Instant> {
   const times = new Map<string, Instant>();
-  for (const { route, stopId, departureAt: time, replacesTimetable } of calls) {
+  for (const { route, direction, stopId, departureAt: time, replacesTimetable } of calls) {
     if (replacesTimetable && time !== null) {
-      const key = `${route.id} ${stopId}`;
+      const key = wayKey(route, direction, stopId);
       times.set(key, Math.max(time, times.get(key) ?? 0));
     }
   }

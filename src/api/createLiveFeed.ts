@@ -1,0 +1,58 @@
+import { unique } from '../transit/collections';
+import { collapseAlerts } from '../transit/live/collapseAlerts';
+import { coverageOf } from '../transit/live/coverage';
+import type { FeedContext } from '../transit/live/FeedContext';
+import { StationFinder } from '../transit/live/StationFinder';
+import { Pacer } from '../transit/Pacer';
+import { knownSources, type LiveSource } from '../transit/region/liveSource';
+import type { Timetable } from '../transit/timetable/Timetable';
+import { AlertFeed } from './live/AlertFeed';
+import { DepartureService } from './live/DepartureService';
+import type { LiveServices } from './live/Endpoint';
+import { FeedDirectory } from './live/FeedDirectory';
+import { feedRequest } from './live/feedRequest';
+import { WorkQueue } from './live/WorkQueue';
+import type { LiveAlerts, LiveFeed } from './LiveFeed';
+
+/** Make one for each open package and share it: it holds the operators' last answers. */
+export function createLiveFeed(timetable: Timetable, services: LiveServices): LiveFeed {
+  const { region, calendar, liveSources } = timetable.info;
+  const pacer = new Pacer();
+  const queue = new WorkQueue();
+  const stations = new StationFinder(timetable, pacer);
+  const sources = knownSources(liveSources);
+
+  const contextsFor = (provides: LiveSource['provides']): FeedContext[] =>
+    sources
+      .filter(source => source.provides === provides)
+      .map(source => {
+        const coverage = coverageOf(source, timetable.routes);
+        return { source, coverage, timetable, stations, pacer };
+      });
+
+  const departureContexts = region.liveSupport === 'live' ? contextsFor('departures') : [];
+  const directory = new FeedDirectory(departureContexts, services, queue);
+  const departures = new DepartureService(calendar, stations, directory, services.clock, queue);
+
+  const alertFeeds = (region.alertsSupported ? contextsFor('alerts') : []).flatMap(context => {
+    const request = feedRequest(context.source, services.config.feedSettings);
+    return request ? [new AlertFeed(context, request, services, queue)] : [];
+  });
+
+  return {
+    getDepartures: (stopIds, options) => departures.get(stopIds, options),
+    heldDepartures: stopIds => departures.held(stopIds),
+    getAlerts: routeIds => gatherAlerts(alertFeeds, new Set(routeIds)),
+  };
+}
+
+async function gatherAlerts(
+  feeds: readonly AlertFeed[],
+  routeIds: ReadonlySet<string>,
+): Promise<LiveAlerts> {
+  const answers = await Promise.all(feeds.map(feed => feed.get(routeIds)));
+  return {
+    alerts: collapseAlerts(answers.flatMap(answer => answer.alerts)),
+    unansweredRouteIds: unique(answers.flatMap(answer => answer.unansweredRouteIds)),
+  };
+}

@@ -1,0 +1,159 @@
+import type Pbf from 'pbf';
+import type {
+  StopEvent,
+  StopUpdate,
+  TripDescriptor,
+  TripUpdate,
+} from '../../transit/live/tripUpdate';
+import type { Pacer } from '../../transit/Pacer';
+import { DAY, HOUR, MINUTE, parseDay } from '../../transit/time/units';
+import { readInstant, readMessage, readText } from './fields';
+import { readFeedMessage, type FeedMessage } from './readFeedMessage';
+
+const TRIP_UPDATE_FIELD = 3;
+
+const TRIP_RELATIONSHIPS: Partial<Record<number, TripDescriptor['relationship']>> = {
+  1: 'added',
+  2: 'unscheduled',
+  3: 'canceled',
+  5: 'replacement',
+  6: 'duplicated',
+  7: 'deleted',
+  8: 'new',
+};
+
+const STOP_RELATIONSHIPS: Partial<Record<number, StopUpdate['relationship']>> = {
+  1: 'skipped',
+  2: 'noData',
+};
+
+export function readTripUpdates(bytes: Uint8Array, pacer: Pacer): Promise<FeedMessage<TripUpdate>> {
+  return readFeedMessage(bytes, TRIP_UPDATE_FIELD, readTripUpdate, pacer);
+}
+
+function readTripUpdate(pbf: Pbf, entityId: string): TripUpdate {
+  const start = pbf.pos;
+  let stopUpdates: StopUpdate[] | undefined;
+  return readMessage<TripUpdate>(pbf, readTripUpdateField, {
+    entityId,
+    trip: {
+      tripId: '',
+      routeId: '',
+      direction: null,
+      startDay: null,
+      startSeconds: null,
+      relationship: 'scheduled',
+    },
+    copy: null,
+    measuredAt: null,
+    delay: null,
+    stopUpdates: () => (stopUpdates ??= readStopUpdates(pbf, start)),
+  });
+}
+
+function readTripUpdateField(field: number, update: TripUpdate, pbf: Pbf): void {
+  if (field === 1) {
+    readMessage(pbf, readDescriptorField, update.trip);
+  } else if (field === 4) {
+    update.measuredAt = readInstant(pbf);
+  } else if (field === 5) {
+    update.delay = readDelay(pbf);
+  } else if (field === 6) {
+    update.copy = readMessage(pbf, readCopyField, {
+      tripId: '',
+      startDay: null,
+      startSeconds: null,
+    });
+  }
+}
+
+function readDescriptorField(field: number, trip: TripDescriptor, pbf: Pbf): void {
+  if (field === 1) {
+    trip.tripId = readText(pbf);
+  } else if (field === 2) {
+    trip.startSeconds = readTimeOfDay(pbf);
+  } else if (field === 3) {
+    trip.startDay = parseDay(readText(pbf));
+  } else if (field === 4) {
+    trip.relationship = TRIP_RELATIONSHIPS[pbf.readVarint()] ?? 'scheduled';
+  } else if (field === 5) {
+    trip.routeId = readText(pbf);
+  } else if (field === 6) {
+    trip.direction = pbf.readVarint();
+  }
+}
+
+function readCopyField(field: number, copy: NonNullable<TripUpdate['copy']>, pbf: Pbf): void {
+  if (field === 1) {
+    copy.tripId = readText(pbf);
+  } else if (field === 2) {
+    copy.startDay = parseDay(readText(pbf));
+  } else if (field === 3) {
+    copy.startSeconds = readTimeOfDay(pbf);
+  }
+}
+
+/** Damage that shows only now costs one trip its predictions, and leaves the others alone. */
+function readStopUpdates(pbf: Pbf, tripUpdateStart: number): StopUpdate[] {
+  pbf.pos = tripUpdateStart;
+  try {
+    return readMessage<StopUpdate[]>(pbf, collectStopUpdate, []);
+  } catch {
+    return [];
+  }
+}
+
+function collectStopUpdate(field: number, updates: StopUpdate[], pbf: Pbf): void {
+  if (field === 2) {
+    updates.push(
+      readMessage<StopUpdate>(pbf, readStopUpdateField, {
+        stopId: '',
+        sequence: null,
+        arrival: null,
+        departure: null,
+        relationship: 'scheduled',
+        assignedStopId: '',
+      }),
+    );
+  }
+}
+
+function readStopUpdateField(field: number, update: StopUpdate, pbf: Pbf): void {
+  if (field === 1) {
+    update.sequence = pbf.readVarint();
+  } else if (field === 2) {
+    update.arrival = readMessage(pbf, readEventField, { time: null, delay: null });
+  } else if (field === 3) {
+    update.departure = readMessage(pbf, readEventField, { time: null, delay: null });
+  } else if (field === 4) {
+    update.stopId = readText(pbf);
+  } else if (field === 5) {
+    update.relationship = STOP_RELATIONSHIPS[pbf.readVarint()] ?? 'scheduled';
+  } else if (field === 6) {
+    readMessage(pbf, readStopPropertyField, update);
+  }
+}
+
+function readStopPropertyField(field: number, update: StopUpdate, pbf: Pbf): void {
+  if (field === 1) {
+    update.assignedStopId = readText(pbf);
+  }
+}
+
+function readEventField(field: number, event: StopEvent, pbf: Pbf): void {
+  if (field === 1) {
+    event.delay = readDelay(pbf);
+  } else if (field === 2) {
+    event.time = readInstant(pbf);
+  }
+}
+
+function readDelay(pbf: Pbf): number | null {
+  const seconds = pbf.readVarint(true);
+  return Math.abs(seconds) < DAY ? seconds : null;
+}
+
+function readTimeOfDay(pbf: Pbf): number | null {
+  const parts = /^(\d{1,3}):(\d\d):(\d\d)$/.exec(readText(pbf));
+  return parts && Number(parts[1]) * HOUR + Number(parts[2]) * MINUTE + Number(parts[3]);
+}

@@ -1,0 +1,53 @@
+import type { HttpRequest } from '../../services/Http';
+import type { FeedContext } from '../../transit/live/FeedContext';
+import { LIVE_SECONDS } from '../../transit/live/liveWindow';
+import type { LiveCall } from '../../transit/live/types';
+import type { Visit } from '../../transit/live/visits';
+import type { Instant } from '../../transit/time/units';
+import type { Station } from '../../transit/timetable/types';
+import type { DepartureAdapter, DepartureSnapshot } from './adapter';
+import { Endpoint, type LiveServices } from './Endpoint';
+import type { WorkQueue } from './WorkQueue';
+
+/** One address of live times, with its last good answer and what has been matched from that. */
+export class DepartureFeed {
+  readonly endpoint: Endpoint;
+  /** Whether the address gives away which stop is wanted. */
+  readonly namesStop: boolean;
+  private held: { snapshot: DepartureSnapshot; calls: Map<Station, LiveCall[]> } | null = null;
+
+  constructor(
+    { read, pathFor }: DepartureAdapter,
+    context: FeedContext,
+    request: HttpRequest,
+    services: LiveServices,
+    queue: WorkQueue,
+  ) {
+    const receive = async (body: Uint8Array, fetchedAt: Instant): Promise<void> =>
+      this.keep(await queue.run(() => read(body, context, fetchedAt)), fetchedAt);
+    this.endpoint = new Endpoint(services, request, receive, context.source.refreshSeconds);
+    this.namesStop = pathFor !== undefined;
+  }
+
+  isLive(now: Instant): boolean {
+    return this.held !== null && Math.abs(now - this.held.snapshot.madeAt) <= LIVE_SECONDS;
+  }
+
+  async heldCalls(station: Station, visits: readonly Visit[]): Promise<LiveCall[]> {
+    if (!this.held) {
+      return [];
+    }
+    const { snapshot, calls } = this.held;
+    const matched = calls.get(station) ?? (await snapshot.callsAt(station, visits));
+    calls.set(station, matched);
+    return matched;
+  }
+
+  /** Operators' servers now and then hand out an empty file, or an older one than before. */
+  private keep(snapshot: DepartureSnapshot, now: Instant): void {
+    const isOlder = this.isLive(now) && snapshot.madeAt < (this.held?.snapshot.madeAt ?? 0);
+    if (!snapshot.isEmpty && !isOlder) {
+      this.held = { snapshot, calls: new Map() };
+    }
+  }
+}

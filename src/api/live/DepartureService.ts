@@ -1,0 +1,89 @@
+import { groupBy } from '../../transit/collections';
+import type { StationFinder } from '../../transit/live/StationFinder';
+import type { LiveCall } from '../../transit/live/types';
+import type { Visit } from '../../transit/live/visits';
+import { MINUTE, type Instant } from '../../transit/time/units';
+import { departureAt, runsUnderWay } from '../../transit/timetable/runs';
+import type { Calendar } from '../../transit/timetable/types';
+import type { DepartureOptions, FeedTrouble, LiveDepartures } from '../LiveFeed';
+import type { DepartureFeed } from './DepartureFeed';
+import type { LiveServices } from './Endpoint';
+import type { FeedDirectory, StationFeed } from './FeedDirectory';
+import type { WorkQueue } from './WorkQueue';
+
+/** Two screens that refresh twice a minute stay well under London's 50 requests a minute. */
+const MAX_STOP_REQUESTS = 8;
+
+/** Any working feed has a train that is on its way and this near. */
+const DUE_SOON_SECONDS = 15 * MINUTE;
+
+/** Gathers live times for some stops from all of the feeds that serve them. */
+export class DepartureService {
+  constructor(
+    private readonly calendar: Calendar,
+    private readonly stations: StationFinder,
+    private readonly directory: FeedDirectory,
+    private readonly clock: LiveServices['clock'],
+    private readonly queue: WorkQueue,
+  ) {}
+
+  async get(
+    stopIds: readonly string[],
+    { undisclosed = [] }: DepartureOptions = {},
+  ): Promise<LiveDepartures> {
+    const asked = new Set(stopIds);
+    const serving = groupBy(
+      (await this.feedsOf(stopIds)).filter(({ visits }) =>
+        visits.some(({ stop }) => asked.has(stop.id)),
+      ),
+      ({ feed }) => feed,
+    );
+    const secret = new Set((await this.feedsOf(undisclosed)).map(({ feed }) => feed));
+    const whole = Array.from(serving).filter(([feed]) => !feed.namesStop);
+    const byStop = Array.from(serving).filter(([feed]) => feed.namesStop && !secret.has(feed));
+
+    const troubles = await Promise.all(
+      [...whole, ...byStop.slice(0, MAX_STOP_REQUESTS)].map(([feed, served]) =>
+        this.refresh(feed, served),
+      ),
+    );
+    return {
+      calls: await this.held(stopIds),
+      trouble: troubles.includes('offline') ? 'offline' : (troubles.find(Boolean) ?? null),
+    };
+  }
+
+  async held(stopIds: readonly string[]): Promise<LiveCall[]> {
+    const asked = new Set(stopIds);
+    const feeds = await this.feedsOf(stopIds);
+    return this.queue.run(async () => {
+      const calls: LiveCall[][] = [];
+      for (const { feed, station, visits } of feeds) {
+        calls.push(await feed.heldCalls(station, visits));
+      }
+      return calls.flat().filter(call => asked.has(call.stopId));
+    });
+  }
+
+  private feedsOf(stopIds: readonly string[]): Promise<StationFeed[]> {
+    return this.queue.run(async () => this.directory.feedsOf(await this.stations.find(stopIds)));
+  }
+
+  /** An empty or frozen feed is trouble only while trains are running: at night it is the truth. */
+  private async refresh(feed: DepartureFeed, served: StationFeed[]): Promise<FeedTrouble | null> {
+    const trouble = await feed.endpoint.refresh();
+    const now = this.clock.now();
+    if (trouble || feed.isLive(now)) {
+      return trouble;
+    }
+    const visits = served.flatMap(station => station.visits);
+    return visits.some(visit => this.isDueSoon(visit, now)) ? 'offline' : null;
+  }
+
+  private isDueSoon({ pattern, call }: Visit, now: Instant): boolean {
+    return runsUnderWay(this.calendar, pattern, now, now).some(run => {
+      const wait = departureAt(run, call) - now;
+      return wait >= 0 && wait <= DUE_SOON_SECONDS;
+    });
+  }
+}

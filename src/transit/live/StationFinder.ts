@@ -1,0 +1,37 @@
+import { chunks, unique } from '../collections';
+import type { Pacer } from '../Pacer';
+import type { Timetable } from '../timetable/Timetable';
+import type { Station } from '../timetable/types';
+
+const IDS_PER_BREATH = 300;
+
+/** Finds stations by their stops' ids, asking the package about each id only once. */
+export class StationFinder {
+  private readonly byStopId = new Map<string, Station | null>();
+
+  constructor(
+    private readonly timetable: Timetable,
+    private readonly pacer: Pacer,
+  ) {}
+
+  /** In the order asked. Unknown ids are passed over. */
+  async find(stopIds: readonly string[]): Promise<Station[]> {
+    const unread = unique(stopIds).filter(id => !this.byStopId.has(id));
+    for (const ids of chunks(unread, IDS_PER_BREATH)) {
+      const stations = await this.timetable.stationsByStopId(ids);
+      ids.forEach(id => this.remember(id, null));
+      for (const station of stations) {
+        for (const { id, parentStationId } of station.stops) {
+          this.remember(id, station);
+          this.remember(parentStationId ?? id, station);
+        }
+      }
+      await this.pacer.breathe();
+    }
+    return unique(stopIds.flatMap(id => this.byStopId.get(id) ?? []));
+  }
+
+  private remember(id: string, station: Station | null): void {
+    this.byStopId.set(id, this.byStopId.get(id) ?? station);
+  }
+}

@@ -1,0 +1,90 @@
+import { MINUTE, type Instant } from '../time/units';
+import { arrivalAt, departureAt, type Run } from '../timetable/runs';
+import type { StopEvent, StopUpdate } from './tripUpdate';
+import type { LiveCall } from './types';
+
+/** A run, and what a feed says about its calls. */
+export interface TrackedRun {
+  run: Run;
+  updates: ReadonlyMap<number, StopUpdate>;
+  /** Holds until the first call with a word of its own. */
+  tripDelay: number | null;
+  /** False where the timetable's times are only a guide. */
+  usesDelays: boolean;
+  /** The feed lists every call still to come, so one that it leaves out is not made. */
+  isWholeJourney: boolean;
+}
+
+export type Prediction = Pick<LiveCall, 'status' | 'arrivalAt' | 'departureAt'>;
+
+export const CANCELED: Prediction = { status: 'canceled', arrivalAt: null, departureAt: null };
+export const PASSED: Prediction = { status: 'passed', arrivalAt: null, departureAt: null };
+
+/** A train can leave this much early and still be on time at its next stop. */
+const EARLY_START_SECONDS = MINUTE;
+
+interface Delays {
+  arrival: number;
+  departure: number;
+}
+
+/** Null where the feed says nothing, so that the timetable stands. */
+export function predictCall(tracked: TrackedRun, call: number, now: Instant): Prediction | null {
+  const update = tracked.updates.get(call);
+  if (!update && isBehindTrain(tracked, call, now)) {
+    return PASSED;
+  }
+  if (update ? update.relationship === 'skipped' : tracked.isWholeJourney) {
+    return CANCELED;
+  }
+
+  const delays = delaysAt(tracked, call) ?? delaysCarriedTo(tracked, call);
+  if (!delays) {
+    return null;
+  }
+  const departure = departureAt(tracked.run, call) + delays.departure;
+  const arrival = Math.min(arrivalAt(tracked.run, call) + delays.arrival, departure);
+  return { status: 'live', arrivalAt: arrival, departureAt: departure };
+}
+
+/** Feeds drop the calls that a train has made, but some also start at a stop far ahead of it. */
+function isBehindTrain(tracked: TrackedRun, call: number, now: Instant): boolean {
+  const first = Math.min(...tracked.updates.keys());
+  const delays = call < first ? delaysAt(tracked, first) : null;
+  return (
+    delays !== null &&
+    departureAt(tracked.run, call) + Math.min(delays.arrival, 0) <= now + EARLY_START_SECONDS
+  );
+}
+
+/** A delay carries forward, past skipped calls, until a call that has no data. */
+function delaysCarriedTo(tracked: TrackedRun, call: number): Delays | null {
+  for (let earlier = call; earlier >= 0; earlier--) {
+    if (tracked.updates.get(earlier)?.relationship === 'noData') {
+      return null;
+    }
+    const delays = delaysAt(tracked, earlier);
+    if (delays) {
+      return { arrival: delays.departure, departure: delays.departure };
+    }
+  }
+  const { tripDelay, usesDelays } = tracked;
+  return tripDelay !== null && usesDelays ? { arrival: tripDelay, departure: tripDelay } : null;
+}
+
+function delaysAt({ run, updates, usesDelays }: TrackedRun, call: number): Delays | null {
+  const update = updates.get(call);
+  if (update?.relationship !== 'scheduled') {
+    return null;
+  }
+  const arrival = delayOf(update.arrival, arrivalAt(run, call), usesDelays);
+  const departure = delayOf(update.departure, departureAt(run, call), usesDelays) ?? arrival;
+  return departure === null ? null : { arrival: arrival ?? departure, departure };
+}
+
+function delayOf(event: StopEvent | null, due: Instant, usesDelays: boolean): number | null {
+  if (event && event.time !== null) {
+    return event.time - due;
+  }
+  return event && usesDelays ? event.delay : null;
+}

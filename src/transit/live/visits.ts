@@ -1,0 +1,60 @@
+import { itemAt, minBy, unique } from '../collections';
+import type { Timetable } from '../timetable/Timetable';
+import type { Pattern, Route, Station, Stop, StopLabel } from '../timetable/types';
+
+/** A pattern's call at a stop, whether or not riders can board there. */
+export interface Visit {
+  stop: Stop;
+  route: Route;
+  pattern: Pattern;
+  call: number;
+}
+
+/** How the timetable's trains get from a stop to a destination. */
+export interface Way {
+  visit: Visit;
+  destination: StopLabel;
+}
+
+export async function readVisits(timetable: Timetable, { stops }: Station): Promise<Visit[]> {
+  const visits: Visit[] = [];
+  for (const pattern of await timetable.patterns(unique(stops.flatMap(stop => stop.patterns)))) {
+    const route = itemAt(timetable.routes, pattern.route);
+    for (const stop of stops.filter(({ patterns }) => patterns.includes(pattern.index))) {
+      let call = pattern.stops.indexOf(stop.index);
+      for (; call >= 0; call = pattern.stops.indexOf(stop.index, call + 1)) {
+        visits.push({ stop, route, pattern, call });
+      }
+    }
+  }
+  return visits;
+}
+
+/** The visit that reaches a destination in the fewest calls. */
+export async function findWay(
+  timetable: Timetable,
+  visits: readonly Visit[],
+  isDestination: (stop: StopLabel) => boolean,
+): Promise<Way | undefined> {
+  const ways: (Way & { calls: number })[] = [];
+  for (const visit of visits) {
+    const onward = await timetable.stopLabels(
+      Array.from(visit.pattern.stops.slice(visit.call + 1)),
+    );
+    const calls = onward.findIndex(isDestination);
+    if (calls >= 0) {
+      ways.push({ visit, destination: itemAt(onward, calls), calls });
+    }
+  }
+  return minBy(ways, way => way.calls);
+}
+
+/** Null unless all of the visits go one way. */
+export function sharedDirection(visits: readonly Visit[]): number | null {
+  const [direction = null, ...others] = unique(visits.map(({ pattern }) => pattern.direction));
+  return others.length === 0 ? direction : null;
+}
+
+export function canBoard({ pattern, call }: Visit): boolean {
+  return pattern.canBoard[call] === 1;
+}
