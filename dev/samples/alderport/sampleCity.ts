@@ -1,3 +1,4 @@
+import { sampleLiveSources } from '../../live/addresses';
 import { writeGtfs } from '../gtfs/writeGtfs';
 import type { SampleRegion } from '../SampleRegion';
 import { BUS_LINES } from './busLines';
@@ -27,7 +28,7 @@ export const sampleCity: SampleRegion = {
     feeds: [],
     modeRules: [],
     barriers: RIVER,
-    liveSources: [],
+    liveSources: sampleLiveSources('alderport'),
   },
   places: PLACES,
   tables: () =>

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import type { ModeRule } from '../../../src/transit/modes';
 import { regionSchema } from '../../../src/transit/region/region';
 import type { RegionDefinition } from '../../../tools/region/definition';
+import { sampleLiveSources } from '../../live/addresses';
 import type { Service } from '../gtfs/network';
 
 export const ALL_DAY: Service<never> = {
@@ -14,14 +15,15 @@ export const ALL_DAY: Service<never> = {
 /** Takes a real definition's flags and sign style, and none of its sources. */
 export function tinyDefinition(real: unknown, modeRules: ModeRule[] = []): RegionDefinition {
   const region = v.parse(regionSchema, real);
+  const id = `sample-${region.id}`;
   return {
     ...region,
-    id: `sample-${region.id}`,
+    id,
     name: `${region.name} (sample)`,
     credits: ['The times in this sample are invented.'],
     feeds: [],
     modeRules,
     barriers: [],
-    liveSources: [],
+    liveSources: sampleLiveSources(id, region.liveSupport === 'live'),
   };
 }
