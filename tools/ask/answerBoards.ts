@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { itemAt } from '../../src/transit/collections';
 import { buildBoard, expectedAt, filterBoard } from '../../src/transit/departures/board';
 import {
@@ -13,6 +14,7 @@ import { isoInstant } from '../../src/transit/time/units';
 import { tripNumberOf } from '../../src/transit/timetable/runs';
 import type { Timetable } from '../../src/transit/timetable/Timetable';
 import { DEFAULT_WALK_SPEED_MPS, walkMinutes } from '../../src/transit/walking';
+import { recordedLiveFeed, type Recording } from './recordedLiveFeed';
 import type { Asked } from './requests';
 
 export async function answerDepartures(
@@ -26,10 +28,16 @@ export async function answerDepartures(
   if (!schedule) {
     return { departures: [] };
   }
-  const departures = filterBoard(buildBoard(timetable, schedule, request.time), request.filter)
+  const recordings = await Promise.all(request.tripUpdates.map(readRecording));
+  const liveFeed = recordedLiveFeed(timetable, recordings, () => request.time);
+  const { calls, trouble } = await liveFeed.getDepartures(
+    schedule.station.stops.map(stop => stop.id),
+  );
+  const board = buildBoard(timetable, schedule, request.time, calls);
+  const departures = filterBoard(board, request.filter)
     .flatMap(line => line.departures)
     .sort((a, b) => expectedAt(a) - expectedAt(b));
-  return { departures: await describeAll(timetable, departures) };
+  return { departures: await describeAll(timetable, departures), trouble };
 }
 
 export async function answerNearby(
@@ -49,6 +57,10 @@ export async function answerNearby(
     }),
   );
   return { stations: await Promise.all(stations) };
+}
+
+async function readRecording({ feed, file }: { feed: string; file: string }): Promise<Recording> {
+  return { feed, provides: 'departures', body: await readFile(file) };
 }
 
 function describeAll(timetable: Timetable, departures: readonly Departure[]): Promise<object[]> {
