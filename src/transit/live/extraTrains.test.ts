@@ -1,0 +1,51 @@
+import { leaves, liveNetwork, TRIP, update } from '../../../__tests__/support/liveNetwork';
+
+const trips = [['Red: A 08:10, B 08:20, C 08:30', { direction_id: 1 }], 'Blue: Y 12:00, Z 12:10'];
+const ADDED = { tripId: 'extra', routeId: 'Red', scheduleRelationship: TRIP.added };
+
+async function callsAt(stopIds, tripUpdate) {
+  const live = await liveNetwork({ trips });
+  live.publish(tripUpdate);
+  return (await live.feed.getDepartures(stopIds)).calls;
+}
+
+test("an unmatched train is headed for its last stop, in its line's direction", async () => {
+  expect(
+    await callsAt(['x:A'], update(ADDED, leaves('A', '08:05'), leaves('B', '08:15'))),
+  ).toMatchObject([{ route: { id: 'x:Red' }, runCall: null, headsign: 'B', direction: 1 }]);
+});
+
+test('an unmatched train keeps one id at every stop', async () => {
+  const calls = await callsAt(
+    ['x:A', 'x:B'],
+    update(ADDED, leaves('A', '08:05'), leaves('B', '08:15')),
+  );
+  expect(calls.map(call => call.tripId)).toEqual(['x:extra', 'x:extra']);
+});
+
+test('an unmatched train does not depart from its last stop', async () => {
+  const calls = await callsAt(['x:B'], update(ADDED, leaves('A', '08:05'), leaves('B', '08:15')));
+  expect(calls).toMatchObject([{ departureAt: null }]);
+});
+
+test('an added train shows at a stop that its line does not serve', async () => {
+  const calls = await callsAt(['x:Y'], update(ADDED, leaves('Y', '08:05'), leaves('C', '08:15')));
+  expect(calls).toMatchObject([{ route: { id: 'x:Red' }, headsign: 'C' }]);
+});
+
+test('a new trip is not the timetabled trip of the same id', async () => {
+  const trip = { tripId: 'Red-08:10', routeId: 'Red', scheduleRelationship: TRIP.new };
+  const calls = await callsAt(['x:A'], update(trip, leaves('A', '08:05'), leaves('B', '08:15')));
+  expect(calls).toMatchObject([{ runCall: null }]);
+});
+
+test('a train with no known trip and no route is ignored', async () => {
+  expect(await callsAt(['x:A'], update('who', leaves('A', '08:05'), leaves('B', '08:15')))).toEqual(
+    [],
+  );
+});
+
+test("yesterday's added train is ignored", async () => {
+  const calls = ['A', 'B'].map(stop => leaves(stop, '08:05', '2027-01-07'));
+  expect(await callsAt(['x:A'], update(ADDED, ...calls))).toEqual([]);
+});

@@ -1,0 +1,56 @@
+import { late, leaves, liveNetwork, update } from '../../../__tests__/support/liveNetwork';
+
+const LINE = { trips: ['Red: A 08:10, B 08:20, C 08:30'] };
+const LOOP = { trips: ['Red: A 08:10, B 08:15, A 08:20, C 08:30'] };
+
+const TWO_PLATFORMS = {
+  trips: ['Red: P1 08:10, B 08:20', 'Red: P2 12:00, B 12:10'],
+  stops: {
+    P: [0, 0, { location_type: 1 }],
+    P1: [0, 0, { parent_station: 'P', platform_code: '1' }],
+    P2: [0, 5, { parent_station: 'P', platform_code: '2' }],
+  },
+};
+
+async function liveAfter(network, ...stopUpdates) {
+  const live = await liveNetwork(network);
+  live.publish(update({ tripId: 'Red-08:10', routeId: 'Red' }, ...stopUpdates));
+  return live;
+}
+
+test('the stop id wins over a sequence number that disagrees', async () => {
+  const live = await liveAfter(LINE, { ...late('A', 2), stopSequence: 2 });
+  expect(await live.board('A')).toEqual(['08:12 live']);
+});
+
+test('with no stop id, the sequence number finds the call', async () => {
+  const live = await liveAfter(LINE, { ...leaves(undefined, '08:24'), stopSequence: 2 });
+  expect(await live.board('B')).toEqual(['08:24 live']);
+});
+
+test("the sequence number tells a loop's two visits apart", async () => {
+  const live = await liveAfter(LOOP, { ...late('A', 2), stopSequence: 3 });
+  expect(await live.board('A')).toEqual(['08:10 scheduled', '08:22 live']);
+});
+
+test("with no sequence number, the order of updates tells a loop's visits apart", async () => {
+  const live = await liveAfter(LOOP, late('B', 1), late('A', 2));
+  expect(await live.board('A')).toEqual(['08:10 scheduled', '08:22 live']);
+});
+
+test('stop ids from another edition of the timetable are not believed', async () => {
+  const network = { ...LINE, source: { match: 'tripIdAndSequence' } };
+  const live = await liveAfter(network, { ...leaves('A', '08:24'), stopSequence: 2 });
+  expect(await live.board('B')).toEqual(['08:24 live']);
+});
+
+test('an assigned stop changes the platform', async () => {
+  const moved = { ...late('P1', 0), stopTimeProperties: { assignedStopId: 'P2' } };
+  const live = await liveAfter(TWO_PLATFORMS, moved);
+  expect(await live.departures('P1')).toMatchObject([{ platform: '2' }]);
+});
+
+test('a train that is listed at another platform shows once', async () => {
+  const live = await liveAfter(TWO_PLATFORMS, leaves('P2', '08:11'), leaves('B', '08:21'));
+  expect(await live.departures('P1')).toMatchObject([{ platform: '2' }]);
+});

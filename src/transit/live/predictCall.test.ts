@@ -1,0 +1,113 @@
+import {
+  late,
+  leaves,
+  liveNetwork,
+  STOP,
+  TRIP,
+  update,
+} from '../../../__tests__/support/liveNetwork';
+import { at } from '../../../__tests__/support/tinyNetwork';
+
+const RED = 'Red-08:10';
+
+/** The boards of A, B and C, given one update. */
+async function boardsAfter(tripUpdate, now = '08:00') {
+  const live = await liveNetwork({ trips: ['Red: A 08:10, B 08:20, C 08:30, D 08:40'] });
+  live.now = at(now);
+  live.publish(tripUpdate);
+  return (await Promise.all(['A', 'B', 'C'].map(live.board))).map(rows => rows.join());
+}
+
+test('a delay carries forward and never backward', async () => {
+  expect(await boardsAfter(update(RED, late('B', 3)))).toEqual([
+    '08:10 scheduled',
+    '08:23 live',
+    '08:33 live',
+  ]);
+});
+
+test('an early train has a negative delay', async () => {
+  expect(await boardsAfter(update(RED, late('A', -2)))).toContain('08:08 live');
+});
+
+test('a time wins over a delay', async () => {
+  const both = { stopId: 'A', departure: { time: at('08:15'), delay: 60 } };
+  expect(await boardsAfter(update(RED, both))).toEqual(['08:15 live', '08:25 live', '08:35 live']);
+});
+
+test('an event with no delay in it is not on time', async () => {
+  expect(await boardsAfter(update(RED, { stopId: 'A', departure: {} }))).toContain(
+    '08:10 scheduled',
+  );
+});
+
+test("a trip's own delay holds until a stop has another", async () => {
+  expect(await boardsAfter({ ...update(RED, late('C', 1)), delay: 240 })).toEqual([
+    '08:14 live',
+    '08:24 live',
+    '08:31 live',
+  ]);
+});
+
+test('a skipped stop is gone, and the delay carries past it', async () => {
+  const skip = { stopId: 'B', scheduleRelationship: STOP.skipped };
+  expect(await boardsAfter(update(RED, late('A', 2), skip))).toEqual([
+    '08:12 live',
+    '',
+    '08:32 live',
+  ]);
+});
+
+test('a stop with no data ends the delay', async () => {
+  const silence = { stopId: 'B', scheduleRelationship: STOP.noData };
+  expect(await boardsAfter(update(RED, late('A', 2), silence))).toEqual([
+    '08:12 live',
+    '08:20 scheduled',
+    '08:30 scheduled',
+  ]);
+});
+
+test('an early train is gone from a stop that it has left', async () => {
+  expect(await boardsAfter(update(RED, leaves('C', '08:25')), '08:17')).toEqual([
+    '',
+    '',
+    '08:25 live',
+  ]);
+});
+
+test('a canceled trip is gone from every stop', async () => {
+  expect(await boardsAfter(update({ tripId: RED, scheduleRelationship: TRIP.canceled }))).toEqual([
+    '',
+    '',
+    '',
+  ]);
+});
+
+test('a replacement makes only the calls that it lists', async () => {
+  const trip = { tripId: RED, scheduleRelationship: TRIP.replacement };
+  expect(await boardsAfter(update(trip, leaves('A', '08:12'), leaves('C', '08:28')))).toEqual([
+    '08:12 live',
+    '',
+    '08:28 live',
+  ]);
+});
+
+test('a stale trip in a fresh feed is not live', async () => {
+  expect(await boardsAfter({ ...update(RED, late('A', 2)), timestamp: at('07:00') })).toContain(
+    '08:10 scheduled',
+  );
+});
+
+test('a deleted trip is hidden without being called canceled', async () => {
+  const live = await liveNetwork({ trips: ['Red: A 08:10, B 08:20'] });
+  live.publish(update({ tripId: RED, scheduleRelationship: TRIP.deleted }));
+  expect((await live.feed.getDepartures(['x:A'])).calls).toMatchObject([{ status: 'passed' }]);
+});
+
+test('the last stop has an arrival and no departure', async () => {
+  const live = await liveNetwork({ trips: ['Red: A 08:10, B 08:20'] });
+  live.publish(update(RED, late('A', 2)));
+  expect((await live.feed.getDepartures(['x:B'])).calls).toMatchObject([
+    { tripId: 'x:Red-08:10', arrivalAt: at('08:22'), departureAt: null },
+  ]);
+});
