@@ -7,6 +7,7 @@ import type { Pairing } from './matchers';
 import { placeUpdates } from './placeUpdates';
 import type { TrackedRun } from './predictCall';
 import { isRemoved } from './tripUpdate';
+import { readStopIds } from './visits';
 
 /** Lays a matched train's stop updates along its run. */
 export class RunTracker {
@@ -18,7 +19,7 @@ export class RunTracker {
     const { source, timetable } = this.context;
     const { relationship } = update.trip;
     const updates = await placeUpdates(isRemoved(update) ? [] : update.stopUpdates(), {
-      stopIds: this.stopIds.get(run.pattern) ?? (await this.readStopIds(run.pattern)),
+      stopIds: this.stopIds.get(run.pattern) ?? (await this.loadStopIds(run.pattern)),
       // A feed that lists every train is taken at its word about the platform.
       platformsBeside: stopId => (source.listsEveryTrain ? [] : platformsBeside(station, stopId)),
       readSequences: async () =>
@@ -34,11 +35,10 @@ export class RunTracker {
     };
   }
 
-  private async readStopIds(pattern: Pattern): Promise<string[]> {
+  private async loadStopIds(pattern: Pattern): Promise<string[]> {
     const { source, timetable } = this.context;
     // Such a feed's stop ids belong to another edition of the timetable.
-    const indexes = source.match === 'tripIdAndSequence' ? [] : Array.from(pattern.stops);
-    const ids = (await timetable.stopLabels(indexes)).map(({ id }) => gtfsIdOf(id));
+    const ids = source.match === 'tripIdAndSequence' ? [] : await readStopIds(timetable, pattern);
     this.stopIds.set(pattern, ids);
     return ids;
   }

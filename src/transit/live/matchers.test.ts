@@ -105,6 +105,11 @@ test('an origin time does not match a run in the other direction', async () => {
   expect(await boardBy('originTime', train)).toEqual(['08:10 scheduled', '08:30 scheduled']);
 });
 
+test('an origin time does not match a train that set out from somewhere else', async () => {
+  const train = update({ tripId: '049000_Red..S', routeId: 'Red' }, leaves('A', '08:55'));
+  expect(await boardBy('originTime', train)).toContain('08:10 scheduled');
+});
+
 test('of two trains near one run, the nearer takes it and the other is extra', async () => {
   const live = await liveNetwork({ trips, source: { match: 'nearestTime' } });
   const train = (tripId, time) =>

@@ -6,6 +6,7 @@ import { departureAt, tripNumberOf, type Run } from '../timetable/runs';
 import type { Timetable } from '../timetable/Timetable';
 import type { Pattern } from '../timetable/types';
 import { timeOf, type StopUpdate, type TripDescriptor, type TripUpdate } from './tripUpdate';
+import { readStopIds } from './visits';
 
 // The ways of finding a live trip in the timetable. docs/live-data.md says who needs which.
 
@@ -31,6 +32,9 @@ export interface MatchInput {
 const SAME_DAY_SECONDS = 12 * HOUR;
 const HEADWAY_TOLERANCE_SECONDS = 5 * MINUTE;
 const ORIGIN_TOLERANCE_SECONDS = 2 * MINUTE;
+
+/** A train this far from a run only shares its origin time: it set out from somewhere else. */
+const SAME_TRAIN_SECONDS = 20 * MINUTE;
 
 export function byTripId(input: MatchInput): Matcher {
   const updates = groupBy(input.updates, update => update.trip.tripId);
@@ -84,11 +88,17 @@ export function byOriginTime(input: MatchInput): Matcher {
     return start === null ? [] : [{ update, start, way }];
   });
   const byWay = groupBy(trains, train => train.way);
-  return (pattern, runs) =>
-    (byWay.get(wayKey(routeIdOf(input, pattern), pattern.direction)) ?? []).flatMap(
-      ({ update, start }) =>
-        within(ORIGIN_TOLERANCE_SECONDS, update, runs, run => run.start - start),
+  return async (pattern, runs) => {
+    const rivals = byWay.get(wayKey(routeIdOf(input, pattern), pattern.direction)) ?? [];
+    const pairings = rivals.flatMap(({ update, start }) =>
+      within(ORIGIN_TOLERANCE_SECONDS, update, runs, run => run.start - start),
     );
+    const stopIds = pairings.length > 0 ? await readStopIds(input.timetable, pattern) : [];
+    return pairings.filter(({ update, run }) => {
+      const shared = firstSharedCall(update, stopIds, timeOf);
+      return shared && Math.abs(shared.time - departureAt(run, shared.call)) <= SAME_TRAIN_SECONDS;
+    });
+  };
 }
 
 /** By line, and by the time at the first of the train's stops that the pattern has. */
@@ -99,17 +109,12 @@ export function byTimeAtStop(
 ): Matcher {
   const updates = groupBy(input.updates, update => update.trip.routeId);
   return async (pattern, runs) => {
-    const labels = await input.timetable.stopLabels(Array.from(pattern.stops));
-    const stopIds = labels.map(({ id }) => gtfsIdOf(id));
+    const stopIds = await readStopIds(input.timetable, pattern);
     return (updates.get(routeIdOf(input, pattern)) ?? []).flatMap(update => {
-      for (const stopUpdate of update.stopUpdates()) {
-        const call = stopIds.indexOf(stopUpdate.stopId);
-        const time = timeAt(stopUpdate);
-        if (call >= 0 && time !== null) {
-          return within(toleranceSeconds, update, runs, run => departureAt(run, call) - time);
-        }
-      }
-      return [];
+      const shared = firstSharedCall(update, stopIds, timeAt);
+      return shared
+        ? within(toleranceSeconds, update, runs, run => departureAt(run, shared.call) - shared.time)
+        : [];
     });
   };
 }
@@ -133,6 +138,21 @@ export function asCopies(input: MatchInput): Matcher {
       return [{ update, run: { pattern, trip, serviceDay, start }, gap: 0 }];
     });
   };
+}
+
+function firstSharedCall(
+  update: TripUpdate,
+  stopIds: readonly string[],
+  timeAt: (stopUpdate: StopUpdate) => Instant | null,
+): { call: number; time: Instant } | null {
+  for (const stopUpdate of update.stopUpdates()) {
+    const call = stopIds.indexOf(stopUpdate.stopId);
+    const time = timeAt(stopUpdate);
+    if (call >= 0 && time !== null) {
+      return { call, time };
+    }
+  }
+  return null;
 }
 
 function within(

@@ -19,9 +19,8 @@ export async function routeSelector(
   const routeless = selectors.filter(({ routeId }) => routeId === undefined);
   const stopIds = unique(routeless.flatMap(({ stopId }) => stopId ?? []));
   const byStop = await routesByStop(context, routes, stopIds);
-  const byTrip = routeless.some(({ tripId }) => tripId !== undefined)
-    ? await routesByTrip(context, routes, now)
-    : null;
+  const needsTrips = routes.length > 0 && routeless.some(({ tripId }) => tripId !== undefined);
+  const byTrip = needsTrips ? await routesByTrip(context, routes, now) : null;
   const byId = groupBy(routes, route => gtfsIdOf(route.id));
 
   // An operator's alerts can call it by another id than its timetable does.

@@ -1,4 +1,5 @@
 import { itemAt, minBy, unique } from '../collections';
+import { gtfsIdOf } from '../timetable/ids';
 import type { Timetable } from '../timetable/Timetable';
 import type { Pattern, Route, Station, Stop, StopLabel } from '../timetable/types';
 
@@ -28,6 +29,11 @@ export async function readVisits(timetable: Timetable, { stops }: Station): Prom
     }
   }
   return visits;
+}
+
+/** The feed's own id for the stop of each of a pattern's calls. */
+export async function readStopIds(timetable: Timetable, pattern: Pattern): Promise<string[]> {
+  return (await timetable.stopLabels(Array.from(pattern.stops))).map(({ id }) => gtfsIdOf(id));
 }
 
 /** The visit that reaches a destination in the fewest calls. */
