@@ -121,3 +121,10 @@ test('routes whose operator cannot be heard are named as unanswered', async () =
     unansweredRouteIds: ['x:Red'],
   });
 });
+
+test("a parent station's id selects the routes of its platforms", async () => {
+  const stops = { P: [0, 0, { location_type: 1 }], A: [0, 0, { parent_station: 'P' }] };
+  const live = await liveNetwork({ ...NETWORK, stops });
+  live.answer = alertsFile(alertAbout([{ stopId: 'P' }], 'Lift closed'));
+  expect((await live.feed.getAlerts(BOTH)).alerts).toMatchObject([{ routeIds: ['x:Red'] }]);
+});

@@ -10,8 +10,8 @@ type StationQueries = Pick<
   'stationsWithin' | 'stationsByIndex' | 'stationsByStopId' | 'nearestStation'
 >;
 
-/** Older SQLite takes at most 999 parameters. */
-const IDS_PER_QUERY = 900;
+/** Older SQLite takes at most 999 parameters, and each id is bound twice. */
+const IDS_PER_QUERY = 450;
 const NUMBER = 'CAST(? AS REAL)';
 
 export function stationQueries(database: Database): StationQueries {
@@ -28,13 +28,14 @@ export function stationQueries(database: Database): StationQueries {
 
     stationsByStopId: async stopIds => {
       const found = await Promise.all(
-        chunks(stopIds, IDS_PER_QUERY).map(ids =>
-          readStations(
+        chunks(stopIds, IDS_PER_QUERY).map(ids => {
+          const marks = ids.map(() => '?').join();
+          return readStations(
             database,
-            `SELECT station FROM stops WHERE id IN (${ids.map(() => '?').join()})`,
-            ids,
-          ),
-        ),
+            `SELECT station FROM stops WHERE id IN (${marks}) OR parent_id IN (${marks})`,
+            [...ids, ...ids],
+          );
+        }),
       );
       return uniqueBy(found.flat(), station => station.index);
     },

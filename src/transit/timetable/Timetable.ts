@@ -23,7 +23,7 @@ export interface Timetable {
   /** The stations that have a stop inside a box. */
   stationsWithin(bounds: Bounds): Promise<Station[]>;
   stationsByIndex(indexes: readonly number[]): Promise<Station[]>;
-  /** The stations that hold any of these stops. Unknown ids are passed over. */
+  /** The stations that hold any of these stops or parent stations. Unknown ids are passed over. */
   stationsByStopId(stopIds: readonly string[]): Promise<Station[]>;
   /** The nearest station where a mode can be boarded, at any distance. */
   nearestStation(position: Position, mode: Mode | 'all'): Promise<Station | null>;
