@@ -51,7 +51,8 @@ export default defineConfig(
     rules: {
       curly: 'error',
       'no-console': 'error',
-      'no-void': ['error', { allowAsStatement: true }],
+      // `void` is how no-floating-promises wants a promise marked as left alone on purpose.
+      'no-void': 'off',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-duplicates': 'error',
       'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
@@ -105,7 +106,10 @@ export default defineConfig(
       'src/storage/package/**',
       'tools/package/**',
     ],
-    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'off',
+      'no-bitwise': ['error', { allow: ['>>'] }],
+    },
   },
   {
     files: TESTS,

@@ -1,3 +1,5 @@
+import { itemAt } from './collections';
+
 export interface Position {
   lat: number;
   lon: number;
@@ -53,6 +55,30 @@ export function boundsOf(positions: readonly Position[]): Bounds {
     bounds.east = Math.max(bounds.east, lon);
   }
   return bounds;
+}
+
+/** A box with a margin all round. */
+export function widened({ south, west, north, east }: Bounds, metres: number): Bounds {
+  const low = boundsAround({ lat: south, lon: west }, metres);
+  const high = boundsAround({ lat: north, lon: east }, metres);
+  return { south: low.south, west: low.west, north: high.north, east: high.east };
+}
+
+const COMPASS = [
+  'north',
+  'north-east',
+  'east',
+  'south-east',
+  'south',
+  'south-west',
+  'west',
+  'north-west',
+];
+
+export function compassPoint(from: Position, to: Position): string {
+  const turns =
+    Math.atan2((to.lon - from.lon) * longitudeScale(from.lat), to.lat - from.lat) / (2 * Math.PI);
+  return itemAt(COMPASS, Math.round((turns + 1) * COMPASS.length) % COMPASS.length);
 }
 
 export function isInside({ lat, lon }: Position, bounds: Bounds): boolean {

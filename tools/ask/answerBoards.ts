@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { itemAt } from '../../src/transit/collections';
-import { buildBoard, expectedAt, filterBoard } from '../../src/transit/departures/board';
+import { buildBoard, filterBoard } from '../../src/transit/departures/board';
+import { expectedAt } from '../../src/transit/departures/countdown';
 import {
   buildBoards,
   filterBoards,

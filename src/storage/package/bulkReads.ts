@@ -8,7 +8,7 @@ import type { ChangeRule, Network, Pattern } from '../../transit/timetable/types
 import { unpackColumns } from './columnBytes';
 import { blobBytes } from './encodings';
 import { FOOTPATH_COLUMNS, SEARCH_COLUMNS } from './format';
-import { selectRows } from './IndexedTable';
+import { selectRows } from './rows';
 
 const PATTERNS_PER_QUERY = 64;
 const STOPS_PER_QUERY = 2000;

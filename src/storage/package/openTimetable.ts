@@ -2,16 +2,19 @@ import type { Database } from '../../services/Database';
 import { itemAt } from '../../transit/collections';
 import type { Timetable } from '../../transit/timetable/Timetable';
 import type {
+  Course,
   Pattern,
   Place,
   Route,
   StopLabel,
   TimetableInfo,
+  TripName,
 } from '../../transit/timetable/types';
+import { Terrain } from '../../transit/walking';
 import { readNetwork, readSearchIndex } from './bulkReads';
 import { decodeCourse, decodePatternColumns, decodeTripNames } from './encodings';
 import { PACKAGE_FORMAT_VERSION, TRIP_NAMES_PER_BLOCK } from './format';
-import { IndexedTable, selectRows } from './IndexedTable';
+import { rowReader, selectRows } from './rows';
 import { stationQueries } from './stationQueries';
 
 interface DataRow {
@@ -27,10 +30,24 @@ interface PatternRow extends DataRow {
   variants: string;
 }
 
+interface StopLabelRow extends Omit<StopLabel, 'otherName'> {
+  idx: number;
+  other_names: string;
+}
+
 const STOP_LABELS = `(
-  SELECT stops.idx AS idx, id, name, stops.lat AS lat, stops.lon AS lon, platform
+  SELECT stops.idx AS idx, id, name, other_names, stops.lat AS lat, stops.lon AS lon, platform
   FROM stops JOIN stations ON stations.idx = station
 )`;
+
+/** The planner holds every pattern anyway. The others add up to a few megabytes. */
+const ROWS_TO_KEEP = {
+  patterns: Infinity,
+  stops: 2000,
+  places: 2000,
+  nameBlocks: 200,
+  courses: 50,
+};
 
 export async function openTimetable(database: Database): Promise<Timetable> {
   const meta = await readMeta(database);
@@ -38,32 +55,19 @@ export async function openTimetable(database: Database): Promise<Timetable> {
     throw new Error('The package is in a format that this version cannot read');
   }
 
-  const stopLabels = new IndexedTable(database, STOP_LABELS, toStopLabel, 2000);
-  const places = new IndexedTable(database, 'places', toPlace, 2000);
-  const patterns = new IndexedTable(database, 'patterns', toPattern, Infinity);
-  const courses = new IndexedTable(
-    database,
-    'courses',
-    (row: DataRow) => decodeCourse(row.data),
-    100,
-  );
-  const nameBlocks = new IndexedTable(
-    database,
-    'trip_names',
-    (row: DataRow) => decodeTripNames(row.data),
-    1000,
-  );
-
+  const nameBlocks = rowReader(database, 'trip_names', toTripNames, ROWS_TO_KEEP.nameBlocks);
+  const info = meta.info as TimetableInfo;
   const timetable: Timetable = {
-    info: meta.info as TimetableInfo,
+    info,
+    terrain: new Terrain(info.barriers),
     routes: meta.routes as Route[],
     ...stationQueries(database),
-    stopLabels: indexes => stopLabels.read(indexes),
-    places: indexes => places.read(indexes),
-    patterns: indexes => patterns.read(indexes),
-    courses: indexes => courses.read(indexes),
+    stopLabels: rowReader(database, STOP_LABELS, toStopLabel, ROWS_TO_KEEP.stops),
+    places: rowReader(database, 'places', toPlace, ROWS_TO_KEEP.places),
+    patterns: rowReader(database, 'patterns', toPattern, ROWS_TO_KEEP.patterns),
+    courses: rowReader(database, 'courses', toCourse, ROWS_TO_KEEP.courses),
     tripNames: async numbers => {
-      const blocks = await nameBlocks.read(
+      const blocks = await nameBlocks(
         numbers.map(number => Math.floor(number / TRIP_NAMES_PER_BLOCK)),
       );
       return numbers.map((number, at) => itemAt(itemAt(blocks, at), number % TRIP_NAMES_PER_BLOCK));
@@ -79,8 +83,9 @@ async function readMeta(database: Database): Promise<Record<string, unknown>> {
   return Object.fromEntries(rows.map(({ name, json }) => [name, JSON.parse(json)]));
 }
 
-function toStopLabel({ id, name, lat, lon, platform }: StopLabel & { idx: number }): StopLabel {
-  return { id, name, lat, lon, platform };
+function toStopLabel({ id, name, other_names, lat, lon, platform }: StopLabelRow): StopLabel {
+  const [otherName = null] = JSON.parse(other_names) as string[];
+  return { id, name, otherName, lat, lon, platform };
 }
 
 function toPlace({ name, lat, lon }: Place & { idx: number }): Place {
@@ -97,4 +102,12 @@ function toPattern(row: PatternRow): Pattern {
     variants: JSON.parse(row.variants) as Pattern['variants'],
     ...decodePatternColumns(row.data),
   };
+}
+
+function toCourse(row: DataRow): Course {
+  return decodeCourse(row.data);
+}
+
+function toTripNames(row: DataRow): TripName[] {
+  return decodeTripNames(row.data);
 }

@@ -3,7 +3,7 @@ import { chunks, getOrCreate, uniqueBy } from '../../transit/collections';
 import { longitudeScale } from '../../transit/geo';
 import type { Timetable } from '../../transit/timetable/Timetable';
 import type { Station } from '../../transit/timetable/types';
-import { selectRows } from './IndexedTable';
+import { selectRows } from './rows';
 
 type StationQueries = Pick<
   Timetable,

@@ -1,6 +1,7 @@
 import { at, stationOf, tinyNetwork } from '../../../__tests__/support/tinyNetwork';
 import { clockTime, dayAndTime } from '../time/format';
-import { buildBoard, countdownMinutes, nextDeparture } from './board';
+import { buildBoard, nextDeparture } from './board';
+import { countdownMinutes } from './countdown';
 import { readSchedules } from './schedule';
 
 async function scheduleAt(stop, network) {

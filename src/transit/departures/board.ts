@@ -3,6 +3,7 @@ import type { LiveCall } from '../live/types';
 import { passesFilter, type ModeFilter } from '../modes';
 import { DAY, MINUTE, type Instant } from '../time/units';
 import type { Timetable } from '../timetable/Timetable';
+import { expectedAt } from './countdown';
 import { mergeLive, withoutTwins } from './mergeLive';
 import { scheduledDepartures } from './schedule';
 import type { Departure, LineBoard, StationSchedule } from './types';
@@ -11,14 +12,6 @@ export const BOARD_MINUTES = 90;
 
 /** Far enough to see past a weekend with no service. */
 const LOOK_AHEAD_DAYS = 7;
-
-export function expectedAt(departure: Departure): Instant {
-  return departure.estimatedAt ?? departure.scheduledAt;
-}
-
-export function countdownMinutes(departure: Departure, now: Instant): number {
-  return Math.floor((expectedAt(departure) - now) / MINUTE);
-}
 
 /** A station's departures for the next 90 minutes, by line and direction. */
 export function buildBoard(

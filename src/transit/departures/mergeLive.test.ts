@@ -1,6 +1,7 @@
 import { late, leaves, liveNetwork, TRIP, update } from '../../../__tests__/support/liveNetwork';
 import { at } from '../../../__tests__/support/tinyNetwork';
-import { countdownMinutes } from './board';
+import {} from './board';
+import { countdownMinutes } from './countdown';
 
 const TWINS = ['one', 'two'].map(id => ['Red: A 08:10, B 08:20', { trip_id: id }]);
 

@@ -1,16 +1,19 @@
-import { boundsAround, metresBetween, type Position } from '../geo';
+import { boundsAround, metresBetween, metresToBounds, type Bounds, type Position } from '../geo';
+import type { LiveCall } from '../live/types';
 import type { ModeFilter } from '../modes';
 import type { Instant } from '../time/units';
 import type { Timetable } from '../timetable/Timetable';
 import type { Station } from '../timetable/types';
-import { Terrain } from '../walking';
-import type { LiveCall } from '../live/types';
+import type { WalkMeasure } from '../walking';
 import { buildBoard, filterBoard } from './board';
 import { readSchedules } from './schedule';
 import type { LineBoard, StationSchedule } from './types';
 
 export const NEARBY_METRES = 1000;
 export const NEARBY_DEPARTURES_PER_LINE = 3;
+
+/** Someone this far past a region's last stops still thinks of it as theirs. */
+const OUTSKIRTS_METRES = 5000;
 
 export interface StationBoard {
   schedule: StationSchedule;
@@ -22,15 +25,24 @@ export function metresToStation(position: Position, station: Station): number {
   return Math.min(...station.stops.map(stop => metresBetween(position, stop)));
 }
 
+/** The same for the stops that can be walked to, and Infinity where none can. */
+export function walkToStation(walkTo: WalkMeasure, station: Station): number {
+  return Math.min(...station.stops.map(stop => walkTo(stop) ?? Infinity));
+}
+
+export function coversPosition(regionBounds: Bounds, position: Position): boolean {
+  return metresToBounds(position, regionBounds) <= OUTSKIRTS_METRES;
+}
+
 /** The stations within a kilometre, nearest first. One on the far bank of a river is not near. */
 export async function readNearby(
   timetable: Timetable,
   position: Position,
 ): Promise<StationSchedule[]> {
-  const walkTo = new Terrain(timetable.info.barriers).walksFrom(position);
+  const walkTo = timetable.terrain.walksFrom(position);
   const stations = (await timetable.stationsWithin(boundsAround(position, NEARBY_METRES)))
-    .filter(station => station.stops.some(stop => (walkTo(stop) ?? Infinity) <= NEARBY_METRES))
-    .map(station => ({ station, metres: metresToStation(position, station) }))
+    .map(station => ({ station, metres: walkToStation(walkTo, station) }))
+    .filter(({ metres }) => metres <= NEARBY_METRES)
     .sort((a, b) => a.metres - b.metres);
   return readSchedules(
     timetable,
@@ -42,12 +54,24 @@ export function buildBoards(
   timetable: Timetable,
   schedules: readonly StationSchedule[],
   now: Instant,
-  liveCallsAt?: (station: Station) => readonly LiveCall[],
 ): StationBoard[] {
-  return schedules.map(schedule => ({
-    schedule,
-    lines: buildBoard(timetable, schedule, now, liveCallsAt?.(schedule.station)),
-  }));
+  return schedules.map(schedule => ({ schedule, lines: buildBoard(timetable, schedule, now) }));
+}
+
+/** Builds again only the boards that live data has something to say about. */
+export function withLiveTimes(
+  timetable: Timetable,
+  boards: readonly StationBoard[],
+  now: Instant,
+  liveCallsAt: (station: Station) => readonly LiveCall[],
+): StationBoard[] {
+  return boards.map(({ schedule, lines }) => {
+    const calls = liveCallsAt(schedule.station);
+    return {
+      schedule,
+      lines: calls.length > 0 ? buildBoard(timetable, schedule, now, calls) : lines,
+    };
+  });
 }
 
 /** A chip filters departures, and a station goes only when it has none left. */

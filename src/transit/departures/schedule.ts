@@ -1,9 +1,8 @@
-import { unique } from '../collections';
+import { unique, itemAt } from '../collections';
 import type { Instant } from '../time/units';
 import { departureAt, headsignAt, runsUnderWay } from '../timetable/runs';
 import type { Timetable } from '../timetable/Timetable';
 import type { Calendar, Pattern, Station, Stop } from '../timetable/types';
-import { itemAt } from '../collections';
 import type { Departure, StationSchedule } from './types';
 
 /** Reads the patterns that call at some stations, in one query. */

@@ -5,7 +5,7 @@ import { MINUTE, type Instant } from '../time/units';
 import { localDay } from '../time/zone';
 import { runsStarting } from '../timetable/runs';
 import type { Timetable } from '../timetable/Timetable';
-import { Terrain } from '../walking';
+
 import { measureEndWalks, type EndWalks } from './endWalks';
 import { findJourneys } from './findJourneys';
 import { buildItinerary, type TripOutline } from './itinerary';
@@ -25,14 +25,10 @@ import {
 
 /** Plans trips from one region's package and nothing else. docs/planner.md explains how. */
 export class Planner {
-  private readonly terrain: Terrain;
-
   private constructor(
     private readonly timetable: Timetable,
     private readonly loaded: LoadedNetwork,
-  ) {
-    this.terrain = new Terrain(timetable.info.barriers);
-  }
+  ) {}
 
   /** Reads the network and readies it for the time and walking speed that will likely be asked. */
   static async load(
@@ -53,7 +49,11 @@ export class Planner {
 
   async plan(request: PlanRequest, signal?: CancelSignal): Promise<PlanOutcome> {
     const pacer = new Pacer(signal);
-    const walks = measureEndWalks(request, this.terrain, this.loaded.network.stopPositions);
+    const walks = measureEndWalks(
+      request,
+      this.timetable.terrain,
+      this.loaded.network.stopPositions,
+    );
     if (walks.directSeconds === 0) {
       return { kind: 'alreadyThere' };
     }

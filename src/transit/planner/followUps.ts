@@ -9,7 +9,7 @@ export function ridesOf(itinerary: Itinerary): RideLeg[] {
 
 /** From where a ride is boarded, just after it has gone. */
 export function ifMissed(
-  { destination, modes, walkSpeedMps }: PlanRequest,
+  { destination, modes, walkSpeedMps }: Pick<PlanRequest, 'destination' | 'modes' | 'walkSpeedMps'>,
   ride: RideLeg,
 ): PlanRequest {
   const { name, lat, lon } = ride.from;

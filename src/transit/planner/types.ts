@@ -6,7 +6,7 @@ import type { Place, Route, StopLabel } from '../timetable/types';
 /** Where a trip starts or ends. */
 export interface TripEnd extends Place {
   /** For a station: where its stops are. Walks are measured from the nearest. */
-  stops?: readonly Position[];
+  stops?: Position[];
 }
 
 export interface PlanRequest {

@@ -27,7 +27,7 @@ interface WordRange {
 export function matchEntries(
   index: SearchIndex,
   typed: readonly string[],
-  options: { limit: number; forgiveTypos: boolean },
+  options: { limit: number; forgiveTypos: boolean; stationsOnly: boolean },
 ): Match[] {
   const { firsts, entries, importance, wordCounts } = index;
   const wordsFound = new Uint8Array(importance.length);
@@ -50,7 +50,10 @@ export function matchEntries(
     }
   });
 
-  return best(complete, options.limit, entry => {
+  const wanted = options.stationsOnly
+    ? complete.filter(entry => entry < index.stationCount)
+    : complete;
+  return best(wanted, options.limit, entry => {
     const untypedWords = Math.max(wordCounts[entry]! - typed.length, 0);
     return (
       points[entry]! / typed.length + importance[entry]! - untypedWords * PENALTY_PER_UNTYPED_WORD

@@ -18,17 +18,22 @@ export interface SearchResult extends Place {
   station: Station | null;
 }
 
+export interface SearchOptions {
+  near?: Position | null;
+  stationsOnly?: boolean;
+}
+
 /** Stations and places for typed text, best first. Namesakes come nearest first. */
 export async function searchNames(
   timetable: Timetable,
   index: SearchIndex,
   text: string,
-  near: Position | null = null,
+  { near = null, stationsOnly = false }: SearchOptions = {},
 ): Promise<SearchResult[]> {
   if (text.length > MAX_SEARCH_LENGTH) {
     throw new RangeError(`Search text is limited to ${MAX_SEARCH_LENGTH} characters`);
   }
-  const matches = findMatches(index, searchWords(text));
+  const matches = findMatches(index, searchWords(text), stationsOnly);
   const results = await readResults(timetable, index, matches);
   const distance = (result: SearchResult): number => (near ? metresBetween(near, result) : 0);
   return matches
@@ -42,11 +47,17 @@ export async function searchNames(
     .map(({ result }) => result);
 }
 
-function findMatches(index: SearchIndex, typed: string[]): Match[] {
+export function resultFor(station: Station): SearchResult {
+  return { name: station.name, lat: station.lat, lon: station.lon, station };
+}
+
+function findMatches(index: SearchIndex, typed: string[], stationsOnly: boolean): Match[] {
   const readings = readingsOf(index.words, typed);
   const match = (forgiveTypos: boolean): Match[] =>
     readings
-      .flatMap(words => matchEntries(index, words, { limit: MAX_RESULTS, forgiveTypos }))
+      .flatMap(words =>
+        matchEntries(index, words, { limit: MAX_RESULTS, forgiveTypos, stationsOnly }),
+      )
       .sort((a, b) => b.score - a.score);
 
   const asTyped = match(false);
@@ -98,9 +109,7 @@ async function readResults(
   ]);
 
   const results = new Map<number, SearchResult>();
-  stations.forEach(station => {
-    results.set(station.index, { name: station.name, lat: station.lat, lon: station.lon, station });
-  });
+  stations.forEach(station => results.set(station.index, resultFor(station)));
   placeEntries.forEach((entry, at) => results.set(entry, { ...places[at]!, station: null }));
   return results;
 }

@@ -41,6 +41,14 @@ export function dayAndTime(zone: TimeZone, instant: Instant, now: Instant): stri
   return isSameDay(zone, instant, now) ? time : `${dayText(zone, instant, now)} ${time}`;
 }
 
+/** The same in the middle of a sentence: "05:12 tomorrow" or "05:12 on Sat 12 Dec". */
+export function timeInSentence(zone: TimeZone, instant: Instant, now: Instant): string {
+  const time = clockTime(zone, instant);
+  const daysAhead = localDay(zone, instant) - localDay(zone, now);
+  const day = NEAR_DAYS.get(daysAhead)?.toLowerCase() ?? `on ${dayText(zone, instant, now)}`;
+  return daysAhead === 0 ? time : `${time} ${day}`;
+}
+
 /** The minutes between two times as their clock times show them, so that figures on a card add up. */
 export function minutesBetween(from: Instant, to: Instant): number {
   return Math.floor(to / MINUTE) - Math.floor(from / MINUTE);

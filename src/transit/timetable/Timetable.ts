@@ -2,6 +2,7 @@ import type { Bounds, Position } from '../geo';
 import type { Mode } from '../modes';
 import type { Pacer } from '../Pacer';
 import type { SearchIndex } from '../search/SearchIndex';
+import type { Terrain } from '../walking';
 import type {
   Course,
   Network,
@@ -19,6 +20,7 @@ export interface Timetable {
   readonly info: TimetableInfo;
   /** By route index, in the order that screens list them. */
   readonly routes: readonly Route[];
+  readonly terrain: Terrain;
 
   /** The stations that have a stop inside a box. */
   stationsWithin(bounds: Bounds): Promise<Station[]>;

@@ -63,7 +63,9 @@ export interface Stop extends Position {
 }
 
 /** A stop as a ride lists it, under the name of its station. */
-export type StopLabel = Pick<Stop, 'id' | 'name' | 'lat' | 'lon' | 'platform'>;
+export interface StopLabel extends Pick<Stop, 'id' | 'name' | 'lat' | 'lon' | 'platform'> {
+  otherName: string | null;
+}
 
 /** The stops that riders think of as one place. */
 export interface Station extends Position {

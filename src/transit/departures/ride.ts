@@ -1,0 +1,125 @@
+import { itemAt, range, unique } from '../collections';
+import type { LiveCall } from '../live/types';
+import type { Instant } from '../time/units';
+import { arrivalAt, departureAt, isSameRun, servesRiders, type Run } from '../timetable/runs';
+import type { Timetable } from '../timetable/Timetable';
+import type { Route, StopLabel } from '../timetable/types';
+import { isInForce } from './mergeLive';
+import type { Departure } from './types';
+
+/** Plain values that find a departure's vehicle again in the same package. */
+export interface RideReference {
+  stopId: string;
+  routeId: string;
+  headsign: string;
+  /** Null for a train that the timetable lacks, which only live data knows by `liveTripId`. */
+  run: (Omit<Run, 'pattern'> & { pattern: number }) | null;
+  liveTripId: string | null;
+}
+
+export interface Ride {
+  route: Route;
+  run: Run | null;
+  /** A run's stops by call. With no run, every stop that the line reaches from here. */
+  stops: StopLabel[];
+}
+
+export interface RideCall {
+  stop: StopLabel;
+  scheduledAt: Instant;
+  estimatedAt: Instant | null;
+  isCanceled: boolean;
+  platform: string | null;
+}
+
+export function referenceTo({
+  stop,
+  route,
+  headsign,
+  runCall,
+  liveTripId,
+}: Departure): RideReference {
+  const run = runCall && { ...runCall.run, pattern: runCall.run.pattern.index };
+  return { stopId: stop.id, routeId: route.id, headsign, run, liveTripId };
+}
+
+export async function readRide(timetable: Timetable, reference: RideReference): Promise<Ride> {
+  const { routes } = timetable;
+  if (reference.run) {
+    const pattern = itemAt(await timetable.patterns([reference.run.pattern]), 0);
+    const stops = await timetable.stopLabels(Array.from(pattern.stops));
+    return { route: itemAt(routes, pattern.route), run: { ...reference.run, pattern }, stops };
+  }
+
+  // A train that is off its timetable may be on another line's track, so any way from here will do.
+  const { stops } = itemAt(await timetable.stationsByStopId([reference.stopId]), 0);
+  const patterns = await timetable.patterns(
+    stops.flatMap(stop => (stop.id === reference.stopId ? stop.patterns : [])),
+  );
+  return {
+    route: itemAt(
+      routes.filter(route => route.id === reference.routeId),
+      0,
+    ),
+    run: null,
+    stops: await timetable.stopLabels(
+      unique(patterns.flatMap(pattern => Array.from(pattern.stops))),
+    ),
+  };
+}
+
+/** A run's stops in order, with live times where there are any. */
+export function callsOfRun(
+  run: Run,
+  stops: readonly StopLabel[],
+  liveCalls: readonly LiveCall[],
+  now: Instant,
+): RideCall[] {
+  const own = liveCalls.filter(
+    live => live.runCall && isSameRun(live.runCall.run, run) && isInForce(live, now),
+  );
+  return range(stops.length)
+    .filter(call => servesRiders(run.pattern, call))
+    .map(call => {
+      const stop = itemAt(stops, call);
+      const live = own.find(({ runCall }) => runCall?.call === call);
+      return {
+        stop,
+        scheduledAt: run.pattern.canBoard[call] ? departureAt(run, call) : arrivalAt(run, call),
+        estimatedAt: live ? liveTime(live) : null,
+        isCanceled: live?.status === 'canceled',
+        platform: live?.platform ?? stop.platform,
+      };
+    });
+}
+
+/** The coming stops of a train that only live data knows. */
+export function callsOfLiveTrip(
+  tripId: string | null,
+  stops: readonly StopLabel[],
+  liveCalls: readonly LiveCall[],
+  now: Instant,
+): RideCall[] {
+  return liveCalls
+    .filter(live => live.tripId === tripId && isInForce(live, now))
+    .flatMap(live => {
+      const stop = stops.find(({ id }) => id === live.stopId);
+      const time = liveTime(live);
+      return stop && time !== null
+        ? [
+            {
+              stop,
+              scheduledAt: time,
+              estimatedAt: time,
+              isCanceled: false,
+              platform: live.platform,
+            },
+          ]
+        : [];
+    })
+    .sort((a, b) => a.scheduledAt - b.scheduledAt);
+}
+
+function liveTime(live: LiveCall): Instant | null {
+  return live.status === 'live' ? (live.departureAt ?? live.arrivalAt) : null;
+}
