@@ -1,0 +1,61 @@
+import * as v from 'valibot';
+import type { KeyValueStore } from '../services/KeyValueStore';
+import { Observable, type Watchable } from './Observable';
+import { TaskQueue } from './TaskQueue';
+
+/** Raise this, with a tested migration, for any change that an old record would not pass. */
+const RECORD_FORMAT_VERSION = 1;
+
+const envelopeSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({ formatVersion: v.number(), value: v.unknown() }),
+);
+
+export interface StoredRecord<T> extends Watchable<T> {
+  /** Shows the change at once. If it cannot be written, it is taken back and this rejects. */
+  update(change: (current: T) => T): Promise<void>;
+}
+
+/** The schema has a fallback for whatever is missing or damaged, so that loading always succeeds. */
+export async function loadRecord<T>(
+  keyValues: KeyValueStore,
+  name: string,
+  schema: v.GenericSchema<unknown, T>,
+): Promise<StoredRecord<T>> {
+  const key = `whistlestop.${name}`;
+  const envelope = v.safeParse(envelopeSchema, await keyValues.get(key));
+  let saved = v.parse(schema, envelope.success ? envelope.output.value : undefined);
+  const shown = new Observable(saved);
+  const writes = new TaskQueue();
+
+  const write = async (value: T): Promise<void> => {
+    try {
+      await keyValues.set(key, JSON.stringify({ formatVersion: RECORD_FORMAT_VERSION, value }));
+      saved = value;
+    } catch (error) {
+      if (shown.get() === value) {
+        shown.set(saved);
+      }
+      throw error;
+    }
+  };
+
+  return {
+    get: shown.get,
+    subscribe: shown.subscribe,
+    update: change => {
+      const value = change(shown.get());
+      shown.set(value);
+      return writes.run(() => write(value));
+    },
+  };
+}
+
+/** A list in which a damaged item costs only itself. */
+export function listOf<T>(itemSchema: v.GenericSchema<unknown, T>): v.GenericSchema<unknown, T[]> {
+  return v.pipe(
+    v.fallback(v.array(v.fallback(v.nullable(itemSchema), null)), []),
+    v.transform(items => items.filter(item => item !== null)),
+  );
+}

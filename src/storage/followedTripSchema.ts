@@ -1,0 +1,65 @@
+import * as v from 'valibot';
+import type { FollowedTrip } from '../transit/following/trip';
+import { MODES } from '../transit/modes';
+import { TRIP_LABELS } from '../transit/planner/types';
+import { placeFields } from './recordSchemas';
+
+const mode = v.picklist(MODES);
+const stopFields = {
+  ...placeFields,
+  id: v.string(),
+  otherName: v.nullable(v.string()),
+  platform: v.nullable(v.string()),
+};
+const timeFields = { depart: v.number(), arrive: v.number() };
+const legFields = { ...timeFields, shapeSlice: v.array(v.tuple([v.number(), v.number()])) };
+
+const walk = v.object({
+  ...legFields,
+  kind: v.literal('walk'),
+  from: v.object(placeFields),
+  to: v.object(placeFields),
+});
+
+const route = v.object({
+  id: v.string(),
+  agencyId: v.string(),
+  routeType: v.number(),
+  shortName: v.string(),
+  longName: v.string(),
+  color: v.nullable(v.string()),
+  mode,
+  vehicle: mode,
+  replaces: v.nullable(mode),
+});
+
+const ride = v.object({
+  ...legFields,
+  kind: v.literal('ride'),
+  route,
+  tripId: v.string(),
+  headsign: v.string(),
+  from: v.object(stopFields),
+  to: v.object(stopFields),
+  changeSeconds: v.number(),
+  intermediateStops: v.array(v.object({ ...stopFields, arrive: v.number() })),
+});
+
+export const followedTripSchema: v.GenericSchema<FollowedTrip> = v.object({
+  regionId: v.string(),
+  destination: v.object({
+    ...placeFields,
+    stops: v.optional(v.array(v.object({ lat: v.number(), lon: v.number() }))),
+  }),
+  modes: v.array(mode),
+  itinerary: v.object({
+    id: v.string(),
+    labels: v.array(v.picklist(TRIP_LABELS)),
+    departAt: v.number(),
+    arriveAt: v.number(),
+    changes: v.number(),
+    walkSeconds: v.number(),
+    legs: v.pipe(v.array(v.variant('kind', [walk, ride])), v.nonEmpty()),
+  }),
+  news: v.array(v.object({ ...timeFields, isCanceled: v.boolean() })),
+});

@@ -1,0 +1,64 @@
+import * as v from 'valibot';
+import { catalogEntrySchema } from '../api/catalog';
+import type { HeldAlerts } from '../transit/following/heldAlerts';
+import type { FollowedLine } from '../transit/following/lines';
+import type { PinnedStop } from '../transit/following/pins';
+import { MODE_FILTERS } from '../transit/modes';
+import { DEFAULT_WALK_SPEED_MPS, MAX_WALK_SPEED_MPS, MIN_WALK_SPEED_MPS } from '../transit/walking';
+
+const settingsFields = v.object({
+  hasSeenWelcome: v.fallback(v.boolean(), false),
+  selectedRegionId: v.fallback(v.nullable(v.string()), null),
+  walkSpeedMps: v.fallback(
+    v.pipe(v.number(), v.minValue(MIN_WALK_SPEED_MPS), v.maxValue(MAX_WALK_SPEED_MPS)),
+    DEFAULT_WALK_SPEED_MPS,
+  ),
+  /** Off until the rider asks, because map tiles tell Google which area is on screen. */
+  showStreetMap: v.fallback(v.boolean(), false),
+  filterByRegion: v.fallback(v.record(v.string(), v.fallback(v.picklist(MODE_FILTERS), 'all')), {}),
+});
+
+export const settingsSchema = v.fallback(settingsFields, v.getFallbacks(settingsFields));
+export type Settings = v.InferOutput<typeof settingsSchema>;
+
+export const installedPackageSchema = v.object({
+  ...catalogEntrySchema.entries,
+  downloadedAt: v.number(),
+});
+export type InstalledPackage = v.InferOutput<typeof installedPackageSchema>;
+
+export const placeFields = { name: v.string(), lat: v.number(), lon: v.number() };
+
+export const pinSchema: v.GenericSchema<PinnedStop> = v.object({
+  ...placeFields,
+  regionId: v.string(),
+  stopId: v.string(),
+  createdAt: v.number(),
+});
+
+export const followedLineSchema: v.GenericSchema<FollowedLine> = v.object({
+  regionId: v.string(),
+  routeId: v.string(),
+  agencyId: v.string(),
+  name: v.string(),
+  createdAt: v.number(),
+});
+
+export const heldAlertsSchema: v.GenericSchema<HeldAlerts> = v.object({
+  regionId: v.string(),
+  fetchedAt: v.nullable(v.number()),
+  alerts: v.array(
+    v.object({
+      id: v.string(),
+      regionId: v.string(),
+      routeIds: v.array(v.string()),
+      stopIds: v.array(v.string()),
+      header: v.string(),
+      body: v.string(),
+      severity: v.picklist(['info', 'warning', 'severe']),
+      activeFrom: v.number(),
+      activeTo: v.nullable(v.number()),
+      fetchedAt: v.number(),
+    }),
+  ),
+});

@@ -1,0 +1,71 @@
+import * as v from 'valibot';
+import type { Services } from '../services';
+import type { HeldAlerts } from '../transit/following/heldAlerts';
+import type { FollowedLine } from '../transit/following/lines';
+import type { PinnedStop } from '../transit/following/pins';
+import { followedTripSchema } from './followedTripSchema';
+import { PackageStore } from './PackageStore';
+import {
+  followedLineSchema,
+  heldAlertsSchema,
+  installedPackageSchema,
+  pinSchema,
+  settingsSchema,
+  type Settings,
+} from './recordSchemas';
+import { listOf, loadRecord, type StoredRecord } from './StoredRecord';
+import { TripFollower } from './TripFollower';
+
+/** Everything that the app keeps on the phone. */
+export interface Stores {
+  settings: StoredRecord<Settings>;
+  /** In the rider's order. */
+  pins: StoredRecord<PinnedStop[]>;
+  followedLines: StoredRecord<FollowedLine[]>;
+  alerts: StoredRecord<HeldAlerts[]>;
+  packages: PackageStore;
+  follower: TripFollower;
+}
+
+const opened = new WeakMap<Services, Stores>();
+
+/** The app and a background update can share a process, and then they must share the stores. */
+export async function openStores(services: Services): Promise<Stores> {
+  const loaded = opened.get(services) ?? (await loadStores(services));
+  // The other may have finished loading in the meantime.
+  const stores = opened.get(services) ?? loaded;
+  opened.set(services, stores);
+  return stores;
+}
+
+export async function clearStores(stores: Stores, { keyValues }: Services): Promise<void> {
+  await stores.follower.stop();
+  await Promise.all([
+    stores.settings.update(() => v.parse(settingsSchema, undefined)),
+    stores.pins.update(() => []),
+    stores.followedLines.update(() => []),
+    stores.alerts.update(() => []),
+    stores.packages.removeAll(),
+  ]);
+  await keyValues.clear();
+}
+
+async function loadStores(services: Services): Promise<Stores> {
+  const { keyValues } = services;
+  const [settings, pins, followedLines, alerts, packages, trip] = await Promise.all([
+    loadRecord(keyValues, 'settings', settingsSchema),
+    loadRecord(keyValues, 'pins', listOf(pinSchema)),
+    loadRecord(keyValues, 'followedLines', listOf(followedLineSchema)),
+    loadRecord(keyValues, 'alerts', listOf(heldAlertsSchema)),
+    loadRecord(keyValues, 'packages', listOf(installedPackageSchema)),
+    loadRecord(keyValues, 'followedTrip', v.fallback(v.nullable(followedTripSchema), null)),
+  ]);
+  return {
+    settings,
+    pins,
+    followedLines,
+    alerts,
+    packages: new PackageStore(services, packages),
+    follower: new TripFollower(services, trip),
+  };
+}

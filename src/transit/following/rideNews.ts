@@ -1,0 +1,82 @@
+import { isInForce } from '../departures/mergeLive';
+import type { LiveCall } from '../live/types';
+import { ridesOf } from '../planner/followUps';
+import type { Itinerary, RideLeg } from '../planner/types';
+import type { Instant } from '../time/units';
+import { arrivalAt, departureAt } from '../timetable/runs';
+import type { Place } from '../timetable/types';
+
+/** A ride's times as last heard. With no word, they are the timetable's. */
+export interface RideNews {
+  depart: Instant;
+  arrive: Instant;
+  isCanceled: boolean;
+}
+
+export interface TripProblem {
+  kind: 'canceled' | 'missedChange';
+  ride: RideLeg;
+  /** The ride before it, with the time that it ends; null for a trip's first ride. */
+  after: { ride: RideLeg; arrive: Instant } | null;
+}
+
+export function rideNews(
+  itinerary: Itinerary,
+  calls: readonly LiveCall[],
+  now: Instant,
+  earlier: readonly RideNews[] = [],
+): RideNews[] {
+  return ridesOf(itinerary).map((ride, index) => {
+    const known = earlier[index] ?? { depart: ride.depart, arrive: ride.arrive, isCanceled: false };
+    const own = calls.filter(call => call.tripId === ride.tripId && isInForce(call, now));
+    // The timetable's time tells a loop's two visits apart, and one run of a trip from the next.
+    const find = (stopId: string, timeOf: typeof arrivalAt, time: Instant): LiveCall | undefined =>
+      own.find(
+        call =>
+          call.stopId === stopId &&
+          call.runCall &&
+          timeOf(call.runCall.run, call.runCall.call) === time,
+      );
+    const boarding = find(ride.from.id, departureAt, ride.depart);
+    const alighting = find(ride.to.id, arrivalAt, ride.arrive);
+    if (!boarding && !alighting) {
+      return known;
+    }
+
+    const depart = boarding?.departureAt ?? known.depart;
+    return {
+      depart,
+      arrive: alighting?.arrivalAt ?? known.arrive + depart - known.depart,
+      isCanceled: boarding?.status === 'canceled' || alighting?.status === 'canceled',
+    };
+  });
+}
+
+/** The first ride still ahead that will not run or can no longer be caught. */
+export function findProblem(
+  itinerary: Itinerary,
+  news: readonly RideNews[],
+  now: Instant,
+): TripProblem | null {
+  let after: TripProblem['after'] = null;
+  for (const [index, ride] of ridesOf(itinerary).entries()) {
+    const { depart, arrive, isCanceled } = news[index] ?? { ...ride, isCanceled: false };
+    if (arrive > now && isCanceled) {
+      return { kind: 'canceled', ride, after };
+    }
+    if (arrive > now && after && after.arrive + ride.changeSeconds > depart) {
+      return { kind: 'missedChange', ride, after };
+    }
+    after = { ride, arrive };
+  }
+  return null;
+}
+
+/** Where and when to plan again from. The planner knows only the timetable, so it is after the lost ride. */
+export function restartAfter(
+  { ride, after }: TripProblem,
+  now: Instant,
+): { origin: Place; time: Instant } {
+  const { name, lat, lon } = after?.ride.to ?? ride.from;
+  return { origin: { name, lat, lon }, time: Math.max(now, after?.arrive ?? 0, ride.depart + 1) };
+}
