@@ -1,0 +1,2 @@
+export { AlertCard } from './AlertCard';
+export { OutdatedNotice } from './OutdatedNotice';

@@ -1,0 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { IconButton } from '../IconButton';
+
+export function BackButton(): ReactElement {
+  const navigation = useNavigation();
+  return <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />;
+}

@@ -1,0 +1,1 @@
+export { OfflineNotice, TimetableNotice } from './BoardNotices';

@@ -1,0 +1,1 @@
+export { CallRow } from './CallRow';

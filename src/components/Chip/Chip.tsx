@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { radius, themedStyles } from '../../theme';
+import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
+import { Tappable } from '../Tappable';
+
+export interface ChipProps {
+  label: string;
+  icon: IconName;
+  /** `radio` is one of a group; `switch` turns on and off by itself. */
+  role: 'radio' | 'switch';
+  isOn: boolean;
+  onPress: () => void;
+}
+
+/** Only its colours change when it is on, so the chips beside it never move. */
+export function Chip({ label, icon, role, isOn, onPress }: ChipProps): ReactElement {
+  const styles = useStyles();
+  const color = isOn ? 'accentText' : 'secondary';
+  const isStruckOut = role === 'switch' && !isOn;
+  return (
+    <Tappable
+      role={role}
+      aria-label={label}
+      aria-checked={isOn}
+      onPress={onPress}
+      style={[styles.chip, isOn && styles.on]}>
+      <Icon name={icon} size={16} color={color} />
+      <AppText variant="control" color={color} style={isStruckOut && styles.struckOut}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    flexGrow: 1,
+    gap: 4,
+    paddingHorizontal: 9,
+    borderRadius: radius.pill,
+    borderWidth: 1.5,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  on: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  struckOut: { textDecorationLine: 'line-through' },
+}));

@@ -1,0 +1,2 @@
+export { DepartureTime } from './DepartureTime';
+export { SourceTag } from './SourceTag';

@@ -1,0 +1,1 @@
+export { GroupLabel } from './GroupLabel';

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../AppText';
+import { Row } from '../Row';
+
+export interface HeadingProps {
+  title: string;
+  caption?: string | null;
+  variant?: 'hero' | 'title' | 'sheetTitle';
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** Titles start large, and a fixed header must leave room for what is under it. */
+const MAX_SCALE = 1.4;
+
+export function Heading({
+  title,
+  caption,
+  variant = 'title',
+  leading,
+  trailing,
+}: HeadingProps): ReactElement {
+  return (
+    <Row gap={12}>
+      {leading}
+      <View style={styles.words}>
+        <AppText
+          role="heading"
+          aria-label={title}
+          variant={variant}
+          maxFontSizeMultiplier={MAX_SCALE}>
+          {title.replace(/\.$/, '')}
+          <AppText variant={variant} color="accent" maxFontSizeMultiplier={MAX_SCALE}>
+            .
+          </AppText>
+        </AppText>
+        {caption ? (
+          <AppText variant="fact" color="caption" maxFontSizeMultiplier={MAX_SCALE}>
+            {caption}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flex: 1, gap: 2 } });

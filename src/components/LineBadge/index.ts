@@ -1,0 +1,3 @@
+export { LineBadge } from './LineBadge';
+export { LineBadges } from './LineBadges';
+export { LineLabel } from './LineLabel';

@@ -1,0 +1,104 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useMemo, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { MapScene } from '../../services/StreetMap';
+import { radius, space, themedStyles, TOUCH_TARGET } from '../../theme';
+import { BackButton } from '../BackButton';
+import { Row } from '../Row';
+import { StreetMapOffer, TransitMap } from '../TransitMap';
+
+export interface MapWithSheetProps extends PropsWithChildren {
+  scene: MapScene;
+  mapLabel: string;
+  /** How much of the screen the map has until the sheet is pulled up. */
+  mapShare: number;
+  action?: ReactNode;
+  /** Lies over the end of the sheet. */
+  footer?: ReactNode;
+}
+
+const BUTTON_MARGIN = 12;
+const MAP_MARGIN = 26;
+
+/** A map under floating buttons, and a sheet whose child is one of the library's scroll views. */
+export function MapWithSheet({
+  scene,
+  mapLabel,
+  mapShare,
+  action,
+  footer,
+  children,
+}: MapWithSheetProps): ReactElement {
+  const styles = useStyles();
+  const { width, height } = useSafeAreaFrame();
+  const buttonsTop = useSafeAreaInsets().top + BUTTON_MARGIN;
+  const underButtons = buttonsTop + TOUCH_TARGET + BUTTON_MARGIN;
+
+  const { frame, padding, snapPoints } = useMemo(
+    () => ({
+      // The map goes on behind the sheet's round corners.
+      frame: { width, height: underButtons + (height - underButtons) * mapShare + radius.sheet },
+      padding: {
+        top: underButtons + 8,
+        right: MAP_MARGIN,
+        bottom: radius.sheet + MAP_MARGIN,
+        left: MAP_MARGIN,
+      },
+      snapPoints: [`${100 - mapShare * 100}%`, '100%'],
+    }),
+    [width, height, underButtons, mapShare],
+  );
+
+  return (
+    <View style={styles.screen}>
+      <TransitMap label={mapLabel} scene={scene} frame={frame} padding={padding} />
+      <Row style={[styles.buttons, { top: buttonsTop }]}>
+        <BackButton />
+        <Row style={styles.actions}>
+          <StreetMapOffer />
+          {action}
+        </Row>
+      </Row>
+      <BottomSheet
+        // Left accessible, the sheet would be one element to VoiceOver, with its contents hidden.
+        accessible={false}
+        snapPoints={snapPoints}
+        topInset={underButtons}
+        enableDynamicSizing={false}
+        animateOnMount={false}
+        backgroundStyle={styles.sheet}
+        handleIndicatorStyle={styles.handle}>
+        {children}
+      </BottomSheet>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapLand },
+  buttons: {
+    position: 'absolute',
+    left: space.gutter,
+    right: space.gutter,
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  actions: { flexShrink: 1 },
+  sheet: {
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+    boxShadow: `0 -4px 20px ${colors.shadow}`,
+  },
+  handle: { width: 42, height: 5, backgroundColor: colors.faint },
+  footer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,1 @@
+export { MapWithSheet } from './MapWithSheet';

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { usePlan } from '../../context/PlanContext';
+import { useRegion } from '../../context/RegionContext';
+import { MODE_ICONS, MODE_NAMES } from '../../lib/lines';
+import { Chip } from '../Chip';
+
+/** One chip for each mode that the region has. The caller lays them out. */
+export function ModeSwitches(): ReactElement[] {
+  const { modesOff, change } = usePlan();
+  return useRegion().timetable.info.modes.map(mode => {
+    const isOn = !modesOff.includes(mode);
+    return (
+      <Chip
+        key={mode}
+        role="switch"
+        label={MODE_NAMES[mode]}
+        icon={MODE_ICONS[mode]}
+        isOn={isOn}
+        onPress={() =>
+          change({
+            modesOff: isOn ? [...modesOff, mode] : modesOff.filter(other => other !== mode),
+          })
+        }
+      />
+    );
+  });
+}

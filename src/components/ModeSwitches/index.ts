@@ -1,0 +1,1 @@
+export { ModeSwitches } from './ModeSwitches';

@@ -1,0 +1,1 @@
+export { PromptSheet } from './PromptSheet';

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { space } from '../../theme';
+import { useContentStyle } from './useContentStyle';
+
+/** The same spacing for a virtualised list, which leaves `gap` out of its measurements. */
+export function useListSpacing(): {
+  contentContainerStyle: ViewStyle;
+  ItemSeparatorComponent: () => ReactElement;
+} {
+  return { contentContainerStyle: { ...useContentStyle(), gap: 0 }, ItemSeparatorComponent: Gap };
+}
+
+function Gap(): ReactElement {
+  return <View style={styles.gap} />;
+}
+
+const styles = StyleSheet.create({ gap: { height: space.betweenCards } });

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useRegion } from '../../context/RegionContext';
+import type { WalkTo } from '../../hooks/useWalkTo';
+import { lineColor } from '../../lib/lines';
+import { counted, distanceText, spoken } from '../../lib/wording';
+import { itemAt } from '../../transit/collections';
+import type { Station } from '../../transit/timetable/types';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Row } from '../Row';
+import { StationSign } from '../StationSign';
+
+export interface StationHeaderProps {
+  station: Station;
+  walk: WalkTo;
+}
+
+/** A station's sign, beside the walk to it or, from further off, its distance. */
+export function StationHeader({
+  station,
+  walk: { metres, minutes },
+}: StationHeaderProps): ReactElement {
+  const mainLine = itemAt(useRegion().timetable.routes, itemAt(station.routes, 0));
+  return (
+    <Row gap={10}>
+      <StationSign
+        name={station.name}
+        otherName={station.otherNames[0]}
+        lineColor={lineColor(mainLine)}
+      />
+      {metres !== null && (
+        <Row gap={1}>
+          {minutes !== null && <Icon name="walk" size={18} color="accentText" />}
+          <AppText variant="control" color="accentText">
+            {minutes === null ? distanceText(metres) : `${minutes} min`}
+          </AppText>
+        </Row>
+      )}
+    </Row>
+  );
+}
+
+export function spokenStation({ name, otherNames }: Station, { metres, minutes }: WalkTo): string {
+  const distance = metres !== null && `${distanceText(metres)} away`;
+  return spoken(
+    name,
+    otherNames[0],
+    minutes === null ? distance : `${counted(minutes, 'minute')} on foot`,
+  );
+}

@@ -1,0 +1,1 @@
+export { StationHeader, spokenStation } from './StationHeader';

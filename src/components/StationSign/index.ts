@@ -1,0 +1,1 @@
+export { StationSign } from './StationSign';

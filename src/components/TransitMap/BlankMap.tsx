@@ -1,0 +1,78 @@
+import { memo, type ReactElement } from 'react';
+import Svg, { Circle, G, Path, Polyline, Text } from 'react-native-svg';
+import { distanceText } from '../../lib/wording';
+import {
+  MAP_DASHED_PATH_WIDTH,
+  MAP_PATH_WIDTH,
+  MAP_RING_WIDTH,
+  type MapPadding,
+  type MapScene,
+} from '../../services/StreetMap';
+import { textStyles, useColors } from '../../theme';
+import { toPosition } from '../../transit/geo';
+import { fitInto, type Frame } from './projection';
+
+export interface BlankMapProps {
+  scene: MapScene;
+  frame: Frame;
+  padding: MapPadding;
+}
+
+const SCALE_METRES = [100_000, 50_000, 20_000, 10_000, 5000, 2000, 1000, 500, 200, 100, 50, 20];
+const MAX_SCALE_WIDTH = 80;
+
+/** The paths and stops with nothing under them. It needs no network and tells nobody anything. */
+export const BlankMap = memo(function Drawing({
+  scene,
+  frame,
+  padding,
+}: BlankMapProps): ReactElement {
+  const colors = useColors();
+  const { place, pointsPerMetre } = fitInto(frame, padding, scene.bounds);
+  const scaleMetres = SCALE_METRES.find(metres => metres * pointsPerMetre <= MAX_SCALE_WIDTH) ?? 10;
+
+  return (
+    <Svg {...frame}>
+      {scene.paths.map(({ points, color, isDashed }, index) => (
+        <Polyline
+          key={index}
+          testID="map-path"
+          points={points
+            .map(point => place(toPosition(point)))
+            .map(({ x, y }) => `${x},${y}`)
+            .join(' ')}
+          fill="none"
+          stroke={color}
+          strokeWidth={isDashed ? MAP_DASHED_PATH_WIDTH : MAP_PATH_WIDTH}
+          strokeDasharray={isDashed ? '2 6' : undefined}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      ))}
+      {scene.markers.map(({ position, radius, fill, ring }, index) => {
+        const { x, y } = place(position);
+        return (
+          <Circle
+            key={index}
+            cx={x}
+            cy={y}
+            r={radius}
+            fill={fill}
+            stroke={ring}
+            strokeWidth={MAP_RING_WIDTH}
+          />
+        );
+      })}
+      <G transform={`translate(18 ${frame.height - padding.bottom + 12})`}>
+        <Path d={`M0 -4V0H${scaleMetres * pointsPerMetre}V-4`} fill="none" stroke={colors.faint} />
+        <Text
+          transform="translate(4 -6)"
+          fill={colors.secondary}
+          fontFamily={textStyles.fact.fontFamily}
+          fontSize={10}>
+          {distanceText(scaleMetres)}
+        </Text>
+      </G>
+    </Svg>
+  );
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useServices } from '../../context/ServicesContext';
+import { useSetting } from '../../hooks/useSetting';
+import { radius, themedStyles } from '../../theme';
+import { AppText } from '../AppText';
+import { Tappable } from '../Tappable';
+
+/** It floats over the map, so it has little room to grow. */
+const MAX_SCALE = 1.2;
+
+export function StreetMapOffer(): ReactElement | null {
+  const styles = useStyles();
+  const { StreetMap } = useServices();
+  const [isAllowed, allow] = useSetting('showStreetMap');
+  if (!StreetMap || isAllowed) {
+    return null;
+  }
+  return (
+    <Tappable onPress={() => allow(true)} style={styles.offer}>
+      <AppText variant="control" color="accentText" maxFontSizeMultiplier={MAX_SCALE}>
+        Show street map
+      </AppText>
+      <AppText variant="tag" color="caption" maxFontSizeMultiplier={MAX_SCALE}>
+        Google sees the area shown
+      </AppText>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  offer: {
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    boxShadow: `0 2px 6px ${colors.shadow}`,
+  },
+}));

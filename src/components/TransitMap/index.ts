@@ -1,0 +1,2 @@
+export { StreetMapOffer } from './StreetMapOffer';
+export { TransitMap } from './TransitMap';

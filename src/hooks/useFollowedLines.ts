@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+import { useRegion } from '../context/RegionContext';
+import { useServices } from '../context/ServicesContext';
+import { useStores } from '../context/StoresContext';
+import { reportFailedSave } from '../lib/toast';
+import { unique } from '../transit/collections';
+import { followedLineFor, routesOfLine } from '../transit/following/lines';
+import type { Route } from '../transit/timetable/types';
+import { useWatched } from './useWatched';
+
+/** This timetable's routes for the lines that the rider follows. */
+export function useFollowedLines(): { routes: Route[]; toggle: (route: Route) => void } {
+  const { clock } = useServices();
+  const { followedLines } = useStores();
+  const { region, timetable } = useRegion();
+  const lines = useWatched(followedLines);
+
+  const routes = useMemo(
+    () =>
+      unique(
+        lines
+          .filter(line => line.regionId === region.id)
+          .flatMap(line => routesOfLine(line, timetable.routes)),
+      ),
+    [lines, region, timetable],
+  );
+
+  const toggle = (route: Route): void => {
+    const changed = routes.includes(route)
+      ? lines.filter(
+          line =>
+            line.regionId !== region.id || !routesOfLine(line, timetable.routes).includes(route),
+        )
+      : [...lines, followedLineFor(route, region.id, clock.now())];
+    reportFailedSave(followedLines.update(() => changed));
+  };
+  return { routes, toggle };
+}

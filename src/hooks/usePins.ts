@@ -1,0 +1,63 @@
+import { useRegion } from '../context/RegionContext';
+import { useServices } from '../context/ServicesContext';
+import { useStores } from '../context/StoresContext';
+import { reportFailedSave, showToast } from '../lib/toast';
+import { readSchedules } from '../transit/departures/schedule';
+import type { StationSchedule } from '../transit/departures/types';
+import {
+  findPinnedStations,
+  MAX_PINS,
+  pinFor,
+  pinKey,
+  type PinnedStop,
+} from '../transit/following/pins';
+import type { Station } from '../transit/timetable/types';
+import { usePackageQuery } from './usePackageQuery';
+import { useWatched } from './useWatched';
+
+export interface PinnedStation {
+  pin: PinnedStop;
+  /** Null where this timetable no longer has the station. */
+  schedule: StationSchedule | null;
+}
+
+/** This region's pins, in the rider's order. */
+export function usePinnedStations(): PinnedStation[] | undefined {
+  const { region } = useRegion();
+  const pins = useWatched(useStores().pins).filter(pin => pin.regionId === region.id);
+  return usePackageQuery(
+    ['pins', pins],
+    async timetable => {
+      const stations = await findPinnedStations(timetable, pins);
+      const schedules = await readSchedules(
+        timetable,
+        stations.filter(station => station !== null),
+      );
+      return pins.map((pin, at) => ({
+        pin,
+        schedule: schedules.find(({ station }) => station === stations[at]) ?? null,
+      }));
+    },
+    { keepsLast: true },
+  );
+}
+
+export function usePinToggle(station: Station): { isPinned: boolean; toggle: () => void } {
+  const { clock } = useServices();
+  const { pins } = useStores();
+  const { region } = useRegion();
+  const own = usePinnedStations()?.find(
+    ({ schedule }) => schedule?.station.index === station.index,
+  )?.pin;
+
+  const toggle = (): void => {
+    const pin = own ?? pinFor(station, region.id, clock.now());
+    const others = pins.get().filter(other => pinKey(other) !== pinKey(pin));
+    if (!own && others.length >= MAX_PINS) {
+      showToast(`You can pin up to ${MAX_PINS} stops. Unpin one first.`);
+    } else {
+      reportFailedSave(pins.update(() => (own ? others : [...others, pin])));
+    }
+  };
+  return { isPinned: own !== undefined, toggle };
+}

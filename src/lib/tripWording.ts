@@ -1,0 +1,116 @@
+import type { TripProblem } from '../transit/following/rideNews';
+import { ridesOf } from '../transit/planner/followUps';
+import type { Itinerary, PlanOutcome, PlanRequest, TripLabel } from '../transit/planner/types';
+import {
+  clockTime,
+  dayAndTime,
+  durationText,
+  isSameDay,
+  minutesBetween,
+  timeInSentence,
+} from '../transit/time/format';
+import { MINUTE, type Instant } from '../transit/time/units';
+import type { TimeZone } from '../transit/time/zone';
+import { lineName } from '../transit/timetable/lineName';
+import { counted, facts, spoken } from './wording';
+
+export const LABEL_NAMES: Record<TripLabel, string> = {
+  fastest: 'Fastest',
+  fewestChanges: 'Fewest changes',
+  leastWalking: 'Least walking',
+};
+
+/** An arrival this far ahead of the deadline is worth pointing out. */
+const NOTABLY_EARLY_MINUTES = 30;
+
+export function timeSpan({ departAt, arriveAt }: Itinerary, zone: TimeZone): string {
+  return `${clockTime(zone, departAt)} – ${clockTime(zone, arriveAt)}`;
+}
+
+export function tripMinutes({ departAt, arriveAt }: Itinerary): number {
+  return minutesBetween(departAt, arriveAt);
+}
+
+/** Set only where the clock times alone would pass for today's. */
+export function otherDayNote(
+  { departAt, arriveAt }: Itinerary,
+  zone: TimeZone,
+  now: Instant,
+): string | null {
+  if (!isSameDay(zone, departAt, now)) {
+    return dayAndTime(zone, departAt, now);
+  }
+  return isSameDay(zone, arriveAt, now) ? null : `Arrives ${timeInSentence(zone, arriveAt, now)}`;
+}
+
+export function earlyNote(
+  { arriveAt }: Itinerary,
+  { mode, time }: Pick<PlanRequest, 'mode' | 'time'>,
+): string | null {
+  const minutes = minutesBetween(arriveAt, time);
+  return mode === 'arriveBy' && minutes >= NOTABLY_EARLY_MINUTES
+    ? `Arrives ${durationText(minutes)} early`
+    : null;
+}
+
+/** What an option costs and saves against the fastest: "6 min later, 9 min less walking". */
+export function tradeOff(trip: Itinerary, fastest: Itinerary, mode: PlanRequest['mode']): string {
+  const extraChanges = trip.changes - fastest.changes;
+  const extraWalk = (trip.walkSeconds - fastest.walkSeconds) / MINUTE;
+  return spoken(
+    timeCost(trip, fastest, mode),
+    extraChanges !== 0 &&
+      counted(Math.abs(extraChanges), extraChanges > 0 ? 'more change' : 'fewer change'),
+    extraWalk !== 0 && `${Math.abs(extraWalk)} min ${extraWalk > 0 ? 'more' : 'less'} walking`,
+  );
+}
+
+function timeCost(trip: Itinerary, fastest: Itinerary, mode: PlanRequest['mode']): string {
+  if (mode === 'arriveBy') {
+    const earlier = minutesBetween(trip.departAt, fastest.departAt);
+    return earlier === 0 ? 'Same departure' : `Leave ${durationText(earlier)} earlier`;
+  }
+  const later = minutesBetween(fastest.arriveAt, trip.arriveAt);
+  return later === 0 ? 'Same arrival' : `${durationText(later)} later`;
+}
+
+export function problemText({ kind, ride }: TripProblem): string {
+  return kind === 'canceled'
+    ? `The ${lineName(ride.route)} from ${ride.from.name} is canceled`
+    : `A delay leaves too little time for the ${lineName(ride.route)} at ${ride.from.name}`;
+}
+
+/** "1 change · 9 min walk" */
+export function effortText(itinerary: Itinerary): string {
+  if (ridesOf(itinerary).length === 0) {
+    return 'Walk all the way';
+  }
+  const changes = itinerary.changes === 0 ? 'No changes' : counted(itinerary.changes, 'change');
+  return facts(changes, `${itinerary.walkSeconds / MINUTE} min walk`);
+}
+
+/** The next way on after a missed change, and what it costs against the plan. */
+export function wayOnText(
+  outcome: PlanOutcome,
+  planned: Itinerary,
+  zone: TimeZone,
+  now: Instant,
+): string {
+  const [way] = outcome.kind === 'trips' ? outcome.itineraries : [];
+  if (!way) {
+    return 'There is no other way on within 24 hours.';
+  }
+  const later = minutesBetween(planned.arriveAt, way.arriveAt);
+  const arrival = spoken(
+    `Arrive ${timeInSentence(zone, way.arriveAt, now)}`,
+    later > 0 && `${durationText(later)} later`,
+  );
+
+  const [first, ...others] = ridesOf(way);
+  if (!first) {
+    return `Walk from here. ${arrival}.`;
+  }
+  const from = way.legs[0] === first ? '' : ` from ${first.from.name}`;
+  const take = `Take the ${clockTime(zone, first.depart)} ${lineName(first.route)}${from}`;
+  return `${spoken(take, ...others.map(ride => `then the ${lineName(ride.route)}`))}. ${arrival}.`;
+}

@@ -1,0 +1,27 @@
+export function counted(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function distanceText(metres: number): string {
+  const rounded = Math.round(metres / 10) * 10;
+  if (rounded < 1000) {
+    return `${rounded} m`;
+  }
+  return `${Number((metres / 1000).toFixed(metres < 10_000 ? 1 : 0))} km`;
+}
+
+export function sizeText(bytes: number): string {
+  return `${Math.max(bytes / 1e6, 0.1).toFixed(1)} MB`;
+}
+
+type OptionalText = string | false | null | undefined;
+
+/** Short facts on one line. Missing ones are left out. */
+export function facts(...parts: OptionalText[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** The same for a screen reader, which pauses at commas. */
+export function spoken(...parts: OptionalText[]): string {
+  return parts.filter(Boolean).join(', ');
+}

@@ -1,0 +1,9 @@
+export const radius = { tile: 14, field: 16, card: 22, sheet: 30, pill: 999 } as const;
+
+export const space = { gutter: 18, betweenCards: 14, inCard: 16, betweenChips: 6 } as const;
+
+/** The least size of anything that can be tapped. */
+export const TOUCH_TARGET = 44;
+
+/** Room that a tab's screen leaves at its end, above the bottom inset. */
+export const TAB_BAR_CLEARANCE = 92;

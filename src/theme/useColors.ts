@@ -1,0 +1,21 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+import { darkColors, lightColors, type Colors } from './colors';
+
+export function useIsDark(): boolean {
+  return useColorScheme() === 'dark';
+}
+
+export function useColors(): Colors {
+  return useIsDark() ? darkColors : lightColors;
+}
+
+/** A style sheet that uses the theme's colours, as a hook that gives the light or the dark one. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  stylesFor: (colors: Colors) => Styles,
+): () => Styles {
+  const light = StyleSheet.create(stylesFor(lightColors));
+  const dark = StyleSheet.create(stylesFor(darkColors));
+  return function useStyles() {
+    return useIsDark() ? dark : light;
+  };
+}
