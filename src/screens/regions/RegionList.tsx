@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import type { CatalogEntry } from '../../api/catalog';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { DownloadStatus } from '../../components/DownloadStatus';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Message } from '../../components/Message';
+import { ScreenScroll } from '../../components/Screen';
+import { Waiting } from '../../components/Waiting';
+import { useStores } from '../../context/StoresContext';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useLocation } from '../../hooks/useLocation';
+import { useSetting } from '../../hooks/useSetting';
+import { useWatched } from '../../hooks/useWatched';
+import { facts, sizeText } from '../../lib/wording';
+import { uniqueBy } from '../../transit/collections';
+import { coversPosition } from '../../transit/departures/nearby';
+
+export interface RegionListProps {
+  currentId?: string;
+  onChosen?: () => void;
+}
+
+/** The file host's regions and the downloaded ones. Choosing one downloads it first if need be. */
+export function RegionList({ currentId, onChosen }: RegionListProps): ReactElement {
+  const { packages } = useStores();
+  const installed = useWatched(packages.installed);
+  const catalog = useCatalog();
+  const { position } = useLocation(true);
+  const [, select] = useSetting('selectedRegionId');
+
+  const isDownloaded = ({ id }: CatalogEntry): boolean => installed.some(other => other.id === id);
+  const isHere = ({ bounds }: CatalogEntry): boolean =>
+    position !== null && coversPosition(bounds, position);
+  const entries = uniqueBy([...installed, ...(catalog.data ?? [])], ({ id }) => id).sort(
+    (a, b) => Number(isHere(b)) - Number(isHere(a)) || (a.name < b.name ? -1 : 1),
+  );
+
+  const choose = async (entry: CatalogEntry): Promise<void> => {
+    if (isDownloaded(entry) || (await packages.download(entry))) {
+      select(entry.id);
+      onChosen?.();
+    }
+  };
+
+  return (
+    <ScreenScroll>
+      {entries.map(entry => (
+        <Card key={entry.id}>
+          <ListRow
+            icon={isHere(entry) ? 'map-marker-outline' : 'city-variant-outline'}
+            tone={isHere(entry) ? 'accent' : 'neutral'}
+            title={entry.name}
+            caption={facts(
+              isHere(entry) && 'You are here',
+              isDownloaded(entry) ? 'Downloaded' : sizeText(entry.packageSizeBytes),
+              !entry.plannerSupported && 'Departures only',
+            )}
+            trailing={
+              <Icon
+                name={trailingIcon(entry.id === currentId, isDownloaded(entry))}
+                color="accentText"
+              />
+            }
+            onPress={() => void choose(entry)}
+          />
+          {!isDownloaded(entry) && (
+            <DownloadStatus regionId={entry.id} onRetry={() => void choose(entry)} />
+          )}
+        </Card>
+      ))}
+      {!catalog.data && catalog.isFetching && <Waiting label="Loading cities" />}
+      {!catalog.data?.length && !catalog.isFetching && (
+        <Message
+          icon="cloud-off-outline"
+          title="The list of cities could not be loaded"
+          body="Downloading a city needs a connection.">
+          <Button label="Try again" onPress={() => void catalog.refetch()} />
+        </Message>
+      )}
+    </ScreenScroll>
+  );
+}
+
+function trailingIcon(
+  isCurrent: boolean,
+  isDownloaded: boolean,
+): 'check' | 'chevron-right' | 'tray-arrow-down' {
+  if (isCurrent) {
+    return 'check';
+  }
+  return isDownloaded ? 'chevron-right' : 'tray-arrow-down';
+}
