@@ -1,0 +1,63 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Heading } from '../../components/Heading';
+import { Message } from '../../components/Message';
+import { ModeSwitches } from '../../components/ModeSwitches';
+import { Row } from '../../components/Row';
+import { Screen, ScreenScroll } from '../../components/Screen';
+import { usePlan, type PlanState } from '../../context/PlanContext';
+import { useRegion } from '../../context/RegionContext';
+import { useServices } from '../../context/ServicesContext';
+import { useLocation } from '../../hooks/useLocation';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { TripEnd } from '../../transit/planner/types';
+import { TripEnds } from './TripEnds';
+import { WhenPicker } from './WhenPicker';
+
+export function PlanScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const { clock } = useServices();
+  const { plannerSupported } = useRegion().region;
+  const { reading, position } = useLocation(useIsFocused());
+  const { when, change, ...ends } = usePlan();
+
+  const settle = (end: PlanState['origin']): TripEnd | null =>
+    end === 'here' ? position && { ...position, name: 'Current location' } : end;
+  const origin = settle(ends.origin);
+  const destination = settle(ends.destination);
+
+  const plan = (): void => {
+    if (!origin || !destination) {
+      navigation.navigate('Search', { purpose: destination ? 'origin' : 'destination' });
+      return;
+    }
+    const now = clock.now();
+    const timing = when.mode === 'now' ? { mode: 'departAt' as const, time: now } : when;
+    change({ question: { origin, destination, ...timing, notBefore: now } });
+    navigation.navigate('Results');
+  };
+
+  return (
+    <Screen header={<Heading title="Plan" caption="On this phone, with or without signal" />}>
+      <ScreenScroll>
+        {plannerSupported ? (
+          <>
+            <TripEnds reading={reading} />
+            <WhenPicker />
+            <Row wraps>
+              <ModeSwitches />
+            </Row>
+          </>
+        ) : (
+          <Message
+            icon="map-marker-off-outline"
+            title="Trip planning not available in this city"
+            body="Departures and alerts work as usual."
+          />
+        )}
+        <Button label="Plan" disabled={!plannerSupported} onPress={plan} />
+      </ScreenScroll>
+    </Screen>
+  );
+}

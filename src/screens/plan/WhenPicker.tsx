@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { usePlan, type PlanState } from '../../context/PlanContext';
+import { useRegion } from '../../context/RegionContext';
+import { useServices } from '../../context/ServicesContext';
+import { useZoneNote } from '../../hooks/useZoneNote';
+import { clockTime, dayText } from '../../transit/time/format';
+import { HOUR, MINUTE } from '../../transit/time/units';
+
+const SEGMENTS = [
+  { value: 'now', label: 'Leave now' },
+  { value: 'departAt', label: 'Depart at' },
+  { value: 'arriveBy', label: 'Arrive by' },
+] as const;
+
+const ROUND_TO_SECONDS = 5 * MINUTE;
+
+export function WhenPicker(): ReactElement {
+  const { clock, DateTimePicker } = useServices();
+  const { zone } = useRegion();
+  const zoneNote = useZoneNote();
+  const { when, change } = usePlan();
+  const [isPicking, setIsPicking] = useState(false);
+
+  const chooseMode = (mode: PlanState['when']['mode']): void => {
+    const soon = clock.now() + (mode === 'arriveBy' ? HOUR : 0);
+    const time =
+      when.mode === 'now' ? Math.ceil(soon / ROUND_TO_SECONDS) * ROUND_TO_SECONDS : when.time;
+    setIsPicking(false);
+    change({ when: mode === 'now' ? { mode } : { mode, time } });
+  };
+
+  return (
+    <Card>
+      <SegmentedControl segments={SEGMENTS} chosen={when.mode} onChoose={chooseMode} />
+      {when.mode !== 'now' && (
+        <ListRow
+          icon="clock-outline"
+          title={`${dayText(zone, when.time, clock.now())} ${clockTime(zone, when.time)}`}
+          caption={zoneNote ?? undefined}
+          trailing={<Icon name={isPicking ? 'chevron-up' : 'pencil-outline'} />}
+          onPress={() => setIsPicking(!isPicking)}
+        />
+      )}
+      {when.mode !== 'now' && isPicking && (
+        <DateTimePicker
+          value={when.time}
+          timeZoneName={zone.name}
+          onChange={time => change({ when: { ...when, time } })}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Message } from '../../components/Message';
+import { usePlan } from '../../context/PlanContext';
+import { useRegion } from '../../context/RegionContext';
+import { useServices } from '../../context/ServicesContext';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { NoRouteCause, PlanRequest } from '../../transit/planner/types';
+import { dateText } from '../../transit/time/format';
+
+export interface NoRouteProps {
+  cause: NoRouteCause | null;
+  request: PlanRequest;
+}
+
+export function NoRoute({ cause, request }: NoRouteProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { clock } = useServices();
+  const { firstDay, lastDay } = useRegion().timetable.info;
+  const { change } = usePlan();
+
+  const explanations: Record<NoRouteCause, string> = {
+    outsideTimetable: `The timetable on this phone runs from ${dateText(firstDay)} to ${dateText(lastDay)}.`,
+    noStopNearOrigin: 'There is no stop within walking range of the start.',
+    noStopNearDestination: 'There is no stop within walking range of the destination.',
+    modesSwitchedOff: 'There is a way with the modes that are switched off.',
+    tooLateToLeave: 'The last trip that arrives in time has already left.',
+  };
+
+  return (
+    <Message
+      icon="map-marker-remove-outline"
+      title="No route found in the next 24 hours."
+      body={cause && explanations[cause]}>
+      {cause === 'modesSwitchedOff' && (
+        <Button label="Use all modes" onPress={() => change({ modesOff: [] })} />
+      )}
+      {cause === 'tooLateToLeave' && (
+        <Button
+          label="Leave now instead"
+          onPress={() => change({ question: { ...request, mode: 'departAt', time: clock.now() } })}
+        />
+      )}
+      <Button label="Change the plan" look="card" onPress={() => navigation.goBack()} />
+    </Message>
+  );
+}

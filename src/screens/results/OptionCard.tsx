@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
+import { Tag } from '../../components/Tag';
+import { Tappable } from '../../components/Tappable';
+import { useRegion } from '../../context/RegionContext';
+import { useNow } from '../../hooks/useClock';
+import { useHeldNews } from '../../hooks/useHeldNews';
+import {
+  earlyNote,
+  effortText,
+  LABEL_NAMES,
+  otherDayNote,
+  problemText,
+  timeSpan,
+  tradeOff,
+  tripMinutes,
+} from '../../lib/tripWording';
+import { counted, spoken } from '../../lib/wording';
+import { findProblem } from '../../transit/following/rideNews';
+import { ridesOf } from '../../transit/planner/followUps';
+import type { Itinerary, PlanRequest } from '../../transit/planner/types';
+import { clockTime, durationText, minutesBetween } from '../../transit/time/format';
+import { MINUTE } from '../../transit/time/units';
+import { lineName } from '../../transit/timetable/lineName';
+import { LegChain } from './LegChain';
+
+export interface OptionCardProps {
+  itinerary: Itinerary;
+  fastest: Itinerary;
+  request: PlanRequest;
+  onPress: () => void;
+}
+
+export function OptionCard({
+  itinerary,
+  fastest,
+  request,
+  onPress,
+}: OptionCardProps): ReactElement {
+  const { zone } = useRegion();
+  const now = useNow(MINUTE);
+  const problem = findProblem(itinerary, useHeldNews(itinerary), now);
+  const { departAt, arriveAt, changes } = itinerary;
+
+  const labels = itinerary.labels.map(label => LABEL_NAMES[label]);
+  const walkMinutes = itinerary.walkSeconds / MINUTE;
+  const cost = itinerary !== fastest && tradeOff(itinerary, fastest, request.mode);
+  const cautions = [
+    otherDayNote(itinerary, zone, now),
+    earlyNote(itinerary, request),
+    minutesBetween(departAt, now) > 0 ? 'Already left' : null,
+  ].filter(caution => caution !== null);
+
+  const summary = spoken(
+    ...labels,
+    `leave ${clockTime(zone, departAt)}`,
+    `arrive ${clockTime(zone, arriveAt)}`,
+    ...cautions,
+    counted(tripMinutes(itinerary), 'minute'),
+    counted(changes, 'change'),
+    `${counted(walkMinutes, 'minute')} on foot`,
+    ridesOf(itinerary)
+      .map(ride => lineName(ride.route))
+      .join(' then '),
+    problem && problemText(problem),
+  );
+
+  return (
+    <Tappable aria-label={summary} onPress={onPress}>
+      <Card style={styles.card}>
+        <Row wraps gap={6}>
+          {labels.map(label => (
+            <Tag key={label} label={label} tone="accent" />
+          ))}
+          {cautions.map(caution => (
+            <Tag key={caution} label={caution} tone="warning" />
+          ))}
+        </Row>
+        <Row wraps style={styles.times}>
+          <AppText variant="figure">{timeSpan(itinerary, zone)}</AppText>
+          <AppText variant="smallFigure">{durationText(tripMinutes(itinerary))}</AppText>
+        </Row>
+        <LegChain legs={itinerary.legs} />
+        <Divider />
+        <View style={styles.figures}>
+          <AppText variant="fact" color="caption">
+            {effortText(itinerary)}
+          </AppText>
+          {cost && (
+            <AppText variant="small" color="secondary">
+              {cost}
+            </AppText>
+          )}
+        </View>
+        {problem && <Notice icon="alert-outline" tone="danger" text={problemText(problem)} />}
+      </Card>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10 },
+  times: { justifyContent: 'space-between' },
+  figures: { gap: 2 },
+});

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { BackButton } from '../../components/BackButton';
+import { TimetableNotice } from '../../components/BoardNotices';
+import { Gone } from '../../components/Gone';
+import { Heading } from '../../components/Heading';
+import { ModeSwitches } from '../../components/ModeSwitches';
+import { Screen, ScreenScroll } from '../../components/Screen';
+import { SideScroller } from '../../components/SideScroller';
+import { usePlan } from '../../context/PlanContext';
+import { useRegion } from '../../context/RegionContext';
+import { useServices } from '../../context/ServicesContext';
+import { useSetting } from '../../hooks/useSetting';
+import { useZoneNote } from '../../hooks/useZoneNote';
+import { facts } from '../../lib/wording';
+import { MODES } from '../../transit/modes';
+import { timeInSentence } from '../../transit/time/format';
+import { TripOptions } from './TripOptions';
+
+export function ResultsScreen(): ReactElement {
+  const { zone } = useRegion();
+  const { clock } = useServices();
+  const zoneNote = useZoneNote();
+  const [walkSpeedMps] = useSetting('walkSpeedMps');
+  const { question, modesOff } = usePlan();
+  if (!question) {
+    return <Gone title="This plan was for another city" />;
+  }
+
+  const { origin, destination, mode, time } = question;
+  const when = `${mode === 'arriveBy' ? 'Arrive by' : 'Depart at'} ${timeInSentence(zone, time, clock.now())}`;
+  return (
+    <Screen
+      header={
+        <>
+          <Heading
+            variant="sheetTitle"
+            title={destination.name}
+            caption={`From ${origin.name}\n${facts(when, zoneNote)}`}
+            leading={<BackButton />}
+          />
+          <SideScroller>
+            <ModeSwitches />
+          </SideScroller>
+        </>
+      }>
+      <ScreenScroll>
+        <TimetableNotice />
+        <TripOptions
+          request={{
+            ...question,
+            walkSpeedMps,
+            modes: MODES.filter(each => !modesOff.includes(each)),
+          }}
+        />
+      </ScreenScroll>
+    </Screen>
+  );
+}

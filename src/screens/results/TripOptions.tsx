@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Message } from '../../components/Message';
+import { Row } from '../../components/Row';
+import { Waiting } from '../../components/Waiting';
+import { usePlan } from '../../context/PlanContext';
+import { useRegion } from '../../context/RegionContext';
+import { usePlanOutcome } from '../../hooks/usePlanner';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { itemAt } from '../../transit/collections';
+import { earlierThan, laterThan, ridesOf } from '../../transit/planner/followUps';
+import type { Itinerary, PlanRequest } from '../../transit/planner/types';
+import { NoRoute } from './NoRoute';
+import { OptionCard } from './OptionCard';
+
+export function TripOptions({ request }: { request: PlanRequest }): ReactElement {
+  const navigation = useAppNavigation();
+  const { region } = useRegion();
+  const { change } = usePlan();
+  const outcome = usePlanOutcome(request);
+
+  if (!outcome) {
+    return <Waiting label="Finding the best trips" />;
+  }
+  if (outcome.kind === 'alreadyThere') {
+    return (
+      <Message
+        icon="flag-checkered"
+        title="You're already there"
+        body="The start and the destination are the same place."
+      />
+    );
+  }
+  if (outcome.kind === 'noRoute') {
+    return <NoRoute cause={outcome.cause} request={request} />;
+  }
+
+  const { itineraries } = outcome;
+  // A walk can start at any time, so only a trip with a ride has neighbours.
+  const timed = itineraries.find(itinerary => ridesOf(itinerary).length > 0);
+  const open = (itinerary: Itinerary): void => {
+    change({
+      chosen: {
+        regionId: region.id,
+        destination: request.destination,
+        modes: [...request.modes],
+        itinerary,
+      },
+    });
+    navigation.navigate('Trip', { which: 'chosen' });
+  };
+
+  return (
+    <>
+      {itineraries.map(itinerary => (
+        <OptionCard
+          key={itinerary.id}
+          itinerary={itinerary}
+          fastest={itemAt(itineraries, 0)}
+          request={request}
+          onPress={() => open(itinerary)}
+        />
+      ))}
+      {timed && (
+        <Row wraps gap={10}>
+          <Button
+            label="Earlier"
+            icon="arrow-up"
+            look="card"
+            style={styles.step}
+            onPress={() => change({ question: earlierThan(request, timed) })}
+          />
+          <Button
+            label="Later"
+            icon="arrow-down"
+            look="card"
+            style={styles.step}
+            onPress={() => change({ question: laterThan(request, timed) })}
+          />
+        </Row>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ step: { flexGrow: 1 } });

@@ -1,0 +1,46 @@
+import { Fragment, type ReactElement } from 'react';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { LineBadges } from '../../components/LineBadge';
+import { ListRow } from '../../components/ListRow';
+import { useRegion } from '../../context/RegionContext';
+import { MODE_ICONS, MODE_NAMES } from '../../lib/lines';
+import { distanceText, facts } from '../../lib/wording';
+import { itemAt, unique } from '../../transit/collections';
+import { metresBetween, type Position } from '../../transit/geo';
+import type { SearchResult } from '../../transit/search/searchNames';
+
+export interface ResultListProps {
+  results: SearchResult[];
+  position: Position | null;
+  onChoose: (result: SearchResult) => void;
+}
+
+export function ResultList({ results, position, onChoose }: ResultListProps): ReactElement {
+  const { timetable } = useRegion();
+  return (
+    <Card>
+      {results.map((result, index) => {
+        const routes = result.station?.routes.map(route => itemAt(timetable.routes, route)) ?? [];
+        const kind = unique(routes.map(route => MODE_NAMES[route.mode])).join(', ') || 'Place';
+        return (
+          <Fragment key={index}>
+            {index > 0 && <Divider />}
+            <ListRow
+              icon={routes[0] ? MODE_ICONS[routes[0].vehicle] : 'map-marker-outline'}
+              tone={result.station ? 'accent' : 'neutral'}
+              title={result.name}
+              caption={facts(
+                result.station?.otherNames[0],
+                kind,
+                position && distanceText(metresBetween(position, result)),
+              )}
+              onPress={() => onChoose(result)}>
+              {routes.length > 0 && <LineBadges routes={routes} />}
+            </ListRow>
+          </Fragment>
+        );
+      })}
+    </Card>
+  );
+}

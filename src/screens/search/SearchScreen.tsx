@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { BackButton } from '../../components/BackButton';
+import { Message } from '../../components/Message';
+import { Row } from '../../components/Row';
+import { Screen, ScreenScroll } from '../../components/Screen';
+import { usePlan } from '../../context/PlanContext';
+import { useLocation } from '../../hooks/useLocation';
+import { useSearch } from '../../hooks/useSearch';
+import type { ScreenProps } from '../../navigation/types';
+import { itemAt } from '../../transit/collections';
+import type { TripEnd } from '../../transit/planner/types';
+import { MAX_SEARCH_LENGTH, type SearchResult } from '../../transit/search/searchNames';
+import { ResultList } from './ResultList';
+import { SearchField } from './SearchField';
+import { Suggestions } from './Suggestions';
+
+const PROMPTS = { origin: 'Where from?', destination: 'Where to?', stop: 'Which stop?' };
+
+export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): ReactElement {
+  const { purpose } = route.params;
+  const plan = usePlan();
+  const { position } = useLocation(true);
+  const [text, setText] = useState('');
+  const found = useSearch(text, { near: position, stationsOnly: purpose === 'stop' });
+
+  const choose = (choice: SearchResult | 'here'): void => {
+    if (purpose !== 'stop') {
+      plan.change({ [purpose]: choice === 'here' ? choice : tripEndAt(choice) });
+      navigation.goBack();
+    } else if (choice !== 'here' && choice.station) {
+      navigation.replace('Stop', { stopId: itemAt(choice.station.stops, 0).id });
+    }
+  };
+
+  const content = (): ReactElement => {
+    if (text.length > MAX_SEARCH_LENGTH) {
+      return (
+        <Message
+          icon="text-long"
+          title="That is too long to be a name"
+          body={`Search takes up to ${MAX_SEARCH_LENGTH} characters.`}
+        />
+      );
+    }
+    if (!found || found.text.trim() === '') {
+      return <Suggestions position={position} offersHere={purpose !== 'stop'} onChoose={choose} />;
+    }
+    if (found.results.length === 0) {
+      const advice =
+        'Street addresses are not searched. Try a station, a landmark or the nearest corner.';
+      return (
+        <Message
+          icon="magnify-close"
+          title={`Nothing called “${found.text.trim()}”`}
+          body={advice}
+        />
+      );
+    }
+    return <ResultList results={found.results} position={position} onChoose={choose} />;
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <Screen
+        header={
+          <Row gap={10}>
+            <BackButton />
+            <SearchField prompt={PROMPTS[purpose]} text={text} onChange={setText} />
+          </Row>
+        }>
+        <ScreenScroll keyboardDismissMode="on-drag">{content()}</ScreenScroll>
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+function tripEndAt({ name, lat, lon, station }: SearchResult): TripEnd {
+  return { name, lat, lon, stops: station?.stops.map(stop => ({ lat: stop.lat, lon: stop.lon })) };
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

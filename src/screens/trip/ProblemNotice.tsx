@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { Notice } from '../../components/Notice';
+import { usePlan } from '../../context/PlanContext';
+import { useServices } from '../../context/ServicesContext';
+import { problemText } from '../../lib/tripWording';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { restartAfter, type TripProblem } from '../../transit/following/rideNews';
+import type { ChosenTrip } from '../../transit/following/trip';
+import { MODES } from '../../transit/modes';
+
+export interface ProblemNoticeProps {
+  problem: TripProblem;
+  trip: ChosenTrip;
+}
+
+export function ProblemNotice({ problem, trip }: ProblemNoticeProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { clock } = useServices();
+  const { change } = usePlan();
+
+  const planAgain = (): void => {
+    change({
+      question: {
+        ...restartAfter(problem, clock.now()),
+        destination: trip.destination,
+        mode: 'departAt',
+      },
+      modesOff: MODES.filter(mode => !trip.modes.includes(mode)),
+    });
+    navigation.popTo('Results');
+  };
+  return (
+    <Notice
+      icon="alert-outline"
+      tone="danger"
+      text={problemText(problem)}
+      action={{ label: 'Plan again', onPress: planAgain }}
+    />
+  );
+}
