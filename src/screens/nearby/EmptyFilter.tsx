@@ -1,0 +1,83 @@
+import { useMemo, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Message } from '../../components/Message';
+import { useRegion } from '../../context/RegionContext';
+import { useModeFilter } from '../../hooks/useModeFilter';
+import { useNextDepartureText } from '../../hooks/useNextDepartureText';
+import { usePackageQuery } from '../../hooks/usePackageQuery';
+import { departuresNoun, MODE_ICONS, MODE_NAMES } from '../../lib/lines';
+import { distanceText, facts } from '../../lib/wording';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { itemAt } from '../../transit/collections';
+import { BOARD_MINUTES } from '../../transit/departures/board';
+import { metresToStation, NEARBY_METRES, type StationBoard } from '../../transit/departures/nearby';
+import type { Position } from '../../transit/geo';
+import type { ModeFilter } from '../../transit/modes';
+
+export interface EmptyFilterProps {
+  boards: StationBoard[];
+  filter: ModeFilter;
+  position: Position;
+}
+
+/** A chip with nothing under it always says why, and where to go from here. */
+export function EmptyFilter({ boards, filter, position }: EmptyFilterProps): ReactElement {
+  const { region, timetable } = useRegion();
+  const [, chooseFilter] = useModeFilter();
+  const next = useNextDepartureText(
+    useMemo(() => boards.map(board => board.schedule), [boards]),
+    filter,
+  );
+
+  const icon = filter === 'all' ? 'sign-direction' : MODE_ICONS[filter];
+  const what = filter === 'all' ? 'stops' : MODE_NAMES[filter].toLowerCase();
+  const showAll = filter !== 'all' && (
+    <Button label="Show all" onPress={() => chooseFilter('all')} />
+  );
+
+  if (filter !== 'all' && !timetable.info.modes.includes(filter)) {
+    return (
+      <Message icon={icon} title={`The ${region.name} timetable has no ${what}`}>
+        {showAll}
+      </Message>
+    );
+  }
+  if (next) {
+    const title = `No ${departuresNoun(filter)} in the next ${BOARD_MINUTES} minutes`;
+    return (
+      <Message icon="clock-outline" title={title} body={next}>
+        {showAll}
+      </Message>
+    );
+  }
+  return (
+    <Message icon={icon} title={`No ${what} within ${distanceText(NEARBY_METRES)}`}>
+      <NearestStation filter={filter} position={position} />
+      {showAll}
+    </Message>
+  );
+}
+
+function NearestStation({
+  filter,
+  position,
+}: Omit<EmptyFilterProps, 'boards'>): ReactElement | null {
+  const navigation = useAppNavigation();
+  const station = usePackageQuery(['nearest', position, filter], timetable =>
+    timetable.nearestStation(position, filter),
+  );
+  return station ? (
+    <Card>
+      <ListRow
+        icon="map-marker-outline"
+        title={station.name}
+        caption={facts('Nearest', `${distanceText(metresToStation(position, station))} away`)}
+        trailing={<Icon name="chevron-right" />}
+        onPress={() => navigation.navigate('Stop', { stopId: itemAt(station.stops, 0).id })}
+      />
+    </Card>
+  ) : null;
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { OfflineNotice, TimetableNotice } from '../../components/BoardNotices';
+import { Notice } from '../../components/Notice';
+import { distanceText } from '../../lib/wording';
+import type { LocationReading } from '../../services/Locator';
+import { FollowedTripCard } from './FollowedTripCard';
+
+export interface NearbyNoticesProps {
+  isOffline: boolean;
+  reading: LocationReading | undefined;
+}
+
+/** A fix that is rougher than this can put a walk off by five minutes. */
+const ROUGH_FIX_METRES = 300;
+
+export function NearbyNotices({ isOffline, reading }: NearbyNoticesProps): ReactElement {
+  return (
+    <View style={styles.stack}>
+      <FollowedTripCard />
+      {isOffline && <OfflineNotice />}
+      <TimetableNotice />
+      {reading?.status === 'found' && reading.accuracyMetres > ROUGH_FIX_METRES && (
+        <Notice
+          icon="crosshairs-question"
+          text={`Your location may be off by ${distanceText(reading.accuracyMetres)}`}
+        />
+      )}
+      {/* Keeps a gap under the last notice, and takes no room when there is none. */}
+      <View />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ stack: { gap: 12 } });

@@ -1,0 +1,55 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useRegion } from '../../context/RegionContext';
+import { useNow } from '../../hooks/useClock';
+import { useLiveCalls, type LiveCalls } from '../../hooks/useLiveCalls';
+import { usePackageQuery } from '../../hooks/usePackageQuery';
+import { usePinnedStations, type PinnedStation } from '../../hooks/usePins';
+import { unique } from '../../transit/collections';
+import {
+  buildBoards,
+  readNearby,
+  withLiveTimes,
+  type StationBoard,
+} from '../../transit/departures/nearby';
+import type { Position } from '../../transit/geo';
+import { MINUTE } from '../../transit/time/units';
+
+/** Each card keeps its own times up to date. This is only for which stations are listed. */
+const RELIST_SECONDS = 5 * MINUTE;
+
+const NO_PINS: PinnedStation[] = [];
+
+export interface Nearby {
+  pinned: PinnedStation[];
+  /** Every station in range under every chip, nearest first. Undefined until it has been read. */
+  boards: StationBoard[] | undefined;
+  live: LiveCalls;
+}
+
+export function useNearby(position: Position | null): Nearby {
+  const { timetable } = useRegion();
+  const now = useNow(RELIST_SECONDS);
+  const pinned = usePinnedStations() ?? NO_PINS;
+  const schedules = usePackageQuery(
+    ['nearby', position],
+    async () => position && readNearby(timetable, position),
+    { keepsLast: true },
+  );
+
+  const stopIds = useMemo(() => {
+    const shown = [...pinned.flatMap(({ schedule }) => schedule ?? []), ...(schedules ?? [])];
+    return unique(shown.flatMap(({ station }) => station.stops.map(stop => stop.id)));
+  }, [pinned, schedules]);
+  const live = useLiveCalls(stopIds, useIsFocused());
+
+  const scheduled = useMemo(
+    () => schedules && buildBoards(timetable, schedules, now),
+    [timetable, schedules, now],
+  );
+  const boards = useMemo(
+    () => (scheduled ? withLiveTimes(timetable, scheduled, now, live.callsAt) : undefined),
+    [timetable, scheduled, now, live.callsAt],
+  );
+  return { pinned, boards, live };
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
+import { BackButton } from '../../components/BackButton';
+import { Heading } from '../../components/Heading';
+import { Message } from '../../components/Message';
+import { Screen, useListSpacing } from '../../components/Screen';
+import { useStores } from '../../context/StoresContext';
+import { useWatched } from '../../hooks/useWatched';
+import { reportFailedSave } from '../../lib/toast';
+import { facts } from '../../lib/wording';
+import { MAX_PINS, pinKey } from '../../transit/following/pins';
+import { PinRow } from './PinRow';
+
+export function PinsScreen(): ReactElement {
+  const store = useStores().pins;
+  const pins = useWatched(store);
+  const caption = facts(
+    `${pins.length} of ${MAX_PINS}`,
+    pins.length > 1 && 'Hold and drag to reorder',
+  );
+
+  const move = (from: number, to: number): void => {
+    if (to >= 0 && to < pins.length) {
+      reportFailedSave(store.update(current => reorderItems(current, from, to)));
+    }
+  };
+
+  return (
+    <Screen header={<Heading title="Pinned stops" caption={caption} leading={<BackButton />} />}>
+      <ReorderableList
+        data={pins}
+        keyExtractor={pinKey}
+        onReorder={({ from, to }) => move(from, to)}
+        contentContainerStyle={useListSpacing().contentContainerStyle}
+        ListEmptyComponent={
+          <Message
+            icon="pin-outline"
+            title="No pinned stops"
+            body="Open any stop and tap the pin to keep it at the top of Nearby."
+          />
+        }
+        renderItem={({ item, index }) => (
+          <PinRow
+            pin={item}
+            onMove={places => move(index, index + places)}
+            onUnpin={() =>
+              reportFailedSave(store.update(current => current.filter(pin => pin !== item)))
+            }
+          />
+        )}
+      />
+    </Screen>
+  );
+}

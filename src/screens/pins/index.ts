@@ -1,0 +1,1 @@
+export { PinsScreen } from './PinsScreen';

@@ -1,0 +1,55 @@
+import { useMemo } from 'react';
+import { usePackageQuery } from '../../hooks/usePackageQuery';
+import { lineColor } from '../../lib/lines';
+import type { MapPath, MapScene } from '../../services/StreetMap';
+import { useColors } from '../../theme';
+import { itemAt, uniqueBy } from '../../transit/collections';
+import type { StationSchedule } from '../../transit/departures/types';
+import { boundsOf, widened, type Position } from '../../transit/geo';
+import type { Timetable } from '../../transit/timetable/Timetable';
+
+const SURROUNDINGS_METRES = 120;
+
+/** A station's stops, the lines through them, and the rider. */
+export function useStopScene(schedule: StationSchedule, rider: Position | null): MapScene {
+  const colors = useColors();
+  const { station } = schedule;
+  const paths = usePackageQuery(['stopPaths', station.index], timetable =>
+    readPaths(timetable, schedule),
+  );
+
+  return useMemo(() => {
+    const stops = station.stops.map(position => ({
+      position,
+      radius: 6,
+      fill: colors.card,
+      ring: colors.text,
+    }));
+    return {
+      bounds: widened(boundsOf(station.stops), SURROUNDINGS_METRES),
+      paths: paths ?? [],
+      markers: rider
+        ? [...stops, { position: rider, radius: 7, fill: colors.accent, ring: colors.card }]
+        : stops,
+    };
+  }, [station, paths, rider, colors]);
+}
+
+/** For each line and direction, the way that most of its trips take. */
+async function readPaths(timetable: Timetable, { boardings }: StationSchedule): Promise<MapPath[]> {
+  const busiestFirst = [...boardings].sort(
+    (a, b) => b.pattern.tripStarts.length - a.pattern.tripStarts.length,
+  );
+  const ways = uniqueBy(
+    busiestFirst,
+    ({ route, pattern }) => `${route.id} ${pattern.direction ?? ''}`,
+  );
+  const courses = await timetable.courses(
+    ways.map(({ pattern }) => itemAt(pattern.variants, 0).course),
+  );
+  return ways.map(({ route }, at) => ({
+    points: itemAt(courses, at).points,
+    color: lineColor(route),
+    isDashed: false,
+  }));
+}
