@@ -1,0 +1,57 @@
+import { QueryClientProvider, useQuery } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashGuard } from './components/CrashGuard';
+import { Screen } from './components/Screen';
+import { Toasts } from './components/Toasts';
+import { ServicesContext, useServices } from './context/ServicesContext';
+import { StoresContext } from './context/StoresContext';
+import { usePackageUpdates } from './hooks/usePackageUpdates';
+import { usePhoneEvents } from './hooks/usePhoneEvents';
+import { createQueryClient } from './lib/queryClient';
+import { RegionGate } from './navigation/RegionGate';
+import type { Services } from './services';
+import { openStores } from './storage/stores';
+import { useIsDark } from './theme';
+
+export function App({ services }: { services: Services }): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+  usePhoneEvents(services);
+
+  return (
+    <SafeAreaProvider>
+      <GestureHandlerRootView>
+        <ServicesContext value={services}>
+          <QueryClientProvider client={queryClient}>
+            <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
+            <CrashGuard>
+              <WithStores />
+            </CrashGuard>
+            <Toasts />
+          </QueryClientProvider>
+        </ServicesContext>
+      </GestureHandlerRootView>
+    </SafeAreaProvider>
+  );
+}
+
+function WithStores(): ReactElement {
+  const services = useServices();
+  const { data: stores } = useQuery({
+    queryKey: ['stores'],
+    queryFn: () => openStores(services),
+    throwOnError: true,
+  });
+  usePackageUpdates();
+
+  return stores ? (
+    <StoresContext value={stores}>
+      <RegionGate />
+    </StoresContext>
+  ) : (
+    <Screen />
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../components/Screen';
+import { PlanProvider } from '../context/PlanContext';
+import { RegionContext } from '../context/RegionContext';
+import { SignStyleContext } from '../context/SignStyleContext';
+import { useStores } from '../context/StoresContext';
+import { useOpenRegion } from '../hooks/useOpenRegion';
+import { useSetting } from '../hooks/useSetting';
+import { useTripWatcher } from '../hooks/useTripWatcher';
+import { useWarmUp } from '../hooks/useWarmUp';
+import { useWatched } from '../hooks/useWatched';
+import { FirstRun, UnreadablePackage } from '../screens/onboarding';
+import type { InstalledPackage } from '../storage/recordSchemas';
+import { RootNavigator } from './RootNavigator';
+
+/** Onboarding until there is a region on the phone, and then the app on that region. */
+export function RegionGate(): ReactElement {
+  const installed = useWatched(useStores().packages.installed);
+  const [selectedId] = useSetting('selectedRegionId');
+  const selected = installed.find(({ id }) => id === selectedId) ?? installed[0];
+  return selected ? <InRegion installed={selected} /> : <FirstRun />;
+}
+
+function InRegion({ installed }: { installed: InstalledPackage }): ReactElement {
+  const opening = useOpenRegion(installed);
+  if (opening.status !== 'open') {
+    return opening.status === 'opening' ? <Screen /> : <UnreadablePackage installed={installed} />;
+  }
+  return (
+    <RegionContext value={opening.value}>
+      <SignStyleContext value={opening.value.region.signStyle}>
+        <PlanProvider>
+          <RootNavigator />
+        </PlanProvider>
+        <BehindTheScreens />
+      </SignStyleContext>
+    </RegionContext>
+  );
+}
+
+function BehindTheScreens(): null {
+  useTripWatcher();
+  useWarmUp();
+  return null;
+}

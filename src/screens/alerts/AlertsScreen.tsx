@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { AlertCard, OutdatedNotice } from '../../components/AlertCard';
+import { Heading } from '../../components/Heading';
+import { Message } from '../../components/Message';
+import { Screen, ScreenScroll } from '../../components/Screen';
+import { Waiting } from '../../components/Waiting';
+import { useRegion } from '../../context/RegionContext';
+import { useAlerts } from '../../hooks/useAlerts';
+import { useFollowedLines } from '../../hooks/useFollowedLines';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useZoneNote } from '../../hooks/useZoneNote';
+import { facts } from '../../lib/wording';
+import { clockTime } from '../../transit/time/format';
+import { FollowedLines } from './FollowedLines';
+
+export function AlertsScreen(): ReactElement {
+  const { region, zone } = useRegion();
+  const { routes } = useFollowedLines();
+  const { alerts, fetchedAt, mayBeOutdated, isLoading, refresh } = useAlerts(routes);
+  const hasAnythingToCheck = region.alertsSupported && routes.length + alerts.length > 0;
+  const checked =
+    hasAnythingToCheck &&
+    !mayBeOutdated &&
+    !isLoading &&
+    fetchedAt !== null &&
+    `Checked ${clockTime(zone, fetchedAt)}`;
+
+  const emptyState = (): ReactElement => {
+    if (!region.alertsSupported) {
+      return (
+        <Message icon="bell-off-outline" title={`Alerts are not available in ${region.name}`} />
+      );
+    }
+    if (routes.length === 0) {
+      return (
+        <Message
+          icon="bell-plus-outline"
+          title="No lines followed"
+          body="Follow a line from any stop to see its alerts here."
+        />
+      );
+    }
+    return isLoading ? (
+      <Waiting label="Checking your lines" />
+    ) : (
+      <Message icon="check" title="No known alerts on your lines" />
+    );
+  };
+
+  return (
+    <Screen
+      header={<Heading title="Alerts" caption={facts(useZoneNote() ?? region.name, checked)} />}>
+      <ScreenScroll refreshControl={usePullToRefresh(refresh)}>
+        {hasAnythingToCheck && mayBeOutdated && <OutdatedNotice fetchedAt={fetchedAt} />}
+        {alerts.length === 0
+          ? emptyState()
+          : alerts.map(alert => <AlertCard key={alert.id} alert={alert} />)}
+        {routes.length > 0 && <FollowedLines />}
+      </ScreenScroll>
+    </Screen>
+  );
+}

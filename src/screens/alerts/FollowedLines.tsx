@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { GroupLabel } from '../../components/GroupLabel';
+import { LineLabel } from '../../components/LineBadge';
+import { Row } from '../../components/Row';
+import { useFollowedLines } from '../../hooks/useFollowedLines';
+import { uniqueBy } from '../../transit/collections';
+import { feedOf } from '../../transit/timetable/ids';
+import { lineName } from '../../transit/timetable/lineName';
+
+export function FollowedLines(): ReactElement {
+  const { routes, toggle } = useFollowedLines();
+  return (
+    <>
+      <GroupLabel label="Your lines" />
+      <Card>
+        {uniqueBy(routes, route => `${feedOf(route.id)} ${lineName(route)}`).map(route => (
+          <Row key={route.id} style={styles.line}>
+            <LineLabel route={route} />
+            <Button
+              label="Unfollow"
+              aria-label={`Unfollow ${lineName(route)}`}
+              look="quiet"
+              size="small"
+              onPress={() => toggle(route)}
+            />
+          </Row>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ line: { justifyContent: 'space-between' } });

@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { DownloadStatus } from '../../components/DownloadStatus';
+import { ListRow } from '../../components/ListRow';
+import { PromptSheet } from '../../components/PromptSheet';
+import { Row } from '../../components/Row';
+import { useRegion } from '../../context/RegionContext';
+import { useStores } from '../../context/StoresContext';
+import { useSetting } from '../../hooks/useSetting';
+import { useUpdateRegion } from '../../hooks/useUpdateRegion';
+import { useWatched } from '../../hooks/useWatched';
+import { reportFailedSave } from '../../lib/toast';
+import { facts, sizeText } from '../../lib/wording';
+import type { InstalledPackage } from '../../storage/recordSchemas';
+import { dateText } from '../../transit/time/format';
+import { parseDay } from '../../transit/time/units';
+
+export function DownloadedRegion({ installed }: { installed: InstalledPackage }): ReactElement {
+  const { id, name, packageSizeBytes, packageVersion } = installed;
+  const { packages, follower } = useStores();
+  const isInUse = useRegion().region.id === id;
+  const [, select] = useSetting('selectedRegionId');
+  const { update, isUpdating } = useUpdateRegion(id);
+  const isBusy = useWatched(packages.downloads)[id]?.status === 'running' || isUpdating;
+  const [isConfirming, setIsConfirming] = useState(false);
+  const lastDay = parseDay(installed.lastDay);
+
+  const remove = async (): Promise<void> => {
+    if (follower.trip.get()?.regionId === id) {
+      await follower.stop();
+    }
+    await packages.remove(id);
+  };
+
+  const small = { size: 'small', style: styles.button } as const;
+  return (
+    <Card>
+      <ListRow
+        icon={isInUse ? 'check' : 'city-variant-outline'}
+        tone={isInUse ? 'accent' : 'neutral'}
+        title={name}
+        caption={`${facts(sizeText(packageSizeBytes), lastDay !== null && `Valid to ${dateText(lastDay)}`)}\nVersion ${packageVersion}`}
+      />
+      <DownloadStatus regionId={id} onRetry={update} />
+      <Row wraps>
+        {!isInUse && (
+          <Button {...small} label="Use" aria-label={`Use ${name}`} onPress={() => select(id)} />
+        )}
+        <Button
+          {...small}
+          label="Update"
+          aria-label={`Update ${name}`}
+          look="tint"
+          disabled={isBusy}
+          onPress={update}
+        />
+        <Button
+          {...small}
+          label="Delete"
+          aria-label={`Delete ${name}`}
+          look="quiet"
+          disabled={isBusy}
+          onPress={() => setIsConfirming(true)}
+        />
+      </Row>
+      {isConfirming && (
+        <PromptSheet
+          isDestructive
+          icon="trash-can-outline"
+          title={`Delete ${name}?`}
+          body="You will need a connection to get it back, and a trip that you follow there will end. Its pins and followed lines are kept."
+          confirmLabel="Delete"
+          onConfirm={() => reportFailedSave(remove())}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { GroupLabel } from '../../components/GroupLabel';
+import { Heading } from '../../components/Heading';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Screen, ScreenScroll } from '../../components/Screen';
+import { useStores } from '../../context/StoresContext';
+import { useWatched } from '../../hooks/useWatched';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { unique } from '../../transit/collections';
+import { MAX_PINS } from '../../transit/following/pins';
+import { ClearData } from './ClearData';
+import { DownloadedRegion } from './DownloadedRegion';
+import { StreetMapSwitch } from './StreetMapSwitch';
+import { WalkingSpeed } from './WalkingSpeed';
+
+const APP_CREDIT =
+  'Set in Bricolage Grotesque and JetBrains Mono (SIL Open Font License), with Material Design Icons (Apache 2.0).';
+
+export function SettingsScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const { packages, pins } = useStores();
+  const installed = useWatched(packages.installed);
+  const credits = unique([...installed.flatMap(region => region.credits), APP_CREDIT]);
+
+  return (
+    <Screen
+      header={<Heading title="Settings" caption="No account. Everything stays on this phone" />}>
+      <ScreenScroll>
+        <GroupLabel
+          label="Downloaded cities"
+          action={{ label: 'Add a city', onPress: () => navigation.navigate('Regions') }}
+        />
+        {installed.map(region => (
+          <DownloadedRegion key={region.id} installed={region} />
+        ))}
+
+        <GroupLabel label="Getting around" />
+        <WalkingSpeed />
+        <StreetMapSwitch />
+        <Card>
+          <ListRow
+            icon="pin-outline"
+            title="Pinned stops"
+            caption={`${useWatched(pins).length} of ${MAX_PINS}`}
+            trailing={<Icon name="chevron-right" />}
+            onPress={() => navigation.navigate('Pins')}
+          />
+        </Card>
+
+        <GroupLabel label="Credits" />
+        <Card>
+          {credits.map(credit => (
+            <AppText key={credit} variant="small" color="secondary">
+              {credit}
+            </AppText>
+          ))}
+        </Card>
+        <ClearData />
+      </ScreenScroll>
+    </Screen>
+  );
+}
