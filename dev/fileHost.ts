@@ -1,0 +1,46 @@
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import type { Connect, Plugin } from 'vite';
+import { CATALOG_FILE, packageFileName, parseCatalog, type CatalogEntry } from '../src/api/catalog';
+import { getOrCreate } from '../src/transit/collections';
+import { DAY, type Day } from '../src/transit/time/units';
+import { readJson } from '../tools/cli/readJson';
+import type { BuiltPackage } from '../tools/package/buildPackage';
+import { buildSample } from './buildSample';
+import { SAMPLE_REGIONS } from './samples';
+
+/** Serves /host: the samples, built for the preview's own date, and every package in a folder. */
+export function fileHost(folder: string): Plugin {
+  const samplesByDay = new Map<Day, Promise<BuiltPackage[]>>();
+
+  async function read(name: string, day: Day): Promise<string | Uint8Array | undefined> {
+    const samples = await getOrCreate(samplesByDay, day, () =>
+      Promise.all(SAMPLE_REGIONS.map(sample => buildSample(sample, day * DAY))),
+    );
+    const built = await readCatalog(folder);
+    if (name === CATALOG_FILE) {
+      return JSON.stringify({ regions: [...samples.map(({ entry }) => entry), ...built] });
+    }
+    return built.map(packageFileName).includes(name)
+      ? readFile(path.join(folder, name))
+      : samples.find(({ entry }) => packageFileName(entry) === name)?.bytes;
+  }
+
+  const attach = ({ middlewares }: { middlewares: Connect.Server }): void => {
+    middlewares.use('/host', (request, response, fail) => {
+      const { pathname, searchParams } = new URL(request.url ?? '', 'http://localhost');
+      const now = Number(searchParams.get('now') ?? Date.now() / 1000);
+      read(pathname.slice(1), Math.floor(now / DAY)).then(
+        body => response.writeHead(body ? 200 : 404).end(body),
+        fail,
+      );
+    });
+  };
+  return { name: 'file-host', configureServer: attach, configurePreviewServer: attach };
+}
+
+async function readCatalog(folder: string): Promise<CatalogEntry[]> {
+  const file = path.join(folder, CATALOG_FILE);
+  return existsSync(file) ? parseCatalog(await readJson(file)) : [];
+}

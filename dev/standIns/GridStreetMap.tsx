@@ -1,0 +1,30 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { BlankMap } from '../../src/components/TransitMap/BlankMap';
+import type { StreetMapProps } from '../../src/services/StreetMap';
+import { useColors } from '../../src/theme';
+import { range } from '../../src/transit/collections';
+
+const STREETS = range(40)
+  .map(street => `M${street * 36} 0V1400M0 ${street * 36}H1400`)
+  .join('');
+
+/** Stands in for Google's map: the same scene over a grid of invented streets. */
+export function GridStreetMap({ scene, padding, onReady }: StreetMapProps): ReactElement {
+  const [frame, setFrame] = useState({ width: 0, height: 0 });
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    setFrame({ width: layout.width, height: layout.height });
+    onReady();
+  };
+  return (
+    <View testID="street-map" style={StyleSheet.absoluteFill} onLayout={measure}>
+      <Svg {...frame}>
+        <Path d={STREETS} stroke={useColors().card} strokeWidth={4} />
+      </Svg>
+      <View style={StyleSheet.absoluteFill}>
+        <BlankMap scene={scene} frame={frame} padding={padding} />
+      </View>
+    </View>
+  );
+}
