@@ -2,7 +2,7 @@ import { getOrCreate, itemAt, lastOf } from '../../src/transit/collections';
 import type { Call } from './cleanCalls';
 import type { FeedTrip, RunTimes, StopList } from './types';
 
-type CompactCalls = Pick<FeedTrip, 'start' | 'stopList' | 'times' | 'sequences' | 'headsigns'>;
+type CompactCalls = Pick<FeedTrip, 'stopList' | 'times' | 'sequences' | 'headsigns'>;
 
 /** Millions of calls are a few thousand stop lists and run times, so each is kept once. */
 export class CallCompactor {
@@ -13,12 +13,10 @@ export class CallCompactor {
   constructor(private readonly translateHeadsign: (headsign: string) => string) {}
 
   compact(calls: readonly Call[], tripHeadsign: string): CompactCalls {
-    const start = itemAt(calls, 0).departure;
     const sequences = calls.map(call => call.sequence);
     return {
-      start,
       stopList: this.stopListOf(calls),
-      times: this.runTimesOf(calls, start),
+      times: this.runTimesOf(calls),
       sequences: getOrCreate(this.sequenceLists, sequences.join(), () => sequences),
       headsigns: this.headsignsOf(calls, tripHeadsign),
     };
@@ -33,7 +31,8 @@ export class CallCompactor {
   }
 
   /** Time spent standing before the first call or after the last is of no use to riders. */
-  private runTimesOf(calls: readonly Call[], start: number): RunTimes {
+  private runTimesOf(calls: readonly Call[]): RunTimes {
+    const start = itemAt(calls, 0).departure;
     const end = lastOf(calls).arrival;
     const times = {
       arrivals: calls.map(call => Math.max(call.arrival, start) - start),
@@ -43,12 +42,10 @@ export class CallCompactor {
   }
 
   private headsignsOf(calls: readonly Call[], tripHeadsign: string): FeedTrip['headsigns'] {
-    const terminus = lastOf(calls).stop;
-    const usual = tripHeadsign || (terminus.parent ?? terminus).name;
     const headsigns: FeedTrip['headsigns'] = [];
     calls.slice(0, -1).forEach(({ headsign }, index) => {
       if (headsign !== calls[index - 1]?.headsign) {
-        headsigns.push([index, headsign ? this.translateHeadsign(headsign) : usual]);
+        headsigns.push([index, headsign ? this.translateHeadsign(headsign) : tripHeadsign]);
       }
     });
     return headsigns;

@@ -1,12 +1,9 @@
-import { Readable } from 'node:stream';
-import Papa from 'papaparse';
 import { qualifiedId } from '../../src/transit/timetable/ids';
-import { InputError, messageOf, quote } from '../cli/InputError';
-import type { Reporter } from '../cli/Reporter';
+import { InputError, messageOf } from '../cli/InputError';
+import { counted, type Reporter } from '../cli/Reporter';
 import type { GtfsSource } from './GtfsSource';
-import { Row } from './Row';
-
-export type RowVisitor = (row: Row) => void;
+import { readCsv } from './readCsv';
+import type { RowVisitor } from './Row';
 
 /** Streams the tables of one feed. */
 export class FeedTables {
@@ -29,20 +26,22 @@ export class FeedTables {
     return new InputError(this.source.label, cause);
   }
 
-  warn(message: string): void {
-    this.reporter.warn(`${this.source.label}: ${message}`);
+  /** Warns once about a flaw that any number of things share, such as "3 trips". */
+  warnAbout(count: number, noun: string, describe: (things: string) => string): void {
+    if (count > 0) {
+      this.reporter.warn(`${this.source.label}: ${describe(counted(count, noun))}`);
+    }
   }
 
+  /** Reads a table that no timetable can do without. */
   async read(table: string, required: readonly string[], visit: RowVisitor): Promise<void> {
-    if (!this.has(table)) {
-      throw this.fault(`${table} is missing`);
-    }
-    const label = `${this.source.label}: ${table}`;
-    try {
-      const text = Readable.from(decode(await this.source.open(table), this.encoding));
-      await parseCsv(text, label, lineReader(label, required, visit));
-    } catch (error) {
-      throw error instanceof InputError ? error : new InputError(label, this.explain(error));
+    let rowCount = 0;
+    await this.readIfPresent(table, required, row => {
+      rowCount++;
+      visit(row);
+    });
+    if (rowCount === 0) {
+      throw this.fault(this.has(table) ? `${table} has no rows` : `${table} is missing`);
     }
   }
 
@@ -51,8 +50,14 @@ export class FeedTables {
     required: readonly string[],
     visit: RowVisitor,
   ): Promise<void> {
-    if (this.has(table)) {
-      await this.read(table, required, visit);
+    if (!this.has(table)) {
+      return;
+    }
+    const label = `${this.source.label}: ${table}`;
+    try {
+      await readCsv(label, decode(this.source.open(table), this.encoding), required, visit);
+    } catch (error) {
+      throw error instanceof InputError ? error : new InputError(label, this.explain(error));
     }
   }
 
@@ -63,82 +68,10 @@ export class FeedTables {
   }
 }
 
-type LineVisitor = (cells: string[], line: number) => void;
-
 async function* decode(bytes: AsyncIterable<Buffer>, encoding: string): AsyncGenerator<string> {
   const decoder = new TextDecoder(encoding, { fatal: true });
   for await (const chunk of bytes) {
     yield decoder.decode(chunk, { stream: true });
   }
   yield decoder.decode();
-}
-
-function parseCsv(text: Readable, label: string, visit: LineVisitor): Promise<void> {
-  let linesRead = 0;
-  return new Promise((resolve, reject) => {
-    Papa.parse<string[]>(text, {
-      delimiter: ',',
-      chunk: ({ data, errors }) => {
-        // A chunk's last row may be cut short; it is parsed again with the next chunk.
-        const brokenRow = errors.find(({ row = 0 }) => row < data.length)?.row;
-        data.forEach((cells, index) => {
-          visit(cells, ++linesRead);
-          if (index === brokenRow) {
-            throw new InputError(`${label} line ${linesRead}`, 'has a stray or unclosed quote');
-          }
-        });
-      },
-      complete: () => resolve(),
-      error: (error: Error) => {
-        text.destroy();
-        reject(error);
-      },
-    });
-  });
-}
-
-/** Takes the first line with anything on it as the header, and hands on the others as rows. */
-function lineReader(label: string, required: readonly string[], visit: RowVisitor): LineVisitor {
-  let columns: Map<string, number> | undefined;
-  let width = 0;
-  return (cells, line) => {
-    if (cells.every(isBlank)) {
-      return;
-    }
-    if (!columns) {
-      columns = readHeader(label, cells, required);
-      width = cells.length;
-    } else if (cells.length > width && !cells.slice(width).every(isBlank)) {
-      throw new InputError(`${label} line ${line}`, 'has more cells than the header has columns');
-    } else {
-      visit(new Row(label, line, columns, cells));
-    }
-  };
-}
-
-function readHeader(
-  label: string,
-  cells: string[],
-  required: readonly string[],
-): Map<string, number> {
-  const names = cells.map(cell =>
-    cell
-      .trim()
-      .toLowerCase()
-      .replace(/[\s-]+/g, '_'),
-  );
-  const missing = required.find(name => !names.includes(name));
-  if (missing) {
-    const rule = 'The first line must name the columns, separated by commas';
-    throw new InputError(label, `has no ${missing} column. ${rule}; it is ${quote(cells.join())}`);
-  }
-  const repeated = names.find((name, index) => name !== '' && names.indexOf(name) < index);
-  if (repeated) {
-    throw new InputError(label, `has two ${repeated} columns`);
-  }
-  return new Map(names.map((name, index) => [name, index]));
-}
-
-function isBlank(cell: string): boolean {
-  return cell.trim() === '';
 }

@@ -5,8 +5,7 @@ export interface GtfsSource {
   /** What messages call it, such as `subway.zip`. */
   label: string;
   has(table: string): boolean;
-  open(table: string): Promise<Readable>;
-  close(): void;
+  open(table: string): AsyncIterable<Buffer>;
 }
 
 /** A feed that is held in memory, by table name. */
@@ -14,7 +13,6 @@ export function memorySource(label: string, tables: Record<string, string | Buff
   return {
     label,
     has: table => table in tables,
-    open: table => Promise.resolve(Readable.from([Buffer.from(tables[table] ?? '')])),
-    close: () => undefined,
+    open: table => Readable.from([Buffer.from(tables[table] ?? '')]),
   };
 }

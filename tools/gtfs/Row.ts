@@ -9,11 +9,13 @@ const CLOCK_TIME = /^(\d{1,3}):([0-5]\d)(?::([0-5]\d))?$/;
 const DECIMAL = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i;
 const WHOLE_NUMBER = /^\d{1,9}(\.0{1,2})?$/;
 
+export type RowVisitor = (row: Row) => void;
+
 /** One line of a table. A cell that is not of the kind asked for stops the build by name. */
 export class Row {
   constructor(
     private readonly table: string,
-    private readonly line: number,
+    readonly line: number,
     private readonly columns: ReadonlyMap<string, number>,
     private readonly cells: readonly string[],
   ) {}
@@ -22,6 +24,10 @@ export class Row {
   text(column: string): string {
     const index = this.columns.get(column);
     return index === undefined ? '' : (this.cells[index] ?? '').trim();
+  }
+
+  id(column: string): string {
+    return this.text(column) || this.refuse(column, 'filled in');
   }
 
   /** Text for people to read, on one line. */
@@ -35,6 +41,12 @@ export class Row {
       return ifEmpty;
     }
     return WHOLE_NUMBER.test(text) ? Number(text) : this.refuse(column, 'a whole number');
+  }
+
+  /** One of the numbers that GTFS gives a meaning in this column. */
+  oneOf(column: string, values: readonly number[], ifEmpty?: number): number {
+    const value = this.integer(column, ifEmpty);
+    return values.includes(value) ? value : this.refuse(column, `one of ${values.join(', ')}`);
   }
 
   /** Seconds into the service day. */
@@ -59,9 +71,16 @@ export class Row {
     return { lat: this.degrees(latColumn, 90), lon: this.degrees(lonColumn, 180) };
   }
 
+  equals(other: Row): boolean {
+    return [...this.columns.keys()].every(column => this.text(column) === other.text(column));
+  }
+
+  fault(cause: string): InputError {
+    return new InputError(`${this.table} line ${this.line}`, cause);
+  }
+
   refuse(column: string, expected: string): never {
-    const cause = `${column} ${quote(this.text(column))} is not ${expected}`;
-    throw new InputError(`${this.table} line ${this.line}`, cause);
+    throw this.fault(`${column} ${quote(this.text(column))} is not ${expected}`);
   }
 
   private degrees(column: string, limit: number): number {

@@ -7,13 +7,20 @@ type PlacedCall = ListedCall & { stop: FeedStop };
 export type Call = PlacedCall & { arrival: number; departure: number };
 
 export type TripFault =
-  'fewer than two calls' | 'an unknown stop' | 'no first or last time' | 'times that run backwards';
+  | 'fewer than two calls'
+  | 'two calls of one stop_sequence'
+  | 'an unknown stop'
+  | 'no first or last time'
+  | 'times that run backwards';
 
 /** Puts a trip's calls in order and gives each a time, or says why the trip cannot be used. */
 export function cleanCalls(listed: readonly ListedCall[]): Call[] | TripFault {
   const calls = withoutRepeatedRows(listed.toSorted((a, b) => a.sequence - b.sequence));
   if (calls.length < 2) {
     return 'fewer than two calls';
+  }
+  if (repeatsSequence(calls)) {
+    return 'two calls of one stop_sequence';
   }
   if (!calls.every(isPlaced)) {
     return 'an unknown stop';
@@ -33,10 +40,11 @@ export function cleanCalls(listed: readonly ListedCall[]): Call[] | TripFault {
 }
 
 function withoutRepeatedRows(calls: ListedCall[]): ListedCall[] {
-  const hasRepeats = calls.some((call, index) => call.sequence === calls[index + 1]?.sequence);
-  return hasRepeats
-    ? uniqueBy(calls, call => [call.sequence, call.stop?.id, call.arrival].join())
-    : calls;
+  return repeatsSequence(calls) ? uniqueBy(calls, call => JSON.stringify(call)) : calls;
+}
+
+function repeatsSequence(calls: readonly ListedCall[]): boolean {
+  return calls.some((call, index) => call.sequence === calls[index + 1]?.sequence);
 }
 
 /** Spreads the time between two timed calls over the blank ones, by straight-line distance. */

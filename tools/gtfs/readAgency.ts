@@ -1,3 +1,4 @@
+import { itemAt } from '../../src/transit/collections';
 import type { FeedTables } from './FeedTables';
 
 export interface Agency {
@@ -10,15 +11,12 @@ export interface Agency {
 export async function readAgency(tables: FeedTables): Promise<Agency> {
   const agencies: Agency[] = [];
   await tables.read('agency.txt', ['agency_name', 'agency_timezone'], row => {
-    agencies.push({
-      id: row.text('agency_id'),
-      name: row.label('agency_name'),
-      timeZoneName: row.text('agency_timezone'),
-    });
+    const timeZoneName = row.text('agency_timezone');
+    const [first] = agencies;
+    if (first && first.timeZoneName !== timeZoneName) {
+      row.refuse('agency_timezone', 'that of the first agency, as GTFS requires');
+    }
+    agencies.push({ id: row.text('agency_id'), name: row.label('agency_name'), timeZoneName });
   });
-  const [first] = agencies;
-  if (!first) {
-    throw tables.fault('agency.txt has no rows');
-  }
-  return first;
+  return itemAt(agencies, 0);
 }

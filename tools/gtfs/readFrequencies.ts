@@ -5,7 +5,10 @@ import type { FeedTables } from './FeedTables';
 const MAX_FREQUENCY_RUNS = 3_000_000;
 
 /** The start times of each frequency trip, by trip id. */
-export async function readFrequencies(tables: FeedTables): Promise<Map<string, Set<number>>> {
+export async function readFrequencies(
+  tables: FeedTables,
+  tripIds: ReadonlySet<string>,
+): Promise<Map<string, Set<number>>> {
   const periods: { tripId: string; first: number; headway: number; runs: number }[] = [];
   let totalRuns = 0;
   await tables.readIfPresent(
@@ -14,7 +17,11 @@ export async function readFrequencies(tables: FeedTables): Promise<Map<string, S
     row => {
       const first = row.time('start_time');
       const headway = row.integer('headway_secs') || row.refuse('headway_secs', 'above zero');
-      const runs = Math.max(Math.ceil((row.time('end_time') - first) / headway), 0);
+      const end = row.time('end_time');
+      if (end < first) {
+        row.refuse('end_time', 'after start_time; times past midnight go on from 24:00:00');
+      }
+      const runs = Math.ceil((end - first) / headway);
       periods.push({ tripId: row.text('trip_id'), first, headway, runs });
       totalRuns += runs;
       if (totalRuns > MAX_FREQUENCY_RUNS) {
@@ -22,6 +29,12 @@ export async function readFrequencies(tables: FeedTables): Promise<Map<string, S
         throw tables.fault(`frequencies.txt gives more than the limit of ${limit} runs`);
       }
     },
+  );
+
+  tables.warnAbout(
+    periods.filter(({ tripId }) => !tripIds.has(tripId)).length,
+    'row',
+    some => `left out ${some} of frequencies.txt with an unknown trip`,
   );
 
   const startsByTrip = new Map<string, Set<number>>();

@@ -2,6 +2,7 @@ import { getOrCreate } from '../../src/transit/collections';
 import { classifyLine, matchesWhole, type ModeRule } from '../../src/transit/modes';
 import type { Route } from '../../src/transit/timetable/types';
 import type { FeedTables } from './FeedTables';
+import { oncePerKey } from './oncePerKey';
 import type { Agency } from './readAgency';
 import type { Translations } from './readTranslations';
 import type { Row } from './Row';
@@ -24,8 +25,8 @@ export async function readRoutes(
   { agency, translations, modeRules, dropRoutes }: RouteContext,
 ): Promise<Map<string, FeedLine>> {
   const lines = new Map<string, FeedLine>();
-  await tables.read('routes.txt', ['route_id', 'route_type'], row => {
-    const id = row.text('route_id');
+  const readLine = oncePerKey(['route_id'], row => {
+    const id = row.id('route_id');
     const shortName = row.label('route_short_name');
     const longName = row.label('route_long_name');
     const routeNames = [id, shortName, longName];
@@ -53,6 +54,7 @@ export async function readRoutes(
       },
     });
   });
+  await tables.read('routes.txt', ['route_id', 'route_type'], readLine);
   return lines;
 }
 

@@ -1,6 +1,8 @@
-import { getOrCreate } from '../../src/transit/collections';
+import { getOrCreate, range } from '../../src/transit/collections';
 import { weekdayOf, type Day } from '../../src/transit/time/units';
 import type { FeedTables } from './FeedTables';
+import { oncePerKey } from './oncePerKey';
+import type { Row } from './Row';
 import type { DayRange } from './types';
 
 export interface Service {
@@ -12,56 +14,52 @@ export interface Service {
 
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 const EXCEPTION_ADDED = 1;
+const EXCEPTION_REMOVED = 2;
 
 export async function readServices(
   tables: FeedTables,
-  range: DayRange,
+  { first, last }: DayRange,
 ): Promise<Map<string, Service>> {
-  if (!tables.has('calendar.txt') && !tables.has('calendar_dates.txt')) {
-    throw tables.fault('calendar.txt and calendar_dates.txt are both missing');
-  }
+  const wantedDays = range(last - first + 1).map(offset => first + offset);
   const services = new Map<string, Service>();
-  const serviceOf = (id: string): Service =>
-    getOrCreate(services, id, () => ({ days: [], lastDay: 0 }));
 
   await tables.readIfPresent(
     'calendar.txt',
     ['service_id', 'start_date', 'end_date', ...WEEKDAYS],
-    row => {
-      const service = serviceOf(row.text('service_id'));
-      const runsOnWeekday = WEEKDAYS.map(weekday => row.integer(weekday, 0) === 1);
-      const end = row.day('end_date');
-      for (
-        let day = Math.max(row.day('start_date'), range.first);
-        day <= Math.min(end, range.last);
-        day++
-      ) {
-        if (runsOnWeekday[weekdayOf(day)]) {
-          service.days.push(day);
-        }
-      }
-      if (runsOnWeekday.includes(true)) {
-        service.lastDay = Math.max(service.lastDay, end);
-      }
-    },
+    oncePerKey(['service_id'], row => {
+      services.set(row.id('service_id'), weeklyService(row, wantedDays));
+    }),
   );
 
   await tables.readIfPresent(
     'calendar_dates.txt',
     ['service_id', 'date', 'exception_type'],
-    row => {
-      const service = serviceOf(row.text('service_id'));
-      const day = row.day('date');
-      service.days = service.days.filter(other => other !== day);
-      if (row.integer('exception_type') === EXCEPTION_ADDED) {
-        service.lastDay = Math.max(service.lastDay, day);
-        if (day >= range.first && day <= range.last) {
-          service.days.push(day);
-        }
+    oncePerKey(['service_id', 'date'], row => {
+      const service = getOrCreate(services, row.id('service_id'), () => ({ days: [], lastDay: 0 }));
+      const date = row.day('date');
+      const isAdded =
+        row.oneOf('exception_type', [EXCEPTION_ADDED, EXCEPTION_REMOVED]) === EXCEPTION_ADDED;
+      service.days = wantedDays.filter(day =>
+        day === date ? isAdded : service.days.includes(day),
+      );
+      if (isAdded) {
+        service.lastDay = Math.max(service.lastDay, date);
       }
-    },
+    }),
   );
 
-  services.forEach(({ days }) => days.sort((a, b) => a - b));
+  if (services.size === 0) {
+    throw tables.fault('calendar.txt and calendar_dates.txt are both missing or empty');
+  }
   return services;
+}
+
+function weeklyService(row: Row, wantedDays: readonly Day[]): Service {
+  const runsOnWeekday = WEEKDAYS.map(weekday => row.oneOf(weekday, [0, 1], 0) === 1);
+  const start = row.day('start_date');
+  const end = row.day('end_date');
+  return {
+    days: wantedDays.filter(day => day >= start && day <= end && runsOnWeekday[weekdayOf(day)]),
+    lastDay: runsOnWeekday.includes(true) ? end : 0,
+  };
 }

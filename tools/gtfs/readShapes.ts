@@ -1,4 +1,3 @@
-import { getOrCreate } from '../../src/transit/collections';
 import type { Position } from '../../src/transit/geo';
 import type { FeedTables } from './FeedTables';
 
@@ -8,17 +7,23 @@ const COLUMNS = ['shape_id', 'shape_pt_lat', 'shape_pt_lon', 'shape_pt_sequence'
 
 export async function readShapes(
   tables: FeedTables,
-  wantedIds: ReadonlySet<string>,
+  wantedIds: readonly string[],
 ): Promise<Map<string, Position[]>> {
-  const shapes = new Map<string, ShapePoint[]>();
+  const shapes = new Map<string, ShapePoint[]>(
+    wantedIds.filter(id => id !== '').map(id => [id, []]),
+  );
   await tables.readIfPresent('shapes.txt', COLUMNS, row => {
-    const id = row.text('shape_id');
-    if (wantedIds.has(id)) {
+    const points = shapes.get(row.text('shape_id'));
+    if (points) {
       const { lat, lon } = row.position('shape_pt_lat', 'shape_pt_lon');
-      const sequence = row.integer('shape_pt_sequence');
-      getOrCreate(shapes, id, (): ShapePoint[] => []).push({ lat, lon, sequence });
+      points.push({ lat, lon, sequence: row.integer('shape_pt_sequence') });
     }
   });
   shapes.forEach(points => points.sort((a, b) => a.sequence - b.sequence));
+  tables.warnAbout(
+    [...shapes.values()].filter(points => points.length === 0).length,
+    'shape',
+    some => `shapes.txt lacks ${some} that trips.txt names, so straight lines join those stops`,
+  );
   return shapes;
 }

@@ -1,5 +1,6 @@
 import { getOrCreate } from '../../src/transit/collections';
 import type { FeedTables } from './FeedTables';
+import type { TripRows } from './readTripRows';
 import type { FeedStop } from './types';
 
 /** A row of stop_times.txt, before its trip has been checked. */
@@ -13,6 +14,7 @@ export interface ListedCall {
   headsign: string;
 }
 
+const PICKUP_AND_DROP_OFF_TYPES = [0, 1, 2, 3];
 const NOT_AVAILABLE = 1;
 const COLUMNS = ['trip_id', 'stop_id', 'stop_sequence', 'arrival_time', 'departure_time'];
 
@@ -20,29 +22,38 @@ const COLUMNS = ['trip_id', 'stop_id', 'stop_sequence', 'arrival_time', 'departu
 export async function readStopTimes(
   tables: FeedTables,
   stops: ReadonlyMap<string, FeedStop>,
-  isWanted: (tripId: string) => boolean,
+  { byId, listedIds }: TripRows,
 ): Promise<Map<string, ListedCall[]>> {
-  const callsByTrip = new Map<string, ListedCall[]>();
+  // An id cut from a line keeps that part of the file in memory, so the keys are those of trips.txt.
+  const callsByTrip = new Map<string, ListedCall[]>([...byId.keys()].map(id => [id, []]));
   const headsigns = new Map<string, string>();
+  let strayRows = 0;
 
   await tables.read('stop_times.txt', COLUMNS, row => {
     const tripId = row.text('trip_id');
-    if (!isWanted(tripId)) {
+    const calls = callsByTrip.get(tripId);
+    if (!calls) {
+      strayRows += listedIds.has(tripId) ? 0 : 1;
       return;
     }
     const arrival = row.optionalTime('arrival_time');
     const departure = row.optionalTime('departure_time');
     const headsign = row.label('stop_headsign');
-    getOrCreate(callsByTrip, tripId, (): ListedCall[] => []).push({
+    calls.push({
       sequence: row.integer('stop_sequence'),
       stop: stops.get(row.text('stop_id')),
       arrival: arrival ?? departure,
       departure: departure ?? arrival,
-      canBoard: row.integer('pickup_type', 0) !== NOT_AVAILABLE,
-      canAlight: row.integer('drop_off_type', 0) !== NOT_AVAILABLE,
+      canBoard: row.oneOf('pickup_type', PICKUP_AND_DROP_OFF_TYPES, 0) !== NOT_AVAILABLE,
+      canAlight: row.oneOf('drop_off_type', PICKUP_AND_DROP_OFF_TYPES, 0) !== NOT_AVAILABLE,
       // One copy of each text, since a feed can repeat it on millions of rows.
       headsign: getOrCreate(headsigns, headsign, () => headsign),
     });
   });
+  tables.warnAbout(
+    strayRows,
+    'row',
+    some => `left out ${some} of stop_times.txt with an unknown trip`,
+  );
   return callsByTrip;
 }

@@ -1,7 +1,9 @@
 import type { FeedTables } from './FeedTables';
+import { oncePerKey } from './oncePerKey';
 import type { Translations } from './readTranslations';
 import type { FeedStop } from './types';
 
+const LOCATION_TYPES = [0, 1, 2, 3, 4];
 const LOCATION_TYPE_STATION = 1;
 
 /** Stops and stations by their GTFS id. Entrances and pathway nodes are of no use to us. */
@@ -12,11 +14,12 @@ export async function readStops(
   const stops = new Map<string, FeedStop>();
   const parentOf = new Map<FeedStop, string>();
 
-  await tables.read('stops.txt', ['stop_id', 'stop_name', 'stop_lat', 'stop_lon'], row => {
-    if (row.integer('location_type', 0) > LOCATION_TYPE_STATION || row.text('stop_lat') === '') {
+  const readStop = oncePerKey(['stop_id'], row => {
+    const locationType = row.oneOf('location_type', LOCATION_TYPES, 0);
+    if (locationType > LOCATION_TYPE_STATION || row.text('stop_lat') === '') {
       return;
     }
-    const id = row.text('stop_id');
+    const id = row.id('stop_id');
     const name = row.label('stop_name') || id;
     const parent = row.text('parent_station');
     const stop: FeedStop = {
@@ -33,13 +36,15 @@ export async function readStops(
       parentOf.set(stop, parent);
     }
   });
+  await tables.read('stops.txt', ['stop_id', 'stop_name', 'stop_lat', 'stop_lon'], readStop);
 
   parentOf.forEach((parent, stop) => {
     stop.parent = stops.get(parent) ?? null;
   });
-  const orphans = [...parentOf.keys()].filter(stop => !stop.parent);
-  if (orphans.length > 0) {
-    tables.warn(`${orphans.length} stops name a parent_station that stops.txt does not list`);
-  }
+  tables.warnAbout(
+    [...parentOf.keys()].filter(stop => !stop.parent).length,
+    'stop',
+    some => `stops.txt lacks the parent_station of ${some}`,
+  );
   return stops;
 }

@@ -1,29 +1,45 @@
 import type { FeedTables } from './FeedTables';
+import { oncePerKey } from './oncePerKey';
 import type { Row } from './Row';
-import type { FeedTransfer } from './types';
+import type { FeedStop, FeedTransfer } from './types';
 
+const TRANSFER_TYPES = [0, 1, 2, 3, 4, 5];
 const NEEDS_MINIMUM_TIME = 2;
 const NOT_POSSIBLE = 3;
 
 /** Rows that hold for one route or trip alone are not used. */
 const NARROWING_COLUMNS = ['from_route_id', 'to_route_id', 'from_trip_id', 'to_trip_id'];
 
-export async function readTransfers(tables: FeedTables): Promise<FeedTransfer[]> {
+export async function readTransfers(
+  tables: FeedTables,
+  stops: ReadonlyMap<string, FeedStop>,
+): Promise<FeedTransfer[]> {
   const transfers: FeedTransfer[] = [];
+  const readTransfer = oncePerKey(['from_stop_id', 'to_stop_id'], row => {
+    transfers.push({
+      fromId: tables.id(row.id('from_stop_id')),
+      toId: tables.id(row.id('to_stop_id')),
+      rule: ruleOf(row),
+    });
+  });
   await tables.readIfPresent('transfers.txt', ['transfer_type'], row => {
     if (NARROWING_COLUMNS.every(column => row.text(column) === '')) {
-      transfers.push({
-        fromId: tables.id(row.text('from_stop_id') || row.refuse('from_stop_id', 'a stop id')),
-        toId: tables.id(row.text('to_stop_id') || row.refuse('to_stop_id', 'a stop id')),
-        rule: ruleOf(row),
-      });
+      readTransfer(row);
     }
   });
-  return transfers;
+
+  const knownIds = new Set([...stops.values()].flatMap(stop => [stop.id, stop.parentId]));
+  const known = transfers.filter(({ fromId, toId }) => knownIds.has(fromId) && knownIds.has(toId));
+  tables.warnAbout(
+    transfers.length - known.length,
+    'row',
+    some => `left out ${some} of transfers.txt with an unknown stop`,
+  );
+  return known;
 }
 
 function ruleOf(row: Row): FeedTransfer['rule'] {
-  switch (row.integer('transfer_type', 0)) {
+  switch (row.oneOf('transfer_type', TRANSFER_TYPES, 0)) {
     case NEEDS_MINIMUM_TIME:
       return { minSeconds: row.integer('min_transfer_time', 0) };
     case NOT_POSSIBLE:

@@ -1,5 +1,6 @@
 import type { Day } from '../../src/transit/time/units';
 import type { FeedTables } from './FeedTables';
+import { oncePerKey } from './oncePerKey';
 import type { FeedLine } from './readRoutes';
 import type { Service } from './readServices';
 import type { Translations } from './readTranslations';
@@ -13,7 +14,9 @@ export interface TripRow extends Pick<FeedTrip, 'name' | 'route' | 'direction' |
 
 export interface TripRows {
   byId: Map<string, TripRow>;
-  /** The last day that any trip is planned for. */
+  /** Every id in the table, also of trips that the build has no use for. */
+  listedIds: Set<string>;
+  /** The last day that any trip of a wanted line is planned for. */
   lastDay: Day;
   /** One reason for each row that was left out. */
   faults: string[];
@@ -25,27 +28,31 @@ export async function readTripRows(
   services: ReadonlyMap<string, Service>,
   translations: Translations,
 ): Promise<TripRows> {
-  const rows: TripRows = { byId: new Map(), lastDay: 0, faults: [] };
-  await tables.read('trips.txt', ['trip_id', 'route_id', 'service_id'], row => {
+  const rows: TripRows = { byId: new Map(), listedIds: new Set(), lastDay: 0, faults: [] };
+  const readTrip = oncePerKey(['trip_id'], row => {
+    const id = row.id('trip_id');
+    rows.listedIds.add(id);
     const line = lines.get(row.text('route_id'));
     const service = services.get(row.text('service_id'));
     if (!line || !service) {
       rows.faults.push(line ? 'an unknown service' : 'an unknown route');
       return;
     }
-    rows.lastDay = Math.max(rows.lastDay, service.lastDay);
-    if (line.isDropped || service.days.length === 0) {
+    if (line.isDropped) {
       return;
     }
-    const id = row.text('trip_id');
-    rows.byId.set(id, {
-      name: { id: tables.id(id), shortName: row.label('trip_short_name') },
-      route: line.routeFor(row),
-      direction: row.text('direction_id') === '' ? null : row.integer('direction_id'),
-      days: service.days,
-      headsign: translations.english('trip_headsign', id, row.label('trip_headsign')),
-      shapeId: row.text('shape_id'),
-    });
+    rows.lastDay = Math.max(rows.lastDay, service.lastDay);
+    if (service.days.length > 0) {
+      rows.byId.set(id, {
+        name: { id: tables.id(id), shortName: row.label('trip_short_name') },
+        route: line.routeFor(row),
+        direction: row.text('direction_id') === '' ? null : row.oneOf('direction_id', [0, 1]),
+        days: service.days,
+        headsign: translations.english('trip_headsign', id, row.label('trip_headsign')),
+        shapeId: row.text('shape_id'),
+      });
+    }
   });
+  await tables.read('trips.txt', ['trip_id', 'route_id', 'service_id'], readTrip);
   return rows;
 }

@@ -39,11 +39,9 @@ interface ContentsContext {
   reporter: Reporter;
 }
 
-export function buildContents(
-  feeds: readonly Feed[],
-  { definition, days, places, reporter }: ContentsContext,
-): PackageContents {
-  checkForService(feeds, days, reporter);
+export function buildContents(feeds: readonly Feed[], context: ContentsContext): PackageContents {
+  const { definition, days, places } = context;
+  checkForService(feeds, context);
   const zone = regionTimeZone(itemAt(feeds, 0), feeds.slice(1), days);
   const allTrips = feeds.flatMap(feed => feed.trips);
   const serviceDays = serviceDaysFor(allTrips, days);
@@ -96,9 +94,13 @@ export function buildContents(
   };
 }
 
-function checkForService(feeds: readonly Feed[], days: DayRange, reporter: Reporter): void {
+function checkForService(
+  feeds: readonly Feed[],
+  { definition, days, reporter }: ContentsContext,
+): void {
   const idle = feeds.filter(feed => !feed.trips.some(trip => lastOf(trip.days) >= days.first));
-  const cause = `no service from ${isoDay(days.first)} to ${isoDay(days.last)}`;
+  const where = definition.clip ? ' inside the "clip" box' : '';
+  const cause = `no service${where} from ${isoDay(days.first)} to ${isoDay(days.last)}`;
   const describe = ({ label, lastDay }: Feed): string =>
     lastDay > 0 && lastDay < days.first ? `${label} (ended ${isoDay(lastDay)})` : label;
   if (idle.length === feeds.length) {

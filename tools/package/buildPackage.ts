@@ -45,12 +45,7 @@ export async function buildPackage(
   const feeds: Feed[] = [];
   for (const { name, open } of recipe.feeds) {
     reporter.progress(`Reading ${name} (${feeds.length + 1} of ${recipe.feeds.length})`);
-    const source = await open();
-    try {
-      feeds.push(await readFeed(name, source, { definition, days: daysToRead, reporter }));
-    } finally {
-      source.close();
-    }
+    feeds.push(await readFeed(name, await open(), { definition, days: daysToRead, reporter }));
   }
 
   reporter.progress('Finding patterns, stations and footpaths');

@@ -55,12 +55,14 @@ function findRivals(
 }
 
 function keepsOrder(leader: RunTimes, follower: RunTimes, headStart: number): boolean {
-  // Runs that start together have no order to keep, so they may share a pattern only as twins.
-  if (headStart === 0) {
-    return leader === follower;
+  if (leader === follower) {
+    return true;
   }
-  return (['arrivals', 'departures'] as const).every(kind =>
-    leader[kind].every((time, call) => time <= itemAt(follower[kind], call) + headStart),
+  // Runs that start together have no order to keep, so they may share a pattern only as twins.
+  return (
+    headStart > 0 &&
+    leader.arrivals.every((time, call) => time <= follower.arrivals[call]! + headStart) &&
+    leader.departures.every((time, call) => time <= follower.departures[call]! + headStart)
   );
 }
 

@@ -13,6 +13,13 @@ import { validate } from '../cli/validate';
 
 const modeSchema = v.picklist(MODES);
 const expressionSchema = v.pipe(v.string(), v.check(isExpression, 'Expected a regular expression'));
+const encodingSchema = v.pipe(
+  v.string(),
+  v.check(
+    isEncoding,
+    ({ received }) => `Expected an encoding like "windows-1252", not ${received}`,
+  ),
+);
 
 const feedSchema = v.pipe(
   v.strictObject({
@@ -22,7 +29,7 @@ const feedSchema = v.pipe(
     url: v.optional(v.pipe(v.string(), v.url())),
     /** For a source with no fixed address: where a maintainer gets it. */
     fetchByHand: v.optional(v.string()),
-    encoding: v.optional(v.string()),
+    encoding: v.optional(encodingSchema),
     /** Lines to leave out, by their whole `route_id`, short name or long name. */
     dropRoutes: v.optional(expressionSchema),
   }),
@@ -49,7 +56,13 @@ const barrierSchema = v.strictObject({
 
 const definitionSchema = v.strictObject({
   ...regionSchema.entries,
-  feeds: v.array(feedSchema),
+  feeds: v.pipe(
+    v.array(feedSchema),
+    v.checkItems(
+      ({ name }, index, feeds) => feeds.findIndex(feed => feed.name === name) === index,
+      'Expected a name that no other feed has',
+    ),
+  ),
   /** Calls outside this box are cut from every trip. */
   clip: v.optional(boundsSchema),
   places: v.optional(v.strictObject({ file: v.string(), credit: v.string() })),
@@ -59,7 +72,6 @@ const definitionSchema = v.strictObject({
 });
 
 export type RegionDefinition = v.InferOutput<typeof definitionSchema>;
-export type FeedDefinition = RegionDefinition['feeds'][number];
 
 export function parseDefinition(fileName: string, json: unknown): RegionDefinition {
   return validate(fileName, definitionSchema, json);
@@ -97,6 +109,15 @@ export function defaultDefinition(id: string): RegionDefinition {
 function isExpression(text: string): boolean {
   try {
     RegExp(text);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+function isEncoding(name: string): boolean {
+  try {
+    new TextDecoder(name).decode();
     return true;
   } catch {
     return false;

@@ -1,26 +1,50 @@
+import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { InputError, messageOf } from '../cli/InputError';
+import type { Reporter } from '../cli/Reporter';
 import { zipSource } from '../gtfs/zipSource';
 import type { FeedInput } from '../package/buildPackage';
 import type { RegionDefinition } from './definition';
 
 const DOWNLOAD_TIMEOUT_MILLISECONDS = 30 * 60 * 1000;
 
+interface FeedFolders {
+  /** Where a maintainer keeps the feeds that have no fixed address. */
+  byHand: string;
+  /** Where the others are downloaded to. */
+  scratch: string;
+}
+
 /** Each feed is named after its file. */
-export function feedsFromFiles(files: readonly string[]): FeedInput[] {
+export function feedsFromFiles(
+  { id, feeds }: RegionDefinition,
+  files: readonly string[],
+  reporter: Reporter,
+): FeedInput[] {
   const names = files.map(file => path.parse(file).name);
   return files.map((file, index) => {
     const { name } = path.parse(file);
+    if (!existsSync(file)) {
+      throw new InputError(file, 'there is no such file');
+    }
     if (name.includes(':') || names.indexOf(name) < index) {
       throw new InputError(file, 'each zip needs a name of its own, with no colon in it');
+    }
+    if (feeds.length > 0 && !feeds.some(feed => feed.name === name)) {
+      reporter.warn(
+        `${file}: regions/${id}.json has no feed "${name}", so no feed's settings or live data apply to it`,
+      );
     }
     return { name, open: () => zipSource(file) };
   });
 }
 
-/** The definition's sources, each downloaded into a folder when its turn comes. */
-export function feedsFromDefinition({ id, feeds }: RegionDefinition, folder: string): FeedInput[] {
+/** The definition's sources. Each one with an address is downloaded when its turn comes. */
+export function feedsFromDefinition(
+  { id, feeds }: RegionDefinition,
+  folders: FeedFolders,
+): FeedInput[] {
   if (feeds.length === 0) {
     throw new InputError(
       `regions/${id}.json`,
@@ -28,12 +52,15 @@ export function feedsFromDefinition({ id, feeds }: RegionDefinition, folder: str
     );
   }
   return feeds.map(({ name, url, fetchByHand = '' }) => {
-    if (url === undefined) {
-      const advice = "Then give all of the region's zips on the command line.";
-      throw new InputError(`${name}.zip`, `has to be fetched by hand. ${fetchByHand} ${advice}`);
+    if (url !== undefined) {
+      const file = path.join(folders.scratch, `${name}.zip`);
+      return { name, open: () => download(url, file).then(() => zipSource(file)) };
     }
-    const file = path.join(folder, `${name}.zip`);
-    return { name, open: () => download(url, file).then(() => zipSource(file)) };
+    const file = path.join(folders.byHand, `${name}.zip`);
+    if (!existsSync(file)) {
+      throw new InputError(file, `is missing, and has to be fetched by hand. ${fetchByHand}`);
+    }
+    return { name, open: () => zipSource(file) };
   });
 }
 
@@ -48,9 +75,8 @@ async function download(url: string, file: string): Promise<void> {
     }
     await writeFile(file, response.body);
   } catch (error) {
-    throw new InputError(
-      path.basename(file),
-      `could not be downloaded from ${url} (${messageOf(error)})`,
-    );
+    // fetch's own message is just "fetch failed".
+    const cause = messageOf((error as Error).cause ?? error);
+    throw new InputError(path.basename(file), `could not be downloaded from ${url} (${cause})`);
   }
 }

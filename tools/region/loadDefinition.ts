@@ -2,15 +2,16 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { InputError } from '../cli/InputError';
 import { readJson } from '../cli/readJson';
+import type { Reporter } from '../cli/Reporter';
 import { defaultDefinition, parseDefinition, type RegionDefinition } from './definition';
 
-export const REGIONS_FOLDER = path.join(__dirname, '../../regions');
+export const REGIONS_FOLDER = path.relative('.', path.join(__dirname, '../../regions'));
 
-export async function loadDefinition(id: string): Promise<RegionDefinition> {
-  const fallback = defaultDefinition(id);
-  const file = path.relative('.', path.join(REGIONS_FOLDER, `${id}.json`));
+export async function loadDefinition(id: string, reporter: Reporter): Promise<RegionDefinition> {
+  const file = path.join(REGIONS_FOLDER, `${id}.json`);
   if (!existsSync(file)) {
-    return fallback;
+    reporter.progress(`There is no ${file}, so the defaults apply`);
+    return defaultDefinition(id);
   }
   const definition = parseDefinition(file, await readJson(file));
   if (definition.id !== id) {

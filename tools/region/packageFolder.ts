@@ -1,11 +1,22 @@
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { CATALOG_FILE, catalogSchema, packageFileName, parseCatalog } from '../../src/api/catalog';
-import { InputError } from '../cli/InputError';
+import { InputError, messageOf } from '../cli/InputError';
 import { readJson } from '../cli/readJson';
 import { validate } from '../cli/validate';
 import type { BuiltPackage } from '../package/buildPackage';
+
+/** Makes the folder, and finds out before a long build whether it can take a package. */
+export async function prepareFolder(folder: string): Promise<void> {
+  try {
+    await mkdir(folder, { recursive: true });
+    await access(folder, constants.W_OK);
+  } catch (error) {
+    throw new InputError(folder, `is not a folder that can be written to (${messageOf(error)})`);
+  }
+  await readCatalog(folder);
+}
 
 /** Puts a package in a folder in place of the region's last one. The folder is whole at each step. */
 export async function savePackage(folder: string, { entry, bytes }: BuiltPackage): Promise<string> {

@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 import { groupBy } from '../../src/transit/collections';
-import { metresBetween } from '../../src/transit/geo';
+import { metresBetween, metresToBounds, type Bounds } from '../../src/transit/geo';
 import { latitudeSchema, longitudeSchema } from '../../src/transit/region/region';
 import type { Place } from '../../src/transit/timetable/types';
+import { WALK_RANGE_METRES } from '../../src/transit/walking';
 import { InputError } from '../cli/InputError';
 import { readJson } from '../cli/readJson';
-import type { Reporter } from '../cli/Reporter';
+import { counted, type Reporter } from '../cli/Reporter';
 import { validate } from '../cli/validate';
 import { roundDegrees } from '../gtfs/Row';
 
@@ -31,7 +32,7 @@ export async function readPlaces(file: string, reporter: Reporter): Promise<Plac
       return [];
     }
     const [lon, lat] = point.output.geometry.coordinates;
-    const name = point.output.properties.name.replace(/\s+/g, ' ');
+    const name = point.output.properties.name.replace(/\s+/g, ' ').normalize();
     return [{ name, lat: roundDegrees(lat), lon: roundDegrees(lon) }];
   });
 
@@ -39,11 +40,17 @@ export async function readPlaces(file: string, reporter: Reporter): Promise<Plac
     throw new InputError(file, 'has no point with a "name" and coordinates in degrees');
   }
   if (places.length < features.length) {
-    reporter.warn(
-      `${file}: left out ${features.length - places.length} features that are not named points`,
-    );
+    const some = counted(features.length - places.length, 'feature');
+    reporter.warn(`${file}: left out ${some} with no name or no point`);
   }
   return [...groupBy(places, place => place.name).values()].flatMap(withoutRepeats);
+}
+
+/** Catches another city's file, and one with its coordinates the wrong way round. */
+export function checkPlacesAreIn(bounds: Bounds, places: readonly Place[], file: string): void {
+  if (places.every(place => metresToBounds(place, bounds) > WALK_RANGE_METRES)) {
+    throw new InputError(file, 'has no point in the region; GeoJSON gives the longitude first');
+  }
 }
 
 function withoutRepeats(namesakes: Place[]): Place[] {
