@@ -8,6 +8,8 @@ export const MAX_RUN_DAYS = 10;
 const CLOCK_TIME = /^(\d{1,3}):([0-5]\d)(?::([0-5]\d))?$/;
 const DECIMAL = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i;
 const WHOLE_NUMBER = /^\d{1,9}(\.0{1,2})?$/;
+/** CSV would take these quotes for part of the text. */
+const QUOTED_AFTER_SPACE = /^ +".*"\s*$/;
 
 export type RowVisitor = (row: Row) => void;
 
@@ -23,7 +25,11 @@ export class Row {
   /** Empty where the cell or the whole column is missing. */
   text(column: string): string {
     const index = this.columns.get(column);
-    return index === undefined ? '' : (this.cells[index] ?? '').trim();
+    const cell = index === undefined ? '' : (this.cells[index] ?? '');
+    if (cell.startsWith(' ') && QUOTED_AFTER_SPACE.test(cell)) {
+      throw this.fault(`${column} has a space before its opening quote`);
+    }
+    return cell.trim();
   }
 
   id(column: string): string {
@@ -32,7 +38,7 @@ export class Row {
 
   /** Text for people to read, on one line. */
   label(column: string): string {
-    return this.text(column).replace(/\s+/g, ' ').normalize();
+    return oneLine(this.text(column));
   }
 
   integer(column: string, ifEmpty?: number): number {
@@ -89,6 +95,16 @@ export class Row {
       ? roundDegrees(Number(text))
       : this.refuse(column, 'a coordinate like 40.7553');
   }
+}
+
+export function oneLine(text: string): string {
+  return (
+    text &&
+    text
+      .replace(/[\s\p{Control}]+/gu, ' ')
+      .trim()
+      .normalize()
+  );
 }
 
 export function roundDegrees(degrees: number): number {

@@ -16,7 +16,11 @@ export async function readAgency(tables: FeedTables): Promise<Agency> {
     if (first && first.timeZoneName !== timeZoneName) {
       row.refuse('agency_timezone', 'that of the first agency, as GTFS requires');
     }
-    agencies.push({ id: row.text('agency_id'), name: row.label('agency_name'), timeZoneName });
+    agencies.push({
+      id: row.text('agency_id'),
+      name: row.label('agency_name') || tables.name,
+      timeZoneName,
+    });
   });
   return itemAt(agencies, 0);
 }

@@ -15,7 +15,18 @@ export function readCsv(
   requiredColumns: readonly string[],
   visit: RowVisitor,
 ): Promise<void> {
-  return parseLines(label, Readable.from(text), lineReader(label, requiredColumns, visit));
+  const stream = Readable.from(withPlainLineEnds(text));
+  return parseLines(label, stream, lineReader(label, requiredColumns, visit));
+}
+
+/** Papa Parse takes one kind of line end, and a file that was edited on two systems has several. */
+async function* withPlainLineEnds(text: AsyncIterable<string>): AsyncGenerator<string> {
+  let previous = '';
+  for await (const chunk of text) {
+    const splitsCrlf = previous.endsWith('\r') && chunk.startsWith('\n');
+    yield chunk.slice(splitsCrlf ? 1 : 0).replace(/\r\n?/g, '\n');
+    previous = chunk;
+  }
 }
 
 function parseLines(label: string, text: Readable, visit: LineVisitor): Promise<void> {
@@ -26,6 +37,7 @@ function parseLines(label: string, text: Readable, visit: LineVisitor): Promise<
   return new Promise((resolve, reject) => {
     Papa.parse<string[]>(text, {
       delimiter: ',',
+      newline: '\n',
       chunk: ({ data, errors, meta }) => {
         // A chunk's last row may be cut short; it is parsed again with the next chunk.
         const brokenRow = errors.find(({ row = 0 }) => row < data.length)?.row;

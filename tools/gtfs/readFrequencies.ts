@@ -2,7 +2,7 @@ import { getOrCreate } from '../../src/transit/collections';
 import type { FeedTables } from './FeedTables';
 
 /** São Paulo, whose every trip is a frequency, has about 200,000. */
-const MAX_FREQUENCY_RUNS = 3_000_000;
+const MAX_FREQUENCY_RUNS = 2_000_000;
 
 /** The start times of each frequency trip, by trip id. */
 export async function readFrequencies(

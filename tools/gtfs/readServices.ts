@@ -10,6 +10,8 @@ export interface Service {
   days: Day[];
   /** The last day that the feed plans it for, in or out of the range. */
   lastDay: Day;
+  /** False where only calendar_dates.txt names it. */
+  isWeekly: boolean;
 }
 
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
@@ -35,7 +37,11 @@ export async function readServices(
     'calendar_dates.txt',
     ['service_id', 'date', 'exception_type'],
     oncePerKey(['service_id', 'date'], row => {
-      const service = getOrCreate(services, row.id('service_id'), () => ({ days: [], lastDay: 0 }));
+      const service = getOrCreate(services, row.id('service_id'), () => ({
+        days: [],
+        lastDay: 0,
+        isWeekly: false,
+      }));
       const date = row.day('date');
       const isAdded =
         row.oneOf('exception_type', [EXCEPTION_ADDED, EXCEPTION_REMOVED]) === EXCEPTION_ADDED;
@@ -61,5 +67,6 @@ function weeklyService(row: Row, wantedDays: readonly Day[]): Service {
   return {
     days: wantedDays.filter(day => day >= start && day <= end && runsOnWeekday[weekdayOf(day)]),
     lastDay: runsOnWeekday.includes(true) ? end : 0,
+    isWeekly: true,
   };
 }

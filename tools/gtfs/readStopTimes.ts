@@ -14,6 +14,9 @@ export interface ListedCall {
   headsign: string;
 }
 
+/** The longest bus lines make a few hundred. */
+const MAX_CALLS_PER_TRIP = 2000;
+
 const PICKUP_AND_DROP_OFF_TYPES = [0, 1, 2, 3];
 const NOT_AVAILABLE = 1;
 const COLUMNS = ['trip_id', 'stop_id', 'stop_sequence', 'arrival_time', 'departure_time'];
@@ -35,6 +38,9 @@ export async function readStopTimes(
     if (!calls) {
       strayRows += listedIds.has(tripId) ? 0 : 1;
       return;
+    }
+    if (calls.length === MAX_CALLS_PER_TRIP) {
+      throw row.fault(`takes its trip past the limit of ${MAX_CALLS_PER_TRIP} calls`);
     }
     const arrival = row.optionalTime('arrival_time');
     const departure = row.optionalTime('departure_time');

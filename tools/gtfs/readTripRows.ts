@@ -29,9 +29,11 @@ export async function readTripRows(
   translations: Translations,
 ): Promise<TripRows> {
   const rows: TripRows = { byId: new Map(), listedIds: new Set(), lastDay: 0, faults: [] };
+  const unusedServices = new Map(services);
   const readTrip = oncePerKey(['trip_id'], row => {
     const id = row.id('trip_id');
     rows.listedIds.add(id);
+    unusedServices.delete(row.text('service_id'));
     const line = lines.get(row.text('route_id'));
     const service = services.get(row.text('service_id'));
     if (!line || !service) {
@@ -54,5 +56,10 @@ export async function readTripRows(
     }
   });
   await tables.read('trips.txt', ['trip_id', 'route_id', 'service_id'], readTrip);
+  tables.warnAbout(
+    [...unusedServices.values()].filter(service => !service.isWeekly).length,
+    'service',
+    some => `calendar_dates.txt names ${some} that no other table has`,
+  );
   return rows;
 }

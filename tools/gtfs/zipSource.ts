@@ -62,20 +62,27 @@ function findTables(label: string, entries: Entry[]): Entry[] {
   return entries.filter(entry => folderOf(entry) === folderOf(stopTimes));
 }
 
-/** yauzl leaves the checksum to its caller, and damaged bytes can still look like a timetable. */
 async function* unpack(zip: ZipFile, namesakes: Entry[]): AsyncGenerator<Buffer> {
   if (namesakes.length !== 1) {
     throw new Error(`the zip has ${namesakes.length} files of that name`);
   }
   const entry = itemAt(namesakes, 0);
-  const chunks: AsyncIterable<Buffer> = await zip.openReadStreamPromise(entry);
-  let checksum = 0;
-  for await (const chunk of chunks) {
-    checksum = crc32(chunk, checksum);
-    yield chunk;
+  // yauzl leaves the checksum to its caller. It comes first, or damage would be blamed on a row.
+  if (!(await hasChecksum(await zip.openReadStreamPromise(entry), entry.crc32))) {
+    throw new Error('the zip is damaged');
   }
-  if (checksum !== entry.crc32) {
-    throw new Error('its checksum is wrong, so the zip is damaged');
+  yield* await zip.openReadStreamPromise(entry);
+}
+
+async function hasChecksum(chunks: AsyncIterable<Buffer>, expected: number): Promise<boolean> {
+  let checksum = 0;
+  try {
+    for await (const chunk of chunks) {
+      checksum = crc32(chunk, checksum);
+    }
+    return checksum === expected;
+  } catch {
+    return false;
   }
 }
 

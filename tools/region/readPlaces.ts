@@ -8,7 +8,7 @@ import { InputError } from '../cli/InputError';
 import { readJson } from '../cli/readJson';
 import { counted, type Reporter } from '../cli/Reporter';
 import { validate } from '../cli/validate';
-import { roundDegrees } from '../gtfs/Row';
+import { oneLine, roundDegrees } from '../gtfs/Row';
 
 /** Sources often list one place several times, once for each entrance. */
 const SAME_PLACE_METRES = 100;
@@ -16,7 +16,7 @@ const SAME_PLACE_METRES = 100;
 const collectionSchema = v.object({ features: v.array(v.unknown()) });
 
 const namedPointSchema = v.object({
-  properties: v.object({ name: v.pipe(v.string(), v.trim(), v.nonEmpty()) }),
+  properties: v.object({ name: v.pipe(v.string(), v.transform(oneLine), v.nonEmpty()) }),
   geometry: v.object({
     type: v.literal('Point'),
     coordinates: v.tuple([longitudeSchema, latitudeSchema]),
@@ -32,7 +32,7 @@ export async function readPlaces(file: string, reporter: Reporter): Promise<Plac
       return [];
     }
     const [lon, lat] = point.output.geometry.coordinates;
-    const name = point.output.properties.name.replace(/\s+/g, ' ').normalize();
+    const { name } = point.output.properties;
     return [{ name, lat: roundDegrees(lat), lon: roundDegrees(lon) }];
   });
 
