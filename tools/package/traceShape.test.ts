@@ -1,0 +1,63 @@
+import { metres } from '../../__tests__/support/tinyNetwork';
+import { neighbours } from '../../src/transit/collections';
+import { metresBetween } from '../../src/transit/geo';
+import { traceShape } from './traceShape';
+
+const CENTRE = metres(0);
+
+/** Positions are written as "east,north" in metres. */
+const positions = text =>
+  (text.match(/\S+/g) ?? []).map(at => metres(...at.split(',').map(Number)));
+const describe = ([lat, lon]) =>
+  [{ lon }, { lat }].map(axis => Math.round(metresBetween(CENTRE, { ...CENTRE, ...axis }))).join();
+
+/** The path from each stop to the next. */
+function hops({ stops, shape }) {
+  const { points, callPoints } = traceShape(positions(stops), positions(shape));
+  return neighbours(callPoints).map(([from, to]) =>
+    points
+      .slice(from, to + 1)
+      .map(describe)
+      .join(' '),
+  );
+}
+
+test('a path follows the shape round a corner', () => {
+  expect(hops({ stops: '0,0 900,900', shape: '0,0 900,0 900,900' })).toEqual(['0,0 900,0 900,900']);
+});
+
+test('the shape before the first stop and after the last is cut off', () => {
+  expect(hops({ stops: '200,0 700,0', shape: '0,0 900,0' })).toEqual(['200,0 700,0']);
+});
+
+test('points that add nothing to a straight stretch are dropped', () => {
+  expect(hops({ stops: '0,0 900,0', shape: '0,0 300,1 600,0 900,0' })).toEqual(['0,0 900,0']);
+});
+
+test('with no shape, straight lines join the stops', () => {
+  expect(hops({ stops: '0,0 900,0 900,900', shape: '' })).toEqual(['0,0 900,0', '900,0 900,900']);
+});
+
+test("a loop's second visit to a stop gets its own piece of the shape", () => {
+  const loop = { stops: '0,0 900,900 0,0', shape: '0,0 900,0 900,900 0,900 0,0' };
+  expect(hops(loop)).toEqual(['0,0 900,0 900,900', '900,900 0,900 0,0']);
+});
+
+test('a line that comes back the way it went is followed out and back', () => {
+  const spur = { stops: '300,0 900,900 300,0', shape: '0,0 900,0 900,900 900,0 0,0' };
+  expect(hops(spur)).toEqual(['300,0 900,0 900,900', '900,900 900,0 300,0']);
+});
+
+test('straight lines take over only around a stop that is more than 300 m from the shape', () => {
+  const line = { stops: '0,0 1000,310 2000,0 3000,900', shape: '0,0 3000,0 3000,900' };
+  expect(hops(line)).toEqual(['0,0 1000,310', '1000,310 2000,0', '2000,0 3000,0 3000,900']);
+});
+
+test('a stop within 300 m of the shape does not pull the path off it', () => {
+  const line = { stops: '0,0 1000,290 2000,0', shape: '0,0 2000,0' };
+  expect(hops(line)).toEqual(['0,0 1000,0', '1000,0 2000,0']);
+});
+
+test("another town's shape is not used at all", () => {
+  expect(hops({ stops: '0,0 900,0', shape: '0,9000 500,9500 900,9000' })).toEqual(['0,0 900,0']);
+});

@@ -1,0 +1,31 @@
+import { definitionWith, feedSettings } from '../__tests__/support';
+import { regionOf } from './definition';
+
+const [FEED] = feedSettings().feeds;
+
+test.each([
+  ['a misspelt field', { modeRule: [] }, 'modeRule'],
+  [
+    'an unknown encoding',
+    feedSettings({ encoding: 'ansi' }),
+    'feeds.0.encoding: Expected an encoding',
+  ],
+  [
+    'a broken expression',
+    feedSettings({ dropRoutes: '(' }),
+    'feeds.0.dropRoutes: Expected a regular',
+  ],
+  ['a feed with no source', { feeds: [{ name: 'x' }] }, 'feeds.0: Expected either "url" or'],
+  ['two feeds of one name', { feeds: [FEED, FEED] }, 'feeds.1: Expected a name that no other'],
+  ['an unknown mode', { modeRules: [{ mode: 'metro' }] }, 'modeRules.0.mode'],
+])('a definition with %s is refused with the field at fault', (_, fields, cause) => {
+  expect(() => definitionWith(fields)).toThrow(`tiny.json: ${cause}`);
+});
+
+test("the places' credit is shown with the region's own", () => {
+  const definition = definitionWith({
+    credits: ['Tiny Transit'],
+    places: { file: 'tiny.geojson', credit: '© OpenStreetMap contributors' },
+  });
+  expect(regionOf(definition).credits).toEqual(['Tiny Transit', '© OpenStreetMap contributors']);
+});

@@ -1,0 +1,45 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { recordingReporter } from '../__tests__/support';
+import { silentReporter } from '../cli/Reporter';
+import { loadDefinition, REGIONS_FOLDER } from './loadDefinition';
+
+const IDS = readdirSync(REGIONS_FOLDER)
+  .filter(file => file.endsWith('.json'))
+  .map(file => path.parse(file).name);
+
+const load = id => loadDefinition(id, silentReporter);
+
+test.each(IDS)('the definition of %s is valid and names its sources', async id => {
+  expect((await load(id)).feeds).not.toEqual([]);
+});
+
+test.each([
+  ...['new-york', 'sf-bay', 'boston', 'san-diego', 'toronto'],
+  ...['berlin', 'ruhr', 'amsterdam', 'helsinki', 'oslo'],
+  ...['brisbane', 'auckland', 'tokyo'],
+])('%s has planning and live times', async id => {
+  expect(await load(id)).toMatchObject({ plannerSupported: true, liveSupport: 'live' });
+});
+
+test.each(['london', 'hong-kong'])('%s has live times and no planning', async id => {
+  expect(await load(id)).toMatchObject({ plannerSupported: false, liveSupport: 'live' });
+});
+
+test.each(['singapore', 'istanbul'])('%s is timetable-only, with alerts and planning', async id => {
+  expect(await load(id)).toMatchObject({
+    plannerSupported: true,
+    liveSupport: 'timetableOnly',
+    alertsSupported: true,
+  });
+});
+
+test('a region with no definition has planning and no live data', async () => {
+  expect(await load('atlantis')).toMatchObject({ plannerSupported: true, liveSupport: 'none' });
+});
+
+test('a missing definition is mentioned, in case the id is misspelt', async () => {
+  const reporter = recordingReporter();
+  await loadDefinition('new-yrok', reporter);
+  expect(reporter.steps).toEqual([expect.stringContaining('new-yrok.json, so the defaults apply')]);
+});
