@@ -1,0 +1,120 @@
+import initSqlJs from 'sql.js';
+import {
+  metres,
+  stationOf,
+  tinyNetwork,
+  tinyPackage,
+} from '../../../__tests__/support/tinyNetwork';
+import { buildFootpaths } from '../../../tools/package/footpaths';
+import { sqlJsDatabase } from '../../../tools/sqlite/sqlJsDatabase';
+import { range } from '../../transit/collections';
+import { boundsAround } from '../../transit/geo';
+import { CanceledError, Pacer } from '../../transit/Pacer';
+import { Terrain } from '../../transit/walking';
+import { openTimetable } from './openTimetable';
+
+const TOWN = {
+  trips: ['Bus: A 08:00, B 08:10', 'Metro: D 08:00, C 08:10'],
+  stops: { A: [0, 0], B: [0, 1000], C: [0, 2000], D: [0, 3000] },
+  routes: { Metro: { route_type: 1 } },
+};
+
+const TERMINAL = {
+  trips: ['Red: T1 08:00, Z 08:10', 'Blue: T2 08:00, Z 08:10'],
+  stops: {
+    Central: [0, 0, { location_type: 1 }],
+    T1: [0, 0, { parent_station: 'Central', platform_code: '1' }],
+    T2: [0, 400, { parent_station: 'Central' }],
+  },
+};
+
+const namesOf = list => list.map(({ name }) => name);
+const townDatabase = async () => sqlJsDatabase(await initSqlJs(), (await tinyPackage(TOWN)).bytes);
+
+test('a package of another format is refused', async () => {
+  const database = await townDatabase();
+  await database.select("UPDATE meta SET json = '99' WHERE name = 'formatVersion'");
+  await expect(openTimetable(database)).rejects.toThrow('a format that this version cannot read');
+});
+
+test('rows come back in the order asked, repeats included', async () => {
+  const timetable = await tinyNetwork(TOWN);
+  expect(namesOf(await timetable.stopLabels([2, 0, 2]))).toEqual(['C', 'A', 'C']);
+});
+
+test('a row is asked of SQLite only once', async () => {
+  const database = await townDatabase();
+  const timetable = await openTimetable(database);
+  await timetable.patterns([0, 1]);
+  const select = jest.spyOn(database, 'select');
+  await timetable.patterns([1]);
+  expect(select).not.toHaveBeenCalled();
+});
+
+test("a ride lists a stop under its station's name, with its platform", async () => {
+  const timetable = await tinyNetwork(TERMINAL);
+  expect(await timetable.stopLabels([0])).toEqual([
+    { id: 'x:T1', name: 'Central', platform: '1', ...metres(0) },
+  ]);
+});
+
+test('trip names are found on both sides of a block boundary', async () => {
+  const trips = range(70).map(hour => [`Red: A ${hour}:00, B ${hour}:10`, { trip_id: `T${hour}` }]);
+  const names = await (await tinyNetwork({ trips })).tripNames([64, 0, 63]);
+  expect(names.map(({ id }) => id)).toEqual(['x:T64', 'x:T0', 'x:T63']);
+});
+
+describe('stations', () => {
+  test('a box gives the stations inside it', async () => {
+    const timetable = await tinyNetwork(TOWN);
+    const stations = await timetable.stationsWithin(boundsAround(metres(0), 1500));
+    expect(namesOf(stations)).toEqual(['A', 'B']);
+  });
+
+  test('a station with one stop in the box comes whole', async () => {
+    const timetable = await tinyNetwork(TERMINAL);
+    const [station] = await timetable.stationsWithin(boundsAround(metres(0), 100));
+    expect(namesOf(station.stops)).toEqual(['T1', 'T2']);
+  });
+
+  test('a station is found once among more ids than one query takes', async () => {
+    const timetable = await tinyNetwork(TERMINAL);
+    const ids = ['x:T1', ...range(2000).map(String), 'x:T2', 'x:Z'];
+    expect(namesOf(await timetable.stationsByStopId(ids))).toEqual(['Central', 'Z']);
+  });
+
+  test('a quote in a stop id is only text', async () => {
+    const timetable = await tinyNetwork({ trips: ["Red: O'Hare 08:00, B 08:10"] });
+    expect((await stationOf(timetable, "O'Hare")).name).toBe("O'Hare");
+  });
+
+  test('the nearest station of a mode is one where it can be boarded', async () => {
+    const timetable = await tinyNetwork(TOWN);
+    expect((await timetable.nearestStation(metres(0), 'subway')).name).toBe('D');
+  });
+
+  test('a mode that the region lacks has no nearest station', async () => {
+    const timetable = await tinyNetwork(TOWN);
+    expect(await timetable.nearestStation(metres(0), 'regionalRail')).toBeNull();
+  });
+});
+
+describe("the planner's network", () => {
+  test('footpaths that fill several rows come back whole', async () => {
+    const ids = range(400).map(index => `S${index}`);
+    const timetable = await tinyNetwork({
+      trips: [`Red: ${ids.map(id => `${id} 08:00`).join(', ')}`],
+      stops: Object.fromEntries(ids.map((id, north) => [id, [0, north]])),
+    });
+    const { footpaths, stopPositions } = await timetable.readNetwork(new Pacer());
+    const built = buildFootpaths(stopPositions, new Terrain([]));
+    expect(Object.values(footpaths).map(String)).toEqual(Object.values(built).map(String));
+  });
+
+  test('reading it can be canceled', async () => {
+    const timetable = await tinyNetwork(TOWN);
+    await expect(timetable.readNetwork(new Pacer({ aborted: true }))).rejects.toThrow(
+      CanceledError,
+    );
+  });
+});
