@@ -1,7 +1,8 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
-import { systemClock } from '../src/lib/systemClock';
+import { clockFrom, systemClock } from '../src/lib/systemClock';
 import { showToast } from '../src/lib/toast';
+import { toDate } from '../src/transit/time/units';
 import { browserSurroundings } from './browser';
 import { readPreviewOptions } from './previewOptions';
 import { createStandIns } from './standIns/createStandIns';
@@ -14,7 +15,7 @@ if (typeof options === 'string') {
   root.render(options);
 } else {
   const shift = options.time === undefined ? 0 : options.time - systemClock.now();
-  const clock = { ...systemClock, now: () => systemClock.now() + shift };
+  const clock = clockFrom(() => toDate(systemClock.now() + shift));
   const services = createStandIns(await browserSurroundings(clock));
   const { locator, connectivity, notifications } = services;
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { TextInput } from 'react-native';
+import { useRegion } from '../../src/context/RegionContext';
 import type { DateTimePickerProps } from '../../src/services/DateTimePicker';
 import { radius, textStyles, themedStyles } from '../../src/theme';
 import { clockTime } from '../../src/transit/time/format';
 import { HOUR, isoDay, MINUTE, parseDay } from '../../src/transit/time/units';
 import { instantAt, localDay } from '../../src/transit/time/zone';
-import { useRegion } from '../../src/context/RegionContext';
 
 /** Stands in for the phone's picker: type `2027-01-08 09:00`. */
 export function TypedDateTime({ value, onChange }: DateTimePickerProps): ReactElement {

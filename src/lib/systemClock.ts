@@ -1,7 +1,8 @@
 import type { Clock } from '../services/Clock';
 import { MINUTE, toInstant } from '../transit/time/units';
 
-export const systemClock: Clock = {
-  now: () => toInstant(new Date()),
-  utcOffset: () => -new Date().getTimezoneOffset() * MINUTE,
-};
+export function clockFrom(read: () => Date): Clock {
+  return { now: () => toInstant(read()), utcOffset: () => -read().getTimezoneOffset() * MINUTE };
+}
+
+export const systemClock = clockFrom(() => new Date());

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { MODES } from '../../src/transit/modes';
-import { liveSourceSchema } from '../../src/transit/region/liveSource';
+import { expressionSchema, liveSourceSchema } from '../../src/transit/region/liveSource';
 import {
   boundsSchema,
   latitudeSchema,
@@ -12,7 +12,6 @@ import {
 import { validate } from '../cli/validate';
 
 const modeSchema = v.picklist(MODES);
-const expressionSchema = v.pipe(v.string(), v.check(isExpression, 'Expected a regular expression'));
 const encodingSchema = v.pipe(
   v.string(),
   v.check(
@@ -104,15 +103,6 @@ export function defaultDefinition(id: string): RegionDefinition {
     credits: [],
     feeds: [],
   });
-}
-
-function isExpression(text: string): boolean {
-  try {
-    RegExp(text);
-    return true;
-  } catch {
-    return false;
-  }
 }
 
 function isEncoding(name: string): boolean {

@@ -40,7 +40,7 @@ const useStyles = themedStyles(colors => ({
     justifyContent: 'center',
     flexGrow: 1,
     gap: 4,
-    paddingHorizontal: 9,
+    paddingHorizontal: 8,
     borderRadius: radius.pill,
     borderWidth: 1.5,
     borderColor: colors.divider,
