@@ -1,15 +1,11 @@
 import type { Position } from '../geo';
 import { MINUTE } from '../time/units';
 import { walkMinutes, type Terrain } from '../walking';
-import type { EndWalk } from './graph';
+import type { EndWalk } from './network/graph';
+import type { Query } from './raptor/query';
 import type { PlanRequest, TripEnd } from './types';
 
-export interface EndWalks {
-  fromOrigin: EndWalk[];
-  toDestination: EndWalk[];
-  /** Null where one walk cannot link the two ends. */
-  directSeconds: number | null;
-}
+type EndWalks = Pick<Query, 'firstWalks' | 'lastWalks' | 'directWalkSeconds'>;
 
 /** Every walk that can start or end a trip. A station's own stops are no walk away from it. */
 export function measureEndWalks(
@@ -34,9 +30,9 @@ export function measureEndWalks(
     .filter(metres => metres !== null);
 
   return {
-    fromOrigin: walksAround(request.origin),
-    toDestination: walksAround(request.destination),
-    directSeconds: direct.length > 0 ? secondsFor(Math.min(...direct)) : null,
+    firstWalks: walksAround(request.origin),
+    lastWalks: walksAround(request.destination),
+    directWalkSeconds: direct.length > 0 ? secondsFor(Math.min(...direct)) : null,
   };
 }
 

@@ -1,5 +1,5 @@
 import { groupBy } from '../collections';
-import { changesOf, type Journey } from './query';
+import { changesOf, type Journey } from './raptor/query';
 import type { TripLabel } from './types';
 
 type Comparison = (a: Journey, b: Journey) => number;

@@ -1,6 +1,6 @@
-import { findChange } from './graph';
-import type { Query, Ride, View } from './query';
-import { firstRunFrom } from './runLists';
+import { findChange } from './network/graph';
+import { firstRunFrom } from './network/runLists';
+import type { Query, Ride, View } from './raptor/query';
 
 /**
  * A search boards the first vehicle that it can, which may leave the rider waiting at a change for
@@ -28,21 +28,29 @@ export function trimWaits(
 }
 
 /** The least time between getting off one ride and getting on the next. */
-export function changeSeconds({ map, changes }: View, from: Ride, to: Ride): number {
-  const leave = map.lines[from.line]!.stops[from.alightCall]!;
-  const board = map.lines[to.line]!.stops[to.boardCall]!;
-  return changes.costs[findChange(changes, leave, board)]!;
+export function changeSeconds(view: View, from: Ride, to: Ride): number {
+  const { changes } = view;
+  return changes.costs[findChange(changes, alightingStop(view, from), boardingStop(view, to))]!;
+}
+
+export function boardingStop({ map }: View, { line, boardCall }: Ride): number {
+  return map.lines[line]!.stops[boardCall]!;
+}
+
+export function alightingStop({ map }: View, { line, alightCall }: Ride): number {
+  return map.lines[line]!.stops[alightCall]!;
 }
 
 /** For each way that a route links a ride's two stops, the last run that arrives by a deadline. */
 function lastRidesLike(
-  { map, runs }: View,
+  view: View,
   ride: Ride,
   deadline: number,
   isSameRoute: (line: number) => boolean,
 ): Ride[] {
-  const from = map.lines[ride.line]!.stops[ride.boardCall]!;
-  const to = map.lines[ride.line]!.stops[ride.alightCall]!;
+  const { map, runs } = view;
+  const from = boardingStop(view, ride);
+  const to = alightingStop(view, ride);
   const found: Ride[] = [];
 
   for (let boarding = map.firsts[from]!; boarding < map.firsts[from + 1]!; boarding++) {

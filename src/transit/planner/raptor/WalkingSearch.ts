@@ -1,7 +1,7 @@
+import { FORBIDDEN, forEachLineFrom, shortestOf } from '../network/graph';
+import { firstRunFrom } from '../network/runLists';
 import type { CostToGo } from './CostToGo';
-import { FORBIDDEN, forEachLineFrom, shortestOf } from './graph';
 import type { Journey, Query, Ride } from './query';
-import { firstRunFrom } from './runLists';
 import { StopBags, type Label } from './StopBags';
 
 const LINES_PER_BREATH = 100;

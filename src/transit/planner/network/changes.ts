@@ -1,11 +1,11 @@
-import { firstIndexWhere, lastOf } from '../collections';
-import { metresBetween } from '../geo';
-import type { Pacer } from '../Pacer';
-import { MINUTE } from '../time/units';
-import type { Column, Footpaths, Network } from '../timetable/types';
-import { walkMinutes } from '../walking';
+import { firstIndexWhere, lastOf } from '../../collections';
+import { metresBetween } from '../../geo';
+import type { Pacer } from '../../Pacer';
+import { MINUTE } from '../../time/units';
+import type { Column, Footpaths, Network } from '../../timetable/types';
+import { walkMinutes } from '../../walking';
+import { MIN_CHANGE_SECONDS } from '../limits';
 import { findChange, FORBIDDEN, type Changes } from './graph';
-import { MIN_CHANGE_SECONDS } from './limits';
 import type { Mirrored } from './mirror';
 
 /** Times every change at a walking speed: the largest of two minutes, the walk and the feed's rule. */

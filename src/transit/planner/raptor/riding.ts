@@ -1,6 +1,6 @@
-import type { Instant } from '../time/units';
-import type { Line } from './graph';
-import { firstRunFrom, type RunList } from './runLists';
+import type { Instant } from '../../time/units';
+import type { Line } from '../network/graph';
+import { firstRunFrom, type RunList } from '../network/runLists';
 import { UNREACHED, type StopCosts } from './StopCosts';
 
 /** Rides a line by its timetable. A cost is the seconds since the search's start. */

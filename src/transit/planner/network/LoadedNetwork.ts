@@ -1,12 +1,12 @@
-import { range } from '../collections';
-import type { Pacer } from '../Pacer';
-import { HOUR, type Instant } from '../time/units';
-import type { Calendar, Network } from '../timetable/types';
+import { range } from '../../collections';
+import type { Pacer } from '../../Pacer';
+import { HOUR, type Instant } from '../../time/units';
+import type { Calendar, Network } from '../../timetable/types';
+import { HORIZON_SECONDS } from '../limits';
+import type { View } from '../raptor/query';
 import { timeChanges } from './changes';
 import { mapLines, type Changes, type Line, type LineMap } from './graph';
-import { HORIZON_SECONDS } from './limits';
 import { mirrorLine, mirrorRuns, type Direction, type Mirrored } from './mirror';
-import type { View } from './query';
 import { listRuns, type RunList } from './runLists';
 import { assignCells, sketchChanges, sketchLine, type Cells } from './sketch';
 

@@ -1,4 +1,4 @@
-import type { Column } from '../timetable/types';
+import type { Column } from '../../timetable/types';
 
 /** Larger than any cost, and small enough to add to another. */
 export const UNREACHED = 1_000_000_000;

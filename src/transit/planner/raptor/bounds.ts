@@ -1,6 +1,6 @@
+import { shortestOf } from '../network/graph';
 import { atLeast, fromOtherEnd, type CostToGo } from './CostToGo';
-import { shortestOf } from './graph';
-import type { Query } from './query';
+import { mirrorQuery, type Query } from './query';
 import { rideByTimetable, rideWithoutWaiting } from './riding';
 import { searchInRounds, type RoundResult } from './rounds';
 
@@ -66,13 +66,8 @@ export async function exactTimeToGo(
   seconds: number,
   timeToGetThere: CostToGo,
 ): Promise<CostToGo> {
-  const fromTheEnd: Query = {
-    ...query,
-    ahead: query.back,
-    start: -(query.start + seconds),
-    firstWalks: query.lastWalks,
-    lastWalks: [],
-  };
+  // It must not stop at the latest departure: an earlier one may walk less.
+  const fromTheEnd = { ...mirrorQuery(query, query.start + seconds), lastWalks: [] };
   const reach = await earliestArrivals(fromTheEnd, rides, seconds, timeToGetThere);
   return fromOtherEnd(reach, query.stopSlots);
 }

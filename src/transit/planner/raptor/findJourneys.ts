@@ -1,8 +1,8 @@
-import { HOUR, MINUTE } from '../time/units';
+import { HOUR, MINUTE } from '../../time/units';
+import { MAX_RIDES } from '../limits';
+import { shortestOf } from '../network/graph';
 import { earliestArrivals, exactTimeToGo, sketchTimeToGo, walkingToGo } from './bounds';
 import { atLeast, fromOtherEnd, type CostToGo, type Reach } from './CostToGo';
-import { shortestOf } from './graph';
-import { MAX_RIDES } from './limits';
 import { narrowedTo, type Journey, type Query } from './query';
 import { UNREACHED } from './StopCosts';
 import { leastWalkingWithin } from './WalkingSearch';

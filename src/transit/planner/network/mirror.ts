@@ -1,4 +1,4 @@
-import type { Column } from '../timetable/types';
+import type { Column } from '../../timetable/types';
 import type { Line } from './graph';
 import type { RunList } from './runLists';
 

@@ -1,7 +1,7 @@
-import type { Pacer } from '../Pacer';
-import type { Column } from '../timetable/types';
-import type { Changes, EndWalk, LineMap } from './graph';
-import { firstRunFrom, type RunList } from './runLists';
+import type { Pacer } from '../../Pacer';
+import type { Column } from '../../timetable/types';
+import type { Changes, EndWalk, LineMap } from '../network/graph';
+import { firstRunFrom, type RunList } from '../network/runLists';
 
 /** The network in one direction of time, for some days and one walking speed. */
 export interface View {
@@ -13,6 +13,7 @@ export interface View {
 
 /** A request as the searches see it: always "leave at `start` and arrive early". */
 export interface Query {
+  isMirrored: boolean;
   ahead: View;
   /** The mirror of `ahead`, for searching from the far end. */
   back: View;
@@ -46,6 +47,23 @@ export interface Journey {
   /** From the query's start to the arrival. */
   seconds: number;
   walkSeconds: number;
+}
+
+/** The search from the other end, going back in time from an instant. */
+export function mirrorQuery(query: Query, instant: number): Query {
+  return {
+    ...query,
+    isMirrored: !query.isMirrored,
+    ahead: query.back,
+    back: query.ahead,
+    start: -instant,
+    firstWalks: query.lastWalks,
+    lastWalks: query.firstWalks,
+  };
+}
+
+export function inRealTime(query: Query): Query {
+  return query.isMirrored ? mirrorQuery(query, query.start) : query;
 }
 
 /** The same query with a nearer horizon, and only the lines that have a run under way before it. */

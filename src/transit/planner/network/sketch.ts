@@ -1,9 +1,9 @@
-import { getOrCreate, groupBy, range } from '../collections';
-import { longitudeScale, METRES_PER_DEGREE, type Position } from '../geo';
-import type { Pacer } from '../Pacer';
-import { listStarts } from '../timetable/columns';
+import { getOrCreate, groupBy, range } from '../../collections';
+import { longitudeScale, METRES_PER_DEGREE, type Position } from '../../geo';
+import type { Pacer } from '../../Pacer';
+import { listStarts } from '../../timetable/columns';
+import { MIN_CHANGE_SECONDS } from '../limits';
 import type { Changes, Line } from './graph';
-import { MIN_CHANGE_SECONDS } from './limits';
 
 // The sketch is the network with each grid cell's stops taken as one, and every hop at its
 // quickest. It is several times smaller, and no real trip can beat a time found on it.

@@ -1,4 +1,4 @@
-import type { Column, Pattern } from '../timetable/types';
+import type { Column, Pattern } from '../../timetable/types';
 
 /** A pattern's calls and run times, as one search sees them. */
 export type Line = Pick<

@@ -1,6 +1,12 @@
-import type { Pacer } from '../Pacer';
+import type { Pacer } from '../../Pacer';
+import {
+  FORBIDDEN,
+  forEachLineFrom,
+  type Changes,
+  type EndWalk,
+  type LineMap,
+} from '../network/graph';
 import type { CostToGo, Reach } from './CostToGo';
-import { FORBIDDEN, forEachLineFrom, type Changes, type EndWalk, type LineMap } from './graph';
 import { StopCosts, UNREACHED } from './StopCosts';
 
 const STOPS_PER_BREATH = 1500;

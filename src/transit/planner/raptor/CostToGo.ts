@@ -1,4 +1,4 @@
-import type { Column } from '../timetable/types';
+import type { Column } from '../../timetable/types';
 import type { Bound } from './StopCosts';
 
 /** What a search found at each stop with at most so many rides: `alighted[rides][stop]`. */

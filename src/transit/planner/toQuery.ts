@@ -1,0 +1,48 @@
+import { modesOf } from '../modes';
+import type { Pacer } from '../Pacer';
+import { MINUTE } from '../time/units';
+import type { Timetable } from '../timetable/Timetable';
+import { measureEndWalks } from './endWalks';
+import { DEFAULT_WINDOW_MINUTES, HORIZON_SECONDS } from './limits';
+import type { LoadedNetwork } from './network/LoadedNetwork';
+import { mirrorQuery, type Query } from './raptor/query';
+import type { PlanRequest } from './types';
+
+export async function toQuery(
+  request: PlanRequest,
+  { routes, terrain }: Timetable,
+  loaded: LoadedNetwork,
+  pacer: Pacer,
+): Promise<Query> {
+  const { time, notBefore = -Infinity, fastestOnly = false } = request;
+  const { patterns, stopPositions } = loaded.network;
+  const { forward, backward } = await loaded.viewsAround(time, request.walkSpeedMps, pacer);
+
+  const isAllowed = routes.map(route => modesOf(route).some(mode => request.modes.includes(mode)));
+  const usable = new Uint8Array(patterns.length);
+  for (const { index, route } of patterns) {
+    usable[index] = isAllowed[route] ? 1 : 0;
+  }
+
+  const departAt: Query = {
+    ...measureEndWalks(request, terrain, stopPositions),
+    isMirrored: false,
+    ahead: forward,
+    back: backward,
+    start: time,
+    usable,
+    horizonSeconds: HORIZON_SECONDS,
+    windowSeconds: fastestOnly ? 0 : (request.windowMinutes ?? DEFAULT_WINDOW_MINUTES) * MINUTE,
+    fastestOnly,
+    stopSlots: loaded.stopSlots,
+    cellSlots: loaded.cells.cellOf,
+    pacer,
+  };
+  if (request.mode === 'departAt') {
+    return departAt;
+  }
+
+  // A deadline in the past is a question about the past, so then any trip will do.
+  const secondsLeft = time > notBefore ? time - notBefore : Infinity;
+  return { ...mirrorQuery(departAt, time), horizonSeconds: Math.min(secondsLeft, HORIZON_SECONDS) };
+}
