@@ -1,0 +1,122 @@
+import { metres, tinyNetwork } from '../../../__tests__/support/tinyNetwork';
+import { Pacer } from '../Pacer';
+import { MAX_SEARCH_LENGTH, searchNames } from './searchNames';
+
+/** A bus line through stops with these names, each out of walking range of the next. */
+function stopsNamed(...names) {
+  return {
+    trips: [`Bus: ${[...names, 'Depot'].map((_, n) => `S${n} 08:${10 + n}`).join(', ')}`],
+    stops: Object.fromEntries(
+      names.map((name, n) => [`S${n}`, [n * 2000, 0, { stop_name: name }]]),
+    ),
+  };
+}
+
+async function search(network, text, options) {
+  const timetable = await tinyNetwork(network);
+  return searchNames(timetable, await timetable.readSearchIndex(new Pacer()), text, options);
+}
+
+const namesFound = async (...question) => (await search(...question)).map(result => result.name);
+
+test.each([
+  ['case and spaces', '  BARCLAYS ', 'Atlantic Av-Barclays Ctr'],
+  ['an unfinished word', 'pough', 'Poughkeepsie'],
+  ['word order', 'stillwell coney', 'Coney Island-Stillwell Av'],
+  ['punctuation', 'kings cross st. pancras', 'King’s Cross St Pancras'],
+  ['missing accents', 'dusseldorf', 'Düsseldorf'],
+  ['accents that the name lacks', 'Liège', 'Liege-Guillemins'],
+  ['an umlaut spelled out', 'duesseldorf', 'Düsseldorf'],
+  ['a dotless i', 'kadikoy', 'Kadıköy'],
+  ['a dotted capital I', 'istanbul', 'İSTANBUL'],
+  ['ß', 'strasse', 'Lange Straße'],
+  ['ø', 'toyen', 'Tøyen'],
+  ['ł', 'lodz', 'Łódź Fabryczna'],
+  ['an ordinal', '34th street herald square', '34 St-Herald Sq'],
+  ['an ordinal in words', 'fifth avenue', '5 Av'],
+  ['a missing ordinal', 'w 42 st', 'West 42nd Street'],
+  ['a long form', 'hauptbahnhof', 'Essen Hbf'],
+  ['a short form', 'hbf', 'Berlin Hauptbahnhof'],
+  ['a joined short form', 'friedrichstraße', 'Friedrichstr.'],
+  ['a space too many', 'sky tree', 'Tokyo Skytree'],
+  ['a space too few', 'grandcentral', 'Grand Central'],
+  ['a word that the name lacks', 'jamaica station', 'Jamaica'],
+  ['a missing letter', 'coney iland', 'Coney Island'],
+  ['an extra letter', 'brooklynn', 'Brooklyn'],
+  ['a wrong letter', 'manhatten', 'Manhattan'],
+  ['swapped letters', 'flsuhing', 'Flushing'],
+  ['full-width letters', 'ｊｆｋ', 'JFK Airport'],
+  ['part of a Japanese name', '十番', '麻布十番'],
+])('forgives %s', async (_, text, name) => {
+  expect(await namesFound(stopsNamed(name), text)).toEqual([name]);
+});
+
+test('a whole Japanese name comes before one that contains it', async () => {
+  expect(await namesFound(stopsNamed('西新宿', '新宿'), '新宿')).toEqual(['新宿', '西新宿']);
+});
+
+test('voiced kana are not taken for unvoiced ones', async () => {
+  expect(await namesFound(stopsNamed('ガーデン', 'カード'), 'ガー')).toEqual(['ガーデン']);
+});
+
+test('a number is never taken for a typo', async () => {
+  expect(await namesFound(stopsNamed('125 St'), '135 st')).toEqual([]);
+});
+
+test('finds a station by its translated name', async () => {
+  const english = {
+    table_name: 'stops',
+    field_name: 'stop_name',
+    language: 'en',
+    record_id: 'S0',
+    translation: 'Roppongi',
+  };
+  expect(
+    await namesFound(
+      { ...stopsNamed('六本木'), tables: { 'translations.txt': [english] } },
+      'roppongi',
+    ),
+  ).toEqual(['六本木']);
+});
+
+describe('with a station, a place and a kerbside stop of one name', () => {
+  const network = {
+    trips: ['Bus: K 08:00, Y 08:10', 'Metro: M 08:00, Z 08:10'],
+    routes: { Metro: { route_type: 1 } },
+    stops: { K: [0, 0, { stop_name: 'Union Sq' }], M: [500, 0, { stop_name: '14 St-Union Sq' }] },
+    places: [{ name: 'Union Square Park', ...metres(200) }],
+  };
+
+  test('they rank in that order', async () => {
+    expect(await namesFound(network, 'union square')).toEqual([
+      '14 St-Union Sq',
+      'Union Square Park',
+      'Union Sq',
+    ]);
+  });
+
+  test('a search for stops leaves the place out', async () => {
+    expect(await namesFound(network, 'union', { stationsOnly: true })).toEqual([
+      '14 St-Union Sq',
+      'Union Sq',
+    ]);
+  });
+});
+
+test('the nearer of two namesakes comes first', async () => {
+  const [first] = await search(stopsNamed('Main St', 'Main St'), 'main', { near: metres(1900) });
+  expect(first.station.stops[0].id).toBe('x:S1');
+});
+
+test.each(['', ' ', '%', `'; DROP TABLE stops; --`, '(.*'])(
+  '%j is only text, and finds nothing',
+  async text => {
+    expect(await namesFound(stopsNamed('Main St'), text)).toEqual([]);
+  },
+);
+
+test('text past the limit is refused', async () => {
+  await expect(search(stopsNamed('Main St'), 'a'.repeat(MAX_SEARCH_LENGTH + 1))).rejects.toThrow(
+    'limited to 120',
+  );
+});
