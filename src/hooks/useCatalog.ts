@@ -8,5 +8,6 @@ export function useCatalog(): UseQueryResult<CatalogEntry[]> {
     queryKey: ['catalog'],
     queryFn: () => fetchCatalog(http, config.packageHostUrl),
     staleTime: 0,
+    refetchOnReconnect: true,
   });
 }

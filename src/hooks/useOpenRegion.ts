@@ -37,6 +37,8 @@ export function useOpenRegion(installed: InstalledPackage): Opening {
       .then(result => (isWanted ? setOpening(result) : close(result)));
     return () => {
       isWanted = false;
+      // One package's failure says nothing about the next.
+      setOpening(last => (last.status === 'unreadable' ? { status: 'opening' } : last));
     };
   }, [installed, packages, services]);
 

@@ -3,6 +3,7 @@ import type { Services } from '../services';
 import type { Database } from '../services/Database';
 import { Observable, type Watchable } from './Observable';
 import { PACKAGE_FORMAT_VERSION } from './package/format';
+import { openTimetable } from './package/openTimetable';
 import type { InstalledPackage } from './recordSchemas';
 import type { StoredRecord } from './StoredRecord';
 
@@ -20,8 +21,8 @@ export class PackageStore {
   readonly installed: Watchable<InstalledPackage[]>;
   /** One entry for each user of a file that is open or being written. */
   private readonly holds = new Set<{ paths: string[] }>();
-  /** Lets a download see that the rider cleared everything while it ran. */
-  private timesCleared = 0;
+  /** The regions that the rider has removed since their download began. */
+  private readonly unwanted = new Set<string>();
 
   constructor(
     private readonly services: Pick<Services, 'files' | 'databases' | 'config' | 'clock'>,
@@ -35,11 +36,13 @@ export class PackageStore {
     if (this.downloads.get()[entry.id]?.status === 'running') {
       return false;
     }
-    this.report(entry, { status: 'running', share: 0 });
+    this.unwanted.delete(entry.id);
+    this.report(entry.id, { status: 'running', share: 0 });
     const hold = this.hold(partialPathOf(entry), pathOf(entry), ...this.record.get().map(pathOf));
     const failure = await this.install(entry).catch((): DownloadFailure => 'interrupted');
     await this.release(hold);
-    this.report(entry, failure ? { status: 'failed', failure } : undefined);
+    const isWorthTelling = failure !== null && !this.unwanted.has(entry.id);
+    this.report(entry.id, isWorthTelling ? { status: 'failed', failure } : undefined);
     return !failure;
   }
 
@@ -58,15 +61,23 @@ export class PackageStore {
     }
   }
 
-  async remove(regionId: string): Promise<void> {
-    await this.record.update(list => list.filter(({ id }) => id !== regionId));
-    await this.removeStrayFiles();
+  async remove(...regionIds: string[]): Promise<void> {
+    for (const id of regionIds) {
+      this.unwanted.add(id);
+      if (this.downloads.get()[id]?.status === 'failed') {
+        this.report(id, undefined);
+      }
+    }
+    // The list is taken back if it cannot be saved, and then it needs its files.
+    const hold = this.hold(...this.record.get().map(pathOf));
+    await this.record
+      .update(list => list.filter(({ id }) => !regionIds.includes(id)))
+      .finally(() => this.release(hold));
   }
 
-  async removeAll(): Promise<void> {
-    this.timesCleared++;
-    await this.record.update(() => []);
-    await this.removeStrayFiles();
+  removeAll(): Promise<void> {
+    const installedIds = this.record.get().map(({ id }) => id);
+    return this.remove(...installedIds, ...Object.keys(this.downloads.get()));
   }
 
   /** Deletes old versions and what a killed download left. A file that resists waits for next time. */
@@ -87,17 +98,22 @@ export class PackageStore {
       return 'needsNewerApp';
     }
     const { files, config, clock } = this.services;
-    const { timesCleared } = this;
     const partial = partialPathOf(entry);
 
     await files.download(`${config.packageHostUrl}/${packageFileName(entry)}`, partial, bytes =>
-      this.report(entry, { status: 'running', share: Math.min(bytes / entry.packageSizeBytes, 1) }),
+      this.report(entry.id, {
+        status: 'running',
+        share: Math.min(bytes / entry.packageSizeBytes, 1),
+      }),
     );
     if ((await files.sha256(partial)) !== entry.sha256) {
       return 'damaged';
     }
     await files.move(partial, pathOf(entry));
-    if (timesCleared !== this.timesCleared) {
+    if (!(await this.canRead(pathOf(entry)))) {
+      return 'damaged';
+    }
+    if (this.unwanted.has(entry.id)) {
       return 'interrupted';
     }
     await this.record.update(list =>
@@ -108,8 +124,19 @@ export class PackageStore {
     return null;
   }
 
-  private report({ id }: CatalogEntry, state: DownloadState | undefined): void {
-    this.downloads.set({ ...this.downloads.get(), [id]: state });
+  /** The checksum shows only that this is the file that was published. */
+  private canRead(path: string): Promise<boolean> {
+    return this.services.databases
+      .open(path)
+      .then(database => openTimetable(database).finally(() => database.close()))
+      .then(
+        () => true,
+        () => false,
+      );
+  }
+
+  private report(regionId: string, state: DownloadState | undefined): void {
+    this.downloads.set({ ...this.downloads.get(), [regionId]: state });
   }
 
   private hold(...paths: string[]): { paths: string[] } {

@@ -27,7 +27,8 @@ export async function updateInBackground(services: Services): Promise<void> {
   const catalog = await fetchCatalog(http, config.packageHostUrl).catch(() => []);
   for (const installed of due) {
     const update = findUpdate(installed, catalog, clock.now());
-    if (update) {
+    // The rider may have deleted or updated it while the network was being waited for.
+    if (update && packages.installed.get().includes(installed)) {
       await packages.download(update);
     }
   }
