@@ -1,28 +1,49 @@
-import { useEffect } from 'react';
+import { useQuery } from '@tanstack/react-query';
 import { useRegion } from '../context/RegionContext';
 import { useStores } from '../context/StoresContext';
-import { reportFailedSave } from '../lib/toast';
+import { reportFailedSave, showToast } from '../lib/toast';
 import { isFinished, stopsToWatch } from '../transit/following/trip';
+import type { LiveCall } from '../transit/live/types';
 import { useClockValue } from './useClock';
-import { useLiveCalls } from './useLiveCalls';
+import { useIsOffline } from './useIsOffline';
+import { LIVE_REFRESH_MILLISECONDS } from './useLiveCalls';
 import { useWatched } from './useWatched';
 
 /** Keeps the followed trip's warnings in step with live times, on whichever screen the rider is. */
 export function useTripWatcher(): void {
   const { follower } = useStores();
-  const { region } = useRegion();
+  const { key, region, liveFeed } = useRegion();
   const trip = useWatched(follower.trip);
+  const isOffline = useIsOffline();
+  const seemsOver = useClockValue(now => trip !== null && isFinished(trip, now));
 
-  const { stopIds, undisclosed } = trip
-    ? stopsToWatch(trip.itinerary)
-    : { stopIds: [], undisclosed: [] };
-  const { calls, isLoading } = useLiveCalls(stopIds, trip?.regionId === region.id, { undisclosed });
-  const isOver = useClockValue(now => trip !== null && isFinished(trip, now));
-
-  useEffect(() => {
-    // A trip that seems over may only be late, so the feed gets its say first.
-    if (!isLoading) {
-      reportFailedSave(follower.refresh(calls));
+  const fetchCalls = async (): Promise<LiveCall[]> => {
+    if (isOffline || trip?.regionId !== region.id) {
+      return [];
     }
-  }, [follower, calls, isLoading, isOver]);
+    const { stopIds, undisclosed } = stopsToWatch(trip.itinerary);
+    return (await liveFeed.getDepartures(stopIds, { undisclosed })).calls;
+  };
+
+  const refresh = async (calls: LiveCall[]): Promise<void> => {
+    if ((await follower.refresh(calls)) === 'alarmsDenied') {
+      showToast('Alarms are off, so your trip is no longer being followed.');
+    }
+  };
+
+  useQuery({
+    // A trip that seems over may only be late, so the feed is asked once more before it ends.
+    queryKey: [key, 'followedTrip', trip?.itinerary.id, isOffline, seemsOver],
+    queryFn: async ({ signal }) => {
+      const calls = await fetchCalls();
+      if (!signal.aborted) {
+        reportFailedSave(refresh(calls));
+      }
+      return null;
+    },
+    enabled: trip !== null,
+    staleTime: 0,
+    refetchInterval: LIVE_REFRESH_MILLISECONDS,
+    notifyOnChangeProps: [],
+  });
 }

@@ -15,6 +15,8 @@ export type FollowOutcome = 'following' | 'notificationsDenied' | 'alarmsDenied'
 export class TripFollower {
   readonly trip: Watchable<FollowedTrip | null>;
   private readonly queue = new TaskQueue();
+  /** Android wipes an app's alarms when it is force-stopped, so each run sets them again. */
+  private hasSetWarnings = false;
 
   constructor(
     private readonly services: Pick<Services, 'notifications' | 'clock'>,
@@ -49,21 +51,29 @@ export class TripFollower {
     return this.queue.run(() => this.forget());
   }
 
-  /** Moves the warnings to the live times, and lets go of a trip that is over. */
-  refresh(calls: readonly LiveCall[]): Promise<void> {
+  /** Moves the warnings to the live times, and lets go of a trip that is over or cannot warn. */
+  refresh(calls: readonly LiveCall[]): Promise<'following' | 'finished' | 'alarmsDenied'> {
+    const { notifications, clock } = this.services;
     return this.queue.run(async () => {
       const before = this.record.get();
       if (!before) {
-        return;
+        return 'finished';
       }
-      const now = this.services.clock.now();
+      const now = clock.now();
       const trip = { ...before, news: rideNews(before.itinerary, calls, now, before.news) };
       if (isFinished(trip, now)) {
         await this.forget();
-      } else if (JSON.stringify(trip.news) !== JSON.stringify(before.news)) {
+        return 'finished';
+      }
+      if (!(await notifications.canFireOnTime())) {
+        await this.forget();
+        return 'alarmsDenied';
+      }
+      if (!this.hasSetWarnings || JSON.stringify(trip.news) !== JSON.stringify(before.news)) {
         await this.schedule(warningsFor(trip), warningsFor(before));
         await this.record.update(() => trip);
       }
+      return 'following';
     });
   }
 
@@ -81,6 +91,7 @@ export class TripFollower {
         await notifications.cancel(id);
       }
     }
+    this.hasSetWarnings = true;
   }
 
   private async forget(): Promise<void> {

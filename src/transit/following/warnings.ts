@@ -2,6 +2,7 @@ import { ridesOf } from '../planner/followUps';
 import type { RideLeg } from '../planner/types';
 import { MINUTE, type Instant } from '../time/units';
 import { lineTowards } from '../timetable/lineName';
+import type { RideNews } from './rideNews';
 import type { FollowedTrip } from './trip';
 
 const WARNING_SECONDS = 2 * MINUTE;
@@ -32,12 +33,15 @@ export function warningsFor(trip: FollowedTrip): Warning[] {
       fireAt: Math.max(arrive - WARNING_SECONDS, depart),
       arriveAt: arrive,
       title: `${next ? 'Change' : 'Get off'} at ${ride.to.name}`,
-      body: next ? changeText(ride, next) : endText(trip),
+      body: next ? changeText(ride, next, trip.news[index + 1]) : endText(trip),
     };
   });
 }
 
-function changeText(ride: RideLeg, next: RideLeg): string {
+function changeText(ride: RideLeg, next: RideLeg, nextNews: RideNews | undefined): string {
+  if (nextNews?.isCanceled) {
+    return `The ${lineTowards(next)} is canceled. Open the app to plan again.`;
+  }
   const where = [
     next.from.name !== ride.to.name && next.from.name,
     next.from.platform && `platform ${next.from.platform}`,
