@@ -3,9 +3,10 @@ import { useServices } from '../context/ServicesContext';
 import { useStores } from '../context/StoresContext';
 import { Planner } from '../transit/planner/Planner';
 import type { PlanOutcome, PlanRequest } from '../transit/planner/types';
-import { usePackageQuery } from './usePackageQuery';
+import { usePackageQuery, type PackageQueryOptions } from './usePackageQuery';
 
-export function usePlanner(isWanted = true): Planner | undefined {
+export function usePlanner({ enabled = true, isAhead }: PackageQueryOptions = {}):
+  Planner | undefined {
   const { clock } = useServices();
   const { settings } = useStores();
   const { region } = useRegion();
@@ -13,7 +14,7 @@ export function usePlanner(isWanted = true): Planner | undefined {
     ['planner'],
     (timetable, signal) =>
       Planner.load(timetable, clock.now(), settings.get().walkSpeedMps, signal),
-    { enabled: isWanted && region.plannerSupported },
+    { enabled: enabled && region.plannerSupported, isAhead },
   );
 }
 

@@ -6,13 +6,13 @@ import {
   type SearchOptions,
   type SearchResult,
 } from '../transit/search/searchNames';
-import { usePackageQuery } from './usePackageQuery';
+import { usePackageQuery, type PackageQueryOptions } from './usePackageQuery';
 
-export function useSearchIndex(isWanted = true): SearchIndex | undefined {
+export function useSearchIndex(options?: PackageQueryOptions): SearchIndex | undefined {
   return usePackageQuery(
     ['searchIndex'],
     (timetable, signal) => timetable.readSearchIndex(new Pacer(signal)),
-    { enabled: isWanted },
+    options,
   );
 }
 

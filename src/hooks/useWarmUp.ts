@@ -15,6 +15,7 @@ export function useWarmUp(): void {
     return () => clearTimeout(timer);
   }, [key]);
 
-  useSearchIndex(settledKey === key);
-  usePlanner(settledKey === key);
+  const options = { enabled: settledKey === key, isAhead: true };
+  useSearchIndex(options);
+  usePlanner(options);
 }
