@@ -36,10 +36,10 @@ export function useLocation(isWanted: boolean): Location {
   const { data: reading, refetch } = useQuery({
     queryKey,
     queryFn: async () => {
-      const recent = steadied(await locator.locate(RECENT_FIX));
-      client.setQueryData(queryKey, recent);
+      client.setQueryData(queryKey, steadied(await locator.locate(RECENT_FIX)));
       const fresh = await locator.locate(FRESH_FIX);
-      return fresh.status === 'noFix' ? recent : steadied(fresh);
+      // The app may have slept for hours while it waited, so the first answer cannot be reused.
+      return steadied(fresh.status === 'noFix' ? await locator.locate(RECENT_FIX) : fresh);
     },
     enabled: isWanted,
     staleTime: (MINUTE / 2) * 1000,

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useRegion } from '../context/RegionContext';
+import { useServices } from '../context/ServicesContext';
 import { nextDeparture } from '../transit/departures/board';
 import type { StationSchedule } from '../transit/departures/types';
 import type { ModeFilter } from '../transit/modes';
@@ -13,10 +14,10 @@ export function useNextDepartureText(
   filter: ModeFilter,
 ): string | null {
   const { timetable, zone } = useRegion();
-  const now = useNow(15 * MINUTE);
-  const next = useMemo(
-    () => nextDeparture(timetable, schedules, filter, now),
-    [timetable, schedules, filter, now],
-  );
-  return next && `Next: ${timeInSentence(zone, next.scheduledAt, now)}`;
+  const { clock } = useServices();
+  const today = useNow(15 * MINUTE);
+  return useMemo(() => {
+    const next = nextDeparture(timetable, schedules, filter, clock.now());
+    return next && `Next: ${timeInSentence(zone, next.scheduledAt, today)}`;
+  }, [timetable, zone, schedules, filter, clock, today]);
 }
