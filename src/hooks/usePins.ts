@@ -1,7 +1,9 @@
+import { useMemo } from 'react';
 import { useRegion } from '../context/RegionContext';
 import { useServices } from '../context/ServicesContext';
 import { useStores } from '../context/StoresContext';
 import { reportFailedSave, showToast } from '../lib/toast';
+import { uniqueBy } from '../transit/collections';
 import { readSchedules } from '../transit/departures/schedule';
 import type { StationSchedule } from '../transit/departures/types';
 import {
@@ -21,8 +23,16 @@ export interface PinnedStation {
   schedule: StationSchedule | null;
 }
 
-/** This region's pins, in the rider's order. */
+/** This region's pins, in the rider's order. Two that an update has joined into one station count once. */
 export function usePinnedStations(): PinnedStation[] | undefined {
+  const all = useEveryPin();
+  return useMemo(
+    () => all && uniqueBy(all, ({ pin, schedule }) => schedule?.station.index ?? pin),
+    [all],
+  );
+}
+
+function useEveryPin(): PinnedStation[] | undefined {
   const { region } = useRegion();
   const pins = useWatched(useStores().pins).filter(pin => pin.regionId === region.id);
   return usePackageQuery(
@@ -46,18 +56,19 @@ export function usePinToggle(station: Station): { isPinned: boolean; toggle: () 
   const { clock } = useServices();
   const { pins } = useStores();
   const { region } = useRegion();
-  const own = usePinnedStations()?.find(
-    ({ schedule }) => schedule?.station.index === station.index,
-  )?.pin;
+  const ownKeys = (useEveryPin() ?? [])
+    .filter(({ schedule }) => schedule?.station.index === station.index)
+    .map(({ pin }) => pinKey(pin));
+  const isPinned = ownKeys.length > 0;
 
   const toggle = (): void => {
-    const pin = own ?? pinFor(station, region.id, clock.now());
-    const others = pins.get().filter(other => pinKey(other) !== pinKey(pin));
-    if (!own && others.length >= MAX_PINS) {
+    const pin = pinFor(station, region.id, clock.now());
+    const others = pins.get().filter(other => ![...ownKeys, pinKey(pin)].includes(pinKey(other)));
+    if (!isPinned && others.length >= MAX_PINS) {
       showToast(`You can pin up to ${MAX_PINS} stops. Unpin one first.`);
     } else {
-      reportFailedSave(pins.update(() => (own ? others : [...others, pin])));
+      reportFailedSave(pins.update(() => (isPinned ? others : [...others, pin])));
     }
   };
-  return { isPinned: own !== undefined, toggle };
+  return { isPinned, toggle };
 }
