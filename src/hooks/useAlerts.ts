@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useRegion } from '../context/RegionContext';
 import { useServices } from '../context/ServicesContext';
 import { useStores } from '../context/StoresContext';
-import { unique } from '../transit/collections';
+import { minBy, unique } from '../transit/collections';
 import { alertsForRoutes, withFreshAlerts, type HeldAlerts } from '../transit/following/heldAlerts';
 import type { ServiceAlert } from '../transit/live/types';
 import { MINUTE, type Instant } from '../transit/time/units';
@@ -61,9 +61,11 @@ export function useAlerts(routes: readonly Route[]): Alerts {
   });
 
   const held = (isOffline ? undefined : data?.held) ?? stored();
+  const alerts = alertsForRoutes(held.alerts, routeIds, now);
   return {
-    alerts: alertsForRoutes(held.alerts, routeIds, now),
-    fetchedAt: held.fetchedAt,
+    alerts,
+    // The region's last fetch may have been for other lines.
+    fetchedAt: minBy(alerts, alert => alert.fetchedAt)?.fetchedAt ?? held.fetchedAt,
     mayBeOutdated: isOffline || data?.isWhole === false,
     isLoading,
     refresh: refetch,

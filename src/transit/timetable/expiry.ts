@@ -1,4 +1,4 @@
-import { minBy } from '../collections';
+import { uniqueBy } from '../collections';
 import { dateText } from '../time/format';
 import type { Instant } from '../time/units';
 import { localDay } from '../time/zone';
@@ -25,17 +25,16 @@ export function timetableWarning(
     return { text: `Timetable starts ${dateText(firstDay)}`, isUnusable: true };
   }
 
-  const endsEarly = minBy(
-    feeds.filter(feed => feed.lastDay < lastDay),
-    feed => feed.lastDay,
-  );
-  const end = endsEarly?.lastDay ?? lastDay;
-  if (end - today > WARN_DAYS_AHEAD) {
-    return null;
-  }
-  const subject = endsEarly ? `${endsEarly.operator} timetable` : 'Timetable';
-  return {
-    text: `${subject} ${end < today ? 'ended' : 'ends'} ${dateText(end)}`,
-    isUnusable: false,
-  };
+  const earlyEnds = feeds
+    .filter(feed => feed.lastDay < lastDay)
+    .map(feed => ({ subject: `${feed.operator} timetable`, end: feed.lastDay }))
+    .sort((a, b) => a.end - b.end);
+  // All that are near, or one that ended long ago would hide the others.
+  const sentences = uniqueBy(
+    [...earlyEnds, { subject: 'Timetable', end: lastDay }],
+    ({ subject }) => subject,
+  )
+    .filter(({ end }) => end - today <= WARN_DAYS_AHEAD)
+    .map(({ subject, end }) => `${subject} ${end < today ? 'ended' : 'ends'} ${dateText(end)}`);
+  return sentences.length > 0 ? { text: sentences.join('. '), isUnusable: false } : null;
 }
