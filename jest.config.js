@@ -1,6 +1,10 @@
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver',
+  // From source, as in Metro: the worklets of their CommonJS builds capture whole modules.
+  moduleNameMapper: {
+    '^(@gorhom/bottom-sheet|react-native-reorderable-list)$': '$1/src',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./jest.setup.js'],
   testMatch: ['**/*.test.{ts,tsx}'],
