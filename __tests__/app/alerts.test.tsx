@@ -1,0 +1,102 @@
+import { screen } from '@testing-library/react-native';
+import { HttpError } from '../../src/services/Http';
+import { DAY, HOUR } from '../../src/transit/time/units';
+import { launch, restart, setConnection } from '../support/app';
+import { alderport, singapore, townWith } from '../support/cities';
+import {
+  button,
+  departures,
+  findStop,
+  heading,
+  openStation,
+  openTab,
+  returnTo,
+  tap,
+  text,
+} from '../support/rider';
+
+const SIGNAL_FAULT = 'Delays after a signal fault at Larkfield';
+const FLOODING = 'Flooding near Hazelmere';
+const OUTDATED = 'Alerts fetched 08:00 – may be outdated';
+
+async function follow(line, stop) {
+  await findStop(stop);
+  await tap(`Follow ${line}`);
+  await tap('Back');
+}
+
+test('alerts come newest first, each with its severity and period', async () => {
+  await launch(alderport);
+  await follow('R2', 'Deepdale');
+  await follow('M1', 'Southfields');
+  await openTab('Alerts');
+
+  const headers = screen.getAllByText(new RegExp(`${FLOODING}|${SIGNAL_FAULT}`));
+  expect(headers.map(header => header.props.children)).toEqual([SIGNAL_FAULT, FLOODING]);
+  for (const words of [
+    'Warning',
+    'From 07:00 until further notice',
+    'Severe',
+    'From 05:00 to 14:00',
+  ]) {
+    expect(text(words)).toBeOnTheScreen();
+  }
+});
+
+test('a stop shows the alerts of its lines, in a timetable-only city too', async () => {
+  await launch(singapore);
+  await openStation('Orchard');
+  await tap('Read');
+  expect(text('Track fault near Somerset')).toBeOnTheScreen();
+});
+
+describe('an alert that was heard at 08:00', () => {
+  let phone;
+  beforeEach(async () => {
+    phone = await launch(alderport, { location: 'denied' });
+    await follow('R2', 'Deepdale');
+  });
+
+  test.each([
+    ['the phone is offline', () => setConnection('offline')],
+    [
+      'the feed refuses',
+      () => jest.spyOn(phone.http, 'get').mockRejectedValue(new HttpError('refused')),
+    ],
+  ])('shows with that time after a restart, when %s', async (_, loseTouch) => {
+    await loseTouch();
+    await restart(phone.now + HOUR);
+    await openTab('Alerts');
+    expect(text(FLOODING)).toBeOnTheScreen();
+    expect(text(OUTDATED)).toBeOnTheScreen();
+  });
+
+  test('keeps that time when only other lines have been checked since', async () => {
+    await restart(phone.now + HOUR);
+    await findStop('Pinewood');
+    await setConnection('offline');
+    await returnTo('Alerts');
+    expect(text(OUTDATED)).toBeOnTheScreen();
+  });
+
+  test('goes when its period ends, offline too', async () => {
+    await setConnection('offline');
+    await restart(phone.now + 6 * HOUR);
+    await openTab('Alerts');
+    expect(heading('No known alerts on your lines')).toBeOnTheScreen();
+  });
+});
+
+test('a followed line survives a new route id', async () => {
+  const phone = await launch();
+  await follow('Red', 'Market');
+  const routes = { 'red-2027': { route_short_name: 'Red' } };
+  phone.hosted = [
+    await townWith({ trips: ['red-2027: Market 08:05, Mill 08:10'], routes }).build(),
+  ];
+  await restart(phone.now + 7 * DAY);
+
+  await openStation('Market');
+  expect(departures()).toEqual(['Red to Mill in 5 minutes, scheduled']);
+  expect(button('Unfollow Red')).toBeOnTheScreen();
+});
