@@ -1,0 +1,146 @@
+import { createHash } from 'node:crypto';
+import { town, townWith } from '../../__tests__/support/cities';
+import { createPhone, holdNext } from '../../__tests__/support/phone';
+import { packageFileName } from '../api/catalog';
+import { isoDay } from '../transit/time/units';
+import { openTimetable } from './package/openTimetable';
+import { openStores } from './stores';
+
+const STEPS = [
+  ['the download', phone => holdNext(phone.http, 'read')],
+  ['the checksum', phone => holdNext(phone.files, 'sha256')],
+  ['the move', phone => holdNext(phone.files, 'move')],
+  ['the end of the move', phone => holdNext(phone.disk, 'delete')],
+  ['the saving of the list', phone => holdNext(phone.keyValues, 'set')],
+];
+
+const laterTown = townWith({ firstDay: '2027-01-07' });
+let old, update, phone, packages;
+
+const restarted = async () => (await openStores({ ...phone })).packages;
+
+/** The files on the phone, and the first day of the package that opens. */
+async function stateOf(store) {
+  const { info } = await openTimetable(await store.open(store.installed.get()[0]));
+  return { files: [...phone.disk.keys()], firstDay: isoDay(info.firstDay) };
+}
+
+const only = ({ entry }) => ({
+  files: [`packages/${packageFileName(entry)}`],
+  firstDay: entry.firstDay,
+});
+
+beforeEach(async () => {
+  [old, update] = await Promise.all([town.build(), laterTown.build()]);
+  phone = await createPhone({ hosted: [old, update], now: town.now });
+  packages = await restarted();
+  await packages.download(old.entry);
+});
+
+test('an update takes the place of the old file', async () => {
+  expect(await packages.download(update.entry)).toBe(true);
+  expect(await stateOf(await restarted())).toEqual(only(update));
+});
+
+test.each(STEPS)('a failure at %s leaves the old package and nothing else', async (_, hold) => {
+  const step = hold(phone);
+  const download = packages.download(update.entry);
+  await step.reached;
+  step.fail(new Error('The disk is full, or the connection is lost'));
+
+  expect(await download).toBe(false);
+  expect(await stateOf(packages)).toEqual(only(old));
+});
+
+test.each(STEPS)(
+  'a kill at %s leaves the old package, and the rest is swept up',
+  async (_, hold) => {
+    const step = hold(phone);
+    void packages.download(update.entry);
+    await step.reached;
+
+    const store = await restarted();
+    await store.removeStrayFiles();
+    expect(await stateOf(store)).toEqual(only(old));
+  },
+);
+
+test('a kill before the old file is deleted leaves the new package', async () => {
+  const step = holdNext(phone.files, 'remove');
+  void packages.download(update.entry);
+  await step.reached;
+
+  const store = await restarted();
+  await store.removeStrayFiles();
+  expect(await stateOf(store)).toEqual(only(update));
+});
+
+test('a checksum mismatch deletes the partial file', async () => {
+  await packages.download({ ...update.entry, sha256: old.entry.sha256 });
+  expect(packages.downloads.get().tiny).toEqual({ status: 'failed', failure: 'damaged' });
+  expect(await stateOf(packages)).toEqual(only(old));
+});
+
+test('a file that has the right checksum and does not open is not swapped in', async () => {
+  const bytes = Buffer.from('Not a package');
+  const entry = { ...update.entry, sha256: createHash('sha256').update(bytes).digest('hex') };
+  phone.hosted = [{ entry, bytes }];
+
+  expect(await packages.download(entry)).toBe(false);
+  expect(await stateOf(packages)).toEqual(only(old));
+});
+
+test('two taps make one download', async () => {
+  phone.http.requests.length = 0;
+  await Promise.all([packages.download(update.entry), packages.download(update.entry)]);
+  expect(phone.http.requests).toHaveLength(1);
+});
+
+test('a sweep spares a download that is under way', async () => {
+  const step = holdNext(phone.files, 'sha256');
+  const download = packages.download(update.entry);
+  await step.reached;
+  await packages.removeStrayFiles();
+  step.proceed();
+  expect(await download).toBe(true);
+});
+
+test('an open file outlasts an update until it is closed', async () => {
+  const database = await packages.open(packages.installed.get()[0]);
+  await packages.download(update.entry);
+  expect(phone.disk.size).toBe(2);
+
+  await database.close();
+  expect(await stateOf(packages)).toEqual(only(update));
+});
+
+test('an update that is under way does not bring back a removed region', async () => {
+  const step = holdNext(phone.http, 'read');
+  const download = packages.download(update.entry);
+  await step.reached;
+  await packages.remove('tiny');
+  step.proceed();
+  await download;
+
+  expect(packages.installed.get()).toEqual([]);
+  expect(phone.disk.size).toBe(0);
+});
+
+test('removing a region forgets that its update failed', async () => {
+  phone.connectivity.set('offline');
+  await packages.download(update.entry);
+  await packages.remove('tiny');
+  expect(packages.downloads.get().tiny).toBeUndefined();
+});
+
+test('a removal that cannot be saved keeps the file, even if it was closed meanwhile', async () => {
+  const database = await packages.open(packages.installed.get()[0]);
+  const saving = holdNext(phone.keyValues, 'set');
+  const removal = packages.remove('tiny');
+  await saving.reached;
+  await database.close();
+  saving.fail(new Error('Disk full'));
+
+  await expect(removal).rejects.toThrow('Disk full');
+  expect(await stateOf(packages)).toEqual(only(old));
+});

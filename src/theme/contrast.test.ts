@@ -1,0 +1,49 @@
+import { range } from '../transit/collections';
+import { darkColors, lightColors, TONES } from './colors';
+import { BLACK, contrast, readableOn, WHITE } from './contrast';
+
+const TEXT_PAIRS = [
+  ...['text', 'secondary', 'caption', 'accentText'].flatMap(text =>
+    ['page', 'card', 'well', 'accentTint'].map(fill => [text, fill]),
+  ),
+  ...Object.values(TONES).map(({ text, fill }) => [text, fill]),
+  ['onAccent', 'accent'],
+  ['secondary', 'mapLand'],
+];
+
+test.each([
+  [BLACK, 21],
+  ['#767676', 4.54],
+])('%s on white has the WCAG contrast of %d', (color, ratio) => {
+  expect(contrast(color, WHITE)).toBeCloseTo(ratio);
+});
+
+describe.each([
+  ['light', lightColors],
+  ['dark', darkColors],
+])('the %s palette', (_, colors) => {
+  test('keeps text at a contrast of 4.5', () => {
+    expect(TEXT_PAIRS.filter(([text, fill]) => contrast(colors[text], colors[fill]) < 4.5)).toEqual(
+      [],
+    );
+  });
+
+  test('keeps a dimmed countdown at the 3 that large text needs', () => {
+    expect(contrast(colors.faint, colors.card)).toBeGreaterThanOrEqual(3);
+  });
+});
+
+test('a yellow line gets black text', () => {
+  expect(readableOn('#fccc0a')).toBe(BLACK);
+});
+
+test("a sign keeps its city's lettering where that can be read", () => {
+  expect(readableOn('#12372f', '#fdf8ec')).toBe('#fdf8ec');
+});
+
+test('a badge of any colour can be read', () => {
+  const colors = range(16 ** 3).map(
+    n => `#${n.toString(16).padStart(3, '0').replace(/./g, '$&$&')}`,
+  );
+  expect(colors.filter(color => contrast(readableOn(color), color) < 4.5)).toEqual([]);
+});

@@ -1,0 +1,89 @@
+import { at, stationOf, tinyNetwork } from '../../../__tests__/support/tinyNetwork';
+import { clockTime } from '../time/format';
+import { buildBoard } from './board';
+import { callsOfLiveTrip, callsOfRun, readRide, referenceTo } from './ride';
+import { readSchedules } from './schedule';
+
+const NOW = at('07:55');
+
+/** Opens a trip's departure from A. `stopsWith` lists its stops, given live calls by stop. */
+async function openRide(trip, reference = {}) {
+  const timetable = await tinyNetwork({ trips: [trip] });
+  const [schedule] = await readSchedules(timetable, [await stationOf(timetable, 'A')]);
+  const [departure] = buildBoard(timetable, schedule, NOW)[0].departures;
+  const { run, stops } = await readRide(timetable, { ...referenceTo(departure), ...reference });
+
+  return function stopsWith(liveByStop = {}) {
+    const live = Object.entries(liveByStop).map(([name, call]) => ({
+      stopId: `x:${name}`,
+      runCall: run && { run, call: stops.findIndex(stop => stop.name === name) },
+      status: 'live',
+      liveUntil: NOW,
+      ...call,
+    }));
+    const calls = run
+      ? callsOfRun(run, stops, live, NOW)
+      : callsOfLiveTrip(reference.liveTripId, stops, live, NOW);
+    return calls.map(({ stop, scheduledAt, estimatedAt, isCanceled }) =>
+      [
+        stop.name,
+        clockTime(timetable.info.zone, estimatedAt ?? scheduledAt),
+        estimatedAt && 'live',
+        isCanceled && 'canceled',
+      ]
+        .filter(Boolean)
+        .join(' '),
+    );
+  };
+}
+
+test('a stop shows its departure, and the last stop its arrival', async () => {
+  const stopsWith = await openRide('Red: A 08:00, B 08:10/08:12, C 08:20/08:25');
+  expect(stopsWith()).toEqual(['A 08:00', 'B 08:12', 'C 08:20']);
+});
+
+test('a call where nobody gets on or off is not listed', async () => {
+  const stopsWith = await openRide('Red: A 08:00, B 08:10 no-pickup no-drop-off, C 08:20');
+  expect(stopsWith()).toEqual(['A 08:00', 'C 08:20']);
+});
+
+test('the last stop takes a live arrival', async () => {
+  const stopsWith = await openRide('Red: A 08:00, B 08:10');
+  expect(stopsWith({ B: { arrivalAt: at('08:13') } })).toEqual(['A 08:00', 'B 08:13 live']);
+});
+
+test('a stale prediction gives way to the timetable', async () => {
+  const stopsWith = await openRide('Red: A 08:00, B 08:10');
+  expect(stopsWith({ B: { arrivalAt: at('08:13'), liveUntil: NOW - 1 } })).toContain('B 08:10');
+});
+
+test('a skipped stop is marked, and the next is kept', async () => {
+  const stopsWith = await openRide('Red: A 08:00, B 08:10, C 08:20');
+  expect(stopsWith({ B: { status: 'canceled' } })).toEqual([
+    'A 08:00',
+    'B 08:10 canceled',
+    'C 08:20',
+  ]);
+});
+
+test("a live time for a loop's first visit leaves the second alone", async () => {
+  const stopsWith = await openRide('Red: A 08:00, B 08:10, A 08:20');
+  expect(stopsWith({ A: { departureAt: at('08:02') } })).toEqual([
+    'A 08:02 live',
+    'B 08:10',
+    'A 08:20',
+  ]);
+});
+
+test('a train that the timetable lacks lists its own live calls in order', async () => {
+  const stopsWith = await openRide('Red: A 08:00, B 08:10, C 08:20', {
+    run: null,
+    liveTripId: 'extra',
+  });
+  const live = {
+    C: { tripId: 'extra', arrivalAt: at('08:25') },
+    B: { tripId: 'another', departureAt: at('08:11') },
+    A: { tripId: 'extra', departureAt: at('08:05') },
+  };
+  expect(stopsWith(live)).toEqual(['A 08:05 live', 'C 08:25 live']);
+});

@@ -1,0 +1,57 @@
+import { HOUR, parseDay, parseInstant } from '../time/units';
+import { timetableWarning } from './expiry';
+
+/** Late in the evening, when it is already the next day in UTC. */
+function warningOn(day, feedEnds = []) {
+  const info = {
+    zone: { name: 'America/New_York', offset: -5 * HOUR, changes: [] },
+    firstDay: parseDay('2026-11-08'),
+    lastDay: parseDay('2026-12-12'),
+    feeds: feedEnds.map(([operator, end]) => ({ operator, lastDay: parseDay(`2026-${end}`) })),
+  };
+  return timetableWarning(info, parseInstant(`2026-${day}T23:00:00-05:00`));
+}
+
+test('there is no warning until a week before the end', () => {
+  expect(warningOn('12-04')).toBeNull();
+});
+
+test.each([
+  ['11-07', 'Timetable starts 8 Nov', true],
+  ['12-05', 'Timetable ends 12 Dec', false],
+  ['12-12', 'Timetable ends 12 Dec', false],
+  ['12-14', 'Timetable ended 12 Dec', true],
+])('on %s the warning is "%s"', (day, text, isUnusable) => {
+  expect(warningOn(day)).toEqual({ text, isUnusable });
+});
+
+test('an operator whose timetable ends before the package is named', () => {
+  expect(
+    warningOn('11-20', [
+      ['Subway', '11-25'],
+      ['Bus', '12-31'],
+    ]).text,
+  ).toBe('Subway timetable ends 25 Nov');
+});
+
+test('an operator with several feeds is named once, for the earliest', () => {
+  expect(
+    warningOn('11-20', [
+      ['Bus', '11-26'],
+      ['Bus', '11-25'],
+    ]).text,
+  ).toBe('Bus timetable ends 25 Nov');
+});
+
+test('a ferry that ended long ago does not hide the end of the subway', () => {
+  expect(
+    warningOn('11-20', [
+      ['Subway', '11-25'],
+      ['Ferry', '09-01'],
+    ]).text,
+  ).toBe('Ferry timetable ended 1 Sep. Subway timetable ends 25 Nov');
+});
+
+test('nor does it hide the end of the whole package', () => {
+  expect(warningOn('12-10', [['Ferry', '09-01']]).text).toMatch('Timetable ends 12 Dec');
+});
