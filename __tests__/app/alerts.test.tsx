@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { HttpError } from '../../src/services/Http';
 import { DAY, HOUR } from '../../src/transit/time/units';
 import { launch, restart, setConnection } from '../support/app';
-import { alderport, singapore, townWith } from '../support/cities';
+import { alderport, london, singapore, townWith } from '../support/cities';
 import {
   button,
   departures,
@@ -99,4 +99,22 @@ test('a followed line survives a new route id', async () => {
   await openStation('Market');
   expect(departures()).toEqual(['Red to Mill in 5 minutes, scheduled']);
   expect(button('Unfollow Red')).toBeOnTheScreen();
+});
+
+test('an alert for a whole city outlasts a restart while its feed is down', async () => {
+  const source = {
+    format: 'gtfsRealtime',
+    provides: 'alerts',
+    url: 'https://operator.example/sample-london/alerts',
+    feeds: [],
+  };
+  const city = townWith({ definition: { alertsSupported: true, liveSources: [source] } });
+  const phone = await launch(city, { others: [london] });
+  await openTab('Alerts');
+  jest.spyOn(phone.http, 'get').mockRejectedValue(new HttpError('unreachable'));
+  await restart(phone.now + HOUR);
+  await openTab('Alerts');
+
+  expect(text('Minor delays')).toBeOnTheScreen();
+  expect(text(OUTDATED)).toBeOnTheScreen();
 });

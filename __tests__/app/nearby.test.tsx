@@ -163,3 +163,10 @@ test('a bus that has just left is never named as the next one', async () => {
   await choose('Bus');
   expect(text('Next: 08:08 tomorrow')).toBeOnTheScreen();
 });
+
+test("a loop's second call at a stop opens the vehicle from that call", async () => {
+  await launch(townWith({ trips: ['7: Market 07:50, Chapel 07:55, Market 08:05, Hill 08:20'] }));
+  await openStation('Market');
+  await tap(/^7 to Hill in 5/);
+  expect(button('Show 2 earlier stops')).toBeOnTheScreen();
+});

@@ -13,6 +13,8 @@ export interface LiveAlerts {
   alerts: ServiceAlert[];
   /** The asked routes whose operator could not be heard. `alerts` says nothing about them. */
   unansweredRouteIds: string[];
+  /** Every operator was heard, including one whose alerts are for the whole region. */
+  isWhole: boolean;
 }
 
 export interface DepartureOptions {

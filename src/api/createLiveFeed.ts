@@ -54,5 +54,6 @@ async function gatherAlerts(
   return {
     alerts: collapseAlerts(answers.flatMap(answer => answer.alerts)),
     unansweredRouteIds: unique(answers.flatMap(answer => answer.unansweredRouteIds)),
+    isWhole: answers.every(answer => answer.isWhole),
   };
 }

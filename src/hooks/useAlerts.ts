@@ -39,13 +39,13 @@ export function useAlerts(routes: readonly Route[]): Alerts {
   const { data, isLoading, refetch } = useQuery({
     queryKey: [key, 'alerts', routeIds],
     queryFn: async ({ signal }) => {
-      const { alerts, unansweredRouteIds } = await liveFeed.getAlerts(routeIds);
+      const { alerts, unansweredRouteIds, isWhole } = await liveFeed.getAlerts(routeIds);
       const answered = routeIds.filter(id => !unansweredRouteIds.includes(id));
-      const isWhole = unansweredRouteIds.length === 0;
+      const unheard = isWhole ? [] : stored().alerts.filter(alert => alert.routeIds.length === 0);
       const held: HeldAlerts = {
         regionId: region.id,
         fetchedAt: isWhole && answered.length > 0 ? clock.now() : stored().fetchedAt,
-        alerts: withFreshAlerts(stored().alerts, alerts, answered, clock.now()),
+        alerts: withFreshAlerts(stored().alerts, [...alerts, ...unheard], answered, clock.now()),
       };
       if (!signal.aborted) {
         // The alerts are shown even if they cannot be kept for later.

@@ -27,7 +27,11 @@ const during = (...periods) => ({
 
 test('only the asked routes get alerts', async () => {
   const live = await liveWith(alertAbout(RED, 'Delays'));
-  expect(await live.feed.getAlerts(['x:Blue'])).toEqual({ alerts: [], unansweredRouteIds: [] });
+  expect(await live.feed.getAlerts(['x:Blue'])).toEqual({
+    alerts: [],
+    unansweredRouteIds: [],
+    isWhole: true,
+  });
 });
 
 test('with no route to ask about, no request is made', async () => {
@@ -119,6 +123,7 @@ test('routes whose operator cannot be heard are named as unanswered', async () =
   expect(await live.feed.getAlerts(['x:Red'])).toEqual({
     alerts: [],
     unansweredRouteIds: ['x:Red'],
+    isWhole: false,
   });
 });
 

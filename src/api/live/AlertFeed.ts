@@ -39,12 +39,13 @@ export class AlertFeed {
   async get(routeIds: ReadonlySet<string>): Promise<LiveAlerts> {
     const routes = Array.from(this.context.coverage.keys()).filter(({ id }) => routeIds.has(id));
     if (routes.length === 0 && !this.isForEveryone()) {
-      return { alerts: [], unansweredRouteIds: [] };
+      return { alerts: [], unansweredRouteIds: [], isWhole: true };
     }
     const trouble = await this.endpoint.refresh();
     return {
       alerts: await this.queue.run(() => this.alertsFor(trouble ? [] : routes)),
       unansweredRouteIds: trouble ? routes.map(route => route.id) : [],
+      isWhole: !trouble,
     };
   }
 

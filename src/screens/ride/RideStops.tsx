@@ -50,7 +50,10 @@ export function RideStops({
     ? callsOfRun(run, stops, live.calls, now)
     : callsOfLiveTrip(reference.liveTripId, stops, live.calls, now);
   const earlierCount = Math.max(
-    calls.findIndex(call => call.stop.id === reference.stopId),
+    calls.findIndex(
+      call =>
+        call.stop.id === reference.stopId && (!run || call.scheduledAt === reference.scheduledAt),
+    ),
     0,
   );
   const shown = showsEarlier ? calls : calls.slice(earlierCount);

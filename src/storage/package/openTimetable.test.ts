@@ -54,7 +54,7 @@ test('a row is asked of SQLite only once', async () => {
 test("a ride lists a stop under its station's name, with its platform", async () => {
   const timetable = await tinyNetwork(TERMINAL);
   expect(await timetable.stopLabels([0])).toEqual([
-    { id: 'x:T1', name: 'Central', platform: '1', ...metres(0) },
+    { id: 'x:T1', name: 'Central', otherName: null, platform: '1', ...metres(0) },
   ]);
 });
 

@@ -10,6 +10,8 @@ import type { Departure } from './types';
 /** Plain values that find a departure's vehicle again in the same package. */
 export interface RideReference {
   stopId: string;
+  /** Tells apart a loop's two calls at the stop. */
+  scheduledAt: Instant;
   routeId: string;
   headsign: string;
   /** Null for a train that the timetable lacks, which only live data knows by `liveTripId`. */
@@ -36,11 +38,12 @@ export function referenceTo({
   stop,
   route,
   headsign,
+  scheduledAt,
   runCall,
   liveTripId,
 }: Departure): RideReference {
   const run = runCall && { ...runCall.run, pattern: runCall.run.pattern.index };
-  return { stopId: stop.id, routeId: route.id, headsign, run, liveTripId };
+  return { stopId: stop.id, scheduledAt, routeId: route.id, headsign, run, liveTripId };
 }
 
 export async function readRide(timetable: Timetable, reference: RideReference): Promise<Ride> {
