@@ -34,6 +34,8 @@ export function bruteForce(network, request) {
 
 function everyTrip({ stops, runs, rules }, { from, to, modes, walkSpeedMps }) {
   const walk = (a, b) => walkBetween(a, b, walkSpeedMps);
+  const walks = stops.map(a => stops.map(b => walk(a, b)));
+  const lastWalks = stops.map(stop => walk(stop, to));
   const rides = runs
     .filter(run => modes.includes(run.mode))
     .flatMap(({ calls }) =>
@@ -42,20 +44,22 @@ function everyTrip({ stops, runs, rules }, { from, to, modes, walkSpeedMps }) {
     .filter(({ on, off }) => on.flag !== 'no-pickup' && off.flag !== 'no-drop-off');
 
   const withOneMoreRide = trip =>
-    rides.flatMap(({ on, off }) => {
-      const change = walk(stops[trip.stop], stops[on.stop]);
-      const rule = rules.findLast(({ leave, board }) => leave === trip.stop && board === on.stop);
-      const isInTime = trip.minute + Math.max(2, change, rule?.minutes ?? 0) <= on.minute;
-      return isInTime
-        ? {
-            ...trip,
-            stop: off.stop,
-            minute: off.minute,
-            rides: trip.rides + 1,
-            walk: trip.walk + change,
-          }
-        : [];
-    });
+    rides
+      .filter(({ on }) => on.minute > trip.minute && walks[trip.stop][on.stop] < Infinity)
+      .flatMap(({ on, off }) => {
+        const change = walks[trip.stop][on.stop];
+        const rule = rules.findLast(({ leave, board }) => leave === trip.stop && board === on.stop);
+        const isInTime = trip.minute + Math.max(2, change, rule?.minutes ?? 0) <= on.minute;
+        return isInTime
+          ? {
+              ...trip,
+              stop: off.stop,
+              minute: off.minute,
+              rides: trip.rides + 1,
+              walk: trip.walk + change,
+            }
+          : [];
+      });
 
   let underWay = rides.map(({ on, off }) => {
     const first = walk(from, stops[on.stop]);
@@ -70,8 +74,8 @@ function everyTrip({ stops, runs, rules }, { from, to, modes, walkSpeedMps }) {
   return trips
     .map(trip => ({
       ...trip,
-      arrive: trip.minute + walk(stops[trip.stop], to),
-      walk: trip.walk + walk(stops[trip.stop], to),
+      arrive: trip.minute + lastWalks[trip.stop],
+      walk: trip.walk + lastWalks[trip.stop],
     }))
     .filter(trip => trip.walk < Infinity);
 }
