@@ -1,3 +1,4 @@
+import { TaskQueue } from '../lib/TaskQueue';
 import { unique } from '../transit/collections';
 import { collapseAlerts } from '../transit/live/collapseAlerts';
 import { coverageOf } from '../transit/live/coverage';
@@ -11,14 +12,15 @@ import { DepartureService } from './live/DepartureService';
 import type { LiveServices } from './live/Endpoint';
 import { FeedDirectory } from './live/FeedDirectory';
 import { feedRequest } from './live/feedRequest';
-import { WorkQueue } from './live/WorkQueue';
 import type { LiveAlerts, LiveFeed } from './LiveFeed';
 
 /** Make one for each open package and share it: it holds the operators' last answers. */
 export function createLiveFeed(timetable: Timetable, services: LiveServices): LiveFeed {
   const { region, calendar, liveSources } = timetable.info;
   const pacer = new Pacer();
-  const queue = new WorkQueue();
+  // Side by side, eight feeds would each take a full slice of the thread between two frames, and
+  // two screens would match the same trips twice.
+  const queue = new TaskQueue();
   const stations = new StationFinder(timetable, pacer);
   const sources = knownSources(liveSources);
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
+import { TaskQueue } from '../lib/TaskQueue';
 import type { KeyValueStore } from '../services/KeyValueStore';
 import { Observable, type Watchable } from './Observable';
-import { TaskQueue } from './TaskQueue';
 
 /** Raise this, with a tested migration, for any change that an old record would not pass. */
 const RECORD_FORMAT_VERSION = 1;

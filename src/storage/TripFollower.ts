@@ -1,3 +1,4 @@
+import { TaskQueue } from '../lib/TaskQueue';
 import type { Services } from '../services';
 import { range } from '../transit/collections';
 import { rideNews } from '../transit/following/rideNews';
@@ -7,7 +8,6 @@ import type { LiveCall } from '../transit/live/types';
 import { MAX_RIDES } from '../transit/planner/limits';
 import type { Watchable } from './Observable';
 import type { StoredRecord } from './StoredRecord';
-import { TaskQueue } from './TaskQueue';
 
 export type FollowOutcome = 'following' | 'notificationsDenied' | 'alarmsDenied';
 

@@ -1,3 +1,4 @@
+import type { TaskQueue } from '../../lib/TaskQueue';
 import type { HttpRequest } from '../../services/Http';
 import { getOrCreate, unique } from '../../transit/collections';
 import type { FeedContext } from '../../transit/live/FeedContext';
@@ -11,7 +12,6 @@ import type { LiveAlerts } from '../LiveFeed';
 import { Endpoint, type LiveServices } from './Endpoint';
 import { ALERT_READERS } from './formats';
 import { plainText } from './plainText';
-import type { WorkQueue } from './WorkQueue';
 
 type Wording = Pick<ServiceAlert, 'header' | 'body'>;
 type Reach = Pick<ServiceAlert, 'routeIds' | 'stopIds'>;
@@ -29,7 +29,7 @@ export class AlertFeed {
     private readonly context: FeedContext,
     request: HttpRequest,
     private readonly services: LiveServices,
-    private readonly queue: WorkQueue,
+    private readonly queue: TaskQueue,
   ) {
     const receive = (body: Uint8Array, fetchedAt: Instant): Promise<void> =>
       queue.run(() => this.receive(body, fetchedAt));

@@ -1,3 +1,4 @@
+import type { TaskQueue } from '../../lib/TaskQueue';
 import type { HttpRequest } from '../../services/Http';
 import type { FeedContext } from '../../transit/live/FeedContext';
 import { LIVE_SECONDS } from '../../transit/live/liveWindow';
@@ -7,7 +8,6 @@ import type { Instant } from '../../transit/time/units';
 import type { Station } from '../../transit/timetable/types';
 import type { DepartureAdapter, DepartureSnapshot } from './adapter';
 import { Endpoint, type LiveServices } from './Endpoint';
-import type { WorkQueue } from './WorkQueue';
 
 /** One address of live times, with its last good answer and what has been matched from that. */
 export class DepartureFeed {
@@ -21,7 +21,7 @@ export class DepartureFeed {
     context: FeedContext,
     request: HttpRequest,
     services: LiveServices,
-    queue: WorkQueue,
+    queue: TaskQueue,
   ) {
     const receive = async (body: Uint8Array, fetchedAt: Instant): Promise<void> =>
       this.keep(await queue.run(() => read(body, context, fetchedAt)), fetchedAt);

@@ -1,3 +1,4 @@
+import type { TaskQueue } from '../../lib/TaskQueue';
 import { groupBy } from '../../transit/collections';
 import type { StationFinder } from '../../transit/live/StationFinder';
 import type { LiveCall } from '../../transit/live/types';
@@ -9,7 +10,6 @@ import type { DepartureOptions, FeedTrouble, LiveDepartures } from '../LiveFeed'
 import type { DepartureFeed } from './DepartureFeed';
 import type { LiveServices } from './Endpoint';
 import type { FeedDirectory, StationFeed } from './FeedDirectory';
-import type { WorkQueue } from './WorkQueue';
 
 /** Two screens that refresh twice a minute stay well under London's 50 requests a minute. */
 const MAX_STOP_REQUESTS = 8;
@@ -24,7 +24,7 @@ export class DepartureService {
     private readonly stations: StationFinder,
     private readonly directory: FeedDirectory,
     private readonly clock: LiveServices['clock'],
-    private readonly queue: WorkQueue,
+    private readonly queue: TaskQueue,
   ) {}
 
   async get(

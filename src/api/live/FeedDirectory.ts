@@ -1,3 +1,4 @@
+import type { TaskQueue } from '../../lib/TaskQueue';
 import { getOrCreate, groupBy, unique } from '../../transit/collections';
 import type { FeedContext } from '../../transit/live/FeedContext';
 import { readVisits, type Visit } from '../../transit/live/visits';
@@ -7,7 +8,6 @@ import { DepartureFeed } from './DepartureFeed';
 import type { LiveServices } from './Endpoint';
 import { feedRequest } from './feedRequest';
 import { DEPARTURE_ADAPTERS } from './formats';
-import type { WorkQueue } from './WorkQueue';
 
 /** A feed that can speak about a station, and the timetable's visits that it speaks for. */
 export interface StationFeed {
@@ -24,7 +24,7 @@ export class FeedDirectory {
   constructor(
     private readonly contexts: readonly FeedContext[],
     private readonly services: LiveServices,
-    private readonly queue: WorkQueue,
+    private readonly queue: TaskQueue,
   ) {}
 
   async feedsOf(stations: readonly Station[]): Promise<StationFeed[]> {
