@@ -74,6 +74,19 @@ test.each([
   expect(text(BANNER)).toBeOnTheScreen();
 });
 
+test('losing the connection puts the board back on the timetable at once', async () => {
+  await launch();
+  await setConnection('offline');
+  expect(departures()[0]).toMatch('scheduled');
+});
+
+test('a feed that stops answering puts its lines back on the timetable', async () => {
+  const { http } = await launch();
+  jest.spyOn(http, 'get').mockRejectedValue(new HttpError('timeout'));
+  await pass(31);
+  expect(departures()[0]).toMatch('scheduled');
+});
+
 test('live times come back with the connection', async () => {
   await launch(town, { connection: 'offline' });
   expect(text(BANNER)).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import type { LiveCall, ServiceAlert } from '../transit/live/types';
 export type FeedTrouble = 'slow' | 'offline';
 
 export interface LiveDepartures {
-  /** From every operator that answered, and the last word of those that did not. */
+  /** From every operator that answered, and the known cancellations of those that did not. */
   calls: LiveCall[];
   trouble: FeedTrouble | null;
 }

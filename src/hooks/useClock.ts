@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { useRef, useSyncExternalStore } from 'react';
 import { useServices } from '../context/ServicesContext';
 import type { Instant } from '../transit/time/units';
@@ -13,7 +14,10 @@ function subscribeToTicks(listener: () => void): () => void {
     timer = setInterval(() => listeners.forEach(notify => notify()), TICK_MILLISECONDS);
   }
   listeners.add(listener);
+  // After hours in the background, not even a second should show the old times.
+  const stopWatchingFocus = focusManager.subscribe(listener);
   return () => {
+    stopWatchingFocus();
     listeners.delete(listener);
     if (listeners.size === 0) {
       clearInterval(timer);

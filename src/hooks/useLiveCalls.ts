@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import type { DepartureOptions } from '../api/LiveFeed';
 import { useRegion } from '../context/RegionContext';
 import { groupBy } from '../transit/collections';
+import { withoutPredictions } from '../transit/departures/mergeLive';
 import type { LiveCall } from '../transit/live/types';
 import type { Station } from '../transit/timetable/types';
 import { useIsOffline } from './useIsOffline';
@@ -32,7 +33,7 @@ export function useLiveCalls(
     queryKey: [key, 'live', stopIds, options, isPhoneOffline],
     queryFn: async () =>
       isPhoneOffline
-        ? { calls: await liveFeed.heldDepartures(stopIds), trouble: null }
+        ? { calls: withoutPredictions(await liveFeed.heldDepartures(stopIds)), trouble: null }
         : liveFeed.getDepartures(stopIds, options),
     enabled: isWanted && stopIds.length > 0,
     placeholderData: (previous, query) => (query?.queryKey[0] === key ? previous : undefined),

@@ -1,5 +1,6 @@
 import type { TaskQueue } from '../../lib/TaskQueue';
 import { groupBy } from '../../transit/collections';
+import { withoutPredictions } from '../../transit/departures/mergeLive';
 import type { StationFinder } from '../../transit/live/StationFinder';
 import type { LiveCall } from '../../transit/live/types';
 import type { Visit } from '../../transit/live/visits';
@@ -42,24 +43,27 @@ export class DepartureService {
     const whole = Array.from(serving).filter(([feed]) => !feed.namesStop);
     const byStop = Array.from(serving).filter(([feed]) => feed.namesStop && !secret.has(feed));
 
-    const troubles = await Promise.all(
-      [...whole, ...byStop.slice(0, MAX_STOP_REQUESTS)].map(([feed, served]) =>
-        this.refresh(feed, served),
-      ),
-    );
+    const wanted = [...whole, ...byStop.slice(0, MAX_STOP_REQUESTS)];
+    const troubles = await Promise.all(wanted.map(([feed, served]) => this.refresh(feed, served)));
+    const failing = wanted.filter((_, index) => troubles[index]).map(([feed]) => feed);
     return {
-      calls: await this.held(stopIds),
+      calls: await this.held(stopIds, failing),
       trouble: troubles.includes('offline') ? 'offline' : (troubles.find(Boolean) ?? null),
     };
   }
 
-  async held(stopIds: readonly string[]): Promise<LiveCall[]> {
+  /** A failing feed's predictions give way to the timetable. What it said was gone stays gone. */
+  async held(
+    stopIds: readonly string[],
+    failing: readonly DepartureFeed[] = [],
+  ): Promise<LiveCall[]> {
     const asked = new Set(stopIds);
     const feeds = await this.feedsOf(stopIds);
     return this.queue.run(async () => {
       const calls: LiveCall[][] = [];
       for (const { feed, station, visits } of feeds) {
-        calls.push(await feed.heldCalls(station, visits));
+        const held = await feed.heldCalls(station, visits);
+        calls.push(failing.includes(feed) ? withoutPredictions(held) : held);
       }
       return calls.flat().filter(call => asked.has(call.stopId));
     });

@@ -10,6 +10,10 @@ export function isInForce(call: LiveCall, now: Instant): boolean {
   return call.status !== 'live' || now <= call.liveUntil;
 }
 
+export function withoutPredictions(calls: readonly LiveCall[]): LiveCall[] {
+  return calls.filter(call => call.status !== 'live');
+}
+
 /** Puts live rows in place of the timetable's, drops what is canceled, and lists each train once. */
 export function mergeLive(
   station: Station,
