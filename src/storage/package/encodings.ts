@@ -36,13 +36,18 @@ export function decodePatternColumns(base64: string): PatternColumns {
   return columns;
 }
 
+/** The JSON is kept to ASCII, because decoding UTF-8 on Hermes would double the time to read it. */
 export function encodeTripNames(names: readonly TripName[]): Uint8Array {
   const pairs = names.map(({ id, shortName }) => [id, shortName]);
-  return deflateSync(strToU8(JSON.stringify(pairs)), { level: 9 });
+  const ascii = JSON.stringify(pairs).replace(
+    /[^ -~]/g,
+    unit => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+  return deflateSync(strToU8(ascii), { level: 9 });
 }
 
 export function decodeTripNames(base64: string): TripName[] {
-  const pairs = JSON.parse(strFromU8(inflateSync(blobBytes(base64)))) as [string, string][];
+  const pairs = JSON.parse(strFromU8(inflateSync(blobBytes(base64)), true)) as [string, string][];
   return pairs.map(([id, shortName]) => ({ id, shortName }));
 }
 
