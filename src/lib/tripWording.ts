@@ -111,6 +111,10 @@ export function wayOnText(
     return `Walk from here. ${arrival}.`;
   }
   const from = way.legs[0] === first ? '' : ` from ${first.from.name}`;
-  const take = `Take the ${clockTime(zone, first.depart)} ${lineName(first.route)}${from}`;
+  const time = clockTime(zone, first.depart);
+  const line = lineName(first.route);
+  // "The 08:38 45" would read as one number.
+  const vehicle = /^\d/.test(line) ? `${line} at ${time}` : `${time} ${line}`;
+  const take = `Take the ${vehicle}${from}`;
   return `${spoken(take, ...others.map(ride => `then the ${lineName(ride.route)}`))}. ${arrival}.`;
 }

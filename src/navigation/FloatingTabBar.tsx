@@ -7,7 +7,7 @@ import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { Row } from '../components/Row';
 import { Tappable } from '../components/Tappable';
-import { radius, themedStyles } from '../theme';
+import { radius, tabBar, themedStyles } from '../theme';
 import type { TabRoutes } from './types';
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
@@ -22,7 +22,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   const pill = useSlidingPill();
 
   return (
-    <View style={[styles.bar, { bottom: Math.max(insets.bottom, 12) }]}>
+    <View style={[styles.bar, { bottom: Math.max(insets.bottom, tabBar.minMargin) }]}>
       <Row role="tablist" gap={4}>
         <Animated.View style={[styles.pill, pill.style]} />
         {state.routes.map(({ key, name }, index) => {
@@ -58,6 +58,7 @@ const useStyles = themedStyles(colors => ({
   bar: {
     position: 'absolute',
     alignSelf: 'center',
+    height: tabBar.height,
     padding: 5,
     borderRadius: radius.pill,
     borderWidth: 1,

@@ -1,4 +1,6 @@
 const MIN_TEXT_CONTRAST = 4.5;
+const MIN_SHAPE_CONTRAST = 3;
+const SHADE_STEP = 0.04;
 export const WHITE = '#ffffff';
 export const BLACK = '#000000';
 
@@ -15,10 +17,38 @@ export function readableOn(background: string, preferred = WHITE): string {
   );
 }
 
+/** A colour, darkened or lightened just enough for a line in it to stand out from a background. */
+export function visibleOn(background: string, color: string): string {
+  const extreme = readableOn(background);
+  let shade = color;
+  for (
+    let share = SHADE_STEP;
+    contrast(shade, background) < MIN_SHAPE_CONTRAST;
+    share += SHADE_STEP
+  ) {
+    shade = mix(color, extreme, share);
+  }
+  return shade;
+}
+
+/** Where each channel starts in `#rrggbb`. */
+const [RED, GREEN, BLUE] = [1, 3, 5];
+
+function channel(color: string, start: number): number {
+  return parseInt(color.slice(start, start + 2), 16);
+}
+
+function mix(from: string, to: string, share: number): string {
+  const digits = [RED, GREEN, BLUE]
+    .map(start => Math.round(channel(from, start) * (1 - share) + channel(to, start) * share))
+    .map(value => value.toString(16).padStart(2, '0'));
+  return `#${digits.join('')}`;
+}
+
 function luminance(color: string): number {
-  const channel = (start: number): number => {
-    const value = parseInt(color.slice(start, start + 2), 16) / 255;
+  const linear = (start: number): number => {
+    const value = channel(color, start) / 255;
     return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
   };
-  return 0.2126 * channel(1) + 0.7152 * channel(3) + 0.0722 * channel(5);
+  return 0.2126 * linear(RED) + 0.7152 * linear(GREEN) + 0.0722 * linear(BLUE);
 }

@@ -6,6 +6,9 @@ const SEMIBOLD = 'BricolageGrotesque-SemiBold';
 const BOLD = 'BricolageGrotesque-Bold';
 const MONO = 'JetBrainsMono-Medium';
 
+/** Layouts hold up to twice the usual size, which is what WCAG asks for. */
+export const MAX_TEXT_SCALE = 2;
+
 const FIGURES: TextStyle = { fontFamily: BOLD, fontVariant: ['tabular-nums'] };
 
 export const textStyles = StyleSheet.create({

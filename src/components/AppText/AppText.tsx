@@ -1,14 +1,26 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { textStyles, useColors, type ColorName, type TextStyleName } from '../../theme';
+import {
+  MAX_TEXT_SCALE,
+  textStyles,
+  useColors,
+  type ColorName,
+  type TextStyleName,
+} from '../../theme';
 
 export interface AppTextProps extends TextProps {
   variant?: TextStyleName;
   color?: ColorName;
 }
 
-/** Layouts hold up to twice the usual size, which is what WCAG asks for. */
-export const MAX_TEXT_SCALE = 2;
+/** These start large, and at twice their size one long word would not fit on a line. */
+const MAX_SCALES: Partial<Record<TextStyleName, number>> = {
+  hero: 1.4,
+  title: 1.4,
+  sheetTitle: 1.5,
+  figure: 1.4,
+  smallFigure: 1.6,
+};
 
 export function AppText({
   variant = 'body',
@@ -19,7 +31,7 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={MAX_SCALES[variant] ?? MAX_TEXT_SCALE}
       style={[textStyles[variant], { color: colors[color] }, style]}
       {...rest}
     />

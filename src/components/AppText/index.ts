@@ -1,1 +1,1 @@
-export { MAX_TEXT_SCALE, AppText } from './AppText';
+export { AppText } from './AppText';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { radius, TONES, useColors, type ColorName } from '../../theme';
+import { radius, TONES, useColors, useRoom, type ColorName } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Tappable, type TappableProps } from '../Tappable';
@@ -31,12 +31,13 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { text, fill } = LOOKS[look];
   const backgroundColor = useColors()[fill];
+  const isCramped = useRoom() === 'cramped';
   return (
     <Tappable
       aria-label={label}
       style={[styles.button, styles[size], { backgroundColor }, style]}
       {...rest}>
-      {icon && <Icon name={icon} size={18} color={text} />}
+      {icon && !isCramped && <Icon name={icon} size={18} color={text} />}
       <AppText variant={size === 'large' ? 'row' : 'control'} color={text} style={styles.label}>
         {label}
       </AppText>
@@ -52,7 +53,7 @@ const styles = StyleSheet.create({
     gap: 8,
     borderRadius: radius.pill,
   },
-  large: { paddingVertical: 16, paddingHorizontal: 24 },
+  large: { paddingVertical: 16, paddingHorizontal: 18 },
   small: { paddingVertical: 10, paddingHorizontal: 16 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { radius, themedStyles } from '../../theme';
+import { radius, themedStyles, useColors, useRoom, visibleOn } from '../../theme';
 import { AppText } from '../AppText';
 import { Row } from '../Row';
 
@@ -29,18 +29,24 @@ export function CallRow({
   trailing,
 }: CallRowProps): ReactElement {
   const styles = useStyles();
-  const line = { backgroundColor: lineColor };
+  const isCramped = useRoom() === 'cramped';
+  const shade = visibleOn(useColors().card, lineColor);
+  const line = { backgroundColor: shade };
+  const clock = (
+    <AppText variant="fact" color={isKey ? 'text' : 'caption'}>
+      {time}
+    </AppText>
+  );
   return (
     <Row accessible gap={10}>
-      <AppText variant="fact" color={isKey ? 'text' : 'caption'}>
-        {time}
-      </AppText>
+      {!isCramped && clock}
       <View style={styles.track}>
         <View style={[styles.half, !isFirst && line]} />
         <View style={[styles.half, !isLast && line]} />
-        <View style={[styles.dot, isKey && styles.keyDot, { borderColor: lineColor }]} />
+        <View style={[styles.dot, isKey && styles.keyDot, { borderColor: shade }]} />
       </View>
       <View style={styles.words}>
+        {isCramped && clock}
         <AppText variant={isKey ? 'row' : 'small'} color={isKey ? 'text' : 'secondary'}>
           {name}
         </AppText>
@@ -49,8 +55,9 @@ export function CallRow({
             {note}
           </AppText>
         ) : null}
+        {isCramped && <Row>{trailing}</Row>}
       </View>
-      {trailing}
+      {!isCramped && trailing}
     </Row>
   );
 }

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { radius, themedStyles } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
-import { Tappable } from '../Tappable';
+import { Tappable, type TappableProps } from '../Tappable';
 
-export interface ChipProps {
+export interface ChipProps extends Pick<TappableProps, 'style'> {
   label: string;
-  icon: IconName;
+  icon?: IconName;
   /** `radio` is one of a group; `switch` turns on and off by itself. */
   role: 'radio' | 'switch';
   isOn: boolean;
@@ -14,7 +14,7 @@ export interface ChipProps {
 }
 
 /** Only its colours change when it is on, so the chips beside it never move. */
-export function Chip({ label, icon, role, isOn, onPress }: ChipProps): ReactElement {
+export function Chip({ label, icon, role, isOn, onPress, style }: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isOn ? 'accentText' : 'secondary';
   const isStruckOut = role === 'switch' && !isOn;
@@ -24,8 +24,8 @@ export function Chip({ label, icon, role, isOn, onPress }: ChipProps): ReactElem
       aria-label={label}
       aria-checked={isOn}
       onPress={onPress}
-      style={[styles.chip, isOn && styles.on]}>
-      <Icon name={icon} size={16} color={color} />
+      style={[styles.chip, isOn && styles.on, style]}>
+      {icon && <Icon name={icon} size={16} color={color} />}
       <AppText variant="control" color={color} style={isStruckOut && styles.struckOut}>
         {label}
       </AppText>

@@ -1,1 +1,1 @@
-export { Chip } from './Chip';
+export { Chip, type ChipProps } from './Chip';

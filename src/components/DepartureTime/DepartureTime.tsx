@@ -64,5 +64,6 @@ const styles = StyleSheet.create({
     gap: 2,
   },
   countdown: { alignItems: 'center' },
-  unit: { letterSpacing: 0 },
+  // Android would give the whole line a nested text's height, and cut off the figure.
+  unit: { letterSpacing: 0, lineHeight: undefined },
 });

@@ -11,7 +11,7 @@ export interface GroupLabelProps {
 
 export function GroupLabel({ label, action }: GroupLabelProps): ReactElement {
   return (
-    <Row style={styles.row}>
+    <Row wraps gap={0} style={styles.row}>
       <AppText role="heading" variant="groupLabel" color="caption" style={styles.label}>
         {label}
       </AppText>
@@ -27,7 +27,13 @@ export function GroupLabel({ label, action }: GroupLabelProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 44, marginTop: -6, marginBottom: -14, paddingHorizontal: 4 },
-  label: { flex: 1 },
+  row: {
+    alignContent: 'center',
+    minHeight: 44,
+    marginTop: -6,
+    marginBottom: -14,
+    paddingHorizontal: 4,
+  },
+  label: { flexGrow: 1, flexShrink: 1, paddingVertical: 6, paddingRight: 8 },
   action: { alignItems: 'flex-end', justifyContent: 'center' },
 });

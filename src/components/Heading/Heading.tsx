@@ -11,8 +11,8 @@ export interface HeadingProps {
   trailing?: ReactNode;
 }
 
-/** Titles start large, and a fixed header must leave room for what is under it. */
-const MAX_SCALE = 1.4;
+/** A fixed header must leave room for what is under it. */
+const MAX_CAPTION_SCALE = 1.4;
 
 export function Heading({
   title,
@@ -25,18 +25,14 @@ export function Heading({
     <Row gap={12}>
       {leading}
       <View style={styles.words}>
-        <AppText
-          role="heading"
-          aria-label={title}
-          variant={variant}
-          maxFontSizeMultiplier={MAX_SCALE}>
+        <AppText role="heading" aria-label={title} variant={variant}>
           {title.replace(/\.$/, '')}
-          <AppText variant={variant} color="accent" maxFontSizeMultiplier={MAX_SCALE}>
+          <AppText variant={variant} color="accent">
             .
           </AppText>
         </AppText>
         {caption ? (
-          <AppText variant="fact" color="caption" maxFontSizeMultiplier={MAX_SCALE}>
+          <AppText variant="fact" color="caption" maxFontSizeMultiplier={MAX_CAPTION_SCALE}>
             {caption}
           </AppText>
         ) : null}

@@ -2,27 +2,31 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSignStyle } from '../../context/SignStyleContext';
 import { lineColor } from '../../lib/lines';
-import { radius, readableOn, WHITE } from '../../theme';
+import { radius, readableOn, useColors, useTextScale, visibleOn, WHITE } from '../../theme';
 import { lineName } from '../../transit/timetable/lineName';
 import type { Route } from '../../transit/timetable/types';
 import { AppText } from '../AppText';
+
+const SIZE = 26;
 
 /** A line's name on its colour, in the shape that the city uses. Buses are plain boxes everywhere. */
 export function LineBadge({ route }: { route: Route }): ReactElement {
   const cityShape = useSignStyle().badge;
   const shape = route.vehicle === 'bus' ? 'rounded' : cityShape;
-  const borderColor = lineColor(route);
-  const backgroundColor = shape === 'ring' ? WHITE : borderColor;
+  const borderColor = visibleOn(useColors().card, lineColor(route));
+  const backgroundColor = shape === 'ring' ? WHITE : lineColor(route);
   const name = lineName(route);
+  // It grows with its text, so that a circle stays round.
+  const size = SIZE * useTextScale();
   return (
     <View
       style={[
         styles.badge,
-        styles[shape],
         name.length > 1 && styles.wide,
-        { backgroundColor, borderColor },
+        styles[shape],
+        { minWidth: size, minHeight: size, backgroundColor, borderColor },
       ]}>
-      <AppText variant="badge" numberOfLines={1} style={{ color: readableOn(backgroundColor) }}>
+      <AppText variant="badge" style={[styles.name, { color: readableOn(backgroundColor) }]}>
         {name}
       </AppText>
     </View>
@@ -33,16 +37,16 @@ const styles = StyleSheet.create({
   badge: {
     flexDirection: 'row',
     flexShrink: 1,
-    minWidth: 26,
-    minHeight: 26,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 3,
+    paddingVertical: 1,
+    borderWidth: 1,
   },
-  wide: { paddingHorizontal: 4 },
-  circle: { borderRadius: radius.pill },
-  ring: { borderRadius: radius.pill },
-  pill: { minWidth: 36, borderRadius: radius.pill },
+  name: { flexShrink: 1, textAlign: 'center' },
+  wide: { paddingHorizontal: 6 },
+  circle: { borderRadius: radius.sheet },
+  ring: { borderWidth: 3, borderRadius: radius.sheet },
+  pill: { paddingHorizontal: 10, borderRadius: radius.sheet },
   rounded: { borderRadius: 7 },
   square: { borderRadius: 2 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Tone } from '../../theme';
+import { useRoom, type Tone } from '../../theme';
 import { AppText } from '../AppText';
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
@@ -30,9 +30,10 @@ export function ListRow({
   ...control
 }: ListRowProps): ReactElement {
   const Frame = control.onPress ? Tappable : View;
+  const hasTile = useRoom() !== 'cramped';
   return (
     <Frame style={[styles.row, style]} {...control}>
-      <IconTile icon={icon} tone={tone} />
+      {hasTile && <IconTile icon={icon} tone={tone} />}
       <View style={styles.text}>
         <AppText variant="row">{title}</AppText>
         {caption ? (

@@ -1,4 +1,4 @@
-import BottomSheet from '@gorhom/bottom-sheet';
+import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { useMemo, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { radius, space, themedStyles, TOUCH_TARGET } from '../../theme';
 import { BackButton } from '../BackButton';
 import { Row } from '../Row';
 import { StreetMapOffer, TransitMap } from '../TransitMap';
+import { SheetHandle } from './SheetHandle';
 
 export interface MapWithSheetProps extends PropsWithChildren {
   scene: MapScene;
@@ -19,7 +20,7 @@ export interface MapWithSheetProps extends PropsWithChildren {
 }
 
 const BUTTON_MARGIN = 12;
-const MAP_MARGIN = 26;
+const MAP_MARGIN = 30;
 
 /** A map under floating buttons, and a sheet whose child is one of the library's scroll views. */
 export function MapWithSheet({
@@ -63,17 +64,24 @@ export function MapWithSheet({
       <BottomSheet
         // Left accessible, the sheet would be one element to VoiceOver, with its contents hidden.
         accessible={false}
+        accessibilityLabel={null}
+        accessibilityRole={null}
         snapPoints={snapPoints}
         topInset={underButtons}
         enableDynamicSizing={false}
         animateOnMount={false}
-        backgroundStyle={styles.sheet}
-        handleIndicatorStyle={styles.handle}>
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}>
         {children}
       </BottomSheet>
       {footer && <View style={styles.footer}>{footer}</View>}
     </View>
   );
+}
+
+/** The library's own is announced as a control, though it does nothing. */
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().sheet]} />;
 }
 
 const useStyles = themedStyles(colors => ({
@@ -87,11 +95,11 @@ const useStyles = themedStyles(colors => ({
   },
   actions: { flexShrink: 1 },
   sheet: {
+    pointerEvents: 'none',
     borderRadius: radius.sheet,
     backgroundColor: colors.card,
     boxShadow: `0 -4px 20px ${colors.shadow}`,
   },
-  handle: { width: 42, height: 5, backgroundColor: colors.faint },
   footer: {
     position: 'absolute',
     left: 0,

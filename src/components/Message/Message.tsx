@@ -1,9 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { Tone } from '../../theme';
+import { View } from 'react-native';
+import { radius, themedStyles, TONES, type Tone } from '../../theme';
 import { AppText } from '../AppText';
-import type { IconName } from '../Icon';
-import { IconTile } from '../IconTile';
+import { Icon, type IconName } from '../Icon';
 
 export interface MessageProps extends PropsWithChildren {
   icon: IconName;
@@ -13,11 +12,20 @@ export interface MessageProps extends PropsWithChildren {
 }
 
 /** An empty or failed state. Its children are what the rider can do next. */
-export function Message({ icon, tone, title, body, children }: MessageProps): ReactElement {
+export function Message({
+  icon,
+  tone = 'accent',
+  title,
+  body,
+  children,
+}: MessageProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.message}>
       <View style={styles.words}>
-        <IconTile icon={icon} tone={tone} />
+        <View style={styles.disc}>
+          <Icon name={icon} size={30} color={TONES[tone].text} />
+        </View>
         <AppText role="heading" variant="heading" style={styles.centred}>
           {title}
         </AppText>
@@ -32,8 +40,17 @@ export function Message({ icon, tone, title, body, children }: MessageProps): Re
   );
 }
 
-const styles = StyleSheet.create({
-  message: { gap: 10, paddingTop: 28, paddingBottom: 8 },
+const useStyles = themedStyles(colors => ({
+  message: { gap: 10, paddingTop: 20, paddingBottom: 8 },
   words: { alignItems: 'center', gap: 8, paddingHorizontal: 16, paddingBottom: 12 },
   centred: { textAlign: 'center' },
-});
+  disc: {
+    width: 64,
+    height: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: 4,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+  },
+}));

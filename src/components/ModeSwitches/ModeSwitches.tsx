@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { usePlan } from '../../context/PlanContext';
 import { useRegion } from '../../context/RegionContext';
 import { MODE_ICONS, MODE_NAMES } from '../../lib/lines';
-import { Chip } from '../Chip';
+import { Chip, type ChipProps } from '../Chip';
 
 /** One chip for each mode that the region has. The caller lays them out. */
-export function ModeSwitches(): ReactElement[] {
+export function ModeSwitches({ chipStyle }: { chipStyle?: ChipProps['style'] }): ReactElement[] {
   const { modesOff, change } = usePlan();
   return useRegion().timetable.info.modes.map(mode => {
     const isOn = !modesOff.includes(mode);
@@ -16,6 +16,7 @@ export function ModeSwitches(): ReactElement[] {
         label={MODE_NAMES[mode]}
         icon={MODE_ICONS[mode]}
         isOn={isOn}
+        style={chipStyle}
         onPress={() =>
           change({
             modesOff: isOn ? [...modesOff, mode] : modesOff.filter(other => other !== mode),

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
-import { radius, themedStyles } from '../../theme';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, space, themedStyles, useRoom } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
-import { ScreenFooter } from '../Screen';
 
 export interface PromptSheetProps {
   icon: IconName;
@@ -28,6 +28,8 @@ export function PromptSheet({
   onClose,
 }: PromptSheetProps): ReactElement {
   const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const hasTile = useRoom() !== 'cramped';
   const confirm = (): void => {
     onClose();
     onConfirm();
@@ -39,24 +41,24 @@ export function PromptSheet({
       navigationBarTranslucent
       animationType="fade"
       onRequestClose={onClose}>
-      <View style={styles.backdrop}>
+      <View style={styles.backdrop} onAccessibilityEscape={onClose}>
         <Pressable aria-hidden style={styles.outside} onPress={onClose} />
         <View style={styles.sheet}>
           <ScrollView bounces={false} contentContainerStyle={styles.words}>
-            <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} />
+            {hasTile && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} />}
             <AppText role="heading" variant="sheetTitle">
               {title}
             </AppText>
             <AppText color="secondary">{body}</AppText>
           </ScrollView>
-          <ScreenFooter>
+          <View style={[styles.buttons, { marginBottom: bottom }]}>
             <Button
               label={confirmLabel}
               look={isDestructive ? 'danger' : 'primary'}
               onPress={confirm}
             />
             <Button label="Cancel" look="quiet" onPress={onClose} />
-          </ScreenFooter>
+          </View>
         </View>
       </View>
     </Modal>
@@ -73,4 +75,5 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
   },
   words: { gap: 10, padding: 24, paddingBottom: 10 },
+  buttons: { gap: 10, paddingVertical: 12, paddingHorizontal: space.gutter },
 }));

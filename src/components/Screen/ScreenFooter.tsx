@@ -1,13 +1,11 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '../../theme';
+import { useBarsHeight } from './useBarsHeight';
 
 /** The main action, fixed under whatever scrolls. */
-export function ScreenFooter({ children }: PropsWithChildren): ReactElement {
-  return (
-    <View style={[styles.footer, { marginBottom: useSafeAreaInsets().bottom }]}>{children}</View>
-  );
+export function ScreenFooter(props: Pick<ViewProps, 'children' | 'onLayout'>): ReactElement {
+  return <View style={[styles.footer, { marginBottom: useBarsHeight() }]} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,13 +1,21 @@
 import type { ReactElement } from 'react';
-import { ScrollView, type ScrollViewProps } from 'react-native';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { space } from '../../theme';
 import { useContentStyle } from './useContentStyle';
 
-export function ScreenScroll(props: ScrollViewProps): ReactElement {
+export interface ScreenScrollProps extends ScrollViewProps {
+  /** The footer then keeps clear of the bars. */
+  isAboveFooter?: boolean;
+}
+
+export function ScreenScroll({ isAboveFooter, ...rest }: ScreenScrollProps): ReactElement {
   return (
     <ScrollView
-      contentContainerStyle={useContentStyle()}
+      contentContainerStyle={[useContentStyle(), isAboveFooter && styles.aboveFooter]}
       keyboardShouldPersistTaps="handled"
-      {...props}
+      {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({ aboveFooter: { paddingBottom: space.betweenCards } });

@@ -1,3 +1,4 @@
+export { LongTitleScreen } from './LongTitleScreen';
 export { Screen } from './Screen';
 export { ScreenFooter } from './ScreenFooter';
 export { ScreenScroll } from './ScreenScroll';

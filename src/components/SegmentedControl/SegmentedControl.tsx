@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { radius, themedStyles } from '../../theme';
+import { radius, themedStyles, useRoom } from '../../theme';
 import { AppText } from '../AppText';
 import { Tappable } from '../Tappable';
 
@@ -16,8 +16,9 @@ export function SegmentedControl<Value>({
   onChoose,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isCramped = useRoom() === 'cramped';
   return (
-    <View role="radiogroup" style={styles.track}>
+    <View role="radiogroup" style={[styles.track, isCramped && styles.stacked]}>
       {segments.map(({ value, label }) => (
         <Tappable
           key={label}
@@ -44,7 +45,8 @@ const useStyles = themedStyles(colors => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.well,
   },
-  segment: { flex: 1, justifyContent: 'center', borderRadius: radius.sheet },
+  stacked: { flexDirection: 'column' },
+  segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radius.sheet },
   chosen: { backgroundColor: colors.card, boxShadow: `0 2px 6px ${colors.shadow}` },
   label: { textAlign: 'center' },
 }));

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useRegion } from '../../context/RegionContext';
 import type { WalkTo } from '../../hooks/useWalkTo';
 import { lineColor } from '../../lib/lines';
 import { counted, distanceText, spoken } from '../../lib/wording';
+import { useRoom } from '../../theme';
 import { itemAt } from '../../transit/collections';
 import type { Station } from '../../transit/timetable/types';
 import { AppText } from '../AppText';
@@ -21,13 +23,16 @@ export function StationHeader({
   walk: { metres, minutes },
 }: StationHeaderProps): ReactElement {
   const mainLine = itemAt(useRegion().timetable.routes, itemAt(station.routes, 0));
+  const isCramped = useRoom() === 'cramped';
   return (
-    <Row gap={10}>
-      <StationSign
-        name={station.name}
-        otherName={station.otherNames[0]}
-        lineColor={lineColor(mainLine)}
-      />
+    <Row wraps={isCramped} gap={10}>
+      <View style={isCramped ? styles.aboveWalk : styles.besideWalk}>
+        <StationSign
+          name={station.name}
+          otherName={station.otherNames[0]}
+          lineColor={lineColor(mainLine)}
+        />
+      </View>
       {metres !== null && (
         <Row gap={1}>
           {minutes !== null && <Icon name="walk" size={18} color="accentText" />}
@@ -48,3 +53,5 @@ export function spokenStation({ name, otherNames }: Station, { metres, minutes }
     minutes === null ? distance : `${counted(minutes, 'minute')} on foot`,
   );
 }
+
+const styles = StyleSheet.create({ besideWalk: { flex: 1 }, aboveWalk: { width: '100%' } });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { useSignStyle } from '../../context/SignStyleContext';
 import { readableOn, themedStyles } from '../../theme';
@@ -12,13 +12,6 @@ export interface StationSignProps {
   lineColor: string;
 }
 
-/** Each stripe's top and height, on a sign that is stretched from 100 by 100. */
-const STRIPES = {
-  top: { transform: 'translate(0 0)', height: 13 },
-  rule: { transform: 'translate(0 13)', height: 3 },
-  bottom: { transform: 'translate(0 87)', height: 13 },
-};
-
 export function StationSign({ name, otherName, lineColor }: StationSignProps): ReactElement {
   const styles = useStyles();
   const { background, text, stripe, capitals } = useSignStyle();
@@ -27,12 +20,10 @@ export function StationSign({ name, otherName, lineColor }: StationSignProps): R
 
   return (
     <View style={[styles.sign, stripe && styles[stripe.place]]}>
-      <View style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
-          <Rect width={100} height={100} fill={paint(background)} />
-          {stripe && <Rect width={100} fill={paint(stripe.color)} {...STRIPES[stripe.place]} />}
-        </Svg>
-      </View>
+      <Panel color={paint(background)} style={StyleSheet.absoluteFill} />
+      {stripe && (
+        <Panel color={paint(stripe.color)} style={[styles.stripe, stripes[stripe.place]]} />
+      )}
       <AppText variant="heading" style={[lettering, capitals && styles.capitals]}>
         {name}
       </AppText>
@@ -45,9 +36,25 @@ export function StationSign({ name, otherName, lineColor }: StationSignProps): R
   );
 }
 
+function Panel({ color, style }: { color: string; style: StyleProp<ViewStyle> }): ReactElement {
+  return (
+    <View style={style}>
+      <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
+        <Rect width={1} height={1} fill={color} />
+      </Svg>
+    </View>
+  );
+}
+
+// In points, so that a stripe stays clear of a name that takes several lines.
+const stripes = StyleSheet.create({
+  top: { top: 0, height: 6 },
+  rule: { top: 6, height: 1.5 },
+  bottom: { bottom: 0, height: 6 },
+});
+
 const useStyles = themedStyles(colors => ({
   sign: {
-    flex: 1,
     paddingVertical: 8,
     paddingHorizontal: 12,
     borderRadius: 9,
@@ -55,6 +62,7 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.divider,
     overflow: 'hidden',
   },
+  stripe: { position: 'absolute', left: 0, right: 0 },
   top: { paddingTop: 12 },
   rule: { paddingTop: 13 },
   bottom: { paddingBottom: 13 },

@@ -2,19 +2,29 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { radius, space, themedStyles } from '../../theme';
+import { radius, space, themedStyles, TOUCH_TARGET } from '../../theme';
 import { AppText } from '../AppText';
 
-const config: ToastConfig = { message: ({ text1 = '' }) => <ToastMessage text={text1} /> };
+const config: ToastConfig = {
+  message: ({ text1 = '', isVisible }) => <ToastMessage text={text1} isVisible={isVisible} />,
+};
+
+/** Below the back button and its neighbours, which stay within reach. */
+const TOP_OFFSET = TOUCH_TARGET + 24;
 
 export function Toasts(): ReactElement {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + 12} />;
+  return <Toast config={config} topOffset={useSafeAreaInsets().top + TOP_OFFSET} />;
 }
 
-function ToastMessage({ text }: { text: string }): ReactElement {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+/** The library keeps the last toast mounted after it has slid away. */
+function ToastMessage({ text, isVisible }: { text: string; isVisible: boolean }): ReactElement {
+  useEffect(() => {
+    if (isVisible) {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+  }, [text, isVisible]);
   return (
-    <View style={useStyles().toast}>
+    <View aria-hidden={!isVisible} style={useStyles().toast}>
       <AppText variant="control" color="card">
         {text}
       </AppText>

@@ -20,7 +20,7 @@ export function StreetMapOffer(): ReactElement | null {
       <AppText variant="control" color="accentText" maxFontSizeMultiplier={MAX_SCALE}>
         Show street map
       </AppText>
-      <AppText variant="tag" color="caption" maxFontSizeMultiplier={MAX_SCALE}>
+      <AppText variant="tag" color="caption" style={styles.note} maxFontSizeMultiplier={MAX_SCALE}>
         Google sees the area shown
       </AppText>
     </Tappable>
@@ -32,9 +32,10 @@ const useStyles = themedStyles(colors => ({
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 14,
+    paddingHorizontal: 10,
     borderRadius: radius.card,
     backgroundColor: colors.card,
     boxShadow: `0 2px 6px ${colors.shadow}`,
   },
+  note: { textAlign: 'center' },
 }));

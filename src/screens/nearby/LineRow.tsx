@@ -6,18 +6,23 @@ import { LineLabel } from '../../components/LineBadge';
 import { Row } from '../../components/Row';
 import { useRegion } from '../../context/RegionContext';
 import { spokenDeparture } from '../../lib/spokenDepartures';
+import { useRoom } from '../../theme';
 import { groupBy, itemAt } from '../../transit/collections';
 import { expectedAt } from '../../transit/departures/countdown';
 import { NEARBY_DEPARTURES_PER_LINE } from '../../transit/departures/nearby';
 import type { LineBoard } from '../../transit/departures/types';
 import { clockTime } from '../../transit/time/format';
 import type { Instant } from '../../transit/time/units';
+import { lineName } from '../../transit/timetable/lineName';
 
 export interface LineRowProps {
   line: LineBoard;
   walkMinutes: number | null;
   now: Instant;
 }
+
+/** The most letters that a badge can have in the column beside the times. */
+const MAX_NAME_BESIDE_TIMES = 8;
 
 export function LineRow({ line, walkMinutes, now }: LineRowProps): ReactElement {
   const { zone } = useRegion();
@@ -28,6 +33,10 @@ export function LineRow({ line, walkMinutes, now }: LineRowProps): ReactElement 
     other => other.headsign,
   );
 
+  const isWide = useRoom() === 'wide';
+  const label = <LineLabel route={line.route} />;
+  const needsOwnRow = isWide && lineName(line.route).length > MAX_NAME_BESIDE_TIMES;
+
   return (
     <View
       accessible
@@ -35,9 +44,10 @@ export function LineRow({ line, walkMinutes, now }: LineRowProps): ReactElement 
         .map(departure => spokenDeparture(departure, zone, now, walkMinutes))
         .join('. ')}
       style={styles.line}>
+      {needsOwnRow && label}
       <Row wraps gap={4}>
-        <View style={styles.name}>
-          <LineLabel route={line.route} />
+        <View style={isWide ? styles.besideTimes : styles.aboveTimes}>
+          {!needsOwnRow && label}
           <AppText variant="control">{headsign}</AppText>
         </View>
         <View style={styles.times}>
@@ -64,6 +74,13 @@ export function LineRow({ line, walkMinutes, now }: LineRowProps): ReactElement 
 
 const styles = StyleSheet.create({
   line: { gap: 4 },
-  name: { flexGrow: 1, flexBasis: 100, gap: 3 },
+  besideTimes: { flexGrow: 1, flexBasis: 90, gap: 3 },
+  aboveTimes: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+  },
   times: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, minWidth: 204, gap: 3 },
 });

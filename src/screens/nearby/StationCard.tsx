@@ -36,7 +36,7 @@ export const StationCard = memo(function Station({
 
   // The whole card takes a tap, but a screen reader gets the sign as the button and each line apart.
   return (
-    <Tappable accessible={false} role="none" onPress={open}>
+    <Tappable accessible={false} focusable={false} role="none" onPress={open}>
       <Card style={styles.card}>
         <Tappable onPress={open} aria-label={spokenStation(station, walk)}>
           <StationHeader station={station} walk={walk} />

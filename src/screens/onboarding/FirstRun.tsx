@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import { Heading } from '../../components/Heading';
 import { Screen } from '../../components/Screen';
 import { useSetting } from '../../hooks/useSetting';
@@ -7,6 +8,19 @@ import { Welcome } from './Welcome';
 
 export function FirstRun(): ReactElement {
   const [hasSeenWelcome, setHasSeenWelcome] = useSetting('hasSeenWelcome');
+
+  // These two steps have no navigator, so Android's back button would close the app from the second.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !hasSeenWelcome) {
+      return;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setHasSeenWelcome(false);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [hasSeenWelcome, setHasSeenWelcome]);
+
   if (!hasSeenWelcome) {
     return <Welcome onDone={() => setHasSeenWelcome(true)} />;
   }

@@ -4,14 +4,16 @@ import { Button } from '../../components/Button';
 import { Heading } from '../../components/Heading';
 import { Screen, ScreenFooter, ScreenScroll } from '../../components/Screen';
 import { useServices } from '../../context/ServicesContext';
+import { useRoom } from '../../theme';
 import { NetworkPicture } from './NetworkPicture';
 
 export function Welcome({ onDone }: { onDone: () => void }): ReactElement {
   const { locator } = useServices();
+  const isCramped = useRoom() === 'cramped';
   return (
     <Screen>
-      <ScreenScroll>
-        <NetworkPicture />
+      <ScreenScroll isAboveFooter>
+        {!isCramped && <NetworkPicture />}
         <AppText variant="groupLabel" color="accentText">
           Whistlestop
         </AppText>

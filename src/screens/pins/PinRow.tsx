@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { Tappable } from '../../components/Tappable';
 import { useStores } from '../../context/StoresContext';
 import { useWatched } from '../../hooks/useWatched';
+import { useRoom } from '../../theme';
 import type { PinnedStop } from '../../transit/following/pins';
 
 export interface PinRowProps {
@@ -15,6 +16,8 @@ export interface PinRowProps {
   onMove: (places: number) => void;
   onUnpin: () => void;
 }
+
+export const HOLD_MILLISECONDS = 200;
 
 /** A screen reader cannot drag. */
 const MOVE_ACTIONS = [
@@ -24,15 +27,16 @@ const MOVE_ACTIONS = [
 
 export function PinRow({ pin, onMove, onUnpin }: PinRowProps): ReactElement {
   const region = useWatched(useStores().packages.installed).find(({ id }) => id === pin.regionId);
+  const isCramped = useRoom() === 'cramped';
   return (
     <Card style={styles.card}>
       <Tappable
         onLongPress={useReorderableDrag()}
-        delayLongPress={200}
+        delayLongPress={HOLD_MILLISECONDS}
         accessibilityActions={MOVE_ACTIONS}
         onAccessibilityAction={event => onMove(event.nativeEvent.actionName === 'up' ? -1 : 1)}
         style={styles.grip}>
-        <Icon name="drag-horizontal-variant" />
+        {!isCramped && <Icon name="drag-horizontal-variant" />}
         <View style={styles.words}>
           <AppText variant="row">{pin.name}</AppText>
           <AppText variant="fact" color="caption">
@@ -46,7 +50,13 @@ export function PinRow({ pin, onMove, onUnpin }: PinRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', marginBottom: 10, paddingVertical: 12 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    marginBottom: 10,
+    paddingVertical: 12,
+  },
   grip: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
   words: { flex: 1 },
 });

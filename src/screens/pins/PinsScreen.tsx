@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { BackButton } from '../../components/BackButton';
 import { Heading } from '../../components/Heading';
@@ -9,7 +10,10 @@ import { useWatched } from '../../hooks/useWatched';
 import { reportFailedSave } from '../../lib/toast';
 import { facts } from '../../lib/wording';
 import { MAX_PINS, pinKey } from '../../transit/following/pins';
-import { PinRow } from './PinRow';
+import { HOLD_MILLISECONDS, PinRow } from './PinRow';
+
+/** By default the rows below show through a dragged one. */
+const OPAQUE = { opacity: 1 };
 
 export function PinsScreen(): ReactElement {
   const store = useStores().pins;
@@ -18,6 +22,9 @@ export function PinsScreen(): ReactElement {
     `${pins.length} of ${MAX_PINS}`,
     pins.length > 1 && 'Hold and drag to reorder',
   );
+
+  // The list waits until a row is held, or it would take iOS's swipe back for a drag.
+  const drag = useMemo(() => Gesture.Pan().activateAfterLongPress(HOLD_MILLISECONDS + 20), []);
 
   const move = (from: number, to: number): void => {
     if (to >= 0 && to < pins.length) {
@@ -29,6 +36,8 @@ export function PinsScreen(): ReactElement {
     <Screen header={<Heading title="Pinned stops" caption={caption} leading={<BackButton />} />}>
       <ReorderableList
         data={pins}
+        panGesture={drag}
+        cellAnimations={OPAQUE}
         keyExtractor={pinKey}
         onReorder={({ from, to }) => move(from, to)}
         contentContainerStyle={useListSpacing().contentContainerStyle}

@@ -1,11 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { GroupLabel } from '../../components/GroupLabel';
 import { Heading } from '../../components/Heading';
 import { Message } from '../../components/Message';
 import { ModeSwitches } from '../../components/ModeSwitches';
 import { Row } from '../../components/Row';
-import { Screen, ScreenScroll } from '../../components/Screen';
+import { Screen, ScreenFooter, ScreenScroll } from '../../components/Screen';
 import { usePlan, type PlanState } from '../../context/PlanContext';
 import { useRegion } from '../../context/RegionContext';
 import { useServices } from '../../context/ServicesContext';
@@ -40,13 +42,14 @@ export function PlanScreen(): ReactElement {
 
   return (
     <Screen header={<Heading title="Plan" caption="On this phone, with or without signal" />}>
-      <ScreenScroll>
+      <ScreenScroll isAboveFooter>
         {plannerSupported ? (
           <>
             <TripEnds reading={reading} />
             <WhenPicker />
+            <GroupLabel label="Travel by" />
             <Row wraps>
-              <ModeSwitches />
+              <ModeSwitches chipStyle={styles.mode} />
             </Row>
           </>
         ) : (
@@ -56,8 +59,12 @@ export function PlanScreen(): ReactElement {
             body="Departures and alerts work as usual."
           />
         )}
-        <Button label="Plan" disabled={!plannerSupported} onPress={plan} />
       </ScreenScroll>
+      <ScreenFooter>
+        <Button label="Plan" disabled={!plannerSupported} onPress={plan} />
+      </ScreenFooter>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ mode: { flexGrow: 0, paddingHorizontal: 14 } });

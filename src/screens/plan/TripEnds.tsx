@@ -10,6 +10,7 @@ import { usePlan } from '../../context/PlanContext';
 import { facts } from '../../lib/wording';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { LocationReading } from '../../services/Locator';
+import { useRoom } from '../../theme';
 
 interface TripEndsProps {
   reading: LocationReading | undefined;
@@ -42,6 +43,7 @@ export function TripEnds({ reading }: TripEndsProps): ReactElement {
 
 function End({ which, reading }: TripEndsProps & { which: keyof typeof ENDS }): ReactElement {
   const navigation = useAppNavigation();
+  const hasTile = useRoom() !== 'cramped';
   const end = usePlan()[which];
   const { label, prompt, icon } = ENDS[which];
   const obstacle =
@@ -56,7 +58,7 @@ function End({ which, reading }: TripEndsProps & { which: keyof typeof ENDS }): 
       aria-label={`${label}: ${name ?? prompt}`}
       onPress={() => navigation.navigate('Search', { purpose: which })}
       style={styles.end}>
-      <IconTile icon={icon} />
+      {hasTile && <IconTile icon={icon} />}
       <View style={styles.words}>
         <AppText variant="fact" color="caption">
           {facts(label, obstacle)}

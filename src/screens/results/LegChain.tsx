@@ -1,4 +1,5 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { LineLabel } from '../../components/LineBadge';
@@ -8,10 +9,9 @@ import { minutesBetween } from '../../transit/time/format';
 
 export function LegChain({ legs }: { legs: Leg[] }): ReactElement {
   return (
-    <Row wraps gap={3}>
+    <Row wraps gap={4}>
       {legs.map((leg, index) => (
-        <Fragment key={index}>
-          {index > 0 && <Icon name="chevron-right" size={14} color="faint" />}
+        <Row key={index} gap={3} style={styles.leg}>
           {leg.kind === 'ride' ? (
             <LineLabel route={leg.route} />
           ) : (
@@ -22,8 +22,11 @@ export function LegChain({ legs }: { legs: Leg[] }): ReactElement {
               </AppText>
             </Row>
           )}
-        </Fragment>
+          {index < legs.length - 1 && <Icon name="chevron-right" size={14} color="faint" />}
+        </Row>
       ))}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ leg: { flexShrink: 1 } });

@@ -4,7 +4,7 @@ import { TimetableNotice } from '../../components/BoardNotices';
 import { Gone } from '../../components/Gone';
 import { Heading } from '../../components/Heading';
 import { ModeSwitches } from '../../components/ModeSwitches';
-import { Screen, ScreenScroll } from '../../components/Screen';
+import { LongTitleScreen } from '../../components/Screen';
 import { SideScroller } from '../../components/SideScroller';
 import { usePlan } from '../../context/PlanContext';
 import { useRegion } from '../../context/RegionContext';
@@ -29,7 +29,7 @@ export function ResultsScreen(): ReactElement {
   const { origin, destination, mode, time } = question;
   const when = `${mode === 'arriveBy' ? 'Arrive by' : 'Depart at'} ${timeInSentence(zone, time, clock.now())}`;
   return (
-    <Screen
+    <LongTitleScreen
       header={
         <>
           <Heading
@@ -43,16 +43,14 @@ export function ResultsScreen(): ReactElement {
           </SideScroller>
         </>
       }>
-      <ScreenScroll>
-        <TimetableNotice />
-        <TripOptions
-          request={{
-            ...question,
-            walkSpeedMps,
-            modes: MODES.filter(each => !modesOff.includes(each)),
-          }}
-        />
-      </ScreenScroll>
-    </Screen>
+      <TimetableNotice />
+      <TripOptions
+        request={{
+          ...question,
+          walkSpeedMps,
+          modes: MODES.filter(each => !modesOff.includes(each)),
+        }}
+      />
+    </LongTitleScreen>
   );
 }

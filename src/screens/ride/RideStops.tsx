@@ -10,7 +10,7 @@ import { Card } from '../../components/Card';
 import { SourceTag } from '../../components/DepartureTime';
 import { Heading } from '../../components/Heading';
 import { LineLabel } from '../../components/LineBadge';
-import { Screen, ScreenScroll } from '../../components/Screen';
+import { LongTitleScreen } from '../../components/Screen';
 import { Tag } from '../../components/Tag';
 import { useRegion } from '../../context/RegionContext';
 import { useNow } from '../../hooks/useClock';
@@ -59,7 +59,7 @@ export function RideStops({
   const shown = showsEarlier ? calls : calls.slice(earlierCount);
 
   return (
-    <Screen
+    <LongTitleScreen
       header={
         <Heading
           title={`To ${reference.headsign}`}
@@ -68,52 +68,50 @@ export function RideStops({
           leading={<BackButton />}
         />
       }>
-      <ScreenScroll>
-        {live.isOffline && <OfflineNotice />}
-        <Card>
-          <LineLabel route={route} />
-          {shown.length < calls.length && (
-            <Button
-              label={`Show ${counted(earlierCount, 'earlier stop')}`}
-              look="quiet"
-              size="small"
-              onPress={() => setShowsEarlier(true)}
-            />
-          )}
-          {calls.length === 0 && !live.isLoading && (
-            <AppText color="secondary">There are no live times for this vehicle any more.</AppText>
-          )}
-          <View>
-            {shown.map((call, index) => {
-              const time = clockTime(zone, expectedAt(call));
-              const scheduled = clockTime(zone, call.scheduledAt);
-              return (
-                <CallRow
-                  key={index}
-                  time={time}
-                  name={call.stop.name}
-                  note={facts(
-                    call.stop.otherName,
-                    time !== scheduled && `Due ${scheduled}`,
-                    platformText(call.platform),
-                  )}
-                  lineColor={lineColor(route)}
-                  isFirst={call === calls[0]}
-                  isLast={call === calls.at(-1)}
-                  isKey={call.stop.id === reference.stopId}
-                  trailing={
-                    call.isCanceled ? (
-                      <Tag label="canceled" tone="danger" size="compact" />
-                    ) : (
-                      <SourceTag isLive={call.estimatedAt !== null} />
-                    )
-                  }
-                />
-              );
-            })}
-          </View>
-        </Card>
-      </ScreenScroll>
-    </Screen>
+      {live.isOffline && <OfflineNotice />}
+      <Card>
+        <LineLabel route={route} />
+        {shown.length < calls.length && (
+          <Button
+            label={`Show ${counted(earlierCount, 'earlier stop')}`}
+            look="quiet"
+            size="small"
+            onPress={() => setShowsEarlier(true)}
+          />
+        )}
+        {calls.length === 0 && !live.isLoading && (
+          <AppText color="secondary">There are no live times for this vehicle any more.</AppText>
+        )}
+        <View>
+          {shown.map((call, index) => {
+            const time = clockTime(zone, expectedAt(call));
+            const scheduled = clockTime(zone, call.scheduledAt);
+            return (
+              <CallRow
+                key={index}
+                time={time}
+                name={call.stop.name}
+                note={facts(
+                  call.stop.otherName,
+                  time !== scheduled && `Due ${scheduled}`,
+                  platformText(call.platform),
+                )}
+                lineColor={lineColor(route)}
+                isFirst={call === calls[0]}
+                isLast={call === calls.at(-1)}
+                isKey={call.stop.id === reference.stopId}
+                trailing={
+                  call.isCanceled ? (
+                    <Tag label="canceled" tone="danger" size="compact" />
+                  ) : (
+                    <SourceTag isLive={call.estimatedAt !== null} />
+                  )
+                }
+              />
+            );
+          })}
+        </View>
+      </Card>
+    </LongTitleScreen>
   );
 }

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { TextInput } from 'react-native';
-import { MAX_TEXT_SCALE } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Tappable } from '../../components/Tappable';
-import { radius, textStyles, themedStyles, useColors } from '../../theme';
+import { MAX_TEXT_SCALE, radius, textStyles, themedStyles, useColors } from '../../theme';
 
 export interface SearchFieldProps {
   prompt: string;

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { usePackageQuery } from '../../hooks/usePackageQuery';
 import { lineColor } from '../../lib/lines';
 import type { MapPath, MapScene } from '../../services/StreetMap';
-import { useColors } from '../../theme';
+import { useColors, visibleOn } from '../../theme';
 import { itemAt, uniqueBy } from '../../transit/collections';
 import type { StationSchedule } from '../../transit/departures/types';
 import { boundsOf, widened, type Position } from '../../transit/geo';
@@ -27,7 +27,7 @@ export function useStopScene(schedule: StationSchedule, rider: Position | null):
     }));
     return {
       bounds: widened(boundsOf(station.stops), SURROUNDINGS_METRES),
-      paths: paths ?? [],
+      paths: (paths ?? []).map(path => ({ ...path, color: visibleOn(colors.mapLand, path.color) })),
       markers: rider
         ? [...stops, { position: rider, radius: 7, fill: colors.accent, ring: colors.card }]
         : stops,

@@ -5,102 +5,91 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { LineBadge } from '../../components/LineBadge';
 import { Row } from '../../components/Row';
-import { SideScroller } from '../../components/SideScroller';
 import { useRegion } from '../../context/RegionContext';
 import { lineColor } from '../../lib/lines';
 import { timeSpan } from '../../lib/tripWording';
-import { useColors } from '../../theme';
+import { readableOn, useColors, visibleOn } from '../../theme';
 import type { Itinerary, RideLeg } from '../../transit/planner/types';
 import { clockTime } from '../../transit/time/format';
 
 const HEIGHT = 14;
-const MIDDLE = HEIGHT / 2;
 
 /** More dots than this would merge into a smear. */
 const MAX_STOP_DOTS = 8;
 
-/** The trip as one line from left to right, each leg about as long as it takes. */
+/** The trip from left to right, each leg about as long as it takes. A long one wraps like text. */
 export function StripMap({ itinerary }: { itinerary: Itinerary }): ReactElement {
   const { zone } = useRegion();
   return (
-    <SideScroller>
-      <View
-        accessible
-        role="img"
-        aria-label={`Strip map, ${timeSpan(itinerary, zone)}`}
-        style={styles.strip}>
-        <Row gap={3}>
-          {itinerary.legs.map((leg, index) => (
-            <View key={index} style={{ flexGrow: leg.arrive - leg.depart }}>
-              <View style={styles.label}>
-                {leg.kind === 'ride' ? (
-                  <LineBadge route={leg.route} />
-                ) : (
-                  <Icon name="walk" size={18} />
-                )}
-              </View>
-              <View style={styles.track}>
-                <Svg width="100%" height={HEIGHT} style={StyleSheet.absoluteFill}>
-                  {leg.kind === 'ride' ? <RideStretch ride={leg} /> : <WalkStretch />}
-                </Svg>
-              </View>
-            </View>
-          ))}
-        </Row>
-        <Row style={styles.times}>
-          <AppText variant="smallFigure">{clockTime(zone, itinerary.departAt)}</AppText>
-          <AppText variant="smallFigure">{clockTime(zone, itinerary.arriveAt)}</AppText>
-        </Row>
-      </View>
-    </SideScroller>
+    <View accessible role="img" aria-label={`Strip map, ${timeSpan(itinerary, zone)}`}>
+      <Row style={styles.times}>
+        <AppText variant="smallFigure">{clockTime(zone, itinerary.departAt)}</AppText>
+        <AppText variant="smallFigure">{clockTime(zone, itinerary.arriveAt)}</AppText>
+      </Row>
+      <Row wraps gap={3} style={styles.legs}>
+        {itinerary.legs.map((leg, index) => (
+          <View key={index} style={[styles.leg, { flexGrow: leg.arrive - leg.depart }]}>
+            <Row style={styles.label}>
+              {leg.kind === 'ride' ? (
+                <LineBadge route={leg.route} />
+              ) : (
+                <Icon name="walk" size={18} />
+              )}
+            </Row>
+            {leg.kind === 'ride' ? <RideStretch ride={leg} /> : <WalkStretch />}
+          </View>
+        ))}
+      </Row>
+    </View>
   );
 }
 
 function RideStretch({ ride }: { ride: RideLeg }): ReactElement {
-  const { card } = useColors();
+  const backgroundColor = lineColor(ride.route);
+  const borderColor = visibleOn(useColors().card, backgroundColor);
   const stops = ride.intermediateStops.length <= MAX_STOP_DOTS ? ride.intermediateStops : [];
   return (
-    <>
-      <Line
-        x1={0}
-        x2="100%"
-        y1={MIDDLE}
-        y2={MIDDLE}
-        stroke={lineColor(ride.route)}
-        strokeWidth={HEIGHT}
-      />
-      {stops.map((_, index) => (
-        <Circle
-          key={index}
-          cx={`${((index + 1) / (stops.length + 1)) * 100}%`}
-          cy={MIDDLE}
-          r={2}
-          fill={card}
-        />
-      ))}
-    </>
+    <View style={[styles.track, styles.bar, { backgroundColor, borderColor }]}>
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        {stops.map((_, index) => (
+          <Circle
+            key={index}
+            cx={`${((index + 1) / (stops.length + 1)) * 100}%`}
+            cy="50%"
+            r={2}
+            fill={readableOn(backgroundColor)}
+          />
+        ))}
+      </Svg>
+    </View>
   );
 }
 
 function WalkStretch(): ReactElement {
   const { faint } = useColors();
   return (
-    <Line
-      x1={3}
-      x2="100%"
-      y1={MIDDLE}
-      y2={MIDDLE}
-      stroke={faint}
-      strokeWidth={4}
-      strokeDasharray="0.1 7"
-      strokeLinecap="round"
-    />
+    <View style={styles.track}>
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        <Line
+          x1={3}
+          x2="100%"
+          y1="50%"
+          y2="50%"
+          stroke={faint}
+          strokeWidth={4}
+          strokeDasharray="0.1 7"
+          strokeLinecap="round"
+        />
+      </Svg>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 1 },
-  label: { minHeight: 32, alignItems: 'center', justifyContent: 'center', paddingBottom: 4 },
-  track: { height: HEIGHT, borderRadius: MIDDLE, overflow: 'hidden' },
   times: { justifyContent: 'space-between' },
+  legs: { alignItems: 'flex-end' },
+  leg: { maxWidth: '100%' },
+  label: { minHeight: 34, justifyContent: 'center', paddingVertical: 4 },
+  track: { height: HEIGHT },
+  bar: { borderWidth: 1, borderRadius: HEIGHT / 2 },
 });

@@ -1,6 +1,6 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Fragment, useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Heading } from '../../components/Heading';
 import { MapWithSheet } from '../../components/MapWithSheet';
 import { ScreenFooter, useContentStyle } from '../../components/Screen';
@@ -32,6 +32,7 @@ export function TripDetail({ trip }: { trip: ChosenTrip }): ReactElement {
   const { zone } = useRegion();
   const colors = useColors();
   const now = useNow(MINUTE);
+  const [footerHeight, setFooterHeight] = useState(0);
 
   const followed = useWatched(useStores().follower.trip);
   const isFollowed = followed?.itinerary.id === itinerary.id;
@@ -53,7 +54,7 @@ export function TripDetail({ trip }: { trip: ChosenTrip }): ReactElement {
       mapShare={0.34}
       footer={
         (canFollow || isFollowed) && (
-          <ScreenFooter>
+          <ScreenFooter onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
             <FollowButton trip={{ ...trip, news }} isFollowed={isFollowed} />
           </ScreenFooter>
         )
@@ -77,10 +78,8 @@ export function TripDetail({ trip }: { trip: ChosenTrip }): ReactElement {
           );
         })}
         {lastLeg?.kind === 'walk' && lastLeg !== firstLeg && <WalkCard walk={lastLeg} />}
-        <View style={styles.underFooter} />
+        <View style={{ height: footerHeight }} />
       </BottomSheetScrollView>
     </MapWithSheet>
   );
 }
-
-const styles = StyleSheet.create({ underFooter: { height: 84 } });

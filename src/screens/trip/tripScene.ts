@@ -1,6 +1,6 @@
 import { lineColor } from '../../lib/lines';
 import type { MapMarker, MapScene } from '../../services/StreetMap';
-import type { Colors } from '../../theme';
+import { visibleOn, type Colors } from '../../theme';
 import { itemAt, lastOf } from '../../transit/collections';
 import { boundsOf, toPosition, widened } from '../../transit/geo';
 import { ridesOf } from '../../transit/planner/followUps';
@@ -8,13 +8,20 @@ import type { Itinerary, RideLeg } from '../../transit/planner/types';
 
 const MARGIN_METRES = 50;
 
+/** More dots than this would hide the paths. */
+const MAX_STOP_DOTS = 30;
+
 export function tripScene(itinerary: Itinerary, colors: Colors): MapScene {
   const { legs } = itinerary;
-  const stopsOf = ({ route, from, to, intermediateStops }: RideLeg): MapMarker[] => {
-    const paint = { fill: colors.card, ring: lineColor(route) };
+  const rides = ridesOf(itinerary);
+  const isCrowded = rides.flatMap(ride => ride.intermediateStops).length > MAX_STOP_DOTS;
+  const colorOf = ({ route }: RideLeg): string => visibleOn(colors.mapLand, lineColor(route));
+  const stopsOf = (ride: RideLeg): MapMarker[] => {
+    const paint = { fill: colors.card, ring: colorOf(ride) };
+    const passed = isCrowded ? [] : ride.intermediateStops;
     return [
-      ...intermediateStops.map(position => ({ position, radius: 2.5, ...paint })),
-      ...[from, to].map(position => ({ position, radius: 5.5, ...paint })),
+      ...passed.map(position => ({ position, radius: 2.5, ...paint })),
+      ...[ride.from, ride.to].map(position => ({ position, radius: 5.5, ...paint })),
     ];
   };
 
@@ -22,11 +29,11 @@ export function tripScene(itinerary: Itinerary, colors: Colors): MapScene {
     bounds: widened(boundsOf(legs.flatMap(leg => leg.shapeSlice).map(toPosition)), MARGIN_METRES),
     paths: legs.map(leg => ({
       points: leg.shapeSlice,
-      color: leg.kind === 'ride' ? lineColor(leg.route) : colors.secondary,
+      color: leg.kind === 'ride' ? colorOf(leg) : colors.secondary,
       isDashed: leg.kind === 'walk',
     })),
     markers: [
-      ...ridesOf(itinerary).flatMap(stopsOf),
+      ...rides.flatMap(stopsOf),
       { position: itemAt(legs, 0).from, radius: 7, fill: colors.accent, ring: colors.card },
       { position: lastOf(legs).to, radius: 7, fill: colors.text, ring: colors.card },
     ],
