@@ -10,7 +10,7 @@ import {
 } from '../../services/StreetMap';
 import { textStyles, useColors } from '../../theme';
 import { toPosition } from '../../transit/geo';
-import { fitInto, type Frame } from './projection';
+import { fitInto, withoutHiddenBends, type Frame } from './projection';
 
 export interface BlankMapProps {
   scene: MapScene;
@@ -30,6 +30,7 @@ export const BlankMap = memo(function Drawing({
   const colors = useColors();
   const { place, pointsPerMetre } = fitInto(frame, padding, scene.bounds);
   const scaleMetres = SCALE_METRES.find(metres => metres * pointsPerMetre <= MAX_SCALE_WIDTH) ?? 10;
+  const scaleWidth = scaleMetres * pointsPerMetre;
 
   return (
     <Svg {...frame}>
@@ -37,9 +38,11 @@ export const BlankMap = memo(function Drawing({
         <Polyline
           key={index}
           testID="map-path"
-          points={points
-            .map(point => place(toPosition(point)))
-            .map(({ x, y }) => `${x},${y}`)
+          points={withoutHiddenBends(
+            points.map(point => place(toPosition(point))),
+            frame,
+          )
+            .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
             .join(' ')}
           fill="none"
           stroke={color}
@@ -63,10 +66,10 @@ export const BlankMap = memo(function Drawing({
           />
         );
       })}
-      <G transform={`translate(18 ${frame.height - padding.bottom + 12})`}>
-        <Path d={`M0 -4V0H${scaleMetres * pointsPerMetre}V-4`} fill="none" stroke={colors.faint} />
+      <G transform={`translate(18 ${frame.height - padding.bottom + 22})`}>
+        <Path d={`M0 -4V0H${scaleWidth}V-4`} fill="none" stroke={colors.faint} />
         <Text
-          transform="translate(4 -6)"
+          transform={`translate(${scaleWidth + 6} 1)`}
           fill={colors.secondary}
           fontFamily={textStyles.fact.fontFamily}
           fontSize={10}>

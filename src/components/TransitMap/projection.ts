@@ -6,8 +6,13 @@ export interface Frame {
   height: number;
 }
 
+interface Spot {
+  x: number;
+  y: number;
+}
+
 export interface Projection {
-  place: (position: Position) => { x: number; y: number };
+  place: (position: Position) => Spot;
   pointsPerMetre: number;
 }
 
@@ -28,4 +33,15 @@ export function fitInto({ width, height }: Frame, padding: MapPadding, bounds: B
       y: padding.top + innerHeight / 2 - (lat - centre.lat) * pointsPerDegree,
     }),
   };
+}
+
+/** A path that looks the same inside the frame. Most of a line through a stop lies far outside it. */
+export function withoutHiddenBends(path: Spot[], { width, height }: Frame): Spot[] {
+  // The frame is the middle cell of a three by three grid, numbered from 0 to 8.
+  const third = (value: number, size: number): number => Number(value >= 0) + Number(value > size);
+  const middle = 4;
+  const cells = path.map(({ x, y }) => third(y, height) * 3 + third(x, width));
+  return path.filter(
+    (_, at) => cells[at] === middle || cells[at] !== cells[at - 1] || cells[at] !== cells[at + 1],
+  );
 }

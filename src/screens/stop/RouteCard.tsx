@@ -3,24 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { DepartureTime } from '../../components/DepartureTime';
 import { Divider } from '../../components/Divider';
 import { LineLabel } from '../../components/LineBadge';
 import { Row } from '../../components/Row';
-import { Tappable } from '../../components/Tappable';
-import { useRegion } from '../../context/RegionContext';
 import { useFollowedLines } from '../../hooks/useFollowedLines';
 import { platformText } from '../../lib/lines';
-import { spokenDeparture } from '../../lib/spokenDepartures';
 import { facts } from '../../lib/wording';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { groupBy } from '../../transit/collections';
 import { BOARD_MINUTES } from '../../transit/departures/board';
-import { referenceTo } from '../../transit/departures/ride';
 import type { LineBoard } from '../../transit/departures/types';
 import type { Instant } from '../../transit/time/units';
 import { lineName } from '../../transit/timetable/lineName';
 import type { Route } from '../../transit/timetable/types';
+import { DepartureButton } from './DepartureButton';
 
 export interface RouteCardProps {
   route: Route;
@@ -31,8 +26,6 @@ export interface RouteCardProps {
 }
 
 export function RouteCard({ route, lines, walkMinutes, now }: RouteCardProps): ReactElement {
-  const navigation = useAppNavigation();
-  const { zone, key } = useRegion();
   const followed = useFollowedLines();
   const isFollowed = followed.routes.includes(route);
   const byDestination = groupBy(
@@ -64,18 +57,12 @@ export function RouteCard({ route, lines, walkMinutes, now }: RouteCardProps): R
           <AppText variant="row">{destination}</AppText>
           <View style={styles.times}>
             {departures.map((departure, index) => (
-              <Tappable
+              <DepartureButton
                 key={index}
-                aria-label={spokenDeparture(departure, zone, now, walkMinutes)}
-                onPress={() =>
-                  navigation.navigate('Ride', { packageKey: key, ride: referenceTo(departure) })
-                }>
-                <DepartureTime
-                  scheduledAt={departure.scheduledAt}
-                  estimatedAt={departure.estimatedAt}
-                  walkMinutes={walkMinutes}
-                />
-              </Tappable>
+                departure={departure}
+                walkMinutes={walkMinutes}
+                now={now}
+              />
             ))}
           </View>
         </Fragment>
@@ -86,5 +73,5 @@ export function RouteCard({ route, lines, walkMinutes, now }: RouteCardProps): R
 
 const styles = StyleSheet.create({
   title: { justifyContent: 'space-between' },
-  times: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 14, columnGap: 16 },
+  times: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 14 },
 });

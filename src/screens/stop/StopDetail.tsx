@@ -1,6 +1,6 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { OfflineNotice, TimetableNotice } from '../../components/BoardNotices';
@@ -49,6 +49,8 @@ export function StopDetail({ schedule }: { schedule: StationSchedule }): ReactEl
   const stationRoutes = station.routes.map(index => itemAt(timetable.routes, index));
   const idle = stationRoutes.filter(route => passesFilter(route, filter) && !route.replaces);
   const routes = unique([...lines.map(line => line.route), ...idle]);
+  // One busy line fills the screen, so the screen opens with the first and the rest follow.
+  const isOpening = useDeferredValue(false, true);
 
   const header = (
     <View style={styles.header}>
@@ -87,7 +89,7 @@ export function StopDetail({ schedule }: { schedule: StationSchedule }): ReactEl
         />
       }>
       <BottomSheetFlatList<Route>
-        data={routes}
+        data={isOpening ? routes.slice(0, 1) : routes}
         keyExtractor={route => `${route.id} ${route.vehicle}`}
         renderItem={({ item }) => (
           <RouteCard
