@@ -7,7 +7,11 @@ async function openTripWithOneChange(rider: Rider) {
   await rider.tap(/, 1 change, .*M1 then M2/);
 }
 
-test.beforeEach(({ rider }) => rider.onboard());
+test.beforeEach(async ({ rider, page }) => {
+  // This clock can be moved on. It has to be in place before the page loads.
+  await page.clock.install();
+  await rider.onboard();
+});
 
 test('a mistyped destination is still found', async ({ rider }) => {
   await rider.tap('Plan', 'tab');
@@ -54,7 +58,6 @@ test('a change says what to do if it is missed', async ({ rider }) => {
 });
 
 test('a followed trip warns of the change before the train gets there', async ({ rider, page }) => {
-  await page.clock.install();
   await rider.launch({ offline: '' });
   await openTripWithOneChange(rider);
   await rider.tap('Follow trip');
