@@ -8,28 +8,12 @@ import {
   servesRiders,
   tripNumberOf,
   variantOf,
-  type Run,
 } from '../timetable/runs';
 import type { Timetable } from '../timetable/Timetable';
 import type { Place } from '../timetable/types';
 import { walkMinutes } from '../walking';
+import type { TimedRide, TripOutline } from './outline';
 import type { Itinerary, Leg, PlanRequest, RideLeg, TripLabel, WalkLeg } from './types';
-
-/** A ride in real time, on a run of the timetable. */
-export interface TimedRide {
-  run: Run;
-  boardCall: number;
-  alightCall: number;
-  changeSeconds: number;
-}
-
-/** All that a search decides about a trip. */
-export interface TripOutline {
-  rides: TimedRide[];
-  /** With no rides, this is the whole trip. */
-  firstWalkSeconds: number;
-  lastWalkSeconds: number;
-}
 
 /** Adds names, stops and paths. Only the trips that are shown pay for reading them. */
 export async function buildItinerary(
