@@ -51,6 +51,14 @@ test.each([
   expect(await namesFound(stopsNamed(name), text)).toEqual([name]);
 });
 
+test('a name is found run together even when another is spelled that way', async () => {
+  const network = stopsNamed('Hotel LaGuardia Airport', 'La Guardia Airport');
+  expect(await namesFound(network, 'laguardia airport')).toEqual([
+    'La Guardia Airport',
+    'Hotel LaGuardia Airport',
+  ]);
+});
+
 test('a whole Japanese name comes before one that contains it', async () => {
   expect(await namesFound(stopsNamed('西新宿', '新宿'), '新宿')).toEqual(['新宿', '西新宿']);
 });

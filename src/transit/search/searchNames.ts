@@ -79,17 +79,13 @@ function readingsOf(known: readonly string[], typed: string[]): string[][] {
       ? [replacing(at, 2, first + second)]
       : [],
   );
-  // "kingscross" for King's Cross.
+  // "laguardia" for La Guardia.
   const split = typed.flatMap((word, at) => {
-    const cut = isWordStart(known, word)
-      ? undefined
-      : range(word.length - 2).find(
-          length =>
-            length >= 3 &&
-            isWord(known, word.slice(0, length)) &&
-            isWordStart(known, word.slice(length)),
-        );
-    return cut === undefined ? [] : [replacing(at, 1, word.slice(0, cut), word.slice(cut))];
+    return range(word.length)
+      .map(cut => ({ head: word.slice(0, cut), tail: word.slice(cut) }))
+      .filter(({ head, tail }) => head.length >= 2 && tail.length >= 3)
+      .filter(({ head, tail }) => isWord(known, head) && isWordStart(known, tail))
+      .map(({ head, tail }) => replacing(at, 1, head, tail));
   });
   const essential = typed.filter(word => !OPTIONAL_WORDS.includes(word));
 
