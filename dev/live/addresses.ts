@@ -1,6 +1,6 @@
 import type { LiveSource } from '../../src/transit/region/liveSource';
 
-export const OPERATOR_URL = 'https://operator.example/';
+const OPERATOR_URL = 'https://operator.example/';
 
 export interface OperatorRequest {
   regionId: string;

@@ -1,6 +1,6 @@
 import { range } from '../transit/collections';
 import { darkColors, lightColors, TONES } from './colors';
-import { BLACK, contrast, readableOn, WHITE } from './contrast';
+import { BLACK, contrast, readableOn, WHITE, visibleOn } from './contrast';
 
 const TEXT_PAIRS = [
   ...['text', 'secondary', 'caption', 'accentText'].flatMap(text =>
@@ -46,4 +46,15 @@ test('a badge of any colour can be read', () => {
     n => `#${n.toString(16).padStart(3, '0').replace(/./g, '$&$&')}`,
   );
   expect(colors.filter(color => contrast(readableOn(color), color) < 4.5)).toEqual([]);
+});
+
+test.each([
+  ['a black line on a dark card', darkColors.card, '#000000'],
+  ['a yellow line on a light card', lightColors.card, '#ffd300'],
+])('%s is shaded until it stands out', (_, background, color) => {
+  expect(contrast(visibleOn(background, color), background)).toBeGreaterThanOrEqual(3);
+});
+
+test('a line that stands out keeps its colour', () => {
+  expect(visibleOn(lightColors.card, '#0039a6')).toBe('#0039a6');
 });
