@@ -5,12 +5,12 @@ import { registerHeadlessTask } from './src/device/backgroundTasks';
 import { disableReachabilityProbe } from './src/device/connectivity';
 import { ignoreBackgroundNotificationEvents } from './src/device/notifications';
 import { deviceServices } from './src/device/services';
-import { updateInBackground } from './src/storage/updateInBackground';
+import { updatePackages } from './src/storage/updatePackages';
 
 // These stay outside the app's components, because Android also runs this file with no screen.
 disableReachabilityProbe();
 ignoreBackgroundNotificationEvents();
-registerHeadlessTask(() => updateInBackground(deviceServices));
+registerHeadlessTask(() => updatePackages(deviceServices));
 
 function Root() {
   return <App services={deviceServices} />;

@@ -4,7 +4,7 @@ import { useRegion } from '../context/RegionContext';
 import { useServices } from '../context/ServicesContext';
 import { useStores } from '../context/StoresContext';
 import { minBy, unique } from '../transit/collections';
-import { alertsForRoutes, withFreshAlerts, type HeldAlerts } from '../transit/following/heldAlerts';
+import { alertsForRoutes, withFreshAlerts, type HeldAlerts } from '../transit/saved/heldAlerts';
 import type { ServiceAlert } from '../transit/live/types';
 import { MINUTE, type Instant } from '../transit/time/units';
 import type { Route } from '../transit/timetable/types';

@@ -4,7 +4,7 @@ import { useServices } from '../context/ServicesContext';
 import { useStores } from '../context/StoresContext';
 import { reportFailedSave } from '../lib/toast';
 import { unique } from '../transit/collections';
-import { followedLineFor, routesOfLine } from '../transit/following/lines';
+import { followedLineFor, routesOfLine } from '../transit/saved/lines';
 import type { Route } from '../transit/timetable/types';
 import { useWatched } from './useWatched';
 

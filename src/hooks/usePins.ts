@@ -12,7 +12,7 @@ import {
   pinFor,
   pinKey,
   type PinnedStop,
-} from '../transit/following/pins';
+} from '../transit/saved/pins';
 import type { Station } from '../transit/timetable/types';
 import { usePackageQuery } from './usePackageQuery';
 import { useWatched } from './useWatched';

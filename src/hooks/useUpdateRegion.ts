@@ -3,7 +3,7 @@ import { fetchCatalog } from '../api/catalog';
 import { useServices } from '../context/ServicesContext';
 import { useStores } from '../context/StoresContext';
 import { showToast } from '../lib/toast';
-import { findUpdate } from '../storage/updateInBackground';
+import { findUpdate } from '../storage/updatePackages';
 
 /** An update that the rider asks for, on any connection. */
 export function useUpdateRegion(regionId: string): { update: () => void; isUpdating: boolean } {

@@ -9,7 +9,7 @@ import type { Instant } from '../transit/time/units';
 import type { TimeZone } from '../transit/time/zone';
 import { lineTowards } from '../transit/timetable/lineName';
 import { REPLACEMENT_BUS } from './lines';
-import { counted, spoken } from './wording';
+import { counted, clauses } from './wording';
 
 /** "Q to Coney Island in 5 minutes, scheduled". Screen readers would say "5 min" as metres. */
 export function spokenDeparture(
@@ -22,7 +22,7 @@ export function spokenDeparture(
   const countdown = minutes === 0 ? 'now' : `in ${counted(minutes, 'minute')}`;
   const when =
     minutes > MAX_COUNTDOWN_MINUTES ? `at ${clockTime(zone, expectedAt(departure))}` : countdown;
-  return spoken(
+  return clauses(
     departure.route.replaces && REPLACEMENT_BUS,
     `${lineTowards(departure)} ${when}`,
     departure.estimatedAt === null ? 'scheduled' : 'live',

@@ -12,7 +12,7 @@ import {
 import { MINUTE, type Instant } from '../transit/time/units';
 import type { TimeZone } from '../transit/time/zone';
 import { lineName } from '../transit/timetable/lineName';
-import { counted, facts, spoken } from './wording';
+import { counted, facts, clauses } from './wording';
 
 export const LABEL_NAMES: Record<TripLabel, string> = {
   fastest: 'Fastest',
@@ -57,7 +57,7 @@ export function earlyNote(
 export function tradeOff(trip: Itinerary, fastest: Itinerary, mode: PlanRequest['mode']): string {
   const extraChanges = trip.changes - fastest.changes;
   const extraWalk = (trip.walkSeconds - fastest.walkSeconds) / MINUTE;
-  return spoken(
+  return clauses(
     timeCost(trip, fastest, mode),
     extraChanges !== 0 &&
       counted(Math.abs(extraChanges), extraChanges > 0 ? 'more change' : 'fewer change'),
@@ -101,7 +101,7 @@ export function wayOnText(
     return 'There is no other way on within 24 hours.';
   }
   const later = minutesBetween(planned.arriveAt, way.arriveAt);
-  const arrival = spoken(
+  const arrival = clauses(
     `Arrive ${timeInSentence(zone, way.arriveAt, now)}`,
     later > 0 && `${durationText(later)} later`,
   );
@@ -116,5 +116,5 @@ export function wayOnText(
   // "The 08:38 45" would read as one number.
   const vehicle = /^\d/.test(line) ? `${line} at ${time}` : `${time} ${line}`;
   const take = `Take the ${vehicle}${from}`;
-  return `${spoken(take, ...others.map(ride => `then the ${lineName(ride.route)}`))}. ${arrival}.`;
+  return `${clauses(take, ...others.map(ride => `then the ${lineName(ride.route)}`))}. ${arrival}.`;
 }

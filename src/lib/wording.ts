@@ -21,7 +21,7 @@ export function facts(...parts: OptionalText[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-/** The same for a screen reader, which pauses at commas. */
-export function spoken(...parts: OptionalText[]): string {
+/** The same with commas, for sentences and screen readers. */
+export function clauses(...parts: OptionalText[]): string {
   return parts.filter(Boolean).join(', ');
 }

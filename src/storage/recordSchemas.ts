@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { catalogEntrySchema } from '../api/catalog';
-import type { HeldAlerts } from '../transit/following/heldAlerts';
-import type { FollowedLine } from '../transit/following/lines';
-import type { PinnedStop } from '../transit/following/pins';
+import type { HeldAlerts } from '../transit/saved/heldAlerts';
+import type { FollowedLine } from '../transit/saved/lines';
+import type { PinnedStop } from '../transit/saved/pins';
 import { MODE_FILTERS } from '../transit/modes';
 import { DEFAULT_WALK_SPEED_MPS, MAX_WALK_SPEED_MPS, MIN_WALK_SPEED_MPS } from '../transit/walking';
 

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import type { Services } from '../services';
-import type { HeldAlerts } from '../transit/following/heldAlerts';
-import type { FollowedLine } from '../transit/following/lines';
-import type { PinnedStop } from '../transit/following/pins';
+import type { HeldAlerts } from '../transit/saved/heldAlerts';
+import type { FollowedLine } from '../transit/saved/lines';
+import type { PinnedStop } from '../transit/saved/pins';
 import { followedTripSchema } from './followedTripSchema';
 import { PackageStore } from './PackageStore';
 import {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRegion } from '../../context/RegionContext';
 import type { WalkTo } from '../../hooks/useWalkTo';
 import { lineColor } from '../../lib/lines';
-import { counted, distanceText, spoken } from '../../lib/wording';
+import { counted, distanceText, clauses } from '../../lib/wording';
 import { useRoom } from '../../theme';
 import { itemAt } from '../../transit/collections';
 import type { Station } from '../../transit/timetable/types';
@@ -47,7 +47,7 @@ export function StationHeader({
 
 export function spokenStation({ name, otherNames }: Station, { metres, minutes }: WalkTo): string {
   const distance = metres !== null && `${distanceText(metres)} away`;
-  return spoken(
+  return clauses(
     name,
     otherNames[0],
     minutes === null ? distance : `${counted(minutes, 'minute')} on foot`,

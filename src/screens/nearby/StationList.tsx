@@ -8,7 +8,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { filterBoards } from '../../transit/departures/nearby';
 import type { StationSchedule } from '../../transit/departures/types';
-import { pinKey } from '../../transit/following/pins';
+import { pinKey } from '../../transit/saved/pins';
 import type { ModeFilter } from '../../transit/modes';
 import { MissingPin } from './MissingPin';
 import { NearbyNotices } from './NearbyNotices';

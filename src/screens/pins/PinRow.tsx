@@ -9,7 +9,7 @@ import { Tappable } from '../../components/Tappable';
 import { useStores } from '../../context/StoresContext';
 import { useWatched } from '../../hooks/useWatched';
 import { useRoom } from '../../theme';
-import type { PinnedStop } from '../../transit/following/pins';
+import type { PinnedStop } from '../../transit/saved/pins';
 
 export interface PinRowProps {
   pin: PinnedStop;

@@ -9,7 +9,7 @@ import { useStores } from '../../context/StoresContext';
 import { useWatched } from '../../hooks/useWatched';
 import { reportFailedSave } from '../../lib/toast';
 import { facts } from '../../lib/wording';
-import { MAX_PINS, pinKey } from '../../transit/following/pins';
+import { MAX_PINS, pinKey } from '../../transit/saved/pins';
 import { HOLD_MILLISECONDS, PinRow } from './PinRow';
 
 /** By default the rows below show through a dragged one. */

@@ -20,7 +20,7 @@ import {
   tradeOff,
   tripMinutes,
 } from '../../lib/tripWording';
-import { counted, spoken } from '../../lib/wording';
+import { counted, clauses } from '../../lib/wording';
 import { findProblem } from '../../transit/following/rideNews';
 import { ridesOf } from '../../transit/planner/followUps';
 import type { Itinerary, PlanRequest } from '../../transit/planner/types';
@@ -56,7 +56,7 @@ export function OptionCard({
     minutesBetween(departAt, now) > 0 ? 'Already left' : null,
   ].filter(caution => caution !== null);
 
-  const summary = spoken(
+  const summary = clauses(
     ...labels,
     `leave ${clockTime(zone, departAt)}`,
     `arrive ${clockTime(zone, arriveAt)}`,

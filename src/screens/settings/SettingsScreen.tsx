@@ -10,7 +10,7 @@ import { useStores } from '../../context/StoresContext';
 import { useWatched } from '../../hooks/useWatched';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { unique } from '../../transit/collections';
-import { MAX_PINS } from '../../transit/following/pins';
+import { MAX_PINS } from '../../transit/saved/pins';
 import { ClearData } from './ClearData';
 import { DownloadedRegion } from './DownloadedRegion';
 import { StreetMapSwitch } from './StreetMapSwitch';

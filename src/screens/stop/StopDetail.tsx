@@ -47,8 +47,8 @@ export function StopDetail({ schedule }: { schedule: StationSchedule }): ReactEl
 
   // Lines that are not running now come last, so that they can still be followed.
   const stationRoutes = station.routes.map(index => itemAt(timetable.routes, index));
-  const idle = stationRoutes.filter(route => passesFilter(route, filter) && !route.replaces);
-  const routes = unique([...lines.map(line => line.route), ...idle]);
+  const followable = stationRoutes.filter(route => passesFilter(route, filter) && !route.replaces);
+  const routes = unique([...lines.map(line => line.route), ...followable]);
   // One busy line fills the screen, so the screen opens with the first and the rest follow.
   const isOpening = useDeferredValue(false, true);
 

@@ -11,7 +11,7 @@ const UPDATE_AFTER_DAYS = 7;
 const LAST_RESORT_DAYS = 1;
 
 /** The weekly update. Phones often skip background work, so it also runs whenever the app opens. */
-export async function updateInBackground(services: Services): Promise<void> {
+export async function updatePackages(services: Services): Promise<void> {
   const { clock, connectivity, http, config } = services;
   const { packages } = await openStores(services);
   await packages.removeStrayFiles();
