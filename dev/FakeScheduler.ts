@@ -35,6 +35,10 @@ export class FakeScheduler implements NotificationScheduler {
     return Promise.resolve(this.permission);
   }
 
+  checkPermission(): Promise<Permission> {
+    return Promise.resolve(this.permission);
+  }
+
   canFireOnTime(): Promise<boolean> {
     return Promise.resolve(this.allowsExactAlarms);
   }

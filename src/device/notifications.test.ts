@@ -42,6 +42,22 @@ test('a warning is an exact alarm that fires while the phone dozes', async () =>
   });
 });
 
+test('a second warning five minutes after the first is as exact as the first', async () => {
+  const { notifications, warnIn, pending, library } = setUp('android');
+  await warnIn(300);
+  await notifications.schedule('end', NOW + 600, 'Get off at Hill', '');
+  const alarmManager = { type: library.AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE };
+  expect([...pending.values()]).toMatchObject([
+    { trigger: { alarmManager } },
+    { trigger: { alarmManager } },
+  ]);
+});
+
+test('notifications that were switched off later are seen without asking', async () => {
+  const { notifications } = setUp('ios', { authorizationStatus: 0 });
+  expect(await notifications.checkPermission()).toBe('denied');
+});
+
 test('on Android a warning sounds and can be read on the lock screen', async () => {
   const { warnIn, pending, channels, library } = setUp('android');
   await warnIn(300);

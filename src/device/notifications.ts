@@ -8,10 +8,12 @@ import notifee, {
   TriggerType,
   type AndroidChannel,
   type Notification,
+  type NotificationSettings,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { systemClock } from '../lib/systemClock';
 import type { NotificationScheduler } from '../services/NotificationScheduler';
+import type { Permission } from '../services/Permission';
 
 /** Notifee throws on a time that has passed, so anything this close is shown straight away. */
 const DUE_WITHIN_SECONDS = 3;
@@ -52,6 +54,13 @@ function toNotification(id: string, title: string, body: string): Notification {
   };
 }
 
+async function permissionFrom({ authorizationStatus }: NotificationSettings): Promise<Permission> {
+  const isAllowed =
+    authorizationStatus === AuthorizationStatus.AUTHORIZED &&
+    !(await notifee.isChannelBlocked(CHANNEL.id));
+  return isAllowed ? 'granted' : 'denied';
+}
+
 export const notifications: NotificationScheduler = {
   async schedule(id, fireAt, title, body) {
     const notification = toNotification(id, asPlainText(title), asPlainText(body));
@@ -72,13 +81,9 @@ export const notifications: NotificationScheduler = {
 
   cancel: id => notifee.cancelNotification(id),
 
-  async requestPermission() {
-    const { authorizationStatus } = await notifee.requestPermission();
-    const isAllowed =
-      authorizationStatus === AuthorizationStatus.AUTHORIZED &&
-      !(await notifee.isChannelBlocked(CHANNEL.id));
-    return isAllowed ? 'granted' : 'denied';
-  },
+  requestPermission: async () => permissionFrom(await notifee.requestPermission()),
+
+  checkPermission: async () => permissionFrom(await notifee.getNotificationSettings()),
 
   async canFireOnTime() {
     const { android } = await notifee.getNotificationSettings();

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useRegion } from '../context/RegionContext';
 import { useStores } from '../context/StoresContext';
-import { reportFailedSave, showToast } from '../lib/toast';
+import { showToast } from '../lib/toast';
 import { isFinished, stopsToWatch } from '../transit/following/trip';
 import type { LiveCall } from '../transit/live/types';
 import { useClockValue } from './useClock';
@@ -26,8 +26,10 @@ export function useTripWatcher(): void {
   };
 
   const refresh = async (calls: LiveCall[]): Promise<void> => {
-    if ((await follower.refresh(calls)) === 'alarmsDenied') {
-      showToast('Alarms are off, so your trip is no longer being followed.');
+    const outcome = await follower.refresh(calls);
+    if (outcome === 'alarmsDenied' || outcome === 'notificationsDenied') {
+      const what = outcome === 'alarmsDenied' ? 'Alarms' : 'Notifications';
+      showToast(`${what} are off, so your trip is no longer being followed.`);
     }
   };
 
@@ -37,7 +39,7 @@ export function useTripWatcher(): void {
     queryFn: async ({ signal }) => {
       const calls = await fetchCalls();
       if (!signal.aborted) {
-        reportFailedSave(refresh(calls));
+        refresh(calls).catch(() => showToast('Your trip’s warnings could not be updated.'));
       }
       return null;
     },

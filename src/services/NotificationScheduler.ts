@@ -8,6 +8,8 @@ export interface NotificationScheduler {
   /** Removes it, whether it is pending or already showing. */
   cancel(id: string): Promise<void>;
   requestPermission(): Promise<Permission>;
+  /** The same answer, without ever asking the rider. */
+  checkPermission(): Promise<Permission>;
   /** False on Android until the rider allows "Alarms & reminders". Nothing fires without it. */
   canFireOnTime(): Promise<boolean>;
   openAlarmSettings(): Promise<void>;

@@ -1,44 +1,41 @@
 import { TaskQueue } from '../lib/TaskQueue';
 import type { Services } from '../services';
-import { range } from '../transit/collections';
+import type { Permission } from '../services/Permission';
+import { reschedule, type ScheduledWarnings } from '../transit/following/reschedule';
 import { rideNews } from '../transit/following/rideNews';
-import { isFinished, type FollowedTrip } from '../transit/following/trip';
-import { warningId, warningsFor, type Warning } from '../transit/following/warnings';
+import { isFinished, type ActiveTrip, type FollowedTrip } from '../transit/following/trip';
+import { WARNING_IDS, warningsFor } from '../transit/following/warnings';
 import type { LiveCall } from '../transit/live/types';
-import { MAX_RIDES } from '../transit/planner/limits';
 import type { Watchable } from './Observable';
 import type { StoredRecord } from './StoredRecord';
 
-export type FollowOutcome = 'following' | 'notificationsDenied' | 'alarmsDenied';
+/** Why the phone would not deliver a warning. */
+type Refusal = 'notificationsDenied' | 'alarmsDenied';
 
 /** The one followed trip, and its warnings. A trip is stored only while it is active. */
 export class TripFollower {
-  readonly trip: Watchable<FollowedTrip | null>;
+  readonly trip: Watchable<ActiveTrip | null>;
   private readonly queue = new TaskQueue();
   /** Android wipes an app's alarms when it is force-stopped, so each run sets them again. */
   private hasSetWarnings = false;
 
   constructor(
     private readonly services: Pick<Services, 'notifications' | 'clock'>,
-    private readonly record: StoredRecord<FollowedTrip | null>,
+    private readonly record: StoredRecord<ActiveTrip | null>,
   ) {
     this.trip = record;
   }
 
   /** Takes the place of any trip that was being followed. */
-  async follow(trip: FollowedTrip): Promise<FollowOutcome> {
-    const { notifications } = this.services;
-    if ((await notifications.requestPermission()) === 'denied') {
-      return 'notificationsDenied';
-    }
-    if (!(await notifications.canFireOnTime())) {
-      return 'alarmsDenied';
+  async follow(trip: FollowedTrip): Promise<'following' | Refusal> {
+    const refusal = await this.findRefusal(await this.services.notifications.requestPermission());
+    if (refusal) {
+      return refusal;
     }
     await this.queue.run(async () => {
       await this.forget();
       try {
-        await this.schedule(warningsFor(trip), []);
-        await this.record.update(() => trip);
+        await this.save(trip, {});
       } catch (error) {
         await this.cancelWarnings();
         throw error;
@@ -52,7 +49,7 @@ export class TripFollower {
   }
 
   /** Moves the warnings to the live times, and lets go of a trip that is over or cannot warn. */
-  refresh(calls: readonly LiveCall[]): Promise<'following' | 'finished' | 'alarmsDenied'> {
+  refresh(calls: readonly LiveCall[]): Promise<'following' | 'finished' | Refusal> {
     const { notifications, clock } = this.services;
     return this.queue.run(async () => {
       const before = this.record.get();
@@ -65,33 +62,38 @@ export class TripFollower {
         await this.forget();
         return 'finished';
       }
-      if (!(await notifications.canFireOnTime())) {
+      const refusal = await this.findRefusal(await notifications.checkPermission());
+      if (refusal) {
         await this.forget();
-        return 'alarmsDenied';
+        return refusal;
       }
       if (!this.hasSetWarnings || JSON.stringify(trip.news) !== JSON.stringify(before.news)) {
-        await this.schedule(warningsFor(trip), warningsFor(before));
-        await this.record.update(() => trip);
+        await this.save(trip, before.scheduled);
       }
       return 'following';
     });
   }
 
-  private async schedule(warnings: Warning[], previous: Warning[]): Promise<void> {
+  /** Sets the trip's warnings in place of those that are set, and stores it with them. */
+  private async save(trip: FollowedTrip, before: ScheduledWarnings): Promise<void> {
     const { notifications, clock } = this.services;
     const now = clock.now();
-    for (const { id } of previous.filter(old => !warnings.some(warning => warning.id === old.id))) {
+    const { toSet, toCancel, scheduled } = reschedule(warningsFor(trip, now), before, now);
+    for (const id of toCancel) {
       await notifications.cancel(id);
     }
-    for (const { id, fireAt, arriveAt, title, body } of warnings) {
-      const hasFired = previous.some(old => old.id === id && old.fireAt <= now);
-      if (fireAt > now || (arriveAt > now && !hasFired)) {
-        await notifications.schedule(id, fireAt, title, body);
-      } else if (!hasFired) {
-        await notifications.cancel(id);
-      }
+    for (const { id, fireAt, title, body } of toSet) {
+      await notifications.schedule(id, fireAt, title, body);
     }
     this.hasSetWarnings = true;
+    await this.record.update(() => ({ ...trip, scheduled }));
+  }
+
+  private async findRefusal(permission: Permission): Promise<Refusal | null> {
+    if (permission === 'denied') {
+      return 'notificationsDenied';
+    }
+    return (await this.services.notifications.canFireOnTime()) ? null : 'alarmsDenied';
   }
 
   private async forget(): Promise<void> {
@@ -101,8 +103,6 @@ export class TripFollower {
 
   /** By every possible id, so that none outlives a record that was lost or damaged. */
   private async cancelWarnings(): Promise<void> {
-    await Promise.all(
-      range(MAX_RIDES).map(ride => this.services.notifications.cancel(warningId(ride))),
-    );
+    await Promise.all(WARNING_IDS.map(id => this.services.notifications.cancel(id)));
   }
 }

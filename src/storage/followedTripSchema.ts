@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { FollowedTrip } from '../transit/following/trip';
+import type { ActiveTrip } from '../transit/following/trip';
 import { MODES } from '../transit/modes';
 import { TRIP_LABELS } from '../transit/planner/types';
 import { placeFields } from './recordSchemas';
@@ -45,7 +45,7 @@ const ride = v.object({
   intermediateStops: v.array(v.object({ ...stopFields, arrive: v.number() })),
 });
 
-export const followedTripSchema: v.GenericSchema<FollowedTrip> = v.object({
+export const followedTripSchema: v.GenericSchema<ActiveTrip> = v.object({
   regionId: v.string(),
   destination: v.object({
     ...placeFields,
@@ -62,4 +62,5 @@ export const followedTripSchema: v.GenericSchema<FollowedTrip> = v.object({
     legs: v.pipe(v.array(v.variant('kind', [walk, ride])), v.nonEmpty()),
   }),
   news: v.array(v.object({ ...timeFields, isCanceled: v.boolean() })),
+  scheduled: v.record(v.string(), v.number()),
 });

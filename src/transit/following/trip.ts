@@ -3,6 +3,7 @@ import type { Mode } from '../modes';
 import { ridesOf } from '../planner/followUps';
 import type { Itinerary, TripEnd } from '../planner/types';
 import { MINUTE, type Instant } from '../time/units';
+import type { ScheduledWarnings } from './reschedule';
 import type { RideNews } from './rideNews';
 
 const FINISH_AFTER_SECONDS = 10 * MINUTE;
@@ -18,6 +19,10 @@ export interface ChosenTrip {
 export interface FollowedTrip extends ChosenTrip {
   /** The latest word on each ride. */
   news: RideNews[];
+}
+
+export interface ActiveTrip extends FollowedTrip {
+  scheduled: ScheduledWarnings;
 }
 
 export function expectedArrival({ itinerary, news }: FollowedTrip): Instant {

@@ -1,47 +1,60 @@
+import { range } from '../collections';
 import { ridesOf } from '../planner/followUps';
+import { MAX_RIDES } from '../planner/limits';
 import type { RideLeg } from '../planner/types';
 import { MINUTE, type Instant } from '../time/units';
 import { lineTowards } from '../timetable/lineName';
-import type { RideNews } from './rideNews';
+import type { Warning } from './reschedule';
+import { findProblem, type TripProblem } from './rideNews';
 import type { FollowedTrip } from './trip';
 
 const WARNING_SECONDS = 2 * MINUTE;
 
-export interface Warning {
-  id: string;
-  fireAt: Instant;
-  /** After this the warning is of no use. */
-  arriveAt: Instant;
-  title: string;
-  body: string;
-}
+const CANCELLATION_ID = 'cancellation';
+const idOfRide = (index: number): string => `ride-${index}`;
 
-export function warningId(rideIndex: number): string {
-  return `ride-${rideIndex}`;
-}
+export const WARNING_IDS = [CANCELLATION_ID, ...range(MAX_RIDES).map(idOfRide)];
 
-/** One before the end of each ride, up to the first that is canceled. */
-export function warningsFor(trip: FollowedTrip): Warning[] {
+/** One before the end of each ride up to the first that is canceled, and one now for that. */
+export function warningsFor(trip: FollowedTrip, now: Instant): Warning[] {
   const rides = ridesOf(trip.itinerary);
-  const firstCanceled = trip.news.findIndex(news => news.isCanceled);
-  return rides.slice(0, firstCanceled < 0 ? undefined : firstCanceled).map((ride, index) => {
+  const problem = findProblem(trip.itinerary, trip.news, now);
+
+  const warnings = rides.map((ride, index) => {
     const { depart, arrive } = trip.news[index] ?? ride;
     const next = rides[index + 1];
+    const usualBody = next ? changeText(ride, next) : endText(trip);
     return {
-      id: warningId(index),
+      id: idOfRide(index),
       // On a very short ride, the warning waits until the rider is on board.
       fireAt: Math.max(arrive - WARNING_SECONDS, depart),
       arriveAt: arrive,
       title: `${next ? 'Change' : 'Get off'} at ${ride.to.name}`,
-      body: next ? changeText(ride, next, trip.news[index + 1]) : endText(trip),
+      body: problem && problem.ride === next ? problemBody(problem) : usualBody,
     };
   });
+  if (problem?.kind !== 'canceled') {
+    return warnings;
+  }
+  return [
+    {
+      id: CANCELLATION_ID,
+      fireAt: now,
+      arriveAt: Infinity,
+      title: 'Your trip has changed',
+      body: problemBody(problem),
+    },
+    ...warnings.slice(0, rides.indexOf(problem.ride)),
+  ];
 }
 
-function changeText(ride: RideLeg, next: RideLeg, nextNews: RideNews | undefined): string {
-  if (nextNews?.isCanceled) {
-    return `The ${lineTowards(next)} is canceled. Open the app to plan again.`;
-  }
+function problemBody({ kind, ride }: TripProblem): string {
+  const line = lineTowards(ride);
+  const what = kind === 'canceled' ? `The ${line} is canceled` : `You may miss the ${line}`;
+  return `${what}. Open the app to plan again.`;
+}
+
+function changeText(ride: RideLeg, next: RideLeg): string {
   const where = [
     next.from.name !== ride.to.name && next.from.name,
     next.from.platform && `platform ${next.from.platform}`,
