@@ -8,6 +8,7 @@ import { Screen } from './components/Screen';
 import { Toasts } from './components/Toasts';
 import { ServicesContext, useServices } from './context/ServicesContext';
 import { StoresContext } from './context/StoresContext';
+import { useHasBeenInFront } from './hooks/useHasBeenInFront';
 import { usePackageUpdates } from './hooks/usePackageUpdates';
 import { usePhoneEvents } from './hooks/usePhoneEvents';
 import { createQueryClient } from './lib/queryClient';
@@ -47,7 +48,8 @@ function WithStores(): ReactElement {
   });
   usePackageUpdates();
 
-  return stores ? (
+  // The screens ask for the rider's location and call operators, so they wait for the rider.
+  return useHasBeenInFront() && stores ? (
     <StoresContext value={stores}>
       <RegionGate />
     </StoresContext>

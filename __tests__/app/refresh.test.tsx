@@ -34,12 +34,18 @@ test.each([
   expect(http.requests).toHaveLength(2);
 });
 
-test('an app that the phone starts in the background does not poll', async () => {
+test('an app that the phone starts in the background calls no operator', async () => {
   AppState.currentState = 'background';
   const { http } = await launch();
-  http.requests.length = 0;
   await pass(100);
   expect(http.requests).toEqual([]);
+});
+
+test('it shows departures once the rider opens it', async () => {
+  AppState.currentState = 'background';
+  await launch();
+  await bringBack();
+  expect(departures()[0]).toMatch('Red to Junction');
 });
 
 test('pulling down fetches at once', async () => {

@@ -60,6 +60,7 @@ export async function launchFresh(city = town, { others = [], prepare, ...option
 /** Kills the app and opens it again, perhaps at a later time. */
 export async function restart(time = phone.now) {
   screen.unmount();
+  AppState.currentState = 'active';
   jumpTo(time);
   await open({});
 }
