@@ -65,18 +65,28 @@ test('deleting a city ends the trip that is followed there', async () => {
   expect(notifications.pending).toEqual([]);
 });
 
-test('the walking speed stops at 0.8 m/s, and holds for boards and trips alike', async () => {
-  await launch();
-  await openTab('Settings');
-  for (let taps = 0; taps < 6; taps++) {
-    await tap('Walk slower');
-  }
-  expect(text('0.8 m/s')).toBeOnTheScreen();
+describe('a walking speed turned all the way down', () => {
+  beforeEach(async () => {
+    await launch();
+    await openTab('Settings');
+    for (let taps = 0; taps < 6; taps++) {
+      await tap('Walk slower');
+    }
+  });
 
-  await restart();
-  expect(stations()[0]).toBe('Market, 3 minutes on foot');
-  await planTo('Harbour');
-  expect(options()[0]).toMatch('3 minutes on foot');
+  test('stops at 0.8 m/s', () => {
+    expect(text('0.8 m/s')).toBeOnTheScreen();
+  });
+
+  test('holds for boards after a restart', async () => {
+    await restart();
+    expect(stations()[0]).toBe('Market, 3 minutes on foot');
+  });
+
+  test('holds for trips', async () => {
+    await planTo('Harbour');
+    expect(options()[0]).toMatch('3 minutes on foot');
+  });
 });
 
 describe('Clear all local data', () => {

@@ -35,6 +35,15 @@ test.each([
   },
 );
 
+test('a download that failed on mobile data is not started again at each reconnection', async () => {
+  const { files } = await launchBeforeUpdate(nextWeek, { connection: 'metered' });
+  const download = jest.spyOn(files, 'download').mockRejectedValue(new Error('No signal'));
+  await restart(morningOf('2027-02-07'));
+  await setConnection('offline');
+  await setConnection('metered');
+  expect(download).toHaveBeenCalledTimes(1);
+});
+
 test('an app that is never closed updates on a return, and keeps one file', async () => {
   const { disk } = await launchBeforeUpdate();
   await sendToBackground();

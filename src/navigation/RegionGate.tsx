@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Screen } from '../components/Screen';
 import { PlanProvider } from '../context/PlanContext';
 import { RegionContext } from '../context/RegionContext';
@@ -11,20 +11,26 @@ import { useWarmUp } from '../hooks/useWarmUp';
 import { useWatched } from '../hooks/useWatched';
 import { FirstRun, UnreadablePackage } from '../screens/onboarding';
 import type { InstalledPackage } from '../storage/recordSchemas';
+import { packageInUse } from '../storage/stores';
 import { RootNavigator } from './RootNavigator';
 
 /** Onboarding until there is a region on the phone, and then the app on that region. */
 export function RegionGate(): ReactElement {
   const installed = useWatched(useStores().packages.installed);
   const [selectedId] = useSetting('selectedRegionId');
-  const selected = installed.find(({ id }) => id === selectedId) ?? installed[0];
-  return selected ? <InRegion installed={selected} /> : <FirstRun />;
+  const selected = packageInUse(installed, selectedId);
+  const [attempt, setAttempt] = useState(0);
+  return selected ? (
+    <InRegion key={attempt} installed={selected} onRetry={() => setAttempt(attempt + 1)} />
+  ) : (
+    <FirstRun />
+  );
 }
 
-function InRegion({ installed }: { installed: InstalledPackage }): ReactElement {
-  const opening = useOpenRegion(installed);
+function InRegion(props: { installed: InstalledPackage; onRetry: () => void }): ReactElement {
+  const opening = useOpenRegion(props.installed);
   if (opening.status !== 'open') {
-    return opening.status === 'opening' ? <Screen /> : <UnreadablePackage installed={installed} />;
+    return opening.status === 'opening' ? <Screen /> : <UnreadablePackage {...props} />;
   }
   return (
     <RegionContext value={opening.value}>

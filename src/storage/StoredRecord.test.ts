@@ -22,6 +22,10 @@ test.each([null, '', '{"formatVersion":1,"value":[1,', '[1]', '{"formatVersion":
   },
 );
 
+test('a record from a newer version is refused, not emptied', async () => {
+  await expect(storageWith('{"formatVersion":2,"value":{}}').load()).rejects.toThrow('newer');
+});
+
 test('a record is written with its format version', async () => {
   const { keyValues, load } = storageWith(null);
   await (await load()).update(adding(1));

@@ -17,7 +17,7 @@ export interface StoredRecord<T> extends Watchable<T> {
   update(change: (current: T) => T): Promise<void>;
 }
 
-/** The schema has a fallback for whatever is missing or damaged, so that loading always succeeds. */
+/** The schema has a fallback for whatever is missing or damaged. */
 export async function loadRecord<T>(
   keyValues: KeyValueStore,
   name: string,
@@ -25,6 +25,10 @@ export async function loadRecord<T>(
 ): Promise<StoredRecord<T>> {
   const key = `whistlestop.${name}`;
   const envelope = v.safeParse(envelopeSchema, await keyValues.get(key));
+  if (envelope.success && envelope.output.formatVersion > RECORD_FORMAT_VERSION) {
+    // Reading on would drop what this version does not understand, and then save over it.
+    throw new Error(`${key} was stored by a newer version of the app`);
+  }
   let saved = v.parse(schema, envelope.success ? envelope.output.value : undefined);
   const shown = new Observable(saved);
   const writes = new TaskQueue();

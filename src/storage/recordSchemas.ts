@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import { catalogEntrySchema } from '../api/catalog';
+import { MODE_FILTERS } from '../transit/modes';
 import type { HeldAlerts } from '../transit/saved/heldAlerts';
 import type { FollowedLine } from '../transit/saved/lines';
 import type { PinnedStop } from '../transit/saved/pins';
-import { MODE_FILTERS } from '../transit/modes';
 import { DEFAULT_WALK_SPEED_MPS, MAX_WALK_SPEED_MPS, MIN_WALK_SPEED_MPS } from '../transit/walking';
 
 const settingsFields = v.object({

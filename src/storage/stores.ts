@@ -11,6 +11,7 @@ import {
   installedPackageSchema,
   pinSchema,
   settingsSchema,
+  type InstalledPackage,
   type Settings,
 } from './recordSchemas';
 import { listOf, loadRecord, type StoredRecord } from './StoredRecord';
@@ -38,6 +39,25 @@ export async function openStores(services: Services): Promise<Stores> {
   return stores;
 }
 
+export function packageInUse(
+  installed: readonly InstalledPackage[],
+  selectedRegionId: string | null,
+): InstalledPackage | undefined {
+  return installed.find(({ id }) => id === selectedRegionId) ?? installed[0];
+}
+
+/** Pins and followed lines stay, for when the region is downloaded again. */
+export async function removeRegion(
+  { follower, packages, alerts }: Stores,
+  regionId: string,
+): Promise<void> {
+  if (follower.trip.get()?.regionId === regionId) {
+    await follower.stop();
+  }
+  await packages.remove(regionId);
+  await alerts.update(all => all.filter(held => held.regionId !== regionId));
+}
+
 export async function clearStores(stores: Stores, { keyValues }: Services): Promise<void> {
   await stores.follower.stop();
   await Promise.all([
@@ -52,11 +72,13 @@ export async function clearStores(stores: Stores, { keyValues }: Services): Prom
 
 async function loadStores(services: Services): Promise<Stores> {
   const { keyValues } = services;
+  // Alerts can be fetched again, so failing to read them must not keep the rider out.
+  const asCache = { ...keyValues, get: (key: string) => keyValues.get(key).catch(() => null) };
   const [settings, pins, followedLines, alerts, packages, trip] = await Promise.all([
     loadRecord(keyValues, 'settings', settingsSchema),
     loadRecord(keyValues, 'pins', listOf(pinSchema)),
     loadRecord(keyValues, 'followedLines', listOf(followedLineSchema)),
-    loadRecord(keyValues, 'alerts', listOf(heldAlertsSchema)),
+    loadRecord(asCache, 'alerts', listOf(heldAlertsSchema)),
     loadRecord(keyValues, 'packages', listOf(installedPackageSchema)),
     loadRecord(keyValues, 'followedTrip', v.fallback(v.nullable(followedTripSchema), null)),
   ]);

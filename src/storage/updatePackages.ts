@@ -3,7 +3,7 @@ import type { Services } from '../services';
 import type { Connection } from '../services/Connectivity';
 import { DAY, parseInstant, type Instant } from '../transit/time/units';
 import type { InstalledPackage } from './recordSchemas';
-import { openStores } from './stores';
+import { openStores, packageInUse } from './stores';
 
 const UPDATE_AFTER_DAYS = 7;
 
@@ -13,13 +13,18 @@ const LAST_RESORT_DAYS = 1;
 /** The weekly update. Phones often skip background work, so it also runs whenever the app opens. */
 export async function updatePackages(services: Services): Promise<void> {
   const { clock, connectivity, http, config } = services;
-  const { packages } = await openStores(services);
+  const { packages, settings } = await openStores(services);
   await packages.removeStrayFiles();
 
   const connection = await connectivity.current();
+  const inUse = packageInUse(packages.installed.get(), settings.get().selectedRegionId);
+  // Underground the signal comes and goes, and each return would start the download anew.
+  const deservesMobileData = (installed: InstalledPackage): boolean =>
+    installed === inUse && packages.downloads.get()[installed.id]?.status !== 'failed';
   const due = packages.installed
     .get()
-    .filter(installed => isDue(installed, connection, clock.now()));
+    .filter(installed => isDue(installed, connection, clock.now()))
+    .filter(installed => connection === 'unmetered' || deservesMobileData(installed));
   if (due.length === 0) {
     return;
   }

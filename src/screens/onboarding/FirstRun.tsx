@@ -8,6 +8,7 @@ import { Welcome } from './Welcome';
 
 export function FirstRun(): ReactElement {
   const [hasSeenWelcome, setHasSeenWelcome] = useSetting('hasSeenWelcome');
+  const [, select] = useSetting('selectedRegionId');
 
   // These two steps have no navigator, so Android's back button would close the app from the second.
   useEffect(() => {
@@ -29,7 +30,7 @@ export function FirstRun(): ReactElement {
       header={
         <Heading title="Pick your city" caption="One download, then it works with no signal" />
       }>
-      <RegionList />
+      <RegionList onChosen={select} />
     </Screen>
   );
 }

@@ -5,9 +5,15 @@ import { Screen, ScreenScroll } from '../../components/Screen';
 import { useStores } from '../../context/StoresContext';
 import { reportFailedSave } from '../../lib/toast';
 import type { InstalledPackage } from '../../storage/recordSchemas';
+import { removeRegion } from '../../storage/stores';
 
-export function UnreadablePackage({ installed }: { installed: InstalledPackage }): ReactElement {
-  const { packages } = useStores();
+export interface UnreadablePackageProps {
+  installed: InstalledPackage;
+  onRetry: () => void;
+}
+
+export function UnreadablePackage({ installed, onRetry }: UnreadablePackageProps): ReactElement {
+  const stores = useStores();
   return (
     <Screen>
       <ScreenScroll>
@@ -15,10 +21,12 @@ export function UnreadablePackage({ installed }: { installed: InstalledPackage }
           icon="database-alert-outline"
           tone="danger"
           title={`The ${installed.name} timetable cannot be opened`}
-          body="Remove it and download it again. Your pins and followed lines are kept.">
+          body="If this keeps happening, remove it and download it again. Your pins and followed lines are kept.">
+          <Button label="Try again" onPress={onRetry} />
           <Button
             label="Remove it"
-            onPress={() => reportFailedSave(packages.remove(installed.id))}
+            look="card"
+            onPress={() => reportFailedSave(removeRegion(stores, installed.id))}
           />
         </Message>
       </ScreenScroll>

@@ -23,8 +23,8 @@ export function Welcome({ onDone }: { onDone: () => void }): ReactElement {
           how long the walk is.
         </AppText>
         <AppText color="secondary">
-          Where you are and where you are going stay on this phone. There is no account, and trips
-          are planned with no signal.
+          Your position and the trips that you plan stay on this phone. There is no account, and
+          trips are planned with no signal.
         </AppText>
       </ScreenScroll>
       <ScreenFooter>

@@ -11,7 +11,6 @@ import { Waiting } from '../../components/Waiting';
 import { useStores } from '../../context/StoresContext';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useLocation } from '../../hooks/useLocation';
-import { useSetting } from '../../hooks/useSetting';
 import { useWatched } from '../../hooks/useWatched';
 import { facts, sizeText } from '../../lib/wording';
 import { uniqueBy } from '../../transit/collections';
@@ -19,7 +18,8 @@ import { coversPosition } from '../../transit/departures/nearby';
 
 export interface RegionListProps {
   currentId?: string;
-  onChosen?: () => void;
+  /** Called once the region is on the phone, which can be long after the tap. */
+  onChosen: (regionId: string) => void;
 }
 
 /** The file host's regions and the downloaded ones. Choosing one downloads it first if need be. */
@@ -28,7 +28,6 @@ export function RegionList({ currentId, onChosen }: RegionListProps): ReactEleme
   const installed = useWatched(packages.installed);
   const catalog = useCatalog();
   const { position } = useLocation(true);
-  const [, select] = useSetting('selectedRegionId');
 
   const isDownloaded = ({ id }: CatalogEntry): boolean => installed.some(other => other.id === id);
   const isHere = ({ bounds }: CatalogEntry): boolean =>
@@ -39,8 +38,7 @@ export function RegionList({ currentId, onChosen }: RegionListProps): ReactEleme
 
   const choose = async (entry: CatalogEntry): Promise<void> => {
     if (isDownloaded(entry) || (await packages.download(entry))) {
-      select(entry.id);
-      onChosen?.();
+      onChosen(entry.id);
     }
   };
 

@@ -14,25 +14,19 @@ import { useWatched } from '../../hooks/useWatched';
 import { reportFailedSave } from '../../lib/toast';
 import { facts, sizeText } from '../../lib/wording';
 import type { InstalledPackage } from '../../storage/recordSchemas';
+import { removeRegion } from '../../storage/stores';
 import { dateText } from '../../transit/time/format';
 import { parseDay } from '../../transit/time/units';
 
 export function DownloadedRegion({ installed }: { installed: InstalledPackage }): ReactElement {
   const { id, name, packageSizeBytes, packageVersion } = installed;
-  const { packages, follower } = useStores();
+  const stores = useStores();
   const isInUse = useRegion().region.id === id;
   const [, select] = useSetting('selectedRegionId');
   const { update, isUpdating } = useUpdateRegion(id);
-  const isBusy = useWatched(packages.downloads)[id]?.status === 'running' || isUpdating;
+  const isBusy = useWatched(stores.packages.downloads)[id]?.status === 'running' || isUpdating;
   const [isConfirming, setIsConfirming] = useState(false);
   const lastDay = parseDay(installed.lastDay);
-
-  const remove = async (): Promise<void> => {
-    if (follower.trip.get()?.regionId === id) {
-      await follower.stop();
-    }
-    await packages.remove(id);
-  };
 
   const small = { size: 'small', style: styles.button } as const;
   return (
@@ -72,7 +66,7 @@ export function DownloadedRegion({ installed }: { installed: InstalledPackage })
           title={`Delete ${name}?`}
           body="You will need a connection to get it back, and a trip that you follow there will end. Its pins and followed lines are kept."
           confirmLabel="Delete"
-          onConfirm={() => reportFailedSave(remove())}
+          onConfirm={() => reportFailedSave(removeRegion(stores, id))}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -26,8 +26,7 @@ export function SettingsScreen(): ReactElement {
   const credits = unique([...installed.flatMap(region => region.credits), APP_CREDIT]);
 
   return (
-    <Screen
-      header={<Heading title="Settings" caption="No account. Everything stays on this phone" />}>
+    <Screen header={<Heading title="Settings" caption="No account. Kept on this phone only" />}>
       <ScreenScroll>
         <GroupLabel
           label="Downloaded cities"
