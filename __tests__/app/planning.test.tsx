@@ -66,6 +66,13 @@ test.each([
   expect(options()[0]).toMatch(trip);
 });
 
+test('Earlier does not pass itself off as a deadline', async () => {
+  await launch();
+  await planTo('Harbour');
+  await tap('Earlier');
+  expect(text(/Earlier trips/)).toBeOnTheScreen();
+});
+
 test('a trip to where the rider is says so', async () => {
   await launch();
   await planTo('Mill', { from: 'Mill' });

@@ -1,7 +1,8 @@
 import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import type { ChosenTrip } from '../transit/following/trip';
 import type { Mode } from '../transit/modes';
-import type { PlanRequest, TripEnd } from '../transit/planner/types';
+import type { SteppedRequest } from '../transit/planner/followUps';
+import type { TripEnd } from '../transit/planner/types';
 import type { Instant } from '../transit/time/units';
 import { useRegion } from './RegionContext';
 import { requiredContext } from './requiredContext';
@@ -14,7 +15,7 @@ export interface PlanState {
   when: { mode: 'now' } | { mode: 'departAt' | 'arriveBy'; time: Instant };
   modesOff: Mode[];
   /** What Results answers, with the modes that are on and the rider's walking speed. */
-  question: Omit<PlanRequest, 'modes' | 'walkSpeedMps'> | null;
+  question: Omit<SteppedRequest, 'modes' | 'walkSpeedMps'> | null;
   /** What Trip shows. */
   chosen: ChosenTrip | null;
 }

@@ -4,8 +4,8 @@ import { useRegion } from '../context/RegionContext';
 import { useServices } from '../context/ServicesContext';
 import { useStores } from '../context/StoresContext';
 import { minBy, unique } from '../transit/collections';
-import { alertsForRoutes, withFreshAlerts, type HeldAlerts } from '../transit/saved/heldAlerts';
 import type { ServiceAlert } from '../transit/live/types';
+import { alertsForRoutes, withFreshAlerts, type HeldAlerts } from '../transit/saved/heldAlerts';
 import { MINUTE, type Instant } from '../transit/time/units';
 import type { Route } from '../transit/timetable/types';
 import { useNow } from './useClock';
@@ -39,21 +39,15 @@ export function useAlerts(routes: readonly Route[]): Alerts {
   const { data, isLoading, refetch } = useQuery({
     queryKey: [key, 'alerts', routeIds],
     queryFn: async ({ signal }) => {
-      const { alerts, unansweredRouteIds, isWhole } = await liveFeed.getAlerts(routeIds);
-      const answered = routeIds.filter(id => !unansweredRouteIds.includes(id));
-      const unheard = isWhole ? [] : stored().alerts.filter(alert => alert.routeIds.length === 0);
-      const held: HeldAlerts = {
-        regionId: region.id,
-        fetchedAt: isWhole && answered.length > 0 ? clock.now() : stored().fetchedAt,
-        alerts: withFreshAlerts(stored().alerts, [...alerts, ...unheard], answered, clock.now()),
-      };
+      const heard = await liveFeed.getAlerts(routeIds);
+      const held = withFreshAlerts(stored(), heard, routeIds, clock.now());
       if (!signal.aborted) {
         // The alerts are shown even if they cannot be kept for later.
         store
           .update(all => [...all.filter(({ regionId }) => regionId !== region.id), held])
           .catch(() => undefined);
       }
-      return { held, isWhole };
+      return { held, isWhole: heard.isWhole };
     },
     enabled: useIsFocused() && region.alertsSupported && !isOffline,
     staleTime: 0,

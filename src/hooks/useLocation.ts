@@ -36,7 +36,11 @@ export function useLocation(isWanted: boolean): Location {
   const { data: reading, refetch } = useQuery({
     queryKey,
     queryFn: async () => {
-      client.setQueryData(queryKey, steadied(await locator.locate(RECENT_FIX)));
+      const recent = await locator.locate(RECENT_FIX);
+      // At launch it is too soon to say that there is no fix, but an old position must go at once.
+      if (recent.status !== 'noFix' || client.getQueryData(queryKey)) {
+        client.setQueryData(queryKey, steadied(recent));
+      }
       const fresh = await locator.locate(FRESH_FIX);
       // The app may have slept for hours while it waited, so the first answer cannot be reused.
       return steadied(fresh.status === 'noFix' ? await locator.locate(RECENT_FIX) : fresh);

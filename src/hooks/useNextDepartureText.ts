@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { useRegion } from '../context/RegionContext';
-import { useServices } from '../context/ServicesContext';
 import { nextDeparture } from '../transit/departures/board';
 import type { StationSchedule } from '../transit/departures/types';
 import type { ModeFilter } from '../transit/modes';
@@ -14,10 +13,9 @@ export function useNextDepartureText(
   filter: ModeFilter,
 ): string | null {
   const { timetable, zone } = useRegion();
-  const { clock } = useServices();
-  const today = useNow(15 * MINUTE);
+  const now = useNow(5 * MINUTE);
   return useMemo(() => {
-    const next = nextDeparture(timetable, schedules, filter, clock.now());
-    return next && `Next: ${timeInSentence(zone, next.scheduledAt, today)}`;
-  }, [timetable, zone, schedules, filter, clock, today]);
+    const next = nextDeparture(timetable, schedules, filter, now);
+    return next && `Next: ${timeInSentence(zone, next.scheduledAt, now)}`;
+  }, [timetable, zone, schedules, filter, now]);
 }

@@ -1,5 +1,5 @@
 import type { TripProblem } from '../transit/following/rideNews';
-import { ridesOf } from '../transit/planner/followUps';
+import { ridesOf, type SteppedRequest } from '../transit/planner/followUps';
 import type { Itinerary, PlanOutcome, PlanRequest, TripLabel } from '../transit/planner/types';
 import {
   clockTime,
@@ -45,10 +45,10 @@ export function otherDayNote(
 
 export function earlyNote(
   { arriveAt }: Itinerary,
-  { mode, time }: Pick<PlanRequest, 'mode' | 'time'>,
+  { mode, time, step }: Pick<SteppedRequest, 'mode' | 'time' | 'step'>,
 ): string | null {
   const minutes = minutesBetween(arriveAt, time);
-  return mode === 'arriveBy' && minutes >= NOTABLY_EARLY_MINUTES
+  return mode === 'arriveBy' && !step && minutes >= NOTABLY_EARLY_MINUTES
     ? `Arrives ${durationText(minutes)} early`
     : null;
 }

@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useModeFilter } from '../../hooks/useModeFilter';
 import { MODE_ICONS, MODE_NAMES } from '../../lib/lines';
-import { useRoom } from '../../theme';
 import { MODE_FILTERS } from '../../transit/modes';
 import { Chip } from '../Chip';
 import { SideScroller } from '../SideScroller';
 
+/** On the smallest phones the icons would push Bus out of sight. */
+const MIN_WIDTH_FOR_ICONS = 350;
+
 export function ModeChips(): ReactElement {
   const [chosen, choose] = useModeFilter();
-  // Without their icons, all four fit across a small phone.
-  const hasIcons = useRoom() === 'wide';
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   return (
     <SideScroller role="radiogroup" aria-label="Filter departures">
       {MODE_FILTERS.map(filter => (

@@ -12,7 +12,8 @@ export interface NoLocationProps {
 const REASONS = {
   denied:
     'Location is off, so Whistlestop cannot tell what is near you. Stops that you pin show here.',
-  noFix: 'Your phone has no position yet. That is usual underground.',
+  noFix:
+    'Your phone has no position yet. That is usual underground. Elsewhere, check that its location is switched on.',
 };
 
 export function NoLocation({ status, onLocate }: NoLocationProps): ReactElement {

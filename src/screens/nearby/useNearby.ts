@@ -18,6 +18,9 @@ import { MINUTE } from '../../transit/time/units';
 /** Each card keeps its own times up to date. This is only for which stations are listed. */
 const RELIST_SECONDS = 5 * MINUTE;
 
+/** Where operators are asked stop by stop, only the first few go live. Pins must not take them all. */
+const NEAREST_BEFORE_PINS = 3;
+
 const NO_PINS: PinnedStation[] = [];
 
 export interface Nearby {
@@ -38,7 +41,9 @@ export function useNearby(position: Position | null): Nearby {
   );
 
   const stopIds = useMemo(() => {
-    const shown = [...pinned.flatMap(({ schedule }) => schedule ?? []), ...(schedules ?? [])];
+    const near = schedules ?? [];
+    const pins = pinned.flatMap(({ schedule }) => schedule ?? []);
+    const shown = [...near.slice(0, NEAREST_BEFORE_PINS), ...pins, ...near];
     return unique(shown.flatMap(({ station }) => station.stops.map(stop => stop.id)));
   }, [pinned, schedules]);
   const live = useLiveCalls(stopIds, useIsFocused());

@@ -38,7 +38,11 @@ export function NoRoute({ cause, request }: NoRouteProps): ReactElement {
       {cause === 'tooLateToLeave' && (
         <Button
           label="Leave now instead"
-          onPress={() => change({ question: { ...request, mode: 'departAt', time: clock.now() } })}
+          onPress={() =>
+            change({
+              question: { ...request, step: undefined, mode: 'departAt', time: clock.now() },
+            })
+          }
         />
       )}
       <Button label="Change the plan" look="card" onPress={() => navigation.goBack()} />

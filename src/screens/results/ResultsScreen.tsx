@@ -16,6 +16,8 @@ import { MODES } from '../../transit/modes';
 import { timeInSentence } from '../../transit/time/format';
 import { TripOptions } from './TripOptions';
 
+const STEP_NAMES = { earlier: 'Earlier trips', later: 'Later trips' };
+
 export function ResultsScreen(): ReactElement {
   const { zone } = useRegion();
   const { clock } = useServices();
@@ -26,8 +28,8 @@ export function ResultsScreen(): ReactElement {
     return <Gone title="This plan was for another city" />;
   }
 
-  const { origin, destination, mode, time } = question;
-  const when = `${mode === 'arriveBy' ? 'Arrive by' : 'Depart at'} ${timeInSentence(zone, time, clock.now())}`;
+  const { origin, destination, mode, time, step } = question;
+  const asked = `${mode === 'arriveBy' ? 'Arrive by' : 'Depart at'} ${timeInSentence(zone, time, clock.now())}`;
   return (
     <LongTitleScreen
       header={
@@ -35,7 +37,7 @@ export function ResultsScreen(): ReactElement {
           <Heading
             variant="sheetTitle"
             title={destination.name}
-            caption={`From ${origin.name}\n${facts(when, zoneNote)}`}
+            caption={`From ${origin.name}\n${facts(step ? STEP_NAMES[step] : asked, zoneNote)}`}
             leading={<BackButton />}
           />
           <SideScroller>

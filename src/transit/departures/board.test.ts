@@ -121,6 +121,12 @@ test('a countdown runs to the live time where there is one', () => {
   ).toBe(4);
 });
 
+test('a canceled train that has emptied the board is not named as the next', async () => {
+  const trips = ['Red: A 08:20, B 08:30', 'Red: A 12:00, B 12:10'];
+  const { timetable, schedule } = await scheduleAt('A', { trips });
+  expect(nextDeparture(timetable, [schedule], 'all', at('08:00')).scheduledAt).toBe(at('12:00'));
+});
+
 test('after the last run, the next departure is the first of tomorrow', async () => {
   const { timetable, schedule } = await scheduleAt('A', { trips: ['Red: A 05:12, B 05:30'] });
   const next = nextDeparture(timetable, [schedule], 'all', at('22:00'));

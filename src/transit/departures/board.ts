@@ -57,7 +57,9 @@ export function nextDeparture(
     boardings: boardings.filter(({ route }) => passesFilter(route, filter)),
   }));
   const step = 2 * BOARD_MINUTES * MINUTE;
-  for (let from = now; from < now + LOOK_AHEAD_DAYS * DAY; from += step) {
+  // Whatever the timetable has before the board's end is not on it because it was canceled.
+  const boardEnd = now + BOARD_MINUTES * MINUTE;
+  for (let from = boardEnd; from < now + LOOK_AHEAD_DAYS * DAY; from += step) {
     const departures = filtered.flatMap(schedule =>
       scheduledDepartures(info.calendar, schedule, from, from + step),
     );

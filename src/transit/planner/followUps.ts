@@ -26,15 +26,26 @@ export function ifMissed(
   };
 }
 
+export interface SteppedRequest extends PlanRequest {
+  /** Set when the time comes from stepping, and so is not one that the rider asked for. */
+  step?: 'earlier' | 'later';
+}
+
 /** The trips that leave after the fastest one shown. */
-export function laterThan(request: PlanRequest, fastest: Itinerary): PlanRequest {
-  return { ...request, mode: 'departAt', time: startOfMinute(fastest.departAt) + MINUTE };
+export function laterThan(request: PlanRequest, fastest: Itinerary): SteppedRequest {
+  return {
+    ...request,
+    step: 'later',
+    mode: 'departAt',
+    time: startOfMinute(fastest.departAt) + MINUTE,
+  };
 }
 
 /** The trips that arrive before the fastest one shown, even if they have left. */
-export function earlierThan(request: PlanRequest, fastest: Itinerary): PlanRequest {
+export function earlierThan(request: PlanRequest, fastest: Itinerary): SteppedRequest {
   return {
     ...request,
+    step: 'earlier',
     mode: 'arriveBy',
     time: startOfMinute(fastest.arriveAt - 1),
     notBefore: undefined,

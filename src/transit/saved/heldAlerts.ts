@@ -10,20 +10,36 @@ export interface HeldAlerts {
   alerts: ServiceAlert[];
 }
 
+interface HeardAlerts {
+  alerts: readonly ServiceAlert[];
+  unansweredRouteIds: readonly string[];
+  /** Every operator that was asked has answered. */
+  isWhole: boolean;
+}
+
 /** Puts what was just heard about some routes in place of what was held about them. */
 export function withFreshAlerts(
-  held: readonly ServiceAlert[],
-  fresh: readonly ServiceAlert[],
-  answeredRouteIds: readonly string[],
+  held: HeldAlerts,
+  heard: HeardAlerts,
+  askedRouteIds: readonly string[],
   now: Instant,
-): ServiceAlert[] {
-  const stillHeld = held
-    .map(alert => ({
-      ...alert,
-      routeIds: alert.routeIds.filter(id => !answeredRouteIds.includes(id)),
-    }))
-    .filter(alert => alert.routeIds.length > 0 && !hasEnded(alert, now));
-  return Array.from(groupBy([...fresh, ...stillHeld], alert => alert.id).values(), versions => ({
+): HeldAlerts {
+  const answered = askedRouteIds.filter(id => !heard.unansweredRouteIds.includes(id));
+  const notReplaced = held.alerts.flatMap(alert => {
+    const routeIds = alert.routeIds.filter(id => !answered.includes(id));
+    const isReplaced = alert.routeIds.length === 0 ? heard.isWhole : routeIds.length === 0;
+    return isReplaced || hasEnded(alert, now) ? [] : { ...alert, routeIds };
+  });
+  return {
+    regionId: held.regionId,
+    fetchedAt: heard.isWhole && answered.length > 0 ? now : held.fetchedAt,
+    alerts: joinVersions([...heard.alerts, ...notReplaced]),
+  };
+}
+
+/** Each alert once, as first listed, for the routes of all its versions. */
+function joinVersions(alerts: readonly ServiceAlert[]): ServiceAlert[] {
+  return Array.from(groupBy(alerts, alert => alert.id).values(), versions => ({
     ...itemAt(versions, 0),
     routeIds: unique(versions.flatMap(alert => alert.routeIds)),
   }));
