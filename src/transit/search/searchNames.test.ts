@@ -111,9 +111,10 @@ describe('with a station, a place and a kerbside stop of one name', () => {
   });
 });
 
-test('the nearer of two namesakes comes first', async () => {
-  const [first] = await search(stopsNamed('Main St', 'Main St'), 'main', { near: metres(1900) });
-  expect(first.station.stops[0].id).toBe('x:S1');
+test('the nearest namesake comes first, even of more than are shown', async () => {
+  const network = stopsNamed(...Array(30).fill('Kirche'));
+  const [first] = await search(network, 'kirche', { near: metres(58_000) });
+  expect(first.station.stops[0].id).toBe('x:S29');
 });
 
 test.each(['', ' ', '%', `'; DROP TABLE stops; --`, '(.*'])(

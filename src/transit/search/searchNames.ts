@@ -10,6 +10,9 @@ import { searchWords } from './words';
 export const MAX_SEARCH_LENGTH = 120;
 const MAX_RESULTS = 25;
 
+/** Namesakes score alike, and only their rows say which is nearest, so more are read than shown. */
+const MAX_MATCHES = 120;
+
 /** Words that people add to a name that may not have them: "the Met", "Jamaica station". */
 const OPTIONAL_WORDS = ['the', 'and', 'at', 'of', 'station', 'stop'];
 
@@ -44,6 +47,7 @@ export async function searchNames(
         a.result.name.length - b.result.name.length ||
         distance(a.result) - distance(b.result),
     )
+    .slice(0, MAX_RESULTS)
     .map(({ result }) => result);
 }
 
@@ -56,13 +60,15 @@ function findMatches(index: SearchIndex, typed: string[], stationsOnly: boolean)
   const match = (forgiveTypos: boolean): Match[] =>
     readings
       .flatMap(words =>
-        matchEntries(index, words, { limit: MAX_RESULTS, forgiveTypos, stationsOnly }),
+        matchEntries(index, words, { limit: MAX_MATCHES, forgiveTypos, stationsOnly }),
       )
       .sort((a, b) => b.score - a.score);
 
   const asTyped = match(false);
   const matches = asTyped.length > 0 ? asTyped : match(true);
-  return uniqueBy(matches, ({ entry }) => entry).slice(0, MAX_RESULTS);
+  const distinct = uniqueBy(matches, ({ entry }) => entry);
+  const lowestShown = distinct[MAX_RESULTS - 1]?.score ?? -Infinity;
+  return distinct.filter(({ score }) => score >= lowestShown);
 }
 
 /** The words as typed, and the other ways that a name might space them. */
