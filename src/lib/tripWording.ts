@@ -1,5 +1,6 @@
 import type { TripProblem } from '../transit/following/rideNews';
-import { ridesOf, type SteppedRequest } from '../transit/planner/followUps';
+import type { SteppedRequest } from '../transit/planner/followUps';
+import { ridesOf } from '../transit/planner/ridesOf';
 import type { Itinerary, PlanOutcome, PlanRequest, TripLabel } from '../transit/planner/types';
 import {
   clockTime,

@@ -22,7 +22,7 @@ import {
 } from '../../lib/tripWording';
 import { counted, clauses } from '../../lib/wording';
 import { findProblem } from '../../transit/following/rideNews';
-import { ridesOf } from '../../transit/planner/followUps';
+import { ridesOf } from '../../transit/planner/ridesOf';
 import type { Itinerary, PlanRequest } from '../../transit/planner/types';
 import { clockTime, durationText, minutesBetween } from '../../transit/time/format';
 import { MINUTE } from '../../transit/time/units';

@@ -22,14 +22,14 @@ import { expectedAt } from '../../transit/departures/countdown';
 import {
   callsOfLiveTrip,
   callsOfRun,
-  type Ride,
+  type Vehicle,
   type RideReference,
 } from '../../transit/departures/ride';
 import { clockTime } from '../../transit/time/format';
 import { MINUTE } from '../../transit/time/units';
 
 export interface RideStopsProps {
-  ride: Ride;
+  ride: Vehicle;
   reference: RideReference;
 }
 

@@ -21,7 +21,7 @@ export function ProblemNotice({ problem, trip }: ProblemNoticeProps): ReactEleme
   const planAgain = (): void => {
     change({
       question: {
-        ...restartAfter(problem, clock.now()),
+        ...restartAfter(problem, trip.itinerary, clock.now()),
         destination: trip.destination,
         mode: 'departAt',
       },

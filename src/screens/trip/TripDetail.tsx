@@ -15,7 +15,7 @@ import { facts } from '../../lib/wording';
 import { useColors } from '../../theme';
 import { findProblem } from '../../transit/following/rideNews';
 import { expectedArrival, type ChosenTrip } from '../../transit/following/trip';
-import { ridesOf } from '../../transit/planner/followUps';
+import { ridesOf } from '../../transit/planner/ridesOf';
 import { durationText } from '../../transit/time/format';
 import { MINUTE } from '../../transit/time/units';
 import { ChangeCard } from './ChangeCard';

@@ -3,7 +3,7 @@ import type { MapMarker, MapScene } from '../../services/StreetMap';
 import { visibleOn, type Colors } from '../../theme';
 import { itemAt, lastOf } from '../../transit/collections';
 import { boundsOf, toPosition, widened } from '../../transit/geo';
-import { ridesOf } from '../../transit/planner/followUps';
+import { ridesOf } from '../../transit/planner/ridesOf';
 import type { Itinerary, RideLeg } from '../../transit/planner/types';
 
 const MARGIN_METRES = 50;

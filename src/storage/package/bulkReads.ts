@@ -4,7 +4,7 @@ import type { Position } from '../../transit/geo';
 import type { Pacer } from '../../transit/Pacer';
 import type { SearchIndex } from '../../transit/search/SearchIndex';
 import type { Timetable } from '../../transit/timetable/Timetable';
-import type { ChangeRule, Network, Pattern } from '../../transit/timetable/types';
+import type { ChangeRule, Footpaths, Network, Pattern } from '../../transit/timetable/types';
 import { unpackColumns } from './columnBytes';
 import { blobBytes } from './encodings';
 import { FOOTPATH_COLUMNS, SEARCH_COLUMNS } from './format';
@@ -26,12 +26,16 @@ export async function readNetwork(
   return {
     patterns,
     stopPositions: await readStopPositions(database, pacer),
-    footpaths: unpackColumns(FOOTPATH_COLUMNS, await readBlob(database, 'footpaths', pacer)),
+
     changeRules: await selectRows<ChangeRule>(
       database,
       'SELECT from_stop AS "from", to_stop AS "to", min_seconds AS minSeconds FROM change_rules',
     ),
   };
+}
+
+export async function readFootpaths(database: Database, pacer: Pacer): Promise<Footpaths> {
+  return unpackColumns(FOOTPATH_COLUMNS, await readBlob(database, 'footpaths', pacer));
 }
 
 export async function readSearchIndex(database: Database, pacer: Pacer): Promise<SearchIndex> {

@@ -106,7 +106,8 @@ describe("the planner's network", () => {
       trips: [`Red: ${ids.map(id => `${id} 08:00`).join(', ')}`],
       stops: Object.fromEntries(ids.map((id, north) => [id, [0, north]])),
     });
-    const { footpaths, stopPositions } = await timetable.readNetwork(new Pacer());
+    const { stopPositions } = await timetable.readNetwork(new Pacer());
+    const footpaths = await timetable.readFootpaths(new Pacer());
     const built = buildFootpaths(stopPositions, new Terrain([]));
     expect(Object.values(footpaths).map(String)).toEqual(Object.values(built).map(String));
   });

@@ -11,7 +11,7 @@ import type {
   TripName,
 } from '../../transit/timetable/types';
 import { Terrain } from '../../transit/walking';
-import { readNetwork, readSearchIndex } from './bulkReads';
+import { readFootpaths, readNetwork, readSearchIndex } from './bulkReads';
 import { decodeCourse, decodePatternColumns, decodeTripNames } from './encodings';
 import { PACKAGE_FORMAT_VERSION, TRIP_NAMES_PER_BLOCK } from './format';
 import { rowReader, selectRows } from './rows';
@@ -73,6 +73,7 @@ export async function openTimetable(database: Database): Promise<Timetable> {
       return numbers.map((number, at) => itemAt(itemAt(blocks, at), number % TRIP_NAMES_PER_BLOCK));
     },
     readNetwork: pacer => readNetwork(database, timetable, pacer),
+    readFootpaths: pacer => readFootpaths(database, pacer),
     readSearchIndex: pacer => readSearchIndex(database, pacer),
   };
   return timetable;

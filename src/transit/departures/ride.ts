@@ -19,7 +19,7 @@ export interface RideReference {
   liveTripId: string | null;
 }
 
-export interface Ride {
+export interface Vehicle {
   route: Route;
   run: Run | null;
   /** A run's stops by call. With no run, every stop that the line reaches from here. */
@@ -46,7 +46,7 @@ export function referenceTo({
   return { stopId: stop.id, scheduledAt, routeId: route.id, headsign, run, liveTripId };
 }
 
-export async function readRide(timetable: Timetable, reference: RideReference): Promise<Ride> {
+export async function readRide(timetable: Timetable, reference: RideReference): Promise<Vehicle> {
   const { routes } = timetable;
   if (reference.run) {
     const pattern = itemAt(await timetable.patterns([reference.run.pattern]), 0);

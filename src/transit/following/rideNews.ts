@@ -1,10 +1,11 @@
+import { itemAt } from '../collections';
 import { isInForce } from '../departures/mergeLive';
 import type { LiveCall } from '../live/types';
-import { ridesOf } from '../planner/followUps';
-import type { Itinerary, RideLeg } from '../planner/types';
+import { MIN_CHANGE_SECONDS } from '../planner/limits';
+import { ridesOf } from '../planner/ridesOf';
+import type { Itinerary, PlanRequest, RideLeg } from '../planner/types';
 import type { Instant } from '../time/units';
 import { arrivalAt, departureAt } from '../timetable/runs';
-import type { Place } from '../timetable/types';
 
 /** A ride's times as last heard. With no word, they are the timetable's. */
 export interface RideNews {
@@ -72,11 +73,18 @@ export function findProblem(
   return null;
 }
 
-/** Where and when to plan again from. The planner knows only the timetable, so it is after the lost ride. */
+/** Where and when to plan again from: the end of the last good ride, or else the trip's start. */
 export function restartAfter(
-  { ride, after }: TripProblem,
+  { kind, ride, after }: TripProblem,
+  itinerary: Itinerary,
   now: Instant,
-): { origin: Place; time: Instant } {
-  const { name, lat, lon } = after?.ride.to ?? ride.from;
-  return { origin: { name, lat, lon }, time: Math.max(now, after?.arrive ?? 0, ride.depart + 1) };
+): Pick<PlanRequest, 'origin' | 'time' | 'avoid'> {
+  const start = now > itinerary.departAt ? ride.from : itemAt(itinerary.legs, 0).from;
+  const { name, lat, lon } = after?.ride.to ?? start;
+  const readyAt = after ? after.arrive + MIN_CHANGE_SECONDS : itinerary.departAt;
+  return {
+    origin: { name, lat, lon },
+    time: Math.max(now, readyAt),
+    avoid: kind === 'canceled' ? ride : undefined,
+  };
 }

@@ -1,6 +1,6 @@
 import { lastOf } from '../collections';
 import type { Mode } from '../modes';
-import { ridesOf } from '../planner/followUps';
+import { ridesOf } from '../planner/ridesOf';
 import type { Itinerary, TripEnd } from '../planner/types';
 import { MINUTE, type Instant } from '../time/units';
 import type { ScheduledWarnings } from './reschedule';

@@ -1,6 +1,6 @@
 import { range } from '../collections';
-import { ridesOf } from '../planner/followUps';
 import { MAX_RIDES } from '../planner/limits';
+import { ridesOf } from '../planner/ridesOf';
 import type { RideLeg } from '../planner/types';
 import { MINUTE, type Instant } from '../time/units';
 import { lineTowards } from '../timetable/lineName';

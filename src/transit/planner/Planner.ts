@@ -25,8 +25,7 @@ export class Planner {
     signal?: CancelSignal,
   ): Promise<Planner> {
     const pacer = new Pacer(signal);
-    const network = await timetable.readNetwork(pacer);
-    const loaded = await LoadedNetwork.prepare(network, timetable.info.calendar, pacer);
+    const loaded = await LoadedNetwork.read(timetable, pacer);
     await loaded.viewsAround(now, walkSpeedMps, pacer);
     return new Planner(timetable, loaded);
   }

@@ -3,10 +3,6 @@ import type { Itinerary, PlanRequest, RideLeg } from './types';
 
 // Requests that follow from a plan's results.
 
-export function ridesOf(itinerary: Itinerary): RideLeg[] {
-  return itinerary.legs.filter(leg => leg.kind === 'ride');
-}
-
 /** From where a ride is boarded, just after it has gone. */
 export function ifMissed(
   { destination, modes, walkSpeedMps }: Pick<PlanRequest, 'destination' | 'modes' | 'walkSpeedMps'>,

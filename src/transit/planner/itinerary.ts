@@ -28,7 +28,10 @@ export async function buildItinerary(
   const walks = legs.filter(leg => leg.kind === 'walk');
   return {
     id: legs
-      .map(leg => `${leg.kind === 'ride' ? leg.tripId : 'walk'}@${leg.depart}-${leg.arrive}`)
+      .map(
+        leg =>
+          `${leg.kind === 'ride' ? leg.tripId : toPoint(leg.to).join()}@${leg.depart}-${leg.arrive}`,
+      )
       .join(' '),
     labels,
     departAt: legs[0]!.depart,

@@ -1,3 +1,4 @@
+import type { Instant } from '../time/units';
 import { localDay } from '../time/zone';
 import type { TimetableInfo } from '../timetable/types';
 import { HORIZON_SECONDS } from './limits';
@@ -5,18 +6,19 @@ import { findJourneys } from './raptor/findJourneys';
 import { inRealTime, type Query } from './raptor/query';
 import type { NoRouteCause, PlanRequest } from './types';
 
-/** A cause is named only if it is real: modes are blamed only if there is a trip with all of them. */
+/** Why nothing was found, where that is known. Modes are blamed only if there is a trip with all of them. */
 export async function findNoRouteCause(
   request: PlanRequest,
   query: Query,
   { zone, firstDay, lastDay }: TimetableInfo,
 ): Promise<NoRouteCause | null> {
-  const day = localDay(zone, request.time);
+  const isCovered = (instant: Instant): boolean =>
+    localDay(zone, instant) >= firstDay && localDay(zone, instant) <= lastDay;
   const { firstWalks, lastWalks } = inRealTime(query);
   const worksWith = async (change: Partial<Query>): Promise<boolean> =>
     (await findJourneys({ ...query, ...change, windowSeconds: 0, fastestOnly: true })).length > 0;
 
-  if (day < firstDay || day > lastDay) {
+  if (!isCovered(request.time)) {
     return 'outsideTimetable';
   }
   if (firstWalks.length === 0) {
@@ -29,7 +31,9 @@ export async function findNoRouteCause(
     return 'modesSwitchedOff';
   }
   const isCutShort = query.horizonSeconds < HORIZON_SECONDS;
-  return isCutShort && (await worksWith({ horizonSeconds: HORIZON_SECONDS }))
-    ? 'tooLateToLeave'
-    : null;
+  if (isCutShort && (await worksWith({ horizonSeconds: HORIZON_SECONDS }))) {
+    return 'tooLateToLeave';
+  }
+  const horizon = request.time + (query.isMirrored ? -query.horizonSeconds : query.horizonSeconds);
+  return isCovered(horizon) ? null : 'outsideTimetable';
 }

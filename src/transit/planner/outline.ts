@@ -2,9 +2,9 @@ import { lastOf } from '../collections';
 import { runsStarting, type Run } from '../timetable/runs';
 import type { Timetable } from '../timetable/Timetable';
 import type { Pattern } from '../timetable/types';
-import { mirrorCall } from './network/mirror';
-import { inRealTime, type Journey, type Query, type Ride, type View } from './raptor/query';
-import { alightingStop, boardingStop, changeSeconds, trimWaits } from './trimWaits';
+import { inRealTime, type Journey, type Query } from './raptor/query';
+import { alightingStop, boardingStop, changeSeconds, mirrorRide } from './raptor/rides';
+import { trimWaits } from './trimWaits';
 
 /** A ride in real time, on a run of the timetable. */
 export interface TimedRide {
@@ -33,7 +33,7 @@ export function outlineOf(
     return { rides: [], firstWalkSeconds: journey.seconds, lastWalkSeconds: 0 };
   }
   const { ahead: view, firstWalks, lastWalks } = inRealTime(query);
-  const trimmed = trimWaits(query, journey.rides, line => routes[patterns[line]!.route]!.id);
+  const trimmed = trimWaits(query, journey.rides, pattern => routes[patterns[pattern]!.route]!.id);
   const rides = query.isMirrored ? trimmed.map(ride => mirrorRide(ride, view)).reverse() : trimmed;
 
   const firstStop = boardingStop(view, rides[0]!);
@@ -42,22 +42,13 @@ export function outlineOf(
     firstWalkSeconds: firstWalks.find(({ stop }) => stop === firstStop)!.seconds,
     lastWalkSeconds: lastWalks.find(({ stop }) => stop === lastStop)!.seconds,
     rides: rides.map((ride, at) => {
-      const start = view.runs[ride.line]!.starts[ride.run]!;
+      const start = view.runs[ride.pattern]!.starts[ride.run]!;
       return {
-        run: runsStarting(info.calendar, patterns[ride.line]!, start, start)[0]!,
+        run: runsStarting(info.calendar, patterns[ride.pattern]!, start, start)[0]!,
         boardCall: ride.boardCall,
         alightCall: ride.alightCall,
         changeSeconds: at === 0 ? 0 : changeSeconds(view, rides[at - 1]!, ride),
       };
     }),
-  };
-}
-
-function mirrorRide({ line, run, boardCall, alightCall }: Ride, { map, runs }: View): Ride {
-  return {
-    line,
-    run: runs[line]!.starts.length - 1 - run,
-    boardCall: mirrorCall(alightCall, map.lines[line]!),
-    alightCall: mirrorCall(boardCall, map.lines[line]!),
   };
 }

@@ -7,16 +7,21 @@ import { DEFAULT_WINDOW_MINUTES, HORIZON_SECONDS } from './limits';
 import type { LoadedNetwork } from './network/LoadedNetwork';
 import { mirrorQuery, type Query } from './raptor/query';
 import type { PlanRequest } from './types';
+import { withoutRide } from './withoutRide';
 
 export async function toQuery(
   request: PlanRequest,
-  { routes, terrain }: Timetable,
+  timetable: Timetable,
   loaded: LoadedNetwork,
   pacer: Pacer,
 ): Promise<Query> {
   const { time, notBefore = -Infinity, fastestOnly = false } = request;
   const { patterns, stopPositions } = loaded.network;
-  const { forward, backward } = await loaded.viewsAround(time, request.walkSpeedMps, pacer);
+  const { routes, terrain } = timetable;
+  const views = await loaded.viewsAround(time, request.walkSpeedMps, pacer);
+  const { forward, backward } = request.avoid
+    ? withoutRide(views, request.avoid, timetable, loaded.network)
+    : views;
 
   const isAllowed = routes.map(route => modesOf(route).some(mode => request.modes.includes(mode)));
   const usable = new Uint8Array(patterns.length);

@@ -21,6 +21,8 @@ export interface PlanRequest {
   windowMinutes?: number;
   /** Skips the search for the other two options. */
   fastestOnly?: boolean;
+  /** A ride whose vehicle is known not to run. */
+  avoid?: RideLeg;
 }
 
 export const TRIP_LABELS = ['fastest', 'fewestChanges', 'leastWalking'] as const;

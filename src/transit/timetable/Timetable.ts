@@ -5,6 +5,7 @@ import type { SearchIndex } from '../search/SearchIndex';
 import type { Terrain } from '../walking';
 import type {
   Course,
+  Footpaths,
   Network,
   Pattern,
   Place,
@@ -39,5 +40,6 @@ export interface Timetable {
 
   /** These read megabytes, a piece at a time. */
   readNetwork(pacer: Pacer): Promise<Network>;
+  readFootpaths(pacer: Pacer): Promise<Footpaths>;
   readSearchIndex(pacer: Pacer): Promise<SearchIndex>;
 }

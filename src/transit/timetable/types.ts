@@ -158,6 +158,5 @@ export interface Network {
   /** By stop index, which runs from south to north. */
   stopPositions: Position[];
   patterns: Pattern[];
-  footpaths: Footpaths;
   changeRules: ChangeRule[];
 }

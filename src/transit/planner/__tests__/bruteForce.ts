@@ -45,11 +45,11 @@ function everyTrip({ stops, runs, rules }, { from, to, modes, walkSpeedMps }) {
 
   const withOneMoreRide = trip =>
     rides
-      .filter(({ on }) => on.minute > trip.minute && walks[trip.stop][on.stop] < Infinity)
+      .filter(({ on }) => leaves(on) > trip.minute && walks[trip.stop][on.stop] < Infinity)
       .flatMap(({ on, off }) => {
         const change = walks[trip.stop][on.stop];
         const rule = rules.findLast(({ leave, board }) => leave === trip.stop && board === on.stop);
-        const isInTime = trip.minute + Math.max(2, change, rule?.minutes ?? 0) <= on.minute;
+        const isInTime = trip.minute + Math.max(2, change, rule?.minutes ?? 0) <= leaves(on);
         return isInTime
           ? {
               ...trip,
@@ -63,7 +63,13 @@ function everyTrip({ stops, runs, rules }, { from, to, modes, walkSpeedMps }) {
 
   let underWay = rides.map(({ on, off }) => {
     const first = walk(from, stops[on.stop]);
-    return { depart: on.minute - first, stop: off.stop, minute: off.minute, rides: 1, walk: first };
+    return {
+      depart: leaves(on) - first,
+      stop: off.stop,
+      minute: off.minute,
+      rides: 1,
+      walk: first,
+    };
   });
   let trips = [];
   for (let count = 1; count <= 5; count++) {
@@ -89,3 +95,5 @@ const distinct = trips => [...new Map(trips.map(trip => [JSON.stringify(trip), t
 
 const best = (scores, order) =>
   scores.reduce((a, b) => ((order.map(part => b[part] - a[part]).find(Boolean) ?? 0) < 0 ? b : a));
+
+const leaves = call => call.minute + call.dwell;

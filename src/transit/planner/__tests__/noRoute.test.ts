@@ -25,6 +25,27 @@ test('says when the date is outside the timetable', async () => {
   expect(await causeOf('A', 'B', { time: at('08:00', '2027-03-01') })).toBe('outsideTimetable');
 });
 
+test("says so on the timetable's last evening too", async () => {
+  expect(await causeOf('A', 'B', { time: at('22:00', '2027-02-07') })).toBe('outsideTimetable');
+});
+
+test('a search from a dense centre to a stop that nothing reaches comes to an end', async () => {
+  const centre = [0, 1, 2, 3, 4, 5, 6, 7];
+  const shuttles = centre.flatMap(a => centre.map(b => `L${a}${b}: S${a} 00:00, S${b} 00:03`));
+  const allDay = trip => ({
+    trip_id: `${trip.slice(0, 3)}-00:00`,
+    start_time: '0:00:00',
+    end_time: '24:00:00',
+    headway_secs: 300,
+  });
+  const dense = {
+    trips: [...shuttles, 'Island: Y 08:00, Z 08:10'],
+    stops: Object.fromEntries(centre.map(n => [`S${n}`, [n * 150, 0]])),
+    tables: { 'frequencies.txt': shuttles.map(allDay) },
+  };
+  expect((await planOn(dense, 'S0', 'Z')).outcome).toEqual({ kind: 'noRoute', cause: null });
+});
+
 test('says when a mode that is off would get there', async () => {
   expect(await causeOf('A', 'B', { modes: ['subway'] })).toBe('modesSwitchedOff');
 });

@@ -1,18 +1,26 @@
 import { range } from '../../collections';
 import type { Pacer } from '../../Pacer';
 import { HOUR, type Instant } from '../../time/units';
-import type { Calendar, Network } from '../../timetable/types';
+import type { Timetable } from '../../timetable/Timetable';
+import type { Network } from '../../timetable/types';
 import { HORIZON_SECONDS } from '../limits';
-import type { View } from '../raptor/query';
 import { timeChanges } from './changes';
-import { mapLines, type Changes, type Line, type LineMap } from './graph';
-import { mirrorLine, mirrorRuns, type Direction, type Mirrored } from './mirror';
+import { mapPatterns, type Changes, type PatternCalls, type PatternMap } from './graph';
+import { mirrorPattern, mirrorRuns, type Direction, type Mirrored } from './mirror';
 import { listRuns, type RunList } from './runLists';
-import { assignCells, sketchChanges, sketchLine, type Cells } from './sketch';
+import { assignCells, sketchChanges, sketchPattern, type Cells } from './sketch';
 
 /** Runs are listed this far around the asked time, so that nearby times need no new lists. */
 const SPARE_BEFORE = 3 * HOUR;
 const SPARE_AFTER = 18 * HOUR;
+
+/** The network in one direction of time, for some days and one walking speed. */
+export interface View {
+  map: PatternMap;
+  changes: Changes;
+  runs: RunList[];
+  sketch: { map: PatternMap; changes: Changes };
+}
 
 interface Walking {
   speedMps: number;
@@ -36,23 +44,26 @@ export class LoadedNetwork {
   private constructor(
     readonly network: Network,
     readonly cells: Cells,
-    private readonly calendar: Calendar,
-    private readonly maps: Mirrored<LineMap>,
-    private readonly sketchMaps: Mirrored<LineMap>,
+    private readonly timetable: Timetable,
+    private readonly maps: Mirrored<PatternMap>,
+    private readonly sketchMaps: Mirrored<PatternMap>,
   ) {
     this.stopSlots = Uint32Array.from(range(network.stopPositions.length));
   }
 
-  static async prepare(network: Network, calendar: Calendar, pacer: Pacer): Promise<LoadedNetwork> {
+  static async read(timetable: Timetable, pacer: Pacer): Promise<LoadedNetwork> {
+    const network = await timetable.readNetwork(pacer);
     const cells = assignCells(network.stopPositions);
-    const sketchLines = await pacer.map(network.patterns, line => sketchLine(line, cells));
+    const sketchPatterns = await pacer.map(network.patterns, pattern =>
+      sketchPattern(pattern, cells),
+    );
     const maps = await mapBothWays(network.patterns, network.stopPositions.length, pacer);
     return new LoadedNetwork(
       network,
       cells,
-      calendar,
+      timetable,
       maps,
-      await mapBothWays(sketchLines, cells.count, pacer),
+      await mapBothWays(sketchPatterns, cells.count, pacer),
     );
   }
 
@@ -71,7 +82,9 @@ export class LoadedNetwork {
 
   private async walkingAt(speedMps: number, pacer: Pacer): Promise<Walking> {
     if (this.walking?.speedMps !== speedMps) {
-      const changes = await timeChanges(this.network, speedMps, pacer);
+      // Riders seldom change their speed, so the footpaths are read again instead of being kept.
+      const footpaths = await this.timetable.readFootpaths(pacer);
+      const changes = await timeChanges(footpaths, this.network, speedMps, pacer);
       this.walking = {
         speedMps,
         changes,
@@ -87,7 +100,12 @@ export class LoadedNetwork {
       const from = time - SPARE_BEFORE;
       const to = time + SPARE_AFTER;
       const forward = await pacer.map(patterns, pattern =>
-        listRuns(this.calendar, pattern, from - HORIZON_SECONDS, to + HORIZON_SECONDS),
+        listRuns(
+          this.timetable.info.calendar,
+          pattern,
+          from - HORIZON_SECONDS,
+          to + HORIZON_SECONDS,
+        ),
       );
       const backward = await pacer.map(patterns, pattern =>
         mirrorRuns(forward[pattern.index]!, pattern),
@@ -99,11 +117,11 @@ export class LoadedNetwork {
 }
 
 async function mapBothWays(
-  lines: Line[],
+  patterns: PatternCalls[],
   stopCount: number,
   pacer: Pacer,
-): Promise<Mirrored<LineMap>> {
-  const backward = mapLines(await pacer.map(lines, mirrorLine), stopCount);
+): Promise<Mirrored<PatternMap>> {
+  const backward = mapPatterns(await pacer.map(patterns, mirrorPattern), stopCount);
   await pacer.breathe();
-  return { forward: mapLines(lines, stopCount), backward };
+  return { forward: mapPatterns(patterns, stopCount), backward };
 }

@@ -10,11 +10,12 @@ import type { Mirrored } from './mirror';
 
 /** Times every change at a walking speed: the largest of two minutes, the walk and the feed's rule. */
 export async function timeChanges(
+  footpaths: Footpaths,
   network: Network,
   speedMps: number,
   pacer: Pacer,
 ): Promise<Mirrored<Changes>> {
-  const forward = await layOutByStop(network, speedMps, pacer);
+  const forward = await layOutByStop(footpaths, network, speedMps, pacer);
   const backward = { ...forward, costs: forward.costs.slice() };
   for (const { from, to, minSeconds } of network.changeRules) {
     const change = findChange(forward, from, to);
@@ -27,7 +28,8 @@ export async function timeChanges(
 
 /** Footpaths come shortest first, so a few measurements find where each minute's walks end. */
 async function layOutByStop(
-  { footpaths, stopPositions }: Network,
+  footpaths: Footpaths,
+  { stopPositions }: Network,
   speedMps: number,
   pacer: Pacer,
 ): Promise<Changes> {

@@ -1,18 +1,18 @@
 import type { Column, Pattern } from '../../timetable/types';
 
 /** A pattern's calls and run times, as one search sees them. */
-export type Line = Pick<
+export type PatternCalls = Pick<
   Pattern,
   'stops' | 'canBoard' | 'canAlight' | 'arrivals' | 'departures' | 'longestSeconds'
 >;
 
-/** The lines of a network, by pattern index, and where each can be boarded. */
-export interface LineMap {
-  lines: Line[];
+/** The patterns of a network, by pattern index, and where each can be boarded. */
+export interface PatternMap {
+  patterns: PatternCalls[];
   stopCount: number;
   /** A stop's boardings lie from `firsts[stop]` up to `firsts[stop + 1]`. */
   firsts: Uint32Array;
-  boardedLines: Uint32Array;
+  boardedPatterns: Uint32Array;
   boardedCalls: Uint16Array;
 }
 
@@ -36,33 +36,33 @@ export interface EndWalk {
   seconds: number;
 }
 
-export function mapLines(lines: Line[], stopCount: number): LineMap {
+export function mapPatterns(patterns: PatternCalls[], stopCount: number): PatternMap {
   const firsts = new Uint32Array(stopCount + 1);
-  forEachBoarding(lines, stop => firsts[stop + 1]!++);
+  forEachBoarding(patterns, stop => firsts[stop + 1]!++);
   for (let stop = 0; stop < stopCount; stop++) {
     firsts[stop + 1]! += firsts[stop]!;
   }
 
-  const boardedLines = new Uint32Array(firsts[stopCount]!);
-  const boardedCalls = new Uint16Array(boardedLines.length);
+  const boardedPatterns = new Uint32Array(firsts[stopCount]!);
+  const boardedCalls = new Uint16Array(boardedPatterns.length);
   const nextFree = firsts.slice();
-  forEachBoarding(lines, (stop, line, call) => {
+  forEachBoarding(patterns, (stop, pattern, call) => {
     const at = nextFree[stop]!++;
-    boardedLines[at] = line;
+    boardedPatterns[at] = pattern;
     boardedCalls[at] = call;
   });
-  return { lines, stopCount, firsts, boardedLines, boardedCalls };
+  return { patterns, stopCount, firsts, boardedPatterns, boardedCalls };
 }
 
-/** Visits each usable line that can be boarded at any of the stops, with the first such call. */
-export function forEachLineFrom(
-  { lines, firsts, boardedLines, boardedCalls }: LineMap,
+/** Visits each usable pattern that can be boarded at any of the stops, with the first such call. */
+export function forEachPatternFrom(
+  { patterns, firsts, boardedPatterns, boardedCalls }: PatternMap,
   stops: Int32Array,
   usable: Uint8Array,
-  visit: (line: number, firstCall: number) => void,
+  visit: (pattern: number, firstCall: number) => void,
 ): void {
-  const firstCalls = new Uint16Array(lines.length).fill(NOT_BOARDED);
-  const queue = new Int32Array(lines.length);
+  const firstCalls = new Uint16Array(patterns.length).fill(NOT_BOARDED);
+  const queue = new Int32Array(patterns.length);
   const stopCount = stops.length;
   let queued = 0;
 
@@ -70,16 +70,16 @@ export function forEachLineFrom(
     const stop = stops[at]!;
     const end = firsts[stop + 1]!;
     for (let boarding = firsts[stop]!; boarding < end; boarding++) {
-      const line = boardedLines[boarding]!;
-      if (boardedCalls[boarding]! < firstCalls[line]!) {
-        if (firstCalls[line] === NOT_BOARDED && usable[line]) {
-          queue[queued++] = line;
+      const pattern = boardedPatterns[boarding]!;
+      if (boardedCalls[boarding]! < firstCalls[pattern]!) {
+        if (firstCalls[pattern] === NOT_BOARDED && usable[pattern]) {
+          queue[queued++] = pattern;
         }
-        firstCalls[line] = boardedCalls[boarding]!;
+        firstCalls[pattern] = boardedCalls[boarding]!;
       }
     }
   }
-  queue.subarray(0, queued).forEach(line => visit(line, firstCalls[line]!));
+  queue.subarray(0, queued).forEach(pattern => visit(pattern, firstCalls[pattern]!));
 }
 
 export function shortestOf(walks: readonly EndWalk[]): number {
@@ -92,18 +92,22 @@ export function findChange(
   from: number,
   to: number,
 ): number {
-  return targets.indexOf(to, firsts[from]);
+  const offset = targets.subarray(firsts[from], firsts[from + 1]).indexOf(to);
+  if (offset < 0) {
+    throw new RangeError(`No footpath from stop ${from} to stop ${to}`);
+  }
+  return firsts[from]! + offset;
 }
 
 function forEachBoarding(
-  lines: Line[],
-  visit: (stop: number, line: number, call: number) => void,
+  patterns: PatternCalls[],
+  visit: (stop: number, pattern: number, call: number) => void,
 ): void {
-  lines.forEach(({ stops, canBoard }, line) => {
+  patterns.forEach(({ stops, canBoard }, pattern) => {
     const callCount = stops.length;
     for (let call = 0; call < callCount; call++) {
       if (canBoard[call]) {
-        visit(stops[call]!, line, call);
+        visit(stops[call]!, pattern, call);
       }
     }
   });

@@ -1,5 +1,5 @@
 import type { Column } from '../../timetable/types';
-import type { Line } from './graph';
+import type { PatternCalls } from './graph';
 import type { RunList } from './runLists';
 
 // In the mirror every instant is negated and vehicles run backwards, so "the latest departure"
@@ -13,30 +13,32 @@ export interface Mirrored<T> {
 
 export type Direction = keyof Mirrored<unknown>;
 
-export function mirrorLine(line: Line): Line {
-  const { longestSeconds } = line;
-  const arrivals = mirrorTimes(line.departures, longestSeconds);
+export function mirrorPattern(pattern: PatternCalls): PatternCalls {
+  const { longestSeconds } = pattern;
+  const arrivals = mirrorTimes(pattern.departures, longestSeconds);
   return {
-    stops: line.stops.slice().reverse(),
-    canBoard: line.canAlight.slice().reverse(),
-    canAlight: line.canBoard.slice().reverse(),
+    stops: pattern.stops.slice().reverse(),
+    canBoard: pattern.canAlight.slice().reverse(),
+    canAlight: pattern.canBoard.slice().reverse(),
     arrivals,
     departures:
-      line.arrivals === line.departures ? arrivals : mirrorTimes(line.arrivals, longestSeconds),
+      pattern.arrivals === pattern.departures
+        ? arrivals
+        : mirrorTimes(pattern.arrivals, longestSeconds),
     longestSeconds,
   };
 }
 
-export function mirrorRuns({ starts, rows }: RunList, line: Line): RunList {
-  const lastRow = line.arrivals.length - line.stops.length;
+export function mirrorRuns({ starts, rows }: RunList, pattern: PatternCalls): RunList {
+  const lastRow = pattern.arrivals.length - pattern.stops.length;
   return {
-    starts: starts.map(start => -start - line.longestSeconds).reverse(),
+    starts: starts.map(start => -start - pattern.longestSeconds).reverse(),
     rows: rows.map(row => lastRow - row).reverse(),
   };
 }
 
-export function mirrorCall(call: number, line: Line): number {
-  return line.stops.length - 1 - call;
+export function mirrorCall(call: number, pattern: PatternCalls): number {
+  return pattern.stops.length - 1 - call;
 }
 
 function mirrorTimes(times: Column, longestSeconds: number): Column {

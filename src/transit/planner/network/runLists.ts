@@ -2,7 +2,7 @@ import type { Instant } from '../../time/units';
 import { runsUnderWay, timesRow } from '../../timetable/runs';
 import type { Calendar, Column, Pattern } from '../../timetable/types';
 
-/** A line's runs in a period, in order. Run `r` leaves call `c` at `starts[r] + departures[rows[r] + c]`. */
+/** A pattern's runs in a period, in order. Run `r` leaves call `c` at `starts[r] + departures[rows[r] + c]`. */
 export interface RunList {
   starts: number[];
   rows: number[];

@@ -3,7 +3,7 @@ import { longitudeScale, METRES_PER_DEGREE, type Position } from '../../geo';
 import type { Pacer } from '../../Pacer';
 import { listStarts } from '../../timetable/columns';
 import { MIN_CHANGE_SECONDS } from '../limits';
-import type { Changes, Line } from './graph';
+import type { Changes, PatternCalls } from './graph';
 
 // The sketch is the network with each grid cell's stops taken as one, and every hop at its
 // quickest. It is several times smaller, and no real trip can beat a time found on it.
@@ -27,9 +27,9 @@ export function assignCells(stops: readonly Position[]): Cells {
   return { cellOf, count: cells.size };
 }
 
-/** A line with its calls in one cell merged: it arrives at the first of them and leaves from the last. */
-export function sketchLine(line: Line, { cellOf }: Cells): Line {
-  const callCount = line.stops.length;
+/** A pattern with its calls in one cell merged: it arrives at the first of them and leaves from the last. */
+export function sketchPattern(pattern: PatternCalls, { cellOf }: Cells): PatternCalls {
+  const callCount = pattern.stops.length;
   const stops = new Uint32Array(callCount);
   const canBoard = new Uint8Array(callCount);
   const canAlight = new Uint8Array(callCount);
@@ -39,16 +39,16 @@ export function sketchLine(line: Line, { cellOf }: Cells): Line {
   let count = 0;
   let seconds = 0;
   for (let call = 0; call < callCount; call++) {
-    const cell = cellOf[line.stops[call]!]!;
-    seconds += call === 0 ? 0 : quickestHopTo(call, line);
+    const cell = cellOf[pattern.stops[call]!]!;
+    seconds += call === 0 ? 0 : quickestHopTo(call, pattern);
     if (call === 0 || cell !== stops[count - 1]) {
       stops[count] = cell;
       arrivals[count] = seconds;
       count++;
     }
     departures[count - 1] = seconds;
-    canBoard[count - 1] ||= line.canBoard[call]!;
-    canAlight[count - 1] ||= line.canAlight[call]!;
+    canBoard[count - 1] ||= pattern.canBoard[call]!;
+    canAlight[count - 1] ||= pattern.canAlight[call]!;
   }
   return {
     stops: stops.slice(0, count),
@@ -60,7 +60,7 @@ export function sketchLine(line: Line, { cellOf }: Cells): Line {
   };
 }
 
-function quickestHopTo(call: number, { stops, arrivals, departures }: Line): number {
+function quickestHopTo(call: number, { stops, arrivals, departures }: PatternCalls): number {
   const callCount = stops.length;
   const timeCount = arrivals.length;
   let quickest = Infinity;

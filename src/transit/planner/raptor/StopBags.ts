@@ -1,16 +1,16 @@
-import type { Ride } from './query';
+import type { Ride } from './rides';
 
 /** One way of getting to a stop. */
-export interface Label {
+export interface BagLabel {
   seconds: number;
   walkSeconds: number;
   /** Null where the last step was on foot. */
   ride: Ride | null;
-  previous: Label | null;
+  previous: BagLabel | null;
 }
 
 /** A link in a stop's list of labels, newest first. */
-export interface BagEntry extends Label {
+export interface BagEntry extends BagLabel {
   round: number;
   older: BagEntry | undefined;
 }
@@ -41,7 +41,7 @@ export class StopBags {
     seconds: number,
     walkSeconds: number,
     ride: Ride | null,
-    previous: Label | null,
+    previous: BagLabel | null,
   ): void {
     const { round } = this;
     const older = this.lastRounds[stop] === 0 ? undefined : this.newest[stop];
@@ -71,7 +71,7 @@ export class StopBags {
     return this.touched.subarray(0, this.touchedCount);
   }
 
-  forEachFresh(stop: number, visit: (label: Label, stop: number) => void): void {
+  forEachFresh(stop: number, visit: (label: BagLabel, stop: number) => void): void {
     for (let entry = this.newest[stop]; entry?.round === this.round; entry = entry.older) {
       visit(entry, stop);
     }

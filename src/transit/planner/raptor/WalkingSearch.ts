@@ -1,10 +1,11 @@
-import { FORBIDDEN, forEachLineFrom, shortestOf } from '../network/graph';
+import { FORBIDDEN, forEachPatternFrom, shortestOf } from '../network/graph';
 import { firstRunFrom } from '../network/runLists';
 import type { CostToGo } from './CostToGo';
-import type { Journey, Query, Ride } from './query';
-import { StopBags, type Label } from './StopBags';
+import type { Journey, Query } from './query';
+import type { Ride } from './rides';
+import { StopBags, type BagLabel } from './StopBags';
 
-const LINES_PER_BREATH = 100;
+const PATTERNS_PER_BREATH = 100;
 const STOPS_PER_BREATH = 200;
 
 /** What a trip must stay within, and what is known to lie ahead of each stop. */
@@ -16,11 +17,11 @@ export interface Fence {
   walkToGo: CostToGo;
 }
 
-/** Someone on board during the scan of a line. */
+/** Someone on board during the scan of a pattern. */
 interface Rider {
   run: number;
   boardCall: number;
-  from: Label;
+  from: BagLabel;
 }
 
 /**
@@ -28,10 +29,11 @@ interface Rider {
  * the one with the fewest rides. Rounds count the rides, and each stop keeps every mix of time and
  * walking that no other beats.
  */
-export async function leastWalkingWithin(query: Query, fence: Fence): Promise<Journey | null> {
+export async function searchAllCriteria(query: Query, fence: Fence): Promise<Journey | null> {
   const search = new WalkingSearch(query, fence);
   search.walkFromOrigin();
-  for (let ridesLeft = fence.rides - 1; ridesLeft >= 0; ridesLeft--) {
+  for (let rides = 1; rides <= fence.rides; rides++) {
+    const ridesLeft = fence.rides - rides;
     await search.takeRides(ridesLeft);
     search.walkToDestination();
     if (ridesLeft > 0) {
@@ -70,13 +72,13 @@ class WalkingSearch {
 
   async takeRides(ridesLeft: number): Promise<void> {
     const { ahead, usable, pacer } = this.query;
-    const scans: { line: number; firstCall: number }[] = [];
-    forEachLineFrom(ahead.map, this.ready.freshStops(), usable, (line, firstCall) =>
-      scans.push({ line, firstCall }),
+    const scans: { pattern: number; firstCall: number }[] = [];
+    forEachPatternFrom(ahead.map, this.ready.freshStops(), usable, (pattern, firstCall) =>
+      scans.push({ pattern, firstCall }),
     );
     this.alighted.startRound();
-    await pacer.inBatches(scans, LINES_PER_BREATH, batch =>
-      batch.forEach(({ line, firstCall }) => this.rideLine(line, firstCall, ridesLeft)),
+    await pacer.inBatches(scans, PATTERNS_PER_BREATH, batch =>
+      batch.forEach(({ pattern, firstCall }) => this.ridePattern(pattern, firstCall, ridesLeft)),
     );
   }
 
@@ -86,7 +88,7 @@ class WalkingSearch {
         const seconds = label.seconds + last.seconds;
         const walkSeconds = label.walkSeconds + last.seconds;
         const isBetter =
-          !this.best || walkSeconds < this.best.walkSeconds || seconds < this.best.seconds;
+          !this.best || (walkSeconds - this.best.walkSeconds || seconds - this.best.seconds) < 0;
         if (seconds <= this.fence.seconds && walkSeconds <= this.walkBudget && isBetter) {
           this.best = { rides: ridesTo(label), seconds, walkSeconds };
           this.walkBudget = walkSeconds;
@@ -103,7 +105,7 @@ class WalkingSearch {
     );
   }
 
-  private rideLine(line: number, firstCall: number, ridesLeft: number): void {
+  private ridePattern(pattern: number, firstCall: number, ridesLeft: number): void {
     const {
       ready,
       alighted,
@@ -111,8 +113,8 @@ class WalkingSearch {
       walkBudget,
       query: { ahead, start },
     } = this;
-    const { stops, canBoard, canAlight, arrivals } = ahead.map.lines[line]!;
-    const { starts, rows } = ahead.runs[line]!;
+    const { stops, canBoard, canAlight, arrivals } = ahead.map.patterns[pattern]!;
+    const { starts, rows } = ahead.runs[pattern]!;
     const { costs: walkToGo, slots: walkSlots } = fence.walkToGo.onAlighting(ridesLeft);
     const { costs: timeToGo, slots: timeSlots } = fence.timeToGo.onAlighting(ridesLeft);
     const callCount = stops.length;
@@ -130,22 +132,22 @@ class WalkingSearch {
               stop,
               seconds,
               from.walkSeconds,
-              { line, run, boardCall, alightCall: call },
+              { pattern, run, boardCall, alightCall: call },
               from,
             );
           }
         }
       }
       if (ready.lastRounds[stop] === ready.round && canBoard[call]) {
-        riders = this.board(riders, line, call);
+        riders = this.board(riders, pattern, call);
       }
     }
   }
 
-  private board(onBoard: Rider[], line: number, call: number): Rider[] {
+  private board(onBoard: Rider[], pattern: number, call: number): Rider[] {
     const { ahead, start } = this.query;
-    const { stops, departures } = ahead.map.lines[line]!;
-    const runs = ahead.runs[line]!;
+    const { stops, departures } = ahead.map.patterns[pattern]!;
+    const runs = ahead.runs[pattern]!;
     let riders = onBoard;
     this.ready.forEachFresh(stops[call]!, from => {
       // An earlier run is earlier at every stop, so a newcomer is of use only on a run that comes
@@ -167,7 +169,7 @@ class WalkingSearch {
     return riders;
   }
 
-  private changeMaker(ridesLeft: number): (from: Label, stop: number) => void {
+  private changeMaker(ridesLeft: number): (from: BagLabel, stop: number) => void {
     const { ready, fence, walkBudget } = this;
     const { firsts, targets, walkSeconds: walks, costs } = this.query.ahead.changes;
     const { costs: walkToGo, slots: walkSlots } = fence.walkToGo.onBoarding(ridesLeft);
@@ -195,6 +197,6 @@ class WalkingSearch {
   }
 }
 
-function ridesTo(label: Label | null): Ride[] {
+function ridesTo(label: BagLabel | null): Ride[] {
   return label ? ridesTo(label.previous).concat(label.ride ?? []) : [];
 }

@@ -22,8 +22,15 @@ export function earliestArrivals(
       map,
       changes,
       usable: query.usable,
-      ride: (line, call, boardable, alighted) =>
-        rideByTimetable(map.lines[line]!, runs[line]!, query.start, call, boardable, alighted),
+      ride: (pattern, call, boardable, alighted) =>
+        rideByTimetable(
+          map.patterns[pattern]!,
+          runs[pattern]!,
+          query.start,
+          call,
+          boardable,
+          alighted,
+        ),
       starts: query.firstWalks,
       ends: query.lastWalks,
       maxRides,
@@ -42,8 +49,14 @@ export async function sketchTimeToGo(query: Query): Promise<CostToGo> {
       map,
       changes,
       usable: query.usable,
-      ride: (line, call, boardable, alighted) =>
-        rideWithoutWaiting(map.lines[line]!, map.lines[line]!, call, boardable, alighted),
+      ride: (pattern, call, boardable, alighted) =>
+        rideWithoutWaiting(
+          map.patterns[pattern]!,
+          map.patterns[pattern]!,
+          call,
+          boardable,
+          alighted,
+        ),
       starts: query.lastWalks.map(({ stop, seconds }) => ({
         stop: query.cellSlots[stop]!,
         seconds,
@@ -72,6 +85,7 @@ export async function exactTimeToGo(
   return fromOtherEnd(reach, query.stopSlots);
 }
 
+/** Riding costs no walking, so this is a row of zeros that is longer than any pattern. */
 const NO_TIMES = new Uint8Array(0xffff);
 const FREE_RIDE = { arrivals: NO_TIMES, departures: NO_TIMES };
 
@@ -83,8 +97,8 @@ export async function walkingToGo(query: Query, limit: number): Promise<CostToGo
       map,
       changes: { ...changes, costs: changes.walkSeconds },
       usable: query.usable,
-      ride: (line, call, boardable, alighted) =>
-        rideWithoutWaiting(map.lines[line]!, FREE_RIDE, call, boardable, alighted),
+      ride: (pattern, call, boardable, alighted) =>
+        rideWithoutWaiting(map.patterns[pattern]!, FREE_RIDE, call, boardable, alighted),
       starts: query.lastWalks,
       ends: [],
       maxRides: BOUNDED_RIDES,

@@ -1,15 +1,9 @@
 import type { Pacer } from '../../Pacer';
 import type { Column } from '../../timetable/types';
-import type { Changes, EndWalk, LineMap } from '../network/graph';
-import { firstRunFrom, type RunList } from '../network/runLists';
-
-/** The network in one direction of time, for some days and one walking speed. */
-export interface View {
-  map: LineMap;
-  changes: Changes;
-  runs: RunList[];
-  sketch: { map: LineMap; changes: Changes };
-}
+import type { EndWalk } from '../network/graph';
+import type { View } from '../network/LoadedNetwork';
+import { firstRunFrom } from '../network/runLists';
+import type { Ride } from './rides';
 
 /** A request as the searches see it: always "leave at `start` and arrive early". */
 export interface Query {
@@ -22,7 +16,7 @@ export interface Query {
   lastWalks: EndWalk[];
   /** Null where the two ends are out of walking range. */
   directWalkSeconds: number | null;
-  /** By line: 1 where the rider's modes allow it. */
+  /** By pattern: 1 where the rider's modes allow it. */
   usable: Uint8Array;
   horizonSeconds: number;
   windowSeconds: number;
@@ -31,14 +25,6 @@ export interface Query {
   stopSlots: Column;
   cellSlots: Column;
   pacer: Pacer;
-}
-
-export interface Ride {
-  line: number;
-  /** An index into the line's run list. */
-  run: number;
-  boardCall: number;
-  alightCall: number;
 }
 
 /** A trip as the searches find it. The walks follow from the rides. */
@@ -66,15 +52,15 @@ export function inRealTime(query: Query): Query {
   return query.isMirrored ? mirrorQuery(query, query.start) : query;
 }
 
-/** The same query with a nearer horizon, and only the lines that have a run under way before it. */
+/** The same query with a nearer horizon, and only the patterns that have a run under way before it. */
 export function narrowedTo(query: Query, seconds: number): Query {
   const { map, runs } = query.ahead;
   const horizonSeconds = Math.min(seconds, query.horizonSeconds);
-  const usable = query.usable.map((isUsable, line) => {
-    const { departures, longestSeconds } = map.lines[line]!;
-    const { starts } = runs[line]!;
+  const usable = query.usable.map((isUsable, pattern) => {
+    const { departures, longestSeconds } = map.patterns[pattern]!;
+    const { starts } = runs[pattern]!;
     const first = firstRunFrom(
-      runs[line]!,
+      runs[pattern]!,
       departures,
       0,
       query.start - longestSeconds,

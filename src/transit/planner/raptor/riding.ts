@@ -1,11 +1,11 @@
 import type { Instant } from '../../time/units';
-import type { Line } from '../network/graph';
+import type { PatternCalls } from '../network/graph';
 import { firstRunFrom, type RunList } from '../network/runLists';
 import { UNREACHED, type StopCosts } from './StopCosts';
 
-/** Rides a line by its timetable. A cost is the seconds since the search's start. */
+/** Rides a pattern by its timetable. A cost is the seconds since the search's start. */
 export function rideByTimetable(
-  { stops, canBoard, canAlight, arrivals, departures }: Line,
+  { stops, canBoard, canAlight, arrivals, departures }: PatternCalls,
   runs: RunList,
   searchStart: Instant,
   firstCall: number,
@@ -42,25 +42,25 @@ export function rideByTimetable(
   }
 }
 
-/** Rides a line with one row of times, as if a vehicle were always waiting. */
+/** Rides a pattern with one row of times, as if a vehicle were always waiting. */
 export function rideWithoutWaiting(
-  { stops, canBoard, canAlight }: Line,
-  { arrivals, departures }: Pick<Line, 'arrivals' | 'departures'>,
+  { stops, canBoard, canAlight }: PatternCalls,
+  { arrivals, departures }: Pick<PatternCalls, 'arrivals' | 'departures'>,
   firstCall: number,
   boardable: Int32Array,
   alighted: StopCosts,
 ): void {
   const least = alighted.current;
   const callCount = stops.length;
-  let costAtLineStart = UNREACHED;
+  let costAtPatternStart = UNREACHED;
 
   for (let call = firstCall; call < callCount; call++) {
     const stop = stops[call]!;
-    let cost = costAtLineStart + arrivals[call]!;
+    let cost = costAtPatternStart + arrivals[call]!;
 
     const boardingCost = boardable[stop]!;
-    if (boardingCost < costAtLineStart + departures[call]! && canBoard[call]) {
-      costAtLineStart = boardingCost - departures[call]!;
+    if (boardingCost < costAtPatternStart + departures[call]! && canBoard[call]) {
+      costAtPatternStart = boardingCost - departures[call]!;
       // A call can stand for several stops, so a ride may end at the call where it began.
       cost = boardingCost < cost ? boardingCost : cost;
     }

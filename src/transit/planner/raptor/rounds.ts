@@ -1,10 +1,10 @@
 import type { Pacer } from '../../Pacer';
 import {
   FORBIDDEN,
-  forEachLineFrom,
+  forEachPatternFrom,
   type Changes,
   type EndWalk,
-  type LineMap,
+  type PatternMap,
 } from '../network/graph';
 import type { CostToGo, Reach } from './CostToGo';
 import { StopCosts, UNREACHED } from './StopCosts';
@@ -12,12 +12,12 @@ import { StopCosts, UNREACHED } from './StopCosts';
 const STOPS_PER_BREATH = 1500;
 
 export interface RoundSearch {
-  map: LineMap;
+  map: PatternMap;
   changes: Changes;
-  /** By line: 1 where it may be ridden. */
+  /** By pattern: 1 where it may be ridden. */
   usable: Uint8Array;
   /** `boardable` has the cost at the stops that are worth boarding at, and UNREACHED elsewhere. */
-  ride: (line: number, firstCall: number, boardable: Int32Array, alighted: StopCosts) => void;
+  ride: (pattern: number, firstCall: number, boardable: Int32Array, alighted: StopCosts) => void;
   starts: readonly EndWalk[];
   /** Reaching one of these lowers the limit to its cost. */
   ends: readonly EndWalk[];
@@ -33,7 +33,7 @@ export interface RoundResult extends Reach {
   totals: number[];
 }
 
-/** RAPTOR for one criterion. Each round rides every line once more, then makes every change. */
+/** RAPTOR for one criterion. Each round rides every pattern once more, then makes every change. */
 export async function searchInRounds(search: RoundSearch, pacer: Pacer): Promise<RoundResult> {
   const { map, changes, starts, ends, maxRides, toGo } = search;
   const alighted = new StopCosts(map.stopCount);
@@ -42,21 +42,24 @@ export async function searchInRounds(search: RoundSearch, pacer: Pacer): Promise
   let { limit } = search;
 
   for (const { stop, seconds } of starts) {
-    ready.lower(stop, Math.min(seconds, ready.current[stop]!));
+    if (seconds < ready.current[stop]!) {
+      ready.lower(stop, seconds);
+    }
   }
 
-  for (let ridesLeft = maxRides; ridesLeft > 0; ridesLeft--) {
+  for (let rides = 1; rides <= maxRides; rides++) {
+    const ridesLeft = maxRides - rides;
     alighted.startRound();
-    rideLines(search, ready.promising(limit, toGo.onBoarding(ridesLeft)), ready, alighted);
+    ridePatterns(search, ready.promising(limit, toGo.onBoarding(ridesLeft + 1)), ready, alighted);
     await pacer.breathe();
 
     const total = leastTotal(alighted.current, ends);
     totals.push(total <= limit ? total : UNREACHED);
     limit = Math.min(limit, total);
 
-    if (ridesLeft > 1 || search.changesAfterLastRide) {
+    if (ridesLeft > 0 || search.changesAfterLastRide) {
       ready.startRound();
-      const stops = alighted.promising(limit, toGo.onAlighting(ridesLeft - 1));
+      const stops = alighted.promising(limit, toGo.onAlighting(ridesLeft));
       await pacer.inBatches(stops, STOPS_PER_BREATH, batch =>
         makeChanges(changes, batch, alighted, ready, limit),
       );
@@ -72,7 +75,7 @@ function leastTotal(alighted: Int32Array, ends: readonly EndWalk[]): number {
   );
 }
 
-function rideLines(
+function ridePatterns(
   { map, usable, ride }: RoundSearch,
   stops: Int32Array,
   ready: StopCosts,
@@ -85,8 +88,8 @@ function rideLines(
     const stop = stops[at]!;
     boardable[stop] = readyCosts[stop]!;
   }
-  forEachLineFrom(map, stops, usable, (line, firstCall) =>
-    ride(line, firstCall, boardable, alighted),
+  forEachPatternFrom(map, stops, usable, (pattern, firstCall) =>
+    ride(pattern, firstCall, boardable, alighted),
   );
 }
 
@@ -105,6 +108,7 @@ function makeChanges(
     const end = firsts[stop + 1]!;
     for (let change = firsts[stop]!; change < end; change++) {
       const cost = costSoFar + costs[change]!;
+      // Walks only get longer from here, but a cost can be high from one stop's own rule.
       if (cost > limit && costSoFar + walkSeconds[change]! > limit) {
         break;
       }

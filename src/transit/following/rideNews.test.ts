@@ -1,0 +1,39 @@
+import { oneLine, planOn } from '../../../__tests__/support/planning';
+import { at } from '../../../__tests__/support/tinyNetwork';
+import { findProblem, restartAfter, rideNews } from './rideNews';
+
+/** Plans A to C, hears something about each ride, and plans again around the problem. */
+async function planAgain(trips, heard) {
+  const { planner, request, outcome, zone } = await planOn({ trips }, 'A', 'C');
+  const [itinerary] = outcome.itineraries;
+  const news = rideNews(itinerary, [], request.time).map((ride, index) => ({
+    ...ride,
+    ...heard[index],
+  }));
+  const problem = findProblem(itinerary, news, request.time);
+  const again = await planner.plan({
+    ...request,
+    ...restartAfter(problem, itinerary, request.time),
+  });
+  return oneLine(again.itineraries[0], zone, request.time);
+}
+
+test('a canceled ride can be replaced by one that leaves before it', async () => {
+  const trips = ['Red: A 08:00, B 08:10', 'Blue: B 08:40, C 08:50', 'Slow: B 08:20, C 09:00'];
+  expect(await planAgain(trips, [{}, { isCanceled: true }])).toBe('Slow B 08:20 C 09:00');
+});
+
+test("a canceled first ride gives way to its line's next run", async () => {
+  const trips = ['Red: A 08:05, C 08:15', 'Red: A 08:25, C 08:35'];
+  expect(await planAgain(trips, [{ isCanceled: true }])).toBe('Red A 08:25 C 08:35');
+});
+
+test('a new plan after a delay still leaves time for the change', async () => {
+  const trips = [
+    'Red: A 08:00, B 08:10',
+    'Blue: B 08:15, C 08:25',
+    'Blue: B 08:45, C 08:55',
+    'Blue: B 09:00, C 09:10',
+  ];
+  expect(await planAgain(trips, [{ arrive: at('08:45') }])).toBe('Blue B 09:00 C 09:10');
+});
