@@ -4,8 +4,8 @@ import type { Calendar, Column, Pattern } from '../../timetable/types';
 
 /** A pattern's runs in a period, in order. Run `r` leaves call `c` at `starts[r] + departures[rows[r] + c]`. */
 export interface RunList {
-  starts: number[];
-  rows: number[];
+  starts: Float64Array;
+  rows: Uint32Array;
 }
 
 export function listRuns(
@@ -15,7 +15,13 @@ export function listRuns(
   to: Instant,
 ): RunList {
   const runs = runsUnderWay(calendar, pattern, from, to);
-  return { starts: runs.map(run => run.start), rows: runs.map(run => timesRow(pattern, run.trip)) };
+  const starts = new Float64Array(runs.length);
+  const rows = new Uint32Array(runs.length);
+  runs.forEach(({ start, trip }, index) => {
+    starts[index] = start;
+    rows[index] = timesRow(pattern, trip);
+  });
+  return { starts, rows };
 }
 
 /** The first run whose time at a call is not before an instant, or `end` if no run before `end` is. */

@@ -56,6 +56,7 @@ export function inRealTime(query: Query): Query {
 export function narrowedTo(query: Query, seconds: number): Query {
   const { map, runs } = query.ahead;
   const horizonSeconds = Math.min(seconds, query.horizonSeconds);
+  const { start } = query;
   const usable = query.usable.map((isUsable, pattern) => {
     const { departures, longestSeconds } = map.patterns[pattern]!;
     const { starts } = runs[pattern]!;
@@ -63,10 +64,10 @@ export function narrowedTo(query: Query, seconds: number): Query {
       runs[pattern]!,
       departures,
       0,
-      query.start - longestSeconds,
+      start - longestSeconds,
       starts.length,
     );
-    return first < starts.length && starts[first]! <= query.start + horizonSeconds ? isUsable : 0;
+    return (starts[first] ?? Infinity) <= start + horizonSeconds ? isUsable : 0;
   });
   return { ...query, horizonSeconds, usable };
 }

@@ -30,11 +30,11 @@ export function rideByTimetable(
       alighted.lower(stop, arrival);
     }
 
-    if (boardable[stop]! < unreached && run > 0) {
+    if (boardable[stop]! < unreached && canBoard[call]) {
       const readyAt = searchStart + boardable[stop]!;
-      const catchesEarlierRun = starts[run - 1]! + departures[rows[run - 1]! + call]! >= readyAt;
-      if (catchesEarlierRun && canBoard[call]) {
-        run = firstRunFrom(runs, departures, call, readyAt, run - 1);
+      while (run > 0 && starts[run - 1]! + departures[rows[run - 1]! + call]! >= readyAt) {
+        // Once on board, a rider can seldom do better by more than a run or two.
+        run = runStart === unreached ? firstRunFrom(runs, departures, call, readyAt, run) : run - 1;
         runStart = starts[run]! - searchStart;
         row = rows[run]!;
       }

@@ -94,27 +94,42 @@ function ridePatterns(
 }
 
 function makeChanges(
-  { firsts, targets, walkSeconds, costs }: Changes,
+  changes: Changes,
   stops: Int32Array,
   alighted: StopCosts,
   ready: StopCosts,
   limit: number,
 ): void {
+  const { firsts, targets, costs } = changes;
   const readyCosts = ready.current;
   const stopCount = stops.length;
+  // Metro turns each use of an import into a call, which this loop cannot afford.
+  const forbidden = FORBIDDEN;
+
   for (let at = 0; at < stopCount; at++) {
     const stop = stops[at]!;
     const costSoFar = alighted.current[stop]!;
-    const end = firsts[stop + 1]!;
+    const end = endOfWalks(changes, stop, limit - costSoFar);
     for (let change = firsts[stop]!; change < end; change++) {
-      const cost = costSoFar + costs[change]!;
-      // Walks only get longer from here, but a cost can be high from one stop's own rule.
-      if (cost > limit && costSoFar + walkSeconds[change]! > limit) {
-        break;
-      }
-      if (cost < readyCosts[targets[change]!]! && costs[change] !== FORBIDDEN) {
-        ready.lower(targets[change]!, cost);
+      if (
+        costSoFar + costs[change]! < readyCosts[targets[change]!]! &&
+        costs[change] !== forbidden
+      ) {
+        ready.lower(targets[change]!, costSoFar + costs[change]!);
       }
     }
   }
+}
+
+/** Where a stop's changes, which come shortest walk first, begin to take more than so long. */
+function endOfWalks({ firsts, walkSeconds }: Changes, stop: number, maxSeconds: number): number {
+  const end = firsts[stop + 1]!;
+  if (walkSeconds[end - 1]! <= maxSeconds) {
+    return end;
+  }
+  let change = firsts[stop]!;
+  while (walkSeconds[change]! <= maxSeconds) {
+    change++;
+  }
+  return change;
 }
