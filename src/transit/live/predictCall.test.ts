@@ -49,6 +49,20 @@ test("a trip's own delay holds until a stop has another", async () => {
   ]);
 });
 
+test.each([
+  ['08:19', '08:30 live'],
+  ['08:30', '08:30 live'],
+  ['08:31', ''],
+])('at %s, a stop that only the delay of the trip covers shows "%s"', async (now, row) => {
+  const [, atB] = await boardsAfter({ ...update(RED, leaves('D', '08:50')), delay: 600 }, now);
+  expect(atB).toBe(row);
+});
+
+test("a trip's own delay does not hold a train that has reached a later stop", async () => {
+  const [, atB] = await boardsAfter({ ...update(RED, leaves('C', '08:31')), delay: 900 }, '08:32');
+  expect(atB).toBe('');
+});
+
 test('a skipped stop is gone, and the delay carries past it', async () => {
   const skip = { stopId: 'B', scheduleRelationship: STOP.skipped };
   expect(await boardsAfter(update(RED, late('A', 2), skip))).toEqual([

@@ -49,12 +49,17 @@ export function predictCall(tracked: TrackedRun, call: number, now: Instant): Pr
 
 /** Feeds drop the calls that a train has made, but some also start at a stop far ahead of it. */
 function isBehindTrain(tracked: TrackedRun, call: number, now: Instant): boolean {
-  const first = Math.min(...tracked.updates.keys());
-  const delays = call < first ? delaysAt(tracked, first) : null;
-  return (
-    delays !== null &&
-    departureAt(tracked.run, call) + Math.min(delays.arrival, 0) <= now + EARLY_START_SECONDS
-  );
+  const { run, updates, isWholeJourney } = tracked;
+  const first = Math.min(...updates.keys());
+  const ahead = call < first ? delaysAt(tracked, first) : null;
+  if (!ahead) {
+    return false;
+  }
+  const due = departureAt(run, call);
+  const own = isWholeJourney ? null : delaysCarriedTo(tracked, call);
+  return own
+    ? Math.min(due + own.departure, arrivalAt(run, first) + ahead.arrival) < now
+    : due + Math.min(ahead.arrival, 0) <= now + EARLY_START_SECONDS;
 }
 
 /** A delay carries forward, past skipped calls, until a call that has no data. */
