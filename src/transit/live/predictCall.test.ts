@@ -8,11 +8,14 @@ import {
 } from '../../../__tests__/support/liveNetwork';
 import { at } from '../../../__tests__/support/tinyNetwork';
 
+const trips = ['Red: A 08:10, B 08:20, C 08:30, D 08:40'];
 const RED = 'Red-08:10';
+const SKIP_B = { stopId: 'B', scheduleRelationship: STOP.skipped };
+const NO_DATA_B = { stopId: 'B', scheduleRelationship: STOP.noData };
 
 /** The boards of A, B and C, given one update. */
 async function boardsAfter(tripUpdate, now = '08:00') {
-  const live = await liveNetwork({ trips: ['Red: A 08:10, B 08:20, C 08:30, D 08:40'] });
+  const live = await liveNetwork({ trips });
   live.now = at(now);
   live.publish(tripUpdate);
   return (await Promise.all(['A', 'B', 'C'].map(live.board))).map(rows => rows.join());
@@ -64,8 +67,7 @@ test("a trip's own delay does not hold a train that has reached a later stop", a
 });
 
 test('a skipped stop is gone, and the delay carries past it', async () => {
-  const skip = { stopId: 'B', scheduleRelationship: STOP.skipped };
-  expect(await boardsAfter(update(RED, late('A', 2), skip))).toEqual([
+  expect(await boardsAfter(update(RED, late('A', 2), SKIP_B))).toEqual([
     '08:12 live',
     '',
     '08:32 live',
@@ -73,8 +75,7 @@ test('a skipped stop is gone, and the delay carries past it', async () => {
 });
 
 test('a stop with no data ends the delay', async () => {
-  const silence = { stopId: 'B', scheduleRelationship: STOP.noData };
-  expect(await boardsAfter(update(RED, late('A', 2), silence))).toEqual([
+  expect(await boardsAfter(update(RED, late('A', 2), NO_DATA_B))).toEqual([
     '08:12 live',
     '08:20 scheduled',
     '08:30 scheduled',
@@ -104,6 +105,36 @@ test('a replacement makes only the calls that it lists', async () => {
     '',
     '08:28 live',
   ]);
+});
+
+describe.each([
+  ['a replacement', { scheduleRelationship: TRIP.replacement }, {}],
+  ['a feed that lists every train', {}, { listsEveryTrain: true }],
+])('the first stop, when %s leaves it out', (_title, trip, source) => {
+  const ONWARD = [leaves('C', '08:30'), leaves('D', '08:40')];
+
+  async function statusAt(now, stopUpdates, delay) {
+    const live = await liveNetwork({ trips, source });
+    live.now = at(now);
+    live.publish({ ...update({ tripId: RED, ...trip }, ...stopUpdates), delay });
+    return (await live.feed.getDepartures(['x:A'])).calls[0].status;
+  }
+
+  test.each([
+    ['the next stop is skipped', [SKIP_B, ...ONWARD]],
+    ['the next stop has no data', [NO_DATA_B, ...ONWARD]],
+    ['no stop has a time', [SKIP_B]],
+  ])('is passed after its time, though %s', async (_, stopUpdates) => {
+    expect(await statusAt('08:15', stopUpdates)).toBe('passed');
+  });
+
+  test('is passed after its time, though the trip has since been delayed', async () => {
+    expect(await statusAt('08:15', [late('B', 10)], 600)).toBe('passed');
+  });
+
+  test('is canceled while its time is still ahead', async () => {
+    expect(await statusAt('08:00', [SKIP_B, ...ONWARD])).toBe('canceled');
+  });
 });
 
 test('a stale trip in a fresh feed is not live', async () => {

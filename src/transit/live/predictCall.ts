@@ -50,16 +50,31 @@ export function predictCall(tracked: TrackedRun, call: number, now: Instant): Pr
 /** Feeds drop the calls that a train has made, but some also start at a stop far ahead of it. */
 function isBehindTrain(tracked: TrackedRun, call: number, now: Instant): boolean {
   const { run, updates, isWholeJourney } = tracked;
-  const first = Math.min(...updates.keys());
-  const ahead = call < first ? delaysAt(tracked, first) : null;
-  if (!ahead) {
+  if (call > Math.min(...updates.keys())) {
     return false;
   }
   const due = departureAt(run, call);
-  const own = isWholeJourney ? null : delaysCarriedTo(tracked, call);
-  return own
-    ? Math.min(due + own.departure, arrivalAt(run, first) + ahead.arrival) < now
-    : due + Math.min(ahead.arrival, 0) <= now + EARLY_START_SECONDS;
+  const ahead = firstLiveArrival(tracked);
+  const mayHaveLeft = due + Math.min(ahead?.delay ?? 0, 0) <= now + EARLY_START_SECONDS;
+  if (isWholeJourney) {
+    return mayHaveLeft;
+  }
+  if (!ahead) {
+    return false;
+  }
+  const own = delaysCarriedTo(tracked, call);
+  return own ? Math.min(due + own.departure, ahead.time) < now : mayHaveLeft;
+}
+
+/** The first call that is listed may be a skipped one, or have no data. */
+function firstLiveArrival(tracked: TrackedRun): { time: Instant; delay: number } | null {
+  for (let call = 0; call < tracked.run.pattern.stops.length; call++) {
+    const delays = delaysAt(tracked, call);
+    if (delays) {
+      return { time: arrivalAt(tracked.run, call) + delays.arrival, delay: delays.arrival };
+    }
+  }
+  return null;
 }
 
 /** A delay carries forward, past skipped calls, until a call that has no data. */
