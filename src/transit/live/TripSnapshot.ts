@@ -16,6 +16,8 @@ import { canBoard, type Visit } from './visits';
 /** Generous, because some operators stamp a trip only when its prediction changes. */
 const STALE_TRIP_SECONDS = 30 * MINUTE;
 
+const NO_ROUTE_ID = '';
+
 /** One GTFS-Realtime file of trip updates, matched to the timetable a station at a time. */
 export class TripSnapshot {
   readonly isEmpty: boolean;
@@ -116,22 +118,23 @@ export class TripSnapshot {
     for (const [route, routeId] of coverage) {
       const updates = this.unindexed.get(routeId);
       if (updates && (timetabled.has(route) || source.listsEveryTrain || updates.some(canStray))) {
-        await this.index(route, updates);
-        this.unindexed.delete(routeId);
+        await this.index(routeId, route);
       }
     }
+    await this.index(NO_ROUTE_ID, null);
     return station.stops
       .filter(({ id }) => source.feeds.includes(feedOf(id)))
       .flatMap(({ id }) => this.callsByStop.get(gtfsIdOf(id)) ?? []);
   }
 
-  private async index(route: Route, updates: readonly TripUpdate[]): Promise<void> {
-    await this.context.pacer.map(updates, update =>
+  private async index(routeId: string, route: Route | null): Promise<void> {
+    await this.context.pacer.map(this.unindexed.get(routeId) ?? [], update =>
       update.stopUpdates().forEach(stopUpdate => {
         const calls = getOrCreate(this.callsByStop, stopUpdate.stopId, (): ExtraCall[] => []);
         calls.push({ route, update, stopUpdate });
       }),
     );
+    this.unindexed.delete(routeId);
   }
 
   private isStale({ measuredAt }: TripUpdate): boolean {

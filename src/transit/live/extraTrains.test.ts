@@ -1,6 +1,11 @@
 import { leaves, liveNetwork, TRIP, update } from '../../../__tests__/support/liveNetwork';
+import { at } from '../../../__tests__/support/tinyNetwork';
 
-const trips = [['Red: A 08:10, B 08:20, C 08:30', { direction_id: 1 }], 'Blue: Y 12:00, Z 12:10'];
+const trips = [
+  ['Red: A 08:10, B 08:20, C 08:30', { direction_id: 1 }],
+  'Blue: Y 12:00, Z 12:10',
+  ['Green: A 08:05, B 08:15', { service_id: 'monday' }],
+];
 const ADDED = { tripId: 'extra', routeId: 'Red', scheduleRelationship: TRIP.added };
 
 async function callsAt(stopIds, tripUpdate) {
@@ -37,6 +42,13 @@ test('a new trip is not the timetabled trip of the same id', async () => {
   const trip = { tripId: 'Red-08:10', routeId: 'Red', scheduleRelationship: TRIP.new };
   const calls = await callsAt(['x:A'], update(trip, leaves('A', '08:05'), leaves('B', '08:15')));
   expect(calls).toMatchObject([{ runCall: null }]);
+});
+
+test("a train with no route takes that of its trip, though that is another day's", async () => {
+  const train = update('Green-08:05', leaves('A', '08:06'), leaves('B', '08:16'));
+  expect(await callsAt(['x:A'], train)).toMatchObject([
+    { route: { id: 'x:Green' }, departureAt: at('08:06') },
+  ]);
 });
 
 test('a train with no known trip and no route is ignored', async () => {

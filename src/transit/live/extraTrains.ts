@@ -1,6 +1,7 @@
 import { lastOf } from '../collections';
 import type { Instant } from '../time/units';
 import { feedOf, gtfsIdOf, qualifiedId } from '../timetable/ids';
+import { tripNumbersOf } from '../timetable/runs';
 import type { Route, Station } from '../timetable/types';
 import type { FeedContext } from './FeedContext';
 import { LIVE_SECONDS, LOOK_BACK_SECONDS } from './liveWindow';
@@ -10,20 +11,26 @@ import { findWay, sharedDirection, type Visit } from './visits';
 
 /** A train's call that no run of the timetable accounts for. */
 export interface ExtraCall {
-  route: Route;
+  /** Null where the feed names none. */
+  route: Route | null;
   update: TripUpdate;
   stopUpdate: StopUpdate;
 }
 
 /** Such a call is shown from its own times, headed for the train's last stop. */
 export async function describeExtraCall(
-  { source, timetable, stations }: FeedContext,
-  { route, update, stopUpdate }: ExtraCall,
+  context: FeedContext,
+  { route: namedRoute, update, stopUpdate }: ExtraCall,
   { station, visits }: { station: Station; visits: readonly Visit[] },
   madeAt: Instant,
 ): Promise<LiveCall | null> {
+  const { source, timetable, stations } = context;
   const time = timeOf(stopUpdate);
   if (stopUpdate.relationship !== 'scheduled' || !time || time < madeAt - LOOK_BACK_SECONDS) {
+    return null;
+  }
+  const route = namedRoute ?? (await routeOfTrip(context, visits, update.trip.tripId));
+  if (!route) {
     return null;
   }
 
@@ -54,6 +61,22 @@ export async function describeExtraCall(
     liveUntil: madeAt + LIVE_SECONDS,
     replacesTimetable: source.listsEveryTrain ?? false,
   };
+}
+
+/** A package has no index of trip ids, so this looks among the trips that call at the station. */
+async function routeOfTrip(
+  { timetable, pacer }: FeedContext,
+  visits: readonly Visit[],
+  tripId: string,
+): Promise<Route | null> {
+  for (const { pattern, route } of visits) {
+    const names = await timetable.tripNames(tripNumbersOf(pattern));
+    if (names.some(({ id }) => gtfsIdOf(id) === tripId)) {
+      return route;
+    }
+    await pacer.breathe();
+  }
+  return null;
 }
 
 /** An id for a train that has none in the timetable. */

@@ -1,8 +1,8 @@
-import { groupBy, itemAt, range } from '../collections';
+import { groupBy, itemAt } from '../collections';
 import { DAY, HOUR, MINUTE, type Instant } from '../time/units';
 import { localDay, serviceDayStart } from '../time/zone';
 import { gtfsIdOf } from '../timetable/ids';
-import { departureAt, tripNumberOf, type Run } from '../timetable/runs';
+import { departureAt, tripNumberOf, tripNumbersOf, type Run } from '../timetable/runs';
 import type { Timetable } from '../timetable/Timetable';
 import type { Pattern } from '../timetable/types';
 import { timeOf, type StopUpdate, type TripDescriptor, type TripUpdate } from './tripUpdate';
@@ -125,9 +125,7 @@ export function asCopies(input: MatchInput): Matcher {
     if (input.updates.length === 0) {
       return [];
     }
-    const names = await input.timetable.tripNames(
-      range(pattern.tripStarts.length).map(trip => pattern.firstTripNumber + trip),
-    );
+    const names = await input.timetable.tripNames(tripNumbersOf(pattern));
     return input.updates.flatMap(update => {
       const trip = names.findIndex(({ id }) => gtfsIdOf(id) === update.trip.tripId);
       const start = update.copy && startOf(input, update.copy);

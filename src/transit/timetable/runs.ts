@@ -1,4 +1,4 @@
-import { firstIndexWhere } from '../collections';
+import { firstIndexWhere, range } from '../collections';
 import type { Day, Instant } from '../time/units';
 import type { Calendar, Pattern, TripVariant } from './types';
 
@@ -72,6 +72,11 @@ export function headsignAt(run: Run, call: number): string {
 /** What `Timetable.tripNames` takes. */
 export function tripNumberOf({ pattern, trip }: Run): number {
   return pattern.firstTripNumber + trip;
+}
+
+/** The same for all of a pattern's trips, on whatever days they run. */
+export function tripNumbersOf({ firstTripNumber, tripStarts }: Pattern): number[] {
+  return range(tripStarts.length).map(trip => firstTripNumber + trip);
 }
 
 export function isSameRun(a: Run, b: Run): boolean {
