@@ -1,4 +1,4 @@
-import { lastOf } from '../collections';
+import { lastOf, unique } from '../collections';
 import type { Instant } from '../time/units';
 import { feedOf, gtfsIdOf, qualifiedId } from '../timetable/ids';
 import { tripNumbersOf } from '../timetable/runs';
@@ -7,7 +7,7 @@ import type { FeedContext } from './FeedContext';
 import { LIVE_SECONDS, LOOK_BACK_SECONDS } from './liveWindow';
 import { timeOf, type StopUpdate, type TripUpdate } from './tripUpdate';
 import type { LiveCall } from './types';
-import { findWay, sharedDirection, type Visit } from './visits';
+import { canBoard, findWay, sharedDirection, type Visit } from './visits';
 
 /** A train's call that no run of the timetable accounts for. */
 export interface ExtraCall {
@@ -17,35 +17,36 @@ export interface ExtraCall {
   stopUpdate: StopUpdate;
 }
 
-/** Such a call is shown from its own times, headed for the train's last stop. */
+/** Where a train goes from a stop, as far as that is known. */
+interface Heading {
+  goesOn: boolean;
+  direction: number | null;
+  destination: string | null;
+}
+
+/** Such a call is shown from its own times. */
 export async function describeExtraCall(
   context: FeedContext,
-  { route: namedRoute, update, stopUpdate }: ExtraCall,
+  extra: ExtraCall,
   { station, visits }: { station: Station; visits: readonly Visit[] },
   madeAt: Instant,
 ): Promise<LiveCall | null> {
-  const { source, timetable, stations } = context;
+  const { update, stopUpdate } = extra;
   const time = timeOf(stopUpdate);
   if (stopUpdate.relationship !== 'scheduled' || !time || time < madeAt - LOOK_BACK_SECONDS) {
     return null;
   }
-  const route = namedRoute ?? (await routeOfTrip(context, visits, update.trip.tripId));
+  const route = extra.route ?? (await routeOfTrip(context, visits, update.trip.tripId));
   if (!route) {
     return null;
   }
 
   const feed = feedOf(route.id);
   const stopId = qualifiedId(feed, stopUpdate.stopId);
-  const made = update.stopUpdates().filter(({ relationship }) => relationship !== 'skipped');
-  const lastStopId = qualifiedId(feed, lastOf(made).stopId);
-  const [destination] = await stations.find([lastStopId]);
-
   const ownVisits = visits.filter(visit => visit.route.id === route.id && visit.stop.id === stopId);
-  const onwardIds = made.slice(made.indexOf(stopUpdate) + 1).map(onward => onward.stopId);
-  const direction =
-    sharedDirection(ownVisits) ??
-    (await findWay(timetable, ownVisits, ({ id }) => onwardIds.includes(gtfsIdOf(id))))?.visit
-      .pattern.direction;
+  const heading =
+    (await headingOfLine(context, extra, ownVisits)) ??
+    (await listedHeading(context, extra, ownVisits, feed));
 
   return {
     stopId,
@@ -54,12 +55,57 @@ export async function describeExtraCall(
     runCall: null,
     status: 'live',
     arrivalAt: stopUpdate.arrival?.time ?? time,
-    departureAt: onwardIds.length > 0 ? time : null,
-    direction: direction ?? null,
-    headsign: destination?.name ?? (route.longName || route.shortName),
+    departureAt: heading.goesOn ? time : null,
+    direction: heading.direction,
+    headsign: heading.destination ?? (route.longName || route.shortName),
     platform: platformOf(station, stopUpdate),
     liveUntil: madeAt + LIVE_SECONDS,
-    replacesTimetable: source.listsEveryTrain ?? false,
+    replacesTimetable: context.source.listsEveryTrain ?? false,
+  };
+}
+
+/** Some feeds list only a train's next stop. If its line never ends there, the train goes on too. */
+async function headingOfLine(
+  { source, timetable }: FeedContext,
+  { update, stopUpdate }: ExtraCall,
+  visits: readonly Visit[],
+): Promise<Heading | null> {
+  if (source.listsEveryTrain || update.stopUpdates().length > 1 || !stopUpdate.departure) {
+    return null;
+  }
+  const { direction } = update.trip;
+  const sameWay = visits.filter(({ pattern }) => pattern.direction === direction);
+  const ways = sameWay.length > 0 ? sameWay : visits;
+  if (ways.length === 0 || !ways.every(canBoard)) {
+    return null;
+  }
+  const ends = await timetable.stopLabels(ways.map(({ pattern }) => lastOf(pattern.stops)));
+  const [end = null, ...otherEnds] = unique(ends.map(({ name }) => name));
+  return {
+    goesOn: true,
+    direction: sharedDirection(ways),
+    destination: otherEnds.length === 0 ? end : null,
+  };
+}
+
+/** The train ends at the last stop that it lists. */
+async function listedHeading(
+  { timetable, stations }: FeedContext,
+  { update, stopUpdate }: ExtraCall,
+  visits: readonly Visit[],
+  feed: string,
+): Promise<Heading> {
+  const made = update.stopUpdates().filter(({ relationship }) => relationship !== 'skipped');
+  const [end] = await stations.find([qualifiedId(feed, lastOf(made).stopId)]);
+  const onwardIds = made.slice(made.indexOf(stopUpdate) + 1).map(onward => onward.stopId);
+  const direction =
+    sharedDirection(visits) ??
+    (await findWay(timetable, visits, ({ id }) => onwardIds.includes(gtfsIdOf(id))))?.visit.pattern
+      .direction;
+  return {
+    goesOn: onwardIds.length > 0,
+    direction: direction ?? null,
+    destination: end?.name ?? null,
   };
 }
 
