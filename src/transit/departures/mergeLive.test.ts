@@ -1,6 +1,5 @@
 import { late, leaves, liveNetwork, TRIP, update } from '../../../__tests__/support/liveNetwork';
 import { at } from '../../../__tests__/support/tinyNetwork';
-import {} from './board';
 import { countdownMinutes } from './countdown';
 
 const TWINS = ['one', 'two'].map(id => ['Red: A 08:10, B 08:20', { trip_id: id }]);
@@ -34,9 +33,9 @@ test('a live train stands for its identical runs', async () => {
   expect(await live.board('A')).toEqual(['08:12 live']);
 });
 
-test('canceling one of two identical runs leaves the other', async () => {
+test.each(['canceled', 'deleted'])('a %s run leaves its identical twin', async relationship => {
   const live = await liveNetwork({ trips: TWINS });
-  live.publish(update({ tripId: 'one', scheduleRelationship: TRIP.canceled }));
+  live.publish(update({ tripId: 'one', scheduleRelationship: TRIP[relationship] }));
   expect(await live.board('A')).toEqual(['08:10 scheduled']);
 });
 

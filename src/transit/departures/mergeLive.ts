@@ -22,11 +22,10 @@ export function mergeLive(
   now: Instant,
 ): Departure[] {
   const calls = liveCalls.filter(call => isInForce(call, now));
-  const canceled = calls.flatMap(call => (call.status === 'canceled' && call.runCall) || []);
+  // A train that runs stands for its twins too, but one that is withdrawn speaks only for itself.
+  const withdrawn = calls.flatMap(call => (isWithdrawn(call) && call.runCall) || []);
   const tracked = new Set(
-    calls.flatMap(({ status, runCall }) =>
-      status !== 'canceled' && runCall ? [twinKey(runCall)] : [],
-    ),
+    calls.flatMap(call => (!isWithdrawn(call) && call.runCall ? [twinKey(call.runCall)] : [])),
   );
   const voidUntil = lastLiveTimes(calls);
 
@@ -34,7 +33,7 @@ export function mergeLive(
     ({ stop, route, direction, scheduledAt, runCall }) =>
       runCall &&
       !tracked.has(twinKey(runCall)) &&
-      !canceled.some(({ run, call }) => call === runCall.call && isSameRun(run, runCall.run)) &&
+      !withdrawn.some(({ run, call }) => call === runCall.call && isSameRun(run, runCall.run)) &&
       scheduledAt > (voidUntil.get(wayKey(route, direction, stop.id)) ?? 0),
   );
   const live = calls.flatMap(call => liveDeparture(call, station) ?? []);
@@ -45,6 +44,10 @@ export function withoutTwins(departures: readonly Departure[]): Departure[] {
   return uniqueBy(departures, departure =>
     departure.runCall ? twinKey(departure.runCall) : departure,
   );
+}
+
+function isWithdrawn({ status }: LiveCall): boolean {
+  return status === 'canceled' || status === 'deleted';
 }
 
 /** Feeds often list one train under several trips: same line, stop, time and last stop. */

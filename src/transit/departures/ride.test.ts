@@ -66,6 +66,11 @@ test('a skipped stop is marked, and the next is kept', async () => {
   ]);
 });
 
+test("a deleted trip's stop is not marked as canceled", async () => {
+  const stopsWith = await openRide('Red: A 08:00, B 08:10');
+  expect(stopsWith({ A: { status: 'deleted' } })).toContain('A 08:00');
+});
+
 test("a live time for a loop's first visit leaves the second alone", async () => {
   const stopsWith = await openRide('Red: A 08:00, B 08:10, A 08:20');
   expect(stopsWith({ A: { departureAt: at('08:02') } })).toEqual([

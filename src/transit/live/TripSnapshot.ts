@@ -6,7 +6,7 @@ import type { Route, Station } from '../timetable/types';
 import { describeExtraCall, ownTripId, platformOf, type ExtraCall } from './extraTrains';
 import type { FeedContext } from './FeedContext';
 import { LIVE_SECONDS } from './liveWindow';
-import { CANCELED, PASSED, predictCall, type Prediction, type TrackedRun } from './predictCall';
+import { CANCELED, DELETED, predictCall, type Prediction, type TrackedRun } from './predictCall';
 import { RunMatcher } from './RunMatcher';
 import { RunTracker } from './RunTracker';
 import { isRemoved, type StopUpdate, type TripUpdate } from './tripUpdate';
@@ -101,8 +101,7 @@ export class TripSnapshot {
 
   private predict(update: TripUpdate, tracked: TrackedRun, call: number): Prediction | null {
     if (isRemoved(update)) {
-      // A deleted trip must vanish without ever being called canceled.
-      return update.trip.relationship === 'deleted' ? PASSED : CANCELED;
+      return update.trip.relationship === 'deleted' ? DELETED : CANCELED;
     }
     const prediction = predictCall(tracked, call, this.madeAt);
     return prediction?.status === 'live' && this.isStale(update) ? null : prediction;

@@ -90,12 +90,10 @@ test('an early train is gone from a stop that it has left', async () => {
   ]);
 });
 
-test('a canceled trip is gone from every stop', async () => {
-  expect(await boardsAfter(update({ tripId: RED, scheduleRelationship: TRIP.canceled }))).toEqual([
-    '',
-    '',
-    '',
-  ]);
+test.each(['canceled', 'deleted'])('a %s trip is gone from every stop', async relationship => {
+  expect(
+    await boardsAfter(update({ tripId: RED, scheduleRelationship: TRIP[relationship] })),
+  ).toEqual(['', '', '']);
 });
 
 test('a replacement makes only the calls that it lists', async () => {
@@ -143,10 +141,10 @@ test('a stale trip in a fresh feed is not live', async () => {
   );
 });
 
-test('a deleted trip is hidden without being called canceled', async () => {
+test('a deleted trip is not called canceled', async () => {
   const live = await liveNetwork({ trips: ['Red: A 08:10, B 08:20'] });
   live.publish(update({ tripId: RED, scheduleRelationship: TRIP.deleted }));
-  expect((await live.feed.getDepartures(['x:A'])).calls).toMatchObject([{ status: 'passed' }]);
+  expect((await live.feed.getDepartures(['x:A'])).calls).toMatchObject([{ status: 'deleted' }]);
 });
 
 test('the last stop has an arrival and no departure', async () => {

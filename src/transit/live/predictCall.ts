@@ -18,7 +18,8 @@ export interface TrackedRun {
 export type Prediction = Pick<LiveCall, 'status' | 'arrivalAt' | 'departureAt'>;
 
 export const CANCELED: Prediction = { status: 'canceled', arrivalAt: null, departureAt: null };
-export const PASSED: Prediction = { status: 'passed', arrivalAt: null, departureAt: null };
+export const DELETED: Prediction = { status: 'deleted', arrivalAt: null, departureAt: null };
+const PASSED: Prediction = { status: 'passed', arrivalAt: null, departureAt: null };
 
 /** A train can leave this much early and still be on time at its next stop. */
 const EARLY_START_SECONDS = MINUTE;

@@ -10,8 +10,11 @@ export interface LiveCall {
   tripId: string;
   /** Null for a train that the timetable lacks. */
   runCall: RunCall | null;
-  /** `canceled` covers a skipped call too; `passed` is a call that the vehicle has already left. */
-  status: 'live' | 'canceled' | 'passed';
+  /**
+   * `canceled` covers a skipped call too. A `deleted` trip does not run either, but riders must never
+   * be told that it is canceled. `passed` is a call that the vehicle has already left.
+   */
+  status: 'live' | 'canceled' | 'deleted' | 'passed';
   arrivalAt: Instant | null;
   /** Null where nobody can board, as at the last stop. */
   departureAt: Instant | null;
