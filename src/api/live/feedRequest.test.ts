@@ -2,7 +2,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { parseDefinition } from '../../../tools/region/definition';
 import { feedRequest } from './feedRequest';
 
-const MTA = 'https://api-endpoint.mta.info/Dataservice/mtagtfsfeeds/nyct%2Fgtfs-g';
+const MTA_FEEDS = 'https://api-endpoint.mta.info/Dataservice/mtagtfsfeeds';
+const MTA = `${MTA_FEEDS}/nyct%2Fgtfs-g`;
+const PLAIN = { url: 'https://operator.example/a' };
 const KEYS = {
   FEED_AUCKLAND_KEY: 'at',
   FEED_LTA_KEY: 'lta',
@@ -10,8 +12,15 @@ const KEYS = {
   FEED_TFL_KEY: 'tfl',
 };
 
-test('a request has a time limit and a size limit', () => {
-  expect(feedRequest({ url: MTA }, {})).toMatchObject({ timeoutSeconds: 8, maxBytes: 25_000_000 });
+const readRegion = name =>
+  parseDefinition(name, JSON.parse(readFileSync(`regions/${name}`, 'utf8')));
+
+test('a request has a time limit', () => {
+  expect(feedRequest(PLAIN, {}).timeoutSeconds).toBe(8);
+});
+
+test('a request has a size limit', () => {
+  expect(feedRequest(PLAIN, {}).maxBytes).toBe(25_000_000);
 });
 
 test('a key in a query is escaped', () => {
@@ -46,15 +55,31 @@ test("a mirror takes the place of the MTA's address", () => {
   expect(feedRequest({ url: MTA }, settings).url).toBe('https://mirror.example/mta/nyct%2Fgtfs-g');
 });
 
+test('with no mirror set, the MTA is not called', () => {
+  expect(feedRequest({ url: MTA }, {})).toBeNull();
+});
+
+test("a build with the MTA's permission sets the MTA's own address", () => {
+  expect(feedRequest({ url: MTA }, { FEED_MTA_MIRROR_URL: MTA_FEEDS }).url).toBe(MTA);
+});
+
+test("with no settings, none of New York's feeds is called", () => {
+  const { liveSources } = readRegion('new-york.json');
+  expect(new Set(liveSources.map(source => feedRequest(source, {})))).toEqual(new Set([null]));
+});
+
 test('a mirror without https is not called', () => {
   expect(feedRequest({ url: MTA }, { FEED_MTA_MIRROR_URL: 'http://mirror.example' })).toBeNull();
 });
 
 test.each(readdirSync('regions').filter(name => name.endsWith('.json')))(
-  'with every key set, %s can call all that its flags promise',
+  'with every setting made, %s can call all that its flags promise',
   name => {
-    const region = parseDefinition(name, JSON.parse(readFileSync(`regions/${name}`, 'utf8')));
-    const provided = region.liveSources.map(source => feedRequest(source, KEYS) && source.provides);
+    const region = readRegion(name);
+    const settings = { ...KEYS, FEED_MTA_MIRROR_URL: 'https://mirror.example' };
+    const provided = region.liveSources.map(
+      source => feedRequest(source, settings) && source.provides,
+    );
     const promised = [
       region.liveSupport === 'live' && 'departures',
       region.alertsSupported && 'alerts',

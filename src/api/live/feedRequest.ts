@@ -43,22 +43,25 @@ export function feedRequest(
   settings: AppConfig['feedSettings'],
   path = '',
 ): HttpRequest | null {
+  const url = throughMirror(source.url + path, settings.FEED_MTA_MIRROR_URL);
+  if (!url?.startsWith('https://')) {
+    return null;
+  }
   const request = {
-    url: throughMirror(source.url + path, settings.FEED_MTA_MIRROR_URL),
+    url,
     headers: source.headers,
     timeoutSeconds: source.timeoutSeconds ?? FEED_TIMEOUT_SECONDS,
     maxBytes: MAX_FEED_BYTES,
   };
-  if (!request.url.startsWith('https://')) {
-    return null;
-  }
   return source.key ? withKey(request, KEY_RULES[source.key], settings[source.key]) : request;
 }
 
-function throughMirror(url: string, mirror: string | undefined): string {
-  return mirror && url.startsWith(MTA_FEEDS)
-    ? `${mirror.replace(/\/$/, '')}/${url.slice(MTA_FEEDS.length)}`
-    : url;
+/** The MTA's terms forbid a distributed app to call it, so its feeds need an address to be set. */
+function throughMirror(url: string, mirror: string | undefined): string | null {
+  if (!url.startsWith(MTA_FEEDS)) {
+    return url;
+  }
+  return mirror ? `${mirror.replace(/\/$/, '')}/${url.slice(MTA_FEEDS.length)}` : null;
 }
 
 function withKey(
