@@ -43,6 +43,8 @@ export async function readFeed(
     label: source.label,
     operator: settings?.operator ?? agency.name,
     timeZoneName: agency.timeZoneName,
+    // A feed that plans no trip starts at Infinity, which JSON cannot hold.
+    firstDay: Math.min(tripRows.firstDay, tripRows.lastDay),
     lastDay: tripRows.lastDay,
     trips: await readTrips(tables, tripRows, { stops, translations, clip: definition.clip }),
     transfers: await readTransfers(tables, stops),

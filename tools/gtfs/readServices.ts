@@ -8,7 +8,8 @@ import type { DayRange } from './types';
 export interface Service {
   /** The days that it runs within the build's range, in order. */
   days: Day[];
-  /** The last day that the feed plans it for, in or out of the range. */
+  /** The first and last days that the feed plans it for, in or out of the range. */
+  firstDay: Day;
   lastDay: Day;
   /** False where only calendar_dates.txt names it. */
   isWeekly: boolean;
@@ -39,6 +40,7 @@ export async function readServices(
     oncePerKey(['service_id', 'date'], row => {
       const service = getOrCreate(services, row.id('service_id'), () => ({
         days: [],
+        firstDay: Infinity,
         lastDay: 0,
         isWeekly: false,
       }));
@@ -49,6 +51,7 @@ export async function readServices(
         day === date ? isAdded : service.days.includes(day),
       );
       if (isAdded) {
+        service.firstDay = Math.min(service.firstDay, date);
         service.lastDay = Math.max(service.lastDay, date);
       }
     }),
@@ -62,11 +65,13 @@ export async function readServices(
 
 function weeklyService(row: Row, wantedDays: readonly Day[]): Service {
   const runsOnWeekday = WEEKDAYS.map(weekday => row.oneOf(weekday, [0, 1], 0) === 1);
+  const everRuns = runsOnWeekday.includes(true);
   const start = row.day('start_date');
   const end = row.day('end_date');
   return {
     days: wantedDays.filter(day => day >= start && day <= end && runsOnWeekday[weekdayOf(day)]),
-    lastDay: runsOnWeekday.includes(true) ? end : 0,
+    firstDay: everRuns ? start : Infinity,
+    lastDay: everRuns ? end : 0,
     isWeekly: true,
   };
 }

@@ -16,7 +16,8 @@ export interface TripRows {
   byId: Map<string, TripRow>;
   /** Every id in the table, also of trips that the build has no use for. */
   listedIds: Set<string>;
-  /** The last day that any trip of a wanted line is planned for. */
+  /** The first and last days that any trip of a wanted line is planned for. */
+  firstDay: Day;
   lastDay: Day;
   /** One reason for each row that was left out. */
   faults: string[];
@@ -28,7 +29,13 @@ export async function readTripRows(
   services: ReadonlyMap<string, Service>,
   translations: Translations,
 ): Promise<TripRows> {
-  const rows: TripRows = { byId: new Map(), listedIds: new Set(), lastDay: 0, faults: [] };
+  const rows: TripRows = {
+    byId: new Map(),
+    listedIds: new Set(),
+    firstDay: Infinity,
+    lastDay: 0,
+    faults: [],
+  };
   const unusedServices = new Map(services);
   const readTrip = oncePerKey(['trip_id'], row => {
     const id = row.id('trip_id');
@@ -43,6 +50,7 @@ export async function readTripRows(
     if (line.isDropped) {
       return;
     }
+    rows.firstDay = Math.min(rows.firstDay, service.firstDay);
     rows.lastDay = Math.max(rows.lastDay, service.lastDay);
     if (service.days.length > 0) {
       rows.byId.set(id, {

@@ -42,6 +42,7 @@ interface ContentsContext {
 export function buildContents(feeds: readonly Feed[], context: ContentsContext): PackageContents {
   const { definition, days, places } = context;
   checkForService(feeds, context);
+  const running = feeds.filter(feed => hasService(feed, days));
   const zone = regionTimeZone(itemAt(feeds, 0), feeds.slice(1), days);
   const allTrips = feeds.flatMap(feed => feed.trips);
   const serviceDays = serviceDaysFor(allTrips, days);
@@ -77,9 +78,14 @@ export function buildContents(feeds: readonly Feed[], context: ContentsContext):
     info: {
       region: regionOf(definition),
       zone,
-      firstDay: days.first,
+      firstDay: Math.max(days.first, Math.min(...running.map(feed => feed.firstDay))),
       lastDay: Math.min(days.last, Math.max(...feeds.map(feed => feed.lastDay))),
-      feeds: feeds.map(({ name, operator, lastDay }) => ({ name, operator, lastDay })),
+      feeds: feeds.map(({ name, operator, firstDay, lastDay }) => ({
+        name,
+        operator,
+        firstDay,
+        lastDay,
+      })),
       calendar: {
         firstDay: itemAt(serviceDays, 0),
         dayStarts: serviceDays.map(day => serviceDayStart(zone, day)),
@@ -98,7 +104,7 @@ function checkForService(
   feeds: readonly Feed[],
   { definition, days, reporter }: ContentsContext,
 ): void {
-  const idle = feeds.filter(feed => !feed.trips.some(trip => lastOf(trip.days) >= days.first));
+  const idle = feeds.filter(feed => !hasService(feed, days));
   const where = definition.clip ? ' inside the "clip" box' : '';
   const cause = `no service${where} from ${isoDay(days.first)} to ${isoDay(days.last)}`;
   const describe = ({ label, lastDay }: Feed): string =>
@@ -107,6 +113,13 @@ function checkForService(
     throw new InputError(idle.map(describe).join(', '), cause);
   }
   idle.forEach(feed => reporter.warn(`${describe(feed)}: ${cause}`));
+  feeds
+    .filter(feed => !idle.includes(feed) && feed.firstDay > days.first)
+    .forEach(feed => reporter.warn(`${feed.label}: no service until ${isoDay(feed.firstDay)}`));
+}
+
+function hasService({ trips }: Feed, days: DayRange): boolean {
+  return trips.some(trip => lastOf(trip.days) >= days.first);
 }
 
 /** The package's days, after those whose runs may still be under way when it begins. */

@@ -67,6 +67,16 @@ describe('dates', () => {
     expect(entry.lastDay).toBe('2027-01-20');
   });
 
+  test('a package starts late when all of its feeds with service do', async () => {
+    const { entry } = await buildFeeds({ x: onlyOn('20270110'), y: onlyOn('20261212') });
+    expect(entry).toMatchObject({ firstDay: '2027-01-10', startsAt: '2027-01-10T05:00:00Z' });
+  });
+
+  test("a package records each operator's first day", async () => {
+    const { feeds } = await infoOf({ x: onlyOn('20270110'), y: {} });
+    expect(feeds.map(({ firstDay }) => isoDay(firstDay))).toEqual(['2027-01-10', '2020-01-01']);
+  });
+
   test("a package records each operator's last day", async () => {
     const { feeds } = await infoOf(
       { x: onlyOn('20270110'), y: {} },
@@ -86,6 +96,12 @@ describe('dates', () => {
   test('one feed with no service is a warning', async () => {
     expect((await buildFeeds({ x: {}, y: onlyOn('20261212') })).warnings).toEqual([
       'y.zip (ended 2026-12-12): no service from 2027-01-04 to 2027-02-07',
+    ]);
+  });
+
+  test('a feed that starts late is a warning', async () => {
+    expect((await buildFeeds({ x: {}, y: onlyOn('20270115') })).warnings).toEqual([
+      'y.zip: no service until 2027-01-15',
     ]);
   });
 

@@ -38,9 +38,9 @@ export async function buildPackage(
   recipe: PackageRecipe,
   reporter: Reporter,
 ): Promise<BuiltPackage> {
-  const { definition, places, firstDay } = recipe;
-  const days = { first: firstDay, last: firstDay + PACKAGE_DAYS - 1 };
-  const daysToRead = { ...days, first: firstDay - MAX_RUN_DAYS };
+  const { definition, places } = recipe;
+  const days = { first: recipe.firstDay, last: recipe.firstDay + PACKAGE_DAYS - 1 };
+  const daysToRead = { ...days, first: days.first - MAX_RUN_DAYS };
 
   const feeds: Feed[] = [];
   for (const { name, open } of recipe.feeds) {
@@ -57,8 +57,8 @@ export async function buildPackage(
 
   const bytes = await writeDatabase(contents);
   const sha256 = createHash('sha256').update(bytes).digest('hex');
+  const { region, bounds, zone, firstDay, lastDay } = contents.info;
   const packageVersion = `${isoDay(firstDay)}-${sha256.slice(0, 8)}`;
-  const { region, bounds, zone, lastDay } = contents.info;
   return {
     bytes,
     entry: {

@@ -2,12 +2,16 @@ import { HOUR, parseDay, parseInstant } from '../time/units';
 import { timetableWarning } from './expiry';
 
 /** Late in the evening, when it is already the next day in UTC. */
-function warningOn(day, feedEnds = []) {
+function warningOn(day, feeds = []) {
   const info = {
     zone: { name: 'America/New_York', offset: -5 * HOUR, changes: [] },
     firstDay: parseDay('2026-11-08'),
     lastDay: parseDay('2026-12-12'),
-    feeds: feedEnds.map(([operator, end]) => ({ operator, lastDay: parseDay(`2026-${end}`) })),
+    feeds: feeds.map(([operator, end, start = '01-01']) => ({
+      operator,
+      firstDay: parseDay(`2026-${start}`),
+      lastDay: parseDay(`2026-${end}`),
+    })),
   };
   return timetableWarning(info, parseInstant(`2026-${day}T23:00:00-05:00`));
 }
@@ -54,4 +58,25 @@ test('a ferry that ended long ago does not hide the end of the subway', () => {
 
 test('nor does it hide the end of the whole package', () => {
   expect(warningOn('12-10', [['Ferry', '09-01']]).text).toMatch('Timetable ends 12 Dec');
+});
+
+describe('an operator whose timetable starts after the package', () => {
+  const LATE_SUBWAY = ['Subway', '12-31', '11-25'];
+
+  test('is named, however far off the start is', () => {
+    expect(warningOn('11-08', [LATE_SUBWAY])).toEqual({
+      text: 'Subway timetable starts 25 Nov',
+      isUnusable: false,
+    });
+  });
+
+  test('is not named once it has started', () => {
+    expect(warningOn('11-25', [LATE_SUBWAY])).toBeNull();
+  });
+
+  test('is named once, for the latest of its feeds', () => {
+    expect(warningOn('11-08', [['Subway', '12-31', '11-10'], LATE_SUBWAY]).text).toBe(
+      'Subway timetable starts 25 Nov',
+    );
+  });
 });

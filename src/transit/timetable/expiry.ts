@@ -1,8 +1,8 @@
 import { uniqueBy } from '../collections';
 import { dateText } from '../time/format';
-import type { Instant } from '../time/units';
+import type { Day, Instant } from '../time/units';
 import { localDay } from '../time/zone';
-import type { TimetableInfo } from './types';
+import type { FeedInfo, TimetableInfo } from './types';
 
 const WARN_DAYS_AHEAD = 7;
 
@@ -12,7 +12,7 @@ export interface TimetableWarning {
   isUnusable: boolean;
 }
 
-/** Says when a timetable is running out, so that missing data never looks like missing trains. */
+/** Says when a timetable starts or runs out, so that missing data never looks like missing trains. */
 export function timetableWarning(
   { zone, firstDay, lastDay, feeds }: TimetableInfo,
   now: Instant,
@@ -25,16 +25,26 @@ export function timetableWarning(
     return { text: `Timetable starts ${dateText(firstDay)}`, isUnusable: true };
   }
 
+  const sentences = [...startsAhead(feeds, today), ...endsNear(feeds, lastDay, today)];
+  return sentences.length > 0 ? { text: sentences.join('. '), isUnusable: false } : null;
+}
+
+function startsAhead(feeds: readonly FeedInfo[], today: Day): string[] {
+  const latestFirst = feeds
+    .filter(feed => feed.firstDay > today)
+    .sort((a, b) => b.firstDay - a.firstDay);
+  return uniqueBy(latestFirst, feed => feed.operator).map(
+    feed => `${feed.operator} timetable starts ${dateText(feed.firstDay)}`,
+  );
+}
+
+function endsNear(feeds: readonly FeedInfo[], lastDay: Day, today: Day): string[] {
   const earlyEnds = feeds
     .filter(feed => feed.lastDay < lastDay)
     .map(feed => ({ subject: `${feed.operator} timetable`, end: feed.lastDay }))
     .sort((a, b) => a.end - b.end);
   // All that are near, or one that ended long ago would hide the others.
-  const sentences = uniqueBy(
-    [...earlyEnds, { subject: 'Timetable', end: lastDay }],
-    ({ subject }) => subject,
-  )
+  return uniqueBy([...earlyEnds, { subject: 'Timetable', end: lastDay }], ({ subject }) => subject)
     .filter(({ end }) => end - today <= WARN_DAYS_AHEAD)
     .map(({ subject, end }) => `${subject} ${end < today ? 'ended' : 'ends'} ${dateText(end)}`);
-  return sentences.length > 0 ? { text: sentences.join('. '), isUnusable: false } : null;
 }

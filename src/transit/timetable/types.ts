@@ -26,7 +26,8 @@ export interface TimetableInfo {
 export interface FeedInfo {
   name: string;
   operator: string;
-  /** The last day of the operator's own timetable, which may be before or after the package's. */
+  /** The ends of the operator's own timetable, each of which may be before or after the package's. */
+  firstDay: Day;
   lastDay: Day;
 }
 
