@@ -17,6 +17,9 @@ export class Answerer {
   async answer(request: AskRequest): Promise<object> {
     switch (request.ask) {
       case 'plan':
+        if (!this.timetable.info.region.plannerSupported) {
+          return { kind: 'noRoute', cause: 'plannerNotSupported', itineraries: [] };
+        }
         this.planner ??= await Planner.load(this.timetable, request.time, request.walkSpeedMps);
         return answerPlan(this.planner, request);
       case 'departures':

@@ -5,9 +5,9 @@ import { expectedAt } from '../../src/transit/departures/countdown';
 import {
   buildBoards,
   filterBoards,
-  metresToStation,
   NEARBY_DEPARTURES_PER_LINE,
   readNearby,
+  walkToStation,
 } from '../../src/transit/departures/nearby';
 import { readSchedules } from '../../src/transit/departures/schedule';
 import type { Departure } from '../../src/transit/departures/types';
@@ -27,7 +27,8 @@ export async function answerDepartures(
     await timetable.stationsByStopId([request.stopId]),
   );
   if (!schedule) {
-    return { departures: [] };
+    // A package holds only served stops, so it cannot tell the two apart.
+    return { departures: [], cause: 'unknownOrUnservedStop' };
   }
   const recordings = await Promise.all(request.tripUpdates.map(readRecording));
   const liveFeed = recordedLiveFeed(timetable, recordings, () => request.time);
@@ -46,11 +47,12 @@ export async function answerNearby(
   request: Asked<'nearby'>,
 ): Promise<object> {
   const boards = buildBoards(timetable, await readNearby(timetable, request), request.time);
+  const walkTo = timetable.terrain.walksFrom(request);
   const stations = filterBoards(boards, request.filter).map(
     async ({ schedule: { station }, lines }) => ({
       name: station.name,
       stopIds: station.stops.map(stop => stop.id),
-      walkMinutes: walkMinutes(metresToStation(request, station), DEFAULT_WALK_SPEED_MPS),
+      walkMinutes: walkMinutes(walkToStation(walkTo, station), DEFAULT_WALK_SPEED_MPS),
       departures: await describeAll(
         timetable,
         lines.flatMap(line => line.departures.slice(0, NEARBY_DEPARTURES_PER_LINE)),

@@ -1,0 +1,55 @@
+import * as v from 'valibot';
+import { metres, tinyNetwork } from '../../__tests__/support/tinyNetwork';
+import { toPoint } from '../../src/transit/geo';
+import { ONE_TRIP } from '../__tests__/support';
+import { Answerer } from './Answerer';
+import { requestSchema } from './requests';
+
+async function answerTo(request, network) {
+  const timetable = await tinyNetwork({
+    trips: ONE_TRIP,
+    stops: { A: [0, 0], B: [5000, 0] },
+    ...network,
+  });
+  const time = '2027-01-08T07:50:00-05:00';
+  return new Answerer(timetable).answer(v.parse(requestSchema, { time, ...request }));
+}
+
+describe('plan', () => {
+  const PLAN = { ask: 'plan', mode: 'departAt', origin: metres(0), destination: metres(5000) };
+
+  test('finds a trip in a region with planning', async () => {
+    expect((await answerTo(PLAN)).itineraries).toHaveLength(1);
+  });
+
+  test('gives a cause in place of trips in a region with no planning', async () => {
+    expect(await answerTo(PLAN, { definition: { plannerSupported: false } })).toMatchObject({
+      itineraries: [],
+      cause: 'plannerNotSupported',
+    });
+  });
+});
+
+test('a stop that the package lacks gives a cause in place of departures', async () => {
+  expect(await answerTo({ ask: 'departures', stopId: 'x:Nowhere' })).toEqual({
+    departures: [],
+    cause: 'unknownOrUnservedStop',
+  });
+});
+
+test('the walk to a nearby station is to its nearest stop on this side of a river', async () => {
+  const river = { name: 'River', line: [metres(-500, 50), metres(500, 50)].map(toPoint) };
+  const { stations } = await answerTo(
+    { ask: 'nearby', ...metres(0) },
+    {
+      trips: ['Red: FarBank 08:00, B 08:10', 'Blue: ThisBank 08:00, B 08:10'],
+      stops: {
+        Bridge: [0, 0, { location_type: 1 }],
+        FarBank: [0, 100, { parent_station: 'Bridge' }],
+        ThisBank: [0, -300, { parent_station: 'Bridge' }],
+      },
+      definition: { barriers: [river] },
+    },
+  );
+  expect(stations).toMatchObject([{ walkMinutes: 5 }]);
+});
