@@ -12,7 +12,7 @@ import { readTripRows } from './readTripRows';
 import { readTrips } from './readTrips';
 import type { DayRange, Feed } from './types';
 
-interface FeedContext {
+interface ReadOptions {
   definition: RegionDefinition;
   days: DayRange;
   reporter: Reporter;
@@ -21,7 +21,7 @@ interface FeedContext {
 export async function readFeed(
   name: string,
   source: GtfsSource,
-  { definition, days, reporter }: FeedContext,
+  { definition, days, reporter }: ReadOptions,
 ): Promise<Feed> {
   const settings = definition.feeds.find(feed => feed.name === name);
   const tables = new FeedTables(name, source, settings?.encoding ?? 'UTF-8', reporter);

@@ -3,6 +3,7 @@ import { boundsOf } from '../../src/transit/geo';
 import { MODES, modesOf } from '../../src/transit/modes';
 import { DAY, isoDay, type Day } from '../../src/transit/time/units';
 import { serviceDayStart } from '../../src/transit/time/zone';
+import { lineName } from '../../src/transit/timetable/lineName';
 import type {
   ChangeRule,
   Footpaths,
@@ -137,7 +138,6 @@ const naturalOrder = new Intl.Collator('en', { numeric: true });
 /** Screens list lines by their index, so this is the order that riders see. */
 function compareRoutes(a: Route, b: Route): number {
   return (
-    MODES.indexOf(a.mode) - MODES.indexOf(b.mode) ||
-    naturalOrder.compare(a.shortName || a.longName, b.shortName || b.longName)
+    MODES.indexOf(a.mode) - MODES.indexOf(b.mode) || naturalOrder.compare(lineName(a), lineName(b))
   );
 }

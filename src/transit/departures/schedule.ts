@@ -1,8 +1,9 @@
-import { unique, itemAt } from '../collections';
+import { unique } from '../collections';
+import { canBoard, visitsOf } from '../live/visits';
 import type { Instant } from '../time/units';
 import { departureAt, headsignAt, runsUnderWay } from '../timetable/runs';
 import type { Timetable } from '../timetable/Timetable';
-import type { Calendar, Pattern, Station, Stop } from '../timetable/types';
+import type { Calendar, Station, Stop } from '../timetable/types';
 import type { Departure, StationSchedule } from './types';
 
 /** Reads the patterns that call at some stations, in one query. */
@@ -18,10 +19,8 @@ export async function readSchedules(
   const boardingsAt = (stop: Stop): StationSchedule['boardings'] =>
     stop.patterns
       .flatMap(index => patterns.get(index) ?? [])
-      .flatMap(pattern => {
-        const route = itemAt(timetable.routes, pattern.route);
-        return boardingCalls(pattern, stop).map(call => ({ stop, route, pattern, call }));
-      });
+      .flatMap(pattern => visitsOf(timetable, pattern, stop))
+      .filter(canBoard);
   return stations.map(station => ({ station, boardings: station.stops.flatMap(boardingsAt) }));
 }
 
@@ -52,15 +51,4 @@ export function scheduledDepartures(
     }
   }
   return departures;
-}
-
-/** A loop calls at a stop more than once. */
-function boardingCalls({ stops, canBoard }: Pattern, { index }: Stop): number[] {
-  const calls: number[] = [];
-  for (let call = stops.indexOf(index); call >= 0; call = stops.indexOf(index, call + 1)) {
-    if (canBoard[call]) {
-      calls.push(call);
-    }
-  }
-  return calls;
 }

@@ -18,15 +18,17 @@ export interface Way {
 }
 
 export async function readVisits(timetable: Timetable, { stops }: Station): Promise<Visit[]> {
+  const patterns = await timetable.patterns(unique(stops.flatMap(stop => stop.patterns)));
+  return patterns.flatMap(pattern => stops.flatMap(stop => visitsOf(timetable, pattern, stop)));
+}
+
+/** A loop visits a stop more than once. */
+export function visitsOf({ routes }: Timetable, pattern: Pattern, stop: Stop): Visit[] {
+  const route = itemAt(routes, pattern.route);
   const visits: Visit[] = [];
-  for (const pattern of await timetable.patterns(unique(stops.flatMap(stop => stop.patterns)))) {
-    const route = itemAt(timetable.routes, pattern.route);
-    for (const stop of stops.filter(({ patterns }) => patterns.includes(pattern.index))) {
-      let call = pattern.stops.indexOf(stop.index);
-      for (; call >= 0; call = pattern.stops.indexOf(stop.index, call + 1)) {
-        visits.push({ stop, route, pattern, call });
-      }
-    }
+  let call = pattern.stops.indexOf(stop.index);
+  for (; call >= 0; call = pattern.stops.indexOf(stop.index, call + 1)) {
+    visits.push({ stop, route, pattern, call });
   }
   return visits;
 }
