@@ -66,25 +66,39 @@ describe('requests', () => {
     expect(live.requests).toHaveLength(count);
   });
 
-  test('a cancellation that one board learned is held for other stops, with no request', async () => {
+  test('a cancellation that one board learned is held for other stops', async () => {
     const live = await liveNetwork({ trips });
     live.publish(CANCELED_RED);
     await live.board('A');
     live.now += 60;
     expect(await live.feed.heldDepartures(['x:B'])).toMatchObject([{ status: 'canceled' }]);
+  });
+
+  test('reading what is held makes no request', async () => {
+    const live = await lateRed();
+    await live.board('A');
+    live.now += 60;
+    await live.feed.heldDepartures(['x:B']);
     expect(live.requests).toHaveLength(1);
   });
 
-  test.each([
+  describe.each([
     ['a timetable-only region', { definition: { liveSupport: 'timetableOnly' } }],
     [
       'a feed whose key is missing',
       { source: { url: 'https://realtime.sdmts.com/a', key: 'FEED_MTS_KEY' } },
     ],
-  ])('%s makes no request and has no trouble', async (_, options) => {
-    const live = await lateRed(options);
-    expect(await live.feed.getDepartures(['x:A'])).toEqual({ calls: [], trouble: null });
-    expect(live.requests).toEqual([]);
+  ])('%s', (_, options) => {
+    test('makes no request', async () => {
+      const live = await lateRed(options);
+      await live.board('A');
+      expect(live.requests).toEqual([]);
+    });
+
+    test('has no trouble', async () => {
+      const live = await lateRed(options);
+      expect(await live.feed.getDepartures(['x:A'])).toEqual({ calls: [], trouble: null });
+    });
   });
 
   test('a source in a format from a newer app is passed over', async () => {
@@ -142,6 +156,12 @@ describe('trouble', () => {
     await live.board('A');
     Object.assign(live, { now: at('08:20'), answer: 'unreachable' });
     expect(await live.board('A')).toEqual(['08:30 scheduled']);
+  });
+
+  test('a feed that becomes unreachable is offline', async () => {
+    const live = await lateRed();
+    await live.board('A');
+    Object.assign(live, { now: at('08:20'), answer: 'unreachable' });
     expect(await troubleAt(live, 'x:A')).toBe('offline');
   });
 

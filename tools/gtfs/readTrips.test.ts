@@ -64,7 +64,7 @@ describe('calls', () => {
 });
 
 describe('what is left out', () => {
-  test.each([
+  describe.each([
     ['fewer than two calls', { trips: ['Red: A 08:00'] }],
     ['an unknown stop', stopTimes(CALL_A, CALL_B.replace(',B,', ',Nowhere,'))],
     ['an unknown route', { files: { 'routes.txt': 'route_id,route_type\nBlue,3' } }],
@@ -72,10 +72,13 @@ describe('what is left out', () => {
     ['no first or last time', { trips: ['Red: A 08:00, B 08:10, C -'] }],
     ['times that run backwards', { trips: ['Red: A 23:50, B 00:10'] }],
     ['two calls of one stop_sequence', stopTimes(CALL_A, CALL_B.replace(',2,', ',1,'))],
-  ])('a trip with %s is left out and reported', async (fault, network) => {
-    expect(await readTiny(network)).toMatchObject({
-      runs: [],
-      warnings: [`x.zip: left out 1 trip with ${fault}`],
+  ])('a trip with %s', (fault, network) => {
+    test('is left out', async () => {
+      expect(await runsOf(network)).toEqual([]);
+    });
+
+    test('is reported', async () => {
+      expect(await warningsOf(network)).toEqual([`x.zip: left out 1 trip with ${fault}`]);
     });
   });
 

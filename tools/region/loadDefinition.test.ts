@@ -34,8 +34,12 @@ test.each(['singapore', 'istanbul'])('%s is timetable-only, with alerts and plan
   });
 });
 
-test('a region with no definition has planning and no live data', async () => {
-  expect(await load('atlantis')).toMatchObject({ plannerSupported: true, liveSupport: 'none' });
+test('a region with no definition has planning', async () => {
+  expect((await load('atlantis')).plannerSupported).toBe(true);
+});
+
+test('a region with no definition has no live data', async () => {
+  expect((await load('atlantis')).liveSupport).toBe('none');
 });
 
 test('a missing definition is mentioned, in case the id is misspelt', async () => {

@@ -18,13 +18,14 @@ test('a train that is two hours late is still found', async () => {
   expect(await live.board('A')).toEqual(['08:01 live']);
 });
 
-test('a prediction is live for three minutes and no longer', async () => {
+test.each([
+  ['still live at three minutes', '08:03:00', '08:12 live'],
+  ['not live after three minutes', '08:03:01', '08:10 scheduled'],
+])('a prediction is %s', async (_, now, row) => {
   const live = await liveNetwork({ trips: ['Red: A 08:10, B 08:20'] });
   live.publish(update('Red-08:10', late('A', 2)));
-  live.now = at('08:03:00');
-  expect(await live.board('A')).toEqual(['08:12 live']);
-  live.now = at('08:03:01');
-  expect(await live.board('A')).toEqual(['08:10 scheduled']);
+  live.now = at(now);
+  expect(await live.board('A')).toEqual([row]);
 });
 
 test('a live train stands for its identical runs', async () => {
