@@ -25,6 +25,13 @@ async function follow(line, stop) {
   await tap('Back');
 }
 
+test('a line that no feed covers gets no all-clear', async () => {
+  await launch(townWith({ definition: { alertsSupported: true, liveSources: [] } }));
+  await follow('Red', 'Market');
+  await openTab('Alerts');
+  expect(heading('Alerts are not available for your lines')).toBeOnTheScreen();
+});
+
 test('alerts come newest first, each with its severity and period', async () => {
   await launch(alderport);
   await follow('R2', 'Deepdale');

@@ -1,4 +1,5 @@
 import type { LiveCall, ServiceAlert } from '../transit/live/types';
+import type { Route } from '../transit/timetable/types';
 
 /** `slow` is a timeout. `offline` covers unreachable, refusing, empty and garbled feeds. */
 export type FeedTrouble = 'slow' | 'offline';
@@ -29,4 +30,6 @@ export interface LiveFeed {
   /** What earlier requests have already brought in. Makes none itself. */
   heldDepartures(stopIds: readonly string[]): Promise<LiveCall[]>;
   getAlerts(routeIds: readonly string[]): Promise<LiveAlerts>;
+  /** False where no feed covers a route or its key is missing, so that silence means nothing. */
+  hasAlertsFor(route: Route): boolean;
 }

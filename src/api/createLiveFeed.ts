@@ -45,6 +45,7 @@ export function createLiveFeed(timetable: Timetable, services: LiveServices): Li
     getDepartures: (stopIds, options) => departures.get(stopIds, options),
     heldDepartures: stopIds => departures.held(stopIds),
     getAlerts: routeIds => gatherAlerts(alertFeeds, new Set(routeIds)),
+    hasAlertsFor: route => alertFeeds.some(feed => feed.covers(route)),
   };
 }
 

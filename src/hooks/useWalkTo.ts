@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useRegion } from '../context/RegionContext';
-import { metresToStation, walkToStation } from '../transit/departures/nearby';
+import { metresToStation, walkableMetresToStation } from '../transit/departures/nearby';
 import type { Position } from '../transit/geo';
 import type { Station } from '../transit/timetable/types';
 import { walkMinutes } from '../transit/walking';
@@ -17,7 +17,9 @@ export function useWalkTo(station: Station, position: Position | null): WalkTo {
   const { terrain } = useRegion().timetable;
   const [speedMps] = useSetting('walkSpeedMps');
   return useMemo(() => {
-    const walk = position ? walkToStation(terrain.walksFrom(position), station) : Infinity;
+    const walk = position
+      ? walkableMetresToStation(terrain.walksFrom(position), station)
+      : Infinity;
     return {
       metres: position && metresToStation(position, station),
       minutes: walk === Infinity ? null : walkMinutes(walk, speedMps),

@@ -7,7 +7,7 @@ import {
   filterBoards,
   NEARBY_DEPARTURES_PER_LINE,
   readNearby,
-  walkToStation,
+  walkableMetresToStation,
 } from '../../src/transit/departures/nearby';
 import { readSchedules } from '../../src/transit/departures/schedule';
 import type { Departure } from '../../src/transit/departures/types';
@@ -52,7 +52,7 @@ export async function answerNearby(
     async ({ schedule: { station }, lines }) => ({
       name: station.name,
       stopIds: station.stops.map(stop => stop.id),
-      walkMinutes: walkMinutes(walkToStation(walkTo, station), DEFAULT_WALK_SPEED_MPS),
+      walkMinutes: walkMinutes(walkableMetresToStation(walkTo, station), DEFAULT_WALK_SPEED_MPS),
       departures: await describeAll(
         timetable,
         lines.flatMap(line => line.departures.slice(0, NEARBY_DEPARTURES_PER_LINE)),

@@ -36,6 +36,10 @@ export class AlertFeed {
     this.endpoint = new Endpoint(services, request, receive, context.source.refreshSeconds);
   }
 
+  covers(route: Route): boolean {
+    return this.context.coverage.has(route);
+  }
+
   async get(routeIds: ReadonlySet<string>): Promise<LiveAlerts> {
     const routes = Array.from(this.context.coverage.keys()).filter(({ id }) => routeIds.has(id));
     if (routes.length === 0 && !this.isForEveryone()) {

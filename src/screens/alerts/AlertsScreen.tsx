@@ -14,10 +14,11 @@ import { clockTime } from '../../transit/time/format';
 import { FollowedLines } from './FollowedLines';
 
 export function AlertsScreen(): ReactElement {
-  const { region, zone } = useRegion();
+  const { region, zone, liveFeed } = useRegion();
   const { routes } = useFollowedLines();
   const { alerts, fetchedAt, mayBeOutdated, isLoading, refresh } = useAlerts(routes);
-  const hasAnythingToCheck = region.alertsSupported && routes.length + alerts.length > 0;
+  const hasAnythingToCheck =
+    alerts.length > 0 || routes.some(route => liveFeed.hasAlertsFor(route));
   const checked =
     hasAnythingToCheck &&
     !mayBeOutdated &&
@@ -39,6 +40,9 @@ export function AlertsScreen(): ReactElement {
           body="Follow a line from any stop to see its alerts here."
         />
       );
+    }
+    if (!hasAnythingToCheck) {
+      return <Message icon="bell-off-outline" title="Alerts are not available for your lines" />;
     }
     return isLoading ? (
       <Waiting label="Checking your lines" />

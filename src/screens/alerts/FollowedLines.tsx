@@ -1,17 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { GroupLabel } from '../../components/GroupLabel';
 import { LineLabel } from '../../components/LineBadge';
 import { Row } from '../../components/Row';
+import { useRegion } from '../../context/RegionContext';
 import { useFollowedLines } from '../../hooks/useFollowedLines';
-import { uniqueBy } from '../../transit/collections';
+import { unique, uniqueBy } from '../../transit/collections';
 import { feedOf } from '../../transit/timetable/ids';
 import { lineName } from '../../transit/timetable/lineName';
 
 export function FollowedLines(): ReactElement {
   const { routes, toggle } = useFollowedLines();
+  const { liveFeed } = useRegion();
+  const uncovered = unique(routes.filter(route => !liveFeed.hasAlertsFor(route)).map(lineName));
   return (
     <>
       <GroupLabel label="Your lines" />
@@ -28,6 +32,11 @@ export function FollowedLines(): ReactElement {
             />
           </Row>
         ))}
+        {uncovered.length > 0 && (
+          <AppText variant="small" color="secondary">
+            Whistlestop cannot get alerts for {uncovered.join(', ')}.
+          </AppText>
+        )}
       </Card>
     </>
   );

@@ -26,7 +26,7 @@ export function metresToStation(position: Position, station: Station): number {
 }
 
 /** The same for the stops that can be walked to, and Infinity where none can. */
-export function walkToStation(walkTo: WalkMeasure, station: Station): number {
+export function walkableMetresToStation(walkTo: WalkMeasure, station: Station): number {
   return Math.min(...station.stops.map(stop => walkTo(stop) ?? Infinity));
 }
 
@@ -41,7 +41,7 @@ export async function readNearby(
 ): Promise<StationSchedule[]> {
   const walkTo = timetable.terrain.walksFrom(position);
   const stations = (await timetable.stationsWithin(boundsAround(position, NEARBY_METRES)))
-    .map(station => ({ station, metres: walkToStation(walkTo, station) }))
+    .map(station => ({ station, metres: walkableMetresToStation(walkTo, station) }))
     .filter(({ metres }) => metres <= NEARBY_METRES)
     .sort((a, b) => a.metres - b.metres);
   return readSchedules(
