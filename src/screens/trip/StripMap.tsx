@@ -1,39 +1,48 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { LineBadge } from '../../components/LineBadge';
 import { Row } from '../../components/Row';
 import { useRegion } from '../../context/RegionContext';
-import { lineColor } from '../../lib/lines';
+import { lineColor, MODE_ICONS } from '../../lib/lines';
 import { timeSpan } from '../../lib/tripWording';
-import { readableOn, useColors, visibleOn } from '../../theme';
+import { readableOn, space, useColors, useTextScale, visibleOn } from '../../theme';
 import type { Itinerary, RideLeg } from '../../transit/planner/types';
 import { clockTime } from '../../transit/time/format';
+import { namedRides } from './namedRides';
 
 const HEIGHT = 14;
 
 /** More dots than this would merge into a smear. */
 const MAX_STOP_DOTS = 8;
 
-/** The trip from left to right, each leg about as long as it takes. A long one wraps like text. */
+/** The trip from left to right, each leg about as long as it takes. */
 export function StripMap({ itinerary }: { itinerary: Itinerary }): ReactElement {
   const { zone } = useRegion();
+  const named = namedRides(
+    itinerary,
+    (useSafeAreaFrame().width - 2 * space.gutter) / useTextScale(),
+  );
   return (
     <View accessible role="img" aria-label={`Strip map, ${timeSpan(itinerary, zone)}`}>
       <Row style={styles.times}>
         <AppText variant="smallFigure">{clockTime(zone, itinerary.departAt)}</AppText>
         <AppText variant="smallFigure">{clockTime(zone, itinerary.arriveAt)}</AppText>
       </Row>
-      <Row wraps gap={3} style={styles.legs}>
+      <Row gap={3} style={styles.legs}>
         {itinerary.legs.map((leg, index) => (
-          <View key={index} style={[styles.leg, { flexGrow: leg.arrive - leg.depart }]}>
+          <View key={index} style={{ flexGrow: leg.arrive - leg.depart }}>
             <Row style={styles.label}>
-              {leg.kind === 'ride' ? (
+              {leg.kind === 'ride' && named.includes(leg) ? (
                 <LineBadge route={leg.route} />
               ) : (
-                <Icon name="walk" size={18} />
+                <Icon
+                  name={leg.kind === 'ride' ? MODE_ICONS[leg.route.vehicle] : 'walk'}
+                  size={18}
+                />
               )}
             </Row>
             {leg.kind === 'ride' ? <RideStretch ride={leg} /> : <WalkStretch />}
@@ -88,7 +97,6 @@ function WalkStretch(): ReactElement {
 const styles = StyleSheet.create({
   times: { justifyContent: 'space-between' },
   legs: { alignItems: 'flex-end' },
-  leg: { maxWidth: '100%' },
   label: { minHeight: 34, justifyContent: 'center', paddingVertical: 4 },
   track: { height: HEIGHT },
   bar: { borderWidth: 1, borderRadius: HEIGHT / 2 },
