@@ -3,9 +3,9 @@ import { AlertCard, OutdatedNotice } from '../../components/AlertCard';
 import { Notice } from '../../components/Notice';
 import { useAlerts } from '../../hooks/useAlerts';
 import { counted } from '../../lib/wording';
-import { concernsRoutes } from '../../transit/saved/heldAlerts';
 import type { ServiceAlert } from '../../transit/live/types';
 import { passesFilter, type ModeFilter } from '../../transit/modes';
+import { concernsRoutes } from '../../transit/saved/heldAlerts';
 import type { Route, Station } from '../../transit/timetable/types';
 
 export interface StopAlertsProps {
