@@ -1,12 +1,11 @@
-import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Connect, Plugin } from 'vite';
-import { CATALOG_FILE, packageFileName, parseCatalog, type CatalogEntry } from '../src/api/catalog';
+import { CATALOG_FILE, packageFileName } from '../src/api/catalog';
 import { getOrCreate } from '../src/transit/collections';
 import { DAY, type Day } from '../src/transit/time/units';
-import { readJson } from '../tools/cli/readJson';
 import type { BuiltPackage } from '../tools/package/buildPackage';
+import { listPackages } from '../tools/region/packageFolder';
 import { buildSample } from './buildSample';
 import { SAMPLE_REGIONS } from './samples';
 
@@ -18,7 +17,7 @@ export function fileHost(folder: string): Plugin {
     const samples = await getOrCreate(samplesByDay, day, () =>
       Promise.all(SAMPLE_REGIONS.map(sample => buildSample(sample, day * DAY))),
     );
-    const built = await readCatalog(folder);
+    const built = await listPackages(folder);
     if (name === CATALOG_FILE) {
       return JSON.stringify({ regions: [...samples.map(({ entry }) => entry), ...built] });
     }
@@ -38,9 +37,4 @@ export function fileHost(folder: string): Plugin {
     });
   };
   return { name: 'file-host', configureServer: attach, configurePreviewServer: attach };
-}
-
-async function readCatalog(folder: string): Promise<CatalogEntry[]> {
-  const file = path.join(folder, CATALOG_FILE);
-  return existsSync(file) ? parseCatalog(await readJson(file)) : [];
 }

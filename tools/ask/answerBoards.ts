@@ -13,6 +13,7 @@ import { readSchedules } from '../../src/transit/departures/schedule';
 import type { Departure } from '../../src/transit/departures/types';
 import { isoInstant } from '../../src/transit/time/units';
 import { tripNumberOf } from '../../src/transit/timetable/runs';
+import { stopIdsOf } from '../../src/transit/timetable/stations';
 import type { Timetable } from '../../src/transit/timetable/Timetable';
 import { DEFAULT_WALK_SPEED_MPS, walkMinutes } from '../../src/transit/walking';
 import { recordedLiveFeed, type Recording } from './recordedLiveFeed';
@@ -32,9 +33,7 @@ export async function answerDepartures(
   }
   const recordings = await Promise.all(request.tripUpdates.map(readRecording));
   const liveFeed = recordedLiveFeed(timetable, recordings, () => request.time);
-  const { calls, trouble } = await liveFeed.getDepartures(
-    schedule.station.stops.map(stop => stop.id),
-  );
+  const { calls, trouble } = await liveFeed.getDepartures(stopIdsOf(schedule.station));
   const board = buildBoard(timetable, schedule, request.time, calls);
   const departures = filterBoard(board, request.filter)
     .flatMap(line => line.departures)
@@ -51,7 +50,7 @@ export async function answerNearby(
   const stations = filterBoards(boards, request.filter).map(
     async ({ schedule: { station }, lines }) => ({
       name: station.name,
-      stopIds: station.stops.map(stop => stop.id),
+      stopIds: stopIdsOf(station),
       walkMinutes: walkMinutes(walkableMetresToStation(walkTo, station), DEFAULT_WALK_SPEED_MPS),
       departures: await describeAll(
         timetable,

@@ -10,8 +10,3 @@ export const terminalReporter: Reporter = {
   progress: message => process.stderr.write(`${message}\n`),
   warn: message => process.stderr.write(`Warning: ${message}\n`),
 };
-
-/** "1 trip" or "3 trips". */
-export function counted(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}

@@ -1,6 +1,7 @@
+import { counted } from '../../src/lib/wording';
 import { qualifiedId } from '../../src/transit/timetable/ids';
 import { InputError, messageOf } from '../cli/InputError';
-import { counted, type Reporter } from '../cli/Reporter';
+import type { Reporter } from '../cli/Reporter';
 import type { GtfsSource } from './GtfsSource';
 import { readCsv } from './readCsv';
 import type { RowVisitor } from './Row';

@@ -3,6 +3,7 @@ import type { Mode } from '../../src/transit/modes';
 import type { SearchIndex } from '../../src/transit/search/SearchIndex';
 import { searchWords } from '../../src/transit/search/words';
 import { listStarts, toColumn } from '../../src/transit/timetable/columns';
+import { routesAt } from '../../src/transit/timetable/stations';
 import type { Place, Route, Station } from '../../src/transit/timetable/types';
 import { withUmlautsSpelledOut, wordForms } from './wordForms';
 
@@ -55,6 +56,6 @@ export function buildSearchIndex(
 }
 
 function importanceOf(station: Station, routes: readonly Route[]): number {
-  const byMode = station.routes.map(route => MODE_IMPORTANCE[itemAt(routes, route).mode]);
+  const byMode = routesAt(station, routes).map(route => MODE_IMPORTANCE[route.mode]);
   return Math.max(...byMode) + Math.min(station.routes.length, MAX_POINTS_FOR_LINES);
 }

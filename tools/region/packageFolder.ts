@@ -1,7 +1,13 @@
 import { existsSync } from 'node:fs';
 import { access, constants, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { CATALOG_FILE, catalogSchema, packageFileName, parseCatalog } from '../../src/api/catalog';
+import {
+  CATALOG_FILE,
+  catalogSchema,
+  packageFileName,
+  parseCatalog,
+  type CatalogEntry,
+} from '../../src/api/catalog';
 import { InputError, messageOf } from '../cli/InputError';
 import { readJson } from '../cli/readJson';
 import { validate } from '../cli/validate';
@@ -37,11 +43,15 @@ export async function savePackage(folder: string, { entry, bytes }: BuiltPackage
 }
 
 export async function loadPackage(folder: string, regionId: string): Promise<BuiltPackage> {
-  const entry = parseCatalog(await readCatalog(folder)).find(({ id }) => id === regionId);
+  const entry = (await listPackages(folder)).find(({ id }) => id === regionId);
   if (!entry) {
     throw new InputError(folder, `has no package for "${regionId}"; build one with region:build`);
   }
   return { entry, bytes: await readFile(path.join(folder, packageFileName(entry))) };
+}
+
+export async function listPackages(folder: string): Promise<CatalogEntry[]> {
+  return parseCatalog(await readCatalog(folder));
 }
 
 async function readCatalog(folder: string): Promise<{ regions: { id: string }[] }> {

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { counted } from '../../src/lib/wording';
 import { groupBy } from '../../src/transit/collections';
 import { metresBetween, metresToBounds, type Bounds } from '../../src/transit/geo';
 import { latitudeSchema, longitudeSchema } from '../../src/transit/region/region';
@@ -6,7 +7,7 @@ import type { Place } from '../../src/transit/timetable/types';
 import { WALK_RANGE_METRES } from '../../src/transit/walking';
 import { InputError } from '../cli/InputError';
 import { readJson } from '../cli/readJson';
-import { counted, type Reporter } from '../cli/Reporter';
+import type { Reporter } from '../cli/Reporter';
 import { validate } from '../cli/validate';
 import { oneLine, roundDegrees } from '../gtfs/Row';
 

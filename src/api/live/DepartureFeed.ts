@@ -3,9 +3,9 @@ import type { HttpRequest } from '../../services/Http';
 import type { FeedContext } from '../../transit/live/FeedContext';
 import { LIVE_SECONDS } from '../../transit/live/liveWindow';
 import type { LiveCall } from '../../transit/live/types';
-import type { Visit } from '../../transit/live/visits';
 import type { Instant } from '../../transit/time/units';
 import type { Station } from '../../transit/timetable/types';
+import type { Visit } from '../../transit/timetable/visits';
 import type { DepartureAdapter, DepartureSnapshot } from './adapter';
 import { Endpoint, type LiveServices } from './Endpoint';
 

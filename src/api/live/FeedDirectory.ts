@@ -1,9 +1,9 @@
 import type { TaskQueue } from '../../lib/TaskQueue';
 import { getOrCreate, groupBy, unique } from '../../transit/collections';
 import type { FeedContext } from '../../transit/live/FeedContext';
-import { readVisits, type Visit } from '../../transit/live/visits';
 import { feedOf } from '../../transit/timetable/ids';
 import type { Station } from '../../transit/timetable/types';
+import { readVisits, type Visit } from '../../transit/timetable/visits';
 import { DepartureFeed } from './DepartureFeed';
 import type { LiveServices } from './Endpoint';
 import { feedRequest } from './feedRequest';

@@ -1,8 +1,8 @@
 import type { FeedContext } from '../../transit/live/FeedContext';
 import type { LiveCall } from '../../transit/live/types';
-import type { Visit } from '../../transit/live/visits';
 import type { Instant } from '../../transit/time/units';
 import type { Station } from '../../transit/timetable/types';
+import type { Visit } from '../../transit/timetable/visits';
 
 /** One answer from an operator about departures. */
 export interface DepartureSnapshot {

@@ -4,10 +4,10 @@ import type { FeedContext } from '../../transit/live/FeedContext';
 import { LIVE_SECONDS, runsAround } from '../../transit/live/liveWindow';
 import type { Notice } from '../../transit/live/notice';
 import type { LiveCall } from '../../transit/live/types';
-import { canBoard, sharedDirection, type Visit } from '../../transit/live/visits';
 import { MINUTE, type Instant } from '../../transit/time/units';
 import { gtfsIdOf } from '../../transit/timetable/ids';
 import { departureAt, headsignAt, tripNumberOf, type Run } from '../../transit/timetable/runs';
+import { canBoard, sharedDirection, type Visit } from '../../transit/timetable/visits';
 import type { DepartureAdapter } from '../live/adapter';
 import { listSchema, readJson, readRows, textSchema, utcTimeSchema } from './json';
 

@@ -11,11 +11,11 @@ import { usePackageQuery } from '../../hooks/usePackageQuery';
 import { departuresNoun, MODE_ICONS, MODE_NAMES } from '../../lib/lines';
 import { distanceText, facts } from '../../lib/wording';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { itemAt } from '../../transit/collections';
 import { BOARD_MINUTES } from '../../transit/departures/board';
 import { metresToStation, NEARBY_METRES, type StationBoard } from '../../transit/departures/nearby';
 import type { Position } from '../../transit/geo';
 import type { ModeFilter } from '../../transit/modes';
+import { anyStopIdOf } from '../../transit/timetable/stations';
 
 export interface EmptyFilterProps {
   boards: StationBoard[];
@@ -76,7 +76,7 @@ function NearestStation({
         title={station.name}
         caption={facts('Nearest', `${distanceText(metresToStation(position, station))} away`)}
         trailing={<Icon name="chevron-right" />}
-        onPress={() => navigation.navigate('Stop', { stopId: itemAt(station.stops, 0).id })}
+        onPress={() => navigation.navigate('Stop', { stopId: anyStopIdOf(station) })}
       />
     </Card>
   ) : null;

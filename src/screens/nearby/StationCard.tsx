@@ -9,10 +9,10 @@ import { useBoard } from '../../hooks/useBoard';
 import type { LiveCalls } from '../../hooks/useLiveCalls';
 import { useWalkTo } from '../../hooks/useWalkTo';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { itemAt } from '../../transit/collections';
 import type { StationSchedule } from '../../transit/departures/types';
 import type { Position } from '../../transit/geo';
 import type { ModeFilter } from '../../transit/modes';
+import { anyStopIdOf } from '../../transit/timetable/stations';
 import { LineRow } from './LineRow';
 
 export interface StationCardProps {
@@ -32,7 +32,7 @@ export const StationCard = memo(function Station({
   const { station } = schedule;
   const { lines, now } = useBoard(schedule, filter, liveCallsAt);
   const walk = useWalkTo(station, position);
-  const open = (): void => navigation.navigate('Stop', { stopId: itemAt(station.stops, 0).id });
+  const open = (): void => navigation.navigate('Stop', { stopId: anyStopIdOf(station) });
 
   // The whole card takes a tap, but a screen reader gets the sign as the button and each line apart.
   return (

@@ -14,6 +14,7 @@ import {
 } from '../../transit/departures/nearby';
 import type { Position } from '../../transit/geo';
 import { MINUTE } from '../../transit/time/units';
+import { stopIdsOf } from '../../transit/timetable/stations';
 
 /** Each card keeps its own times up to date. This is only for which stations are listed. */
 const RELIST_SECONDS = 5 * MINUTE;
@@ -44,7 +45,7 @@ export function useNearby(position: Position | null): Nearby {
     const near = schedules ?? [];
     const pins = pinned.flatMap(({ schedule }) => schedule ?? []);
     const shown = [...near.slice(0, NEAREST_BEFORE_PINS), ...pins, ...near];
-    return unique(shown.flatMap(({ station }) => station.stops.map(stop => stop.id)));
+    return unique(shown.flatMap(({ station }) => stopIdsOf(station)));
   }, [pinned, schedules]);
   const live = useLiveCalls(stopIds, useIsFocused());
 

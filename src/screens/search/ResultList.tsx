@@ -6,9 +6,10 @@ import { ListRow } from '../../components/ListRow';
 import { useRegion } from '../../context/RegionContext';
 import { MODE_ICONS, MODE_NAMES } from '../../lib/lines';
 import { distanceText, facts } from '../../lib/wording';
-import { itemAt, unique } from '../../transit/collections';
+import { unique } from '../../transit/collections';
 import { metresBetween, type Position } from '../../transit/geo';
 import type { SearchResult } from '../../transit/search/searchNames';
+import { routesAt } from '../../transit/timetable/stations';
 
 export interface ResultListProps {
   results: SearchResult[];
@@ -21,7 +22,7 @@ export function ResultList({ results, position, onChoose }: ResultListProps): Re
   return (
     <Card>
       {results.map((result, index) => {
-        const routes = result.station?.routes.map(route => itemAt(timetable.routes, route)) ?? [];
+        const routes = result.station ? routesAt(result.station, timetable.routes) : [];
         const kind = unique(routes.map(route => MODE_NAMES[route.mode])).join(', ') || 'Place';
         return (
           <Fragment key={index}>

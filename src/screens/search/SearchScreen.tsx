@@ -8,9 +8,9 @@ import { usePlan } from '../../context/PlanContext';
 import { useLocation } from '../../hooks/useLocation';
 import { useSearch } from '../../hooks/useSearch';
 import type { ScreenProps } from '../../navigation/types';
-import { itemAt } from '../../transit/collections';
 import type { TripEnd } from '../../transit/planner/types';
 import { MAX_SEARCH_LENGTH, type SearchResult } from '../../transit/search/searchNames';
+import { anyStopIdOf } from '../../transit/timetable/stations';
 import { ResultList } from './ResultList';
 import { SearchField } from './SearchField';
 import { Suggestions } from './Suggestions';
@@ -29,7 +29,7 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
       plan.change({ [purpose]: choice === 'here' ? choice : tripEndAt(choice) });
       navigation.goBack();
     } else if (choice !== 'here' && choice.station) {
-      navigation.replace('Stop', { stopId: itemAt(choice.station.stops, 0).id });
+      navigation.replace('Stop', { stopId: anyStopIdOf(choice.station) });
     }
   };
 

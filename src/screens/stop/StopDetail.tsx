@@ -22,10 +22,11 @@ import { useWalkTo } from '../../hooks/useWalkTo';
 import { useZoneNote } from '../../hooks/useZoneNote';
 import { facts } from '../../lib/wording';
 import { space } from '../../theme';
-import { itemAt, unique } from '../../transit/collections';
+import { unique } from '../../transit/collections';
 import { BOARD_MINUTES } from '../../transit/departures/board';
 import type { StationSchedule } from '../../transit/departures/types';
 import { passesFilter } from '../../transit/modes';
+import { routesAt, stopIdsOf } from '../../transit/timetable/stations';
 import type { Route } from '../../transit/timetable/types';
 import { RouteCard } from './RouteCard';
 import { StopAlerts } from './StopAlerts';
@@ -37,16 +38,13 @@ export function StopDetail({ schedule }: { schedule: StationSchedule }): ReactEl
   const { timetable } = useRegion();
   const { position } = useLocation(isFocused);
   const [filter, chooseFilter] = useModeFilter();
-  const live = useLiveCalls(
-    station.stops.map(stop => stop.id),
-    isFocused,
-  );
+  const live = useLiveCalls(stopIdsOf(station), isFocused);
   const { lines, now } = useBoard(schedule, filter, live.callsAt);
   const walk = useWalkTo(station, position);
   const { isPinned, toggle } = usePinToggle(station);
 
   // Lines that are not running now come last, so that they can still be followed.
-  const stationRoutes = station.routes.map(index => itemAt(timetable.routes, index));
+  const stationRoutes = routesAt(station, timetable.routes);
   const followable = stationRoutes.filter(route => passesFilter(route, filter) && !route.replaces);
   const routes = unique([...lines.map(line => line.route), ...followable]);
   // One busy line fills the screen, so the screen opens with the first and the rest follow.

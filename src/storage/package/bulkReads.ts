@@ -1,16 +1,16 @@
 import type { Database } from '../../services/Database';
-import { chunks, itemAt, range } from '../../transit/collections';
+import { itemAt } from '../../transit/collections';
 import type { Position } from '../../transit/geo';
 import type { Pacer } from '../../transit/Pacer';
 import type { SearchIndex } from '../../transit/search/SearchIndex';
+import { readAllPatterns } from '../../transit/timetable/readAllPatterns';
 import type { Timetable } from '../../transit/timetable/Timetable';
-import type { ChangeRule, Footpaths, Network, Pattern } from '../../transit/timetable/types';
+import type { ChangeRule, Footpaths, Network } from '../../transit/timetable/types';
 import { unpackColumns } from './columnBytes';
 import { blobBytes } from './encodings';
 import { FOOTPATH_COLUMNS, SEARCH_COLUMNS } from './format';
 import { selectRows } from './rows';
 
-const PATTERNS_PER_QUERY = 64;
 const STOPS_PER_QUERY = 2000;
 
 export async function readNetwork(
@@ -18,13 +18,8 @@ export async function readNetwork(
   timetable: Timetable,
   pacer: Pacer,
 ): Promise<Network> {
-  const patterns: Pattern[] = [];
-  for (const indexes of chunks(range(timetable.info.patternCount), PATTERNS_PER_QUERY)) {
-    patterns.push(...(await timetable.patterns(indexes)));
-    await pacer.breathe();
-  }
   return {
-    patterns,
+    patterns: await readAllPatterns(timetable, pacer),
     stopPositions: await readStopPositions(database, pacer),
 
     changeRules: await selectRows<ChangeRule>(

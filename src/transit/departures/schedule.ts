@@ -1,9 +1,9 @@
 import { unique } from '../collections';
-import { canBoard, visitsOf } from '../live/visits';
 import type { Instant } from '../time/units';
 import { departureAt, headsignAt, runsUnderWay } from '../timetable/runs';
 import type { Timetable } from '../timetable/Timetable';
 import type { Calendar, Station, Stop } from '../timetable/types';
+import { canBoard, visitsOf, type Visit } from '../timetable/visits';
 import type { Departure, StationSchedule } from './types';
 
 /** Reads the patterns that call at some stations, in one query. */
@@ -16,7 +16,7 @@ export async function readSchedules(
     (await timetable.patterns(indexes)).map(pattern => [pattern.index, pattern]),
   );
 
-  const boardingsAt = (stop: Stop): StationSchedule['boardings'] =>
+  const boardingsAt = (stop: Stop): Visit[] =>
     stop.patterns
       .flatMap(index => patterns.get(index) ?? [])
       .flatMap(pattern => visitsOf(timetable, pattern, stop))

@@ -1,6 +1,7 @@
 import type { Instant } from '../time/units';
 import type { Run } from '../timetable/runs';
-import type { Pattern, Route, Station, Stop } from '../timetable/types';
+import type { Route, Station, Stop } from '../timetable/types';
+import type { Visit } from '../timetable/visits';
 
 /** A run of the timetable at one of its calls. */
 export interface RunCall {
@@ -33,5 +34,5 @@ export interface LineBoard {
 /** All that the package says about departures from a station, on any date. */
 export interface StationSchedule {
   station: Station;
-  boardings: { stop: Stop; route: Route; pattern: Pattern; call: number }[];
+  boardings: Visit[];
 }

@@ -6,6 +6,7 @@ import { ridesOf } from '../planner/ridesOf';
 import type { Itinerary, PlanRequest, RideLeg } from '../planner/types';
 import type { Instant } from '../time/units';
 import { arrivalAt, departureAt } from '../timetable/runs';
+import { placeOf } from '../timetable/stations';
 
 /** A ride's times as last heard. With no word, they are the timetable's. */
 export interface RideNews {
@@ -80,10 +81,9 @@ export function restartAfter(
   now: Instant,
 ): Pick<PlanRequest, 'origin' | 'time' | 'avoid'> {
   const start = now > itinerary.departAt ? ride.from : itemAt(itinerary.legs, 0).from;
-  const { name, lat, lon } = after?.ride.to ?? start;
   const readyAt = after ? after.arrive + MIN_CHANGE_SECONDS : itinerary.departAt;
   return {
-    origin: { name, lat, lon },
+    origin: placeOf(after?.ride.to ?? start),
     time: Math.max(now, readyAt),
     avoid: kind === 'canceled' ? ride : undefined,
   };

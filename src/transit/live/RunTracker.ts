@@ -2,12 +2,12 @@ import { itemAt } from '../collections';
 import { gtfsIdOf } from '../timetable/ids';
 import { variantOf } from '../timetable/runs';
 import type { Pattern, Station } from '../timetable/types';
+import { readStopIds } from '../timetable/visits';
 import type { FeedContext } from './FeedContext';
 import type { Pairing } from './matchers';
 import { placeUpdates } from './placeUpdates';
 import type { TrackedRun } from './predictCall';
 import { isRemoved } from './tripUpdate';
-import { readStopIds } from './visits';
 
 /** Lays a matched train's stop updates along its run. */
 export class RunTracker {

@@ -3,6 +3,7 @@ import { MINUTE, type Instant } from '../time/units';
 import { feedOf, gtfsIdOf } from '../timetable/ids';
 import { headsignAt, tripNumberOf } from '../timetable/runs';
 import type { Route, Station } from '../timetable/types';
+import { canBoard, type Visit } from '../timetable/visits';
 import { describeExtraCall, ownTripId, platformOf, type ExtraCall } from './extraTrains';
 import type { FeedContext } from './FeedContext';
 import { LIVE_SECONDS } from './liveWindow';
@@ -11,7 +12,6 @@ import { RunMatcher } from './RunMatcher';
 import { RunTracker } from './RunTracker';
 import { isRemoved, type StopUpdate, type TripUpdate } from './tripUpdate';
 import type { LiveCall } from './types';
-import { canBoard, type Visit } from './visits';
 
 /** Generous, because some operators stamp a trip only when its prediction changes. */
 const STALE_TRIP_SECONDS = 30 * MINUTE;

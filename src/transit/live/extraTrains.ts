@@ -3,11 +3,11 @@ import type { Instant } from '../time/units';
 import { feedOf, gtfsIdOf, qualifiedId } from '../timetable/ids';
 import { tripNumbersOf } from '../timetable/runs';
 import type { Route, Station } from '../timetable/types';
+import { canBoard, findWay, sharedDirection, type Visit } from '../timetable/visits';
 import type { FeedContext } from './FeedContext';
 import { LIVE_SECONDS, LOOK_BACK_SECONDS } from './liveWindow';
 import { timeOf, type StopUpdate, type TripUpdate } from './tripUpdate';
 import type { LiveCall } from './types';
-import { canBoard, findWay, sharedDirection, type Visit } from './visits';
 
 /** A train's call that no run of the timetable accounts for. */
 export interface ExtraCall {

@@ -5,8 +5,8 @@ import { gtfsIdOf } from '../timetable/ids';
 import { departureAt, tripNumberOf, tripNumbersOf, type Run } from '../timetable/runs';
 import type { Timetable } from '../timetable/Timetable';
 import type { Pattern } from '../timetable/types';
+import { readStopIds } from '../timetable/visits';
 import { timeOf, type StopUpdate, type TripDescriptor, type TripUpdate } from './tripUpdate';
-import { readStopIds } from './visits';
 
 // The ways of finding a live trip in the timetable. docs/live-data.md says who needs which.
 

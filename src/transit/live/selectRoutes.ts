@@ -1,13 +1,12 @@
-import { chunks, itemAt, range, unique, groupBy } from '../collections';
+import { itemAt, unique, groupBy } from '../collections';
 import type { Instant } from '../time/units';
 import { feedOf, gtfsIdOf, qualifiedId } from '../timetable/ids';
+import { readAllPatterns } from '../timetable/readAllPatterns';
 import { tripNumberOf } from '../timetable/runs';
 import type { Route } from '../timetable/types';
 import type { FeedContext } from './FeedContext';
 import { runsAround } from './liveWindow';
 import type { Selector } from './notice';
-
-const PATTERNS_PER_BREATH = 64;
 
 /** Reads what some selectors need from the package, and then tells which routes each one means. */
 export async function routeSelector(
@@ -81,19 +80,16 @@ async function routesByTrip(
   routes: readonly Route[],
   now: Instant,
 ): Promise<Map<string, Route>> {
-  const { calendar, patternCount } = timetable.info;
+  const { calendar } = timetable.info;
   const byTrip = new Map<string, Route>();
-  for (const indexes of chunks(range(patternCount), PATTERNS_PER_BREATH)) {
-    for (const pattern of await timetable.patterns(indexes)) {
-      const route = itemAt(timetable.routes, pattern.route);
-      if (routes.includes(route)) {
-        const runs = runsAround(calendar, pattern, now);
-        const names = await timetable.tripNames(runs.map(tripNumberOf));
-        names.forEach(({ id }) => byTrip.set(gtfsIdOf(id), route));
-        await pacer.breathe();
-      }
+  for (const pattern of await readAllPatterns(timetable, pacer)) {
+    const route = itemAt(timetable.routes, pattern.route);
+    if (routes.includes(route)) {
+      const runs = runsAround(calendar, pattern, now);
+      const names = await timetable.tripNames(runs.map(tripNumberOf));
+      names.forEach(({ id }) => byTrip.set(gtfsIdOf(id), route));
+      await pacer.breathe();
     }
-    await pacer.breathe();
   }
   return byTrip;
 }

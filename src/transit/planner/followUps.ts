@@ -1,4 +1,5 @@
 import { MINUTE } from '../time/units';
+import { placeOf } from '../timetable/stations';
 import type { Itinerary, PlanRequest, RideLeg } from './types';
 
 // Requests that follow from a plan's results.
@@ -8,11 +9,10 @@ export function ifMissed(
   { destination, modes, walkSpeedMps }: Pick<PlanRequest, 'destination' | 'modes' | 'walkSpeedMps'>,
   ride: RideLeg,
 ): PlanRequest {
-  const { name, lat, lon } = ride.from;
   const time = ride.depart + 1;
 
   return {
-    origin: { name, lat, lon },
+    origin: placeOf(ride.from),
     destination,
     mode: 'departAt',
     time,

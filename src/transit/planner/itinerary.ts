@@ -9,6 +9,7 @@ import {
   tripNumberOf,
   variantOf,
 } from '../timetable/runs';
+import { placeOf } from '../timetable/stations';
 import type { Timetable } from '../timetable/Timetable';
 import type { Place } from '../timetable/types';
 import { walkMinutes } from '../walking';
@@ -111,7 +112,6 @@ function walkAllTheWay(
 }
 
 function walkLeg(from: Place, to: Place, depart: Instant, seconds: number): WalkLeg {
-  const placeOf = ({ name, lat, lon }: Place): Place => ({ name, lat, lon });
   return {
     kind: 'walk',
     from: placeOf(from),

@@ -1,7 +1,8 @@
-import { itemAt, minBy } from '../collections';
+import { minBy } from '../collections';
 import { boundsAround, metresBetween } from '../geo';
 import { searchWords } from '../search/words';
 import type { Instant } from '../time/units';
+import { anyStopIdOf, placeOf } from '../timetable/stations';
 import type { Timetable } from '../timetable/Timetable';
 import type { Place, Station } from '../timetable/types';
 
@@ -17,12 +18,8 @@ export interface PinnedStop extends Place {
   createdAt: Instant;
 }
 
-export function pinFor(
-  { name, lat, lon, stops }: Station,
-  regionId: string,
-  now: Instant,
-): PinnedStop {
-  return { regionId, stopId: itemAt(stops, 0).id, name, lat, lon, createdAt: now };
+export function pinFor(station: Station, regionId: string, now: Instant): PinnedStop {
+  return { regionId, stopId: anyStopIdOf(station), ...placeOf(station), createdAt: now };
 }
 
 export function pinKey({ regionId, stopId, name }: PinnedStop): string {

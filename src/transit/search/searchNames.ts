@@ -1,5 +1,6 @@
 import { neighbours, range, uniqueBy } from '../collections';
 import { metresBetween, type Position } from '../geo';
+import { placeOf } from '../timetable/stations';
 import type { Timetable } from '../timetable/Timetable';
 import type { Place, Station } from '../timetable/types';
 import { isWord, isWordStart, matchEntries, type Match } from './matchEntries';
@@ -52,7 +53,7 @@ export async function searchNames(
 }
 
 export function resultFor(station: Station): SearchResult {
-  return { name: station.name, lat: station.lat, lon: station.lon, station };
+  return { ...placeOf(station), station };
 }
 
 function findMatches(index: SearchIndex, typed: string[], stationsOnly: boolean): Match[] {

@@ -1,7 +1,7 @@
 import { itemAt, minBy, unique } from '../collections';
-import { gtfsIdOf } from '../timetable/ids';
-import type { Timetable } from '../timetable/Timetable';
-import type { Pattern, Route, Station, Stop, StopLabel } from '../timetable/types';
+import { gtfsIdOf } from './ids';
+import type { Timetable } from './Timetable';
+import type { Pattern, Route, Station, Stop, StopLabel } from './types';
 
 /** A pattern's call at a stop, whether or not riders can board there. */
 export interface Visit {
