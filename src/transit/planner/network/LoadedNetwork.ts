@@ -8,6 +8,7 @@ import { timeChanges } from './changes';
 import { mapPatterns, type Changes, type PatternCalls, type PatternMap } from './graph';
 import { mirrorPattern, mirrorRuns, type Direction, type Mirrored } from './mirror';
 import { listRuns, type RunList } from './runLists';
+import { listServiceSpans, type ServiceSpan } from './serviceSpans';
 import { assignCells, sketchChanges, sketchPattern, type Cells } from './sketch';
 
 /** Runs are listed this far around the asked time, so that nearby times need no new lists. */
@@ -19,6 +20,7 @@ export interface View {
   map: PatternMap;
   changes: Changes;
   runs: RunList[];
+  spans: ServiceSpan[];
   sketch: { map: PatternMap; changes: Changes };
 }
 
@@ -33,6 +35,7 @@ interface Period {
   from: Instant;
   to: Instant;
   runs: Mirrored<RunList[]>;
+  spans: Mirrored<ServiceSpan[]>;
 }
 
 /** The network in memory. It keeps the last walking speed and period that it was prepared for. */
@@ -70,11 +73,12 @@ export class LoadedNetwork {
   /** Views that hold every run within the horizon of a time, before it and after. */
   async viewsAround(time: Instant, speedMps: number, pacer: Pacer): Promise<Mirrored<View>> {
     const { changes, sketch } = await this.walkingAt(speedMps, pacer);
-    const { runs } = await this.periodAround(time, pacer);
+    const { runs, spans } = await this.periodAround(time, pacer);
     const view = (direction: Direction): View => ({
       map: this.maps[direction],
       changes: changes[direction],
       runs: runs[direction],
+      spans: spans[direction],
       sketch: { map: this.sketchMaps[direction], changes: sketch },
     });
     return { forward: view('forward'), backward: view('backward') };
@@ -110,7 +114,11 @@ export class LoadedNetwork {
       const backward = await pacer.map(patterns, pattern =>
         mirrorRuns(forward[pattern.index]!, pattern),
       );
-      this.period = { from, to, runs: { forward, backward } };
+      const spans = {
+        forward: listServiceSpans(patterns, forward),
+        backward: listServiceSpans(patterns, backward),
+      };
+      this.period = { from, to, runs: { forward, backward }, spans };
     }
     return this.period;
   }

@@ -47,7 +47,7 @@ export async function findWindow(
     .filter(
       arrival => arrival.seconds <= windowEnd && arrival.seconds < reach.totals[arrival.rides - 1]!,
     );
-  return { query: { ...query, horizonSeconds: windowEnd }, timeToGo, arrivals };
+  return { query: narrowedTo(query, windowEnd), timeToGo, arrivals };
 }
 
 /** The arrival with the fewest rides. It is cheap to find, and spares the full search much work. */

@@ -2,7 +2,6 @@ import type { Pacer } from '../../Pacer';
 import type { Column } from '../../timetable/types';
 import type { EndWalk } from '../network/graph';
 import type { View } from '../network/LoadedNetwork';
-import { firstRunFrom } from '../network/runLists';
 import type { Ride } from './rides';
 
 /** A request as the searches see it: always "leave at `start` and arrive early". */
@@ -52,23 +51,16 @@ export function inRealTime(query: Query): Query {
   return query.isMirrored ? mirrorQuery(query, query.start) : query;
 }
 
-/** The same query with a nearer horizon, and only the patterns that have a run under way before it. */
+/** The same query with a nearer horizon, and only the patterns that are in service before it. */
 export function narrowedTo(query: Query, seconds: number): Query {
-  const { map, runs } = query.ahead;
+  const { ahead, start } = query;
   const horizonSeconds = Math.min(seconds, query.horizonSeconds);
-  const { start } = query;
-  const usable = query.usable.map((isUsable, pattern) => {
-    const { departures, longestSeconds } = map.patterns[pattern]!;
-    const { starts } = runs[pattern]!;
-    const first = firstRunFrom(
-      runs[pattern]!,
-      departures,
-      0,
-      start - longestSeconds,
-      starts.length,
-    );
-    return (starts[first] ?? Infinity) <= start + horizonSeconds ? isUsable : 0;
-  });
+  const usable = new Uint8Array(query.usable.length);
+  for (const { pattern, from, to } of ahead.spans) {
+    if (to >= start && from <= start + horizonSeconds) {
+      usable[pattern] = query.usable[pattern]!;
+    }
+  }
   return { ...query, horizonSeconds, usable };
 }
 
