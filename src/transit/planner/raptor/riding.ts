@@ -15,12 +15,10 @@ export function rideByTimetable(
   const { starts, rows } = runs;
   const earliest = alighted.current;
   const callCount = stops.length;
-  // Metro turns each use of an import into a call, which this loop cannot afford.
-  const unreached = UNREACHED;
 
   // Until a run is boarded, the rider is on one that comes after all others and never arrives.
   let run = starts.length;
-  let runStart = unreached;
+  let runStart = UNREACHED;
   let row = 0;
 
   for (let call = firstCall; call < callCount; call++) {
@@ -30,11 +28,11 @@ export function rideByTimetable(
       alighted.lower(stop, arrival);
     }
 
-    if (boardable[stop]! < unreached && canBoard[call]) {
+    if (boardable[stop]! < UNREACHED && canBoard[call]) {
       const readyAt = searchStart + boardable[stop]!;
       while (run > 0 && starts[run - 1]! + departures[rows[run - 1]! + call]! >= readyAt) {
         // Once on board, a rider can seldom do better by more than a run or two.
-        run = runStart === unreached ? firstRunFrom(runs, departures, call, readyAt, run) : run - 1;
+        run = runStart === UNREACHED ? firstRunFrom(runs, departures, call, readyAt, run) : run - 1;
         runStart = starts[run]! - searchStart;
         row = rows[run]!;
       }
