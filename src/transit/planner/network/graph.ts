@@ -30,6 +30,9 @@ export const FORBIDDEN = 0xffff;
 
 const NOT_BOARDED = 0xffff;
 
+/** So many of a network's stops touch nearly every pattern, and finding the few others is slower. */
+const SHARE_THAT_TOUCHES_ALL = 0.25;
+
 /** A walk between one end of the trip and a stop. */
 export interface EndWalk {
   stop: number;
@@ -54,19 +57,24 @@ export function mapPatterns(patterns: PatternCalls[], stopCount: number): Patter
   return { patterns, stopCount, firsts, boardedPatterns, boardedCalls };
 }
 
-/** Visits each usable pattern that can be boarded at any of the stops, with the first such call. */
+/** Visits at least the usable patterns that can be boarded at some stops, with a call to start from. */
 export function forEachPatternFrom(
-  { patterns, firsts, boardedPatterns, boardedCalls }: PatternMap,
+  { patterns, stopCount, firsts, boardedPatterns, boardedCalls }: PatternMap,
   stops: Int32Array,
   usable: Uint8Array,
   visit: (pattern: number, firstCall: number) => void,
 ): void {
+  if (stops.length > stopCount * SHARE_THAT_TOUCHES_ALL) {
+    usable.forEach((isUsable, pattern) => isUsable && visit(pattern, 0));
+    return;
+  }
+
   const firstCalls = new Uint16Array(patterns.length).fill(NOT_BOARDED);
   const queue = new Int32Array(patterns.length);
-  const stopCount = stops.length;
+  const { length } = stops;
   let queued = 0;
 
-  for (let at = 0; at < stopCount; at++) {
+  for (let at = 0; at < length; at++) {
     const stop = stops[at]!;
     const end = firsts[stop + 1]!;
     for (let boarding = firsts[stop]!; boarding < end; boarding++) {

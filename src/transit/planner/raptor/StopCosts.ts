@@ -32,12 +32,15 @@ export class StopCosts {
     this.loweredCount = 0;
   }
 
-  /** The caller has seen that the cost is below the current one. */
+  /** Does nothing where the stop's cost is already as low. */
   lower(stop: number, cost: number): void {
-    if (this.current[stop] === this.before[stop]) {
-      this.lowered[this.loweredCount++] = stop;
+    const known = this.current[stop]!;
+    if (cost < known) {
+      this.current[stop] = cost;
+      if (known === this.before[stop]) {
+        this.lowered[this.loweredCount++] = stop;
+      }
     }
-    this.current[stop] = cost;
   }
 
   /** The stops lowered in this round from which the trip might still end within a limit. */
@@ -52,5 +55,17 @@ export class StopCosts {
       }
     }
     return stops.subarray(0, count);
+  }
+
+  /** The costs at some stops, with UNREACHED everywhere else. */
+  onlyAt(stops: Int32Array): Int32Array {
+    const { current } = this;
+    const costs = new Int32Array(current.length).fill(UNREACHED);
+    const stopCount = stops.length;
+    for (let at = 0; at < stopCount; at++) {
+      const stop = stops[at]!;
+      costs[stop] = current[stop]!;
+    }
+    return costs;
   }
 }

@@ -71,11 +71,15 @@ class WalkingSearch {
   }
 
   async takeRides(ridesLeft: number): Promise<void> {
-    const { ahead, usable, pacer } = this.query;
+    const { ahead, pacer } = this.query;
+    const withinTime = this.fence.timeToGo.patterns(ridesLeft + 1);
+    const withinWalking = this.fence.walkToGo.patterns(ridesLeft + 1);
     const scans: { pattern: number; firstCall: number }[] = [];
-    forEachPatternFrom(ahead.map, this.ready.freshStops(), usable, (pattern, firstCall) =>
-      scans.push({ pattern, firstCall }),
-    );
+    forEachPatternFrom(ahead.map, this.ready.freshStops(), withinTime, (pattern, firstCall) => {
+      if (withinWalking[pattern]) {
+        scans.push({ pattern, firstCall });
+      }
+    });
     this.alighted.startRound();
     await pacer.inBatches(scans, PATTERNS_PER_BREATH, batch =>
       batch.forEach(({ pattern, firstCall }) => this.ridePattern(pattern, firstCall, ridesLeft)),
@@ -123,11 +127,11 @@ class WalkingSearch {
     for (let call = firstCall; call < callCount; call++) {
       const stop = stops[call]!;
       const walkAllowed = walkBudget - walkToGo[walkSlots[stop]!]!;
-      for (const rider of riders) {
-        if (rider.from.walkSeconds <= walkAllowed && canAlight[call]) {
-          const { run, boardCall, from } = rider;
+      if (walkAllowed >= 0 && canAlight[call]) {
+        const timeAllowed = fence.seconds - timeToGo[timeSlots[stop]!]!;
+        for (const { run, boardCall, from } of riders) {
           const seconds = starts[run]! + arrivals[rows[run]! + call]! - start;
-          if (seconds + timeToGo[timeSlots[stop]!]! <= fence.seconds) {
+          if (from.walkSeconds <= walkAllowed && seconds <= timeAllowed) {
             alighted.offer(
               stop,
               seconds,

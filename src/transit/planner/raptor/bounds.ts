@@ -21,7 +21,6 @@ export function earliestArrivals(
     {
       map,
       changes,
-      usable: query.usable,
       ride: (pattern, call, boardable, alighted) =>
         rideByTimetable(
           map.patterns[pattern]!,
@@ -48,7 +47,6 @@ export async function sketchTimeToGo(query: Query): Promise<CostToGo> {
     {
       map,
       changes,
-      usable: query.usable,
       ride: (pattern, call, boardable, alighted) =>
         rideWithoutWaiting(
           map.patterns[pattern]!,
@@ -65,11 +63,11 @@ export async function sketchTimeToGo(query: Query): Promise<CostToGo> {
       maxRides: BOUNDED_RIDES,
       changesAfterLastRide: true,
       limit: query.horizonSeconds,
-      toGo: atLeast(0, map.stopCount),
+      toGo: atLeast(0, query),
     },
     query.pacer,
   );
-  return fromOtherEnd(reach, query.cellSlots);
+  return fromOtherEnd(reach, query.cellSlots, atLeast(0, query));
 }
 
 /** From each stop, how long before an arrival the rider must be there to make it. */
@@ -82,7 +80,7 @@ export async function exactTimeToGo(
   // It must not stop at the latest departure: an earlier one may walk less.
   const fromTheEnd = { ...mirrorQuery(query, query.start + seconds), lastWalks: [] };
   const reach = await earliestArrivals(fromTheEnd, rides, seconds, timeToGetThere);
-  return fromOtherEnd(reach, query.stopSlots);
+  return fromOtherEnd(reach, query.stopSlots, atLeast(0, query));
 }
 
 /** Riding costs no walking, so this is a row of zeros that is longer than any pattern. */
@@ -96,16 +94,15 @@ export async function walkingToGo(query: Query, limit: number): Promise<CostToGo
     {
       map,
       changes: { ...changes, costs: changes.walkSeconds },
-      usable: query.usable,
       ride: (pattern, call, boardable, alighted) =>
         rideWithoutWaiting(map.patterns[pattern]!, FREE_RIDE, call, boardable, alighted),
       starts: query.lastWalks,
       ends: [],
       maxRides: BOUNDED_RIDES,
       limit,
-      toGo: atLeast(0, map.stopCount),
+      toGo: atLeast(0, query),
     },
     query.pacer,
   );
-  return fromOtherEnd(reach, query.stopSlots, atLeast(shortestOf(query.lastWalks), map.stopCount));
+  return fromOtherEnd(reach, query.stopSlots, atLeast(shortestOf(query.lastWalks), query));
 }

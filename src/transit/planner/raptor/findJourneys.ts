@@ -42,14 +42,14 @@ async function journeyForArrival(
   query: Query,
   { rides, seconds, reach }: Arrival,
 ): Promise<Journey> {
-  const timeToGo = await exactTimeToGo(query, rides, seconds, fromOtherEnd(reach, query.stopSlots));
-  const walkToGo = atLeast(0, query.ahead.map.stopCount);
+  const unknown = atLeast(0, query);
+  const timeToGetThere = fromOtherEnd(reach, query.stopSlots, unknown);
   const journey = await searchAllCriteria(query, {
     rides,
     seconds,
     walkSeconds: Infinity,
-    timeToGo,
-    walkToGo,
+    timeToGo: await exactTimeToGo(query, rides, seconds, timeToGetThere),
+    walkToGo: unknown,
   });
   if (!journey) {
     throw new Error('No trip makes an arrival that an earlier search found');
@@ -70,12 +70,7 @@ async function journeyWithLeastWalking(
 
   for (let spare = FIRST_SPARE_WALK_SECONDS; ; spare *= 2) {
     if (spare >= WIDE_SPARE_WALK_SECONDS && timeToGo === sketchedTimeToGo) {
-      timeToGo = await exactTimeToGo(
-        query,
-        MAX_RIDES,
-        seconds,
-        atLeast(0, query.ahead.map.stopCount),
-      );
+      timeToGo = await exactTimeToGo(query, MAX_RIDES, seconds, atLeast(0, query));
     }
     const walkSeconds = Math.min(endWalks + spare, knownWalk);
     const walkToGo = await walkingToGo(query, walkSeconds - firstWalk);

@@ -14,8 +14,6 @@ const STOPS_PER_BREATH = 1500;
 export interface RoundSearch {
   map: PatternMap;
   changes: Changes;
-  /** By pattern: 1 where it may be ridden. */
-  usable: Uint8Array;
   /** `boardable` has the cost at the stops that are worth boarding at, and UNREACHED elsewhere. */
   ride: (pattern: number, firstCall: number, boardable: Int32Array, alighted: StopCosts) => void;
   starts: readonly EndWalk[];
@@ -35,22 +33,28 @@ export interface RoundResult extends Reach {
 
 /** RAPTOR for one criterion. Each round rides every pattern once more, then makes every change. */
 export async function searchInRounds(search: RoundSearch, pacer: Pacer): Promise<RoundResult> {
-  const { map, changes, starts, ends, maxRides, toGo } = search;
+  const { map, changes, ride, starts, ends, maxRides, toGo } = search;
   const alighted = new StopCosts(map.stopCount);
   const ready = new StopCosts(map.stopCount);
+  const ridden = [new Uint8Array(map.patterns.length)];
   const totals = [UNREACHED];
   let { limit } = search;
 
   for (const { stop, seconds } of starts) {
-    if (seconds < ready.current[stop]!) {
-      ready.lower(stop, seconds);
-    }
+    ready.lower(stop, seconds);
   }
 
   for (let rides = 1; rides <= maxRides; rides++) {
     const ridesLeft = maxRides - rides;
+    const boardingStops = ready.promising(limit, toGo.onBoarding(ridesLeft + 1));
+    const boardable = ready.onlyAt(boardingStops);
+    const riddenSoFar = ridden[rides - 1]!.slice();
     alighted.startRound();
-    ridePatterns(search, ready.promising(limit, toGo.onBoarding(ridesLeft + 1)), ready, alighted);
+    forEachPatternFrom(map, boardingStops, toGo.patterns(ridesLeft + 1), (pattern, firstCall) => {
+      riddenSoFar[pattern] = 1;
+      ride(pattern, firstCall, boardable, alighted);
+    });
+    ridden.push(riddenSoFar);
     await pacer.breathe();
 
     const total = leastTotal(alighted.current, ends);
@@ -65,7 +69,7 @@ export async function searchInRounds(search: RoundSearch, pacer: Pacer): Promise
       );
     }
   }
-  return { alighted: alighted.byRound, ready: ready.byRound, totals };
+  return { alighted: alighted.byRound, ready: ready.byRound, ridden, totals };
 }
 
 function leastTotal(alighted: Int32Array, ends: readonly EndWalk[]): number {
@@ -75,61 +79,32 @@ function leastTotal(alighted: Int32Array, ends: readonly EndWalk[]): number {
   );
 }
 
-function ridePatterns(
-  { map, usable, ride }: RoundSearch,
-  stops: Int32Array,
-  ready: StopCosts,
-  alighted: StopCosts,
-): void {
-  const boardable = new Int32Array(map.stopCount).fill(UNREACHED);
-  const readyCosts = ready.current;
-  const stopCount = stops.length;
-  for (let at = 0; at < stopCount; at++) {
-    const stop = stops[at]!;
-    boardable[stop] = readyCosts[stop]!;
-  }
-  forEachPatternFrom(map, stops, usable, (pattern, firstCall) =>
-    ride(pattern, firstCall, boardable, alighted),
-  );
-}
-
 function makeChanges(
-  changes: Changes,
+  { firsts, targets, walkSeconds, costs }: Changes,
   stops: Int32Array,
   alighted: StopCosts,
   ready: StopCosts,
   limit: number,
 ): void {
-  const { firsts, targets, costs } = changes;
   const readyCosts = ready.current;
   const stopCount = stops.length;
-  // Metro turns each use of an import into a call, which this loop cannot afford.
-  const forbidden = FORBIDDEN;
 
   for (let at = 0; at < stopCount; at++) {
     const stop = stops[at]!;
     const costSoFar = alighted.current[stop]!;
-    const end = endOfWalks(changes, stop, limit - costSoFar);
+    const end = firsts[stop + 1]!;
+    // Walks come shortest first, so no change can cost less than the last walk that was looked at.
+    let floor = costSoFar;
     for (let change = firsts[stop]!; change < end; change++) {
-      if (
-        costSoFar + costs[change]! < readyCosts[targets[change]!]! &&
-        costs[change] !== forbidden
-      ) {
-        ready.lower(targets[change]!, costSoFar + costs[change]!);
+      if (floor < readyCosts[targets[change]!]!) {
+        floor = costSoFar + walkSeconds[change]!;
+        if (floor > limit) {
+          break;
+        }
+        if (costs[change] !== FORBIDDEN) {
+          ready.lower(targets[change]!, costSoFar + costs[change]!);
+        }
       }
     }
   }
-}
-
-/** Where a stop's changes, which come shortest walk first, begin to take more than so long. */
-function endOfWalks({ firsts, walkSeconds }: Changes, stop: number, maxSeconds: number): number {
-  const end = firsts[stop + 1]!;
-  if (walkSeconds[end - 1]! <= maxSeconds) {
-    return end;
-  }
-  let change = firsts[stop]!;
-  while (walkSeconds[change]! <= maxSeconds) {
-    change++;
-  }
-  return change;
 }
