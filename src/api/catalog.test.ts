@@ -76,16 +76,21 @@ test("the host's catalogue is read as UTF-8", async () => {
   expect(await fetchCatalog(hostWith(JSON.stringify({ regions: [ENTRY] })), HOST)).toEqual([ENTRY]);
 });
 
-test('the catalogue is asked for afresh, with a limit on its size', async () => {
+test('the catalogue is asked for with a limit on its size', async () => {
   const http = hostWith('{"regions": []}');
   await fetchCatalog(http, HOST);
   expect(http.get).toHaveBeenCalledWith(
     expect.objectContaining({
       url: `${HOST}/catalog.json`,
-      headers: { 'Cache-Control': 'no-cache' },
       maxBytes: 2_000_000,
     }),
   );
+});
+
+test("it sets no header, which would override the phone's rule against caching", async () => {
+  const http = hostWith('{"regions": []}');
+  await fetchCatalog(http, HOST);
+  expect(http.get.mock.lastCall[0]).not.toHaveProperty('headers');
 });
 
 test("a Wi-Fi network's sign-in page is not taken for an empty catalogue", async () => {

@@ -45,8 +45,6 @@ export function parseCatalog(json: unknown): CatalogEntry[] {
 export async function fetchCatalog(http: Http, hostUrl: string): Promise<CatalogEntry[]> {
   const body = await http.get({
     url: `${hostUrl}/${CATALOG_FILE}`,
-    // A plain file host may let the phone cache the catalogue for days.
-    headers: { 'Cache-Control': 'no-cache' },
     timeoutSeconds: CATALOG_TIMEOUT_SECONDS,
     maxBytes: MAX_CATALOG_BYTES,
   });
