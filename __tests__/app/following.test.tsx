@@ -192,13 +192,16 @@ describe('a followed trip', () => {
     expect(options()[0]).toMatch('leave 08:40, arrive 08:50');
   });
 
-  test('offers a new plan for a canceled ride after a restart too', async () => {
-    phone.operator.setTrip('x:Blue-08:20', 'canceled');
-    await restart(at('08:06'));
-    await tap('To Harbour');
-    await tap('Plan again');
-    expect(options()[0]).toMatch('leave 08:40, arrive 08:50');
-  });
+  test.each(['canceled', 'deleted'])(
+    'offers a new plan for a %s ride after a restart too',
+    async fate => {
+      phone.operator.setTrip('x:Blue-08:20', fate);
+      await restart(at('08:06'));
+      await tap('To Harbour');
+      await tap('Plan again');
+      expect(options()[0]).toMatch('leave 08:40, arrive 08:50');
+    },
+  );
 
   test('does not send the rider to a canceled train from the lock screen', async () => {
     phone.operator.setTrip('x:Blue-08:20', 'canceled');
@@ -214,6 +217,25 @@ describe('a followed trip', () => {
     await pass(2 * MINUTE);
     expect(phone.notifications.fired).toMatchObject([{ title: 'Your trip has changed' }]);
   });
+
+  test('tells of a deleted ride too, without calling it canceled', async () => {
+    phone.operator.setTrip('x:Blue-08:20', 'deleted');
+    await pass(MINUTE);
+    expect(phone.notifications.fired).toMatchObject([
+      { body: 'The Blue to Harbour is no longer in the timetable. Open the app to plan again.' },
+    ]);
+  });
+
+  test.each(['canceled', 'deleted'])(
+    'keeps a %s ride out through a restart with no signal',
+    async fate => {
+      phone.operator.setTrip('x:Blue-08:20', fate);
+      await pass(30);
+      await setConnection('offline');
+      await restart(at('08:06'));
+      expect(warnings()).toEqual({ [CHANGE]: at('08:13') });
+    },
+  );
 
   test('says on the lock screen that a delay has put its change at risk', async () => {
     delay('x:Red-08:05', 4);

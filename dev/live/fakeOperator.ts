@@ -15,7 +15,7 @@ import type { Timetable } from '../../src/transit/timetable/Timetable';
 import { encodeFeed } from './encodeFeed';
 import { sampleAlerts } from './sampleAlerts';
 
-export type TripFate = { delaySeconds: number } | 'canceled' | 'omitted';
+export type TripFate = { delaySeconds: number } | 'canceled' | 'deleted' | 'omitted';
 
 /** An operator's server for a sample region. It publishes real GTFS-Realtime, at any clock time. */
 export interface FakeOperator {
@@ -32,6 +32,9 @@ const CYCLE = { length: 12, canceled: 7, omitted: 2 };
 
 /** This one misses every third train. */
 const PATCHY_REGION = 'sample-san-diego';
+
+/** By number, because the bindings are too old to name a deleted trip. */
+const RELATIONSHIPS = { canceled: 3, deleted: 7 };
 
 const LATEST_TRAIN_SECONDS = 2 * HOUR;
 const PREDICTED_AHEAD_SECONDS = 90 * MINUTE;
@@ -99,9 +102,9 @@ async function updateFor(
     routeId: gtfsIdOf(itemAt(timetable.routes, run.pattern.route).id),
     startDate: isoDay(run.serviceDay).replaceAll('-', ''),
   };
-  if (fate === 'canceled') {
-    const { CANCELED } = realtime.TripDescriptor.ScheduleRelationship;
-    return { trip: { ...trip, scheduleRelationship: CANCELED } };
+  if (fate === 'canceled' || fate === 'deleted') {
+    const scheduleRelationship = RELATIONSHIPS[fate];
+    return { trip: realtime.TripDescriptor.fromObject({ ...trip, scheduleRelationship }) };
   }
 
   const stopTimeUpdate = (await timetable.stopLabels([...run.pattern.stops]))

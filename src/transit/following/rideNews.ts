@@ -13,10 +13,12 @@ export interface RideNews {
   depart: Instant;
   arrive: Instant;
   isCanceled: boolean;
+  /** It does not run either, but riders must never be told that it is canceled. */
+  isDeleted: boolean;
 }
 
 export interface TripProblem {
-  kind: 'canceled' | 'missedChange';
+  kind: 'canceled' | 'deleted' | 'missedChange';
   ride: RideLeg;
   /** The ride before it, with the time that it ends; null for a trip's first ride. */
   after: { ride: RideLeg; arrive: Instant } | null;
@@ -29,7 +31,7 @@ export function rideNews(
   earlier: readonly RideNews[] = [],
 ): RideNews[] {
   return ridesOf(itinerary).map((ride, index) => {
-    const known = earlier[index] ?? { depart: ride.depart, arrive: ride.arrive, isCanceled: false };
+    const known = earlier[index] ?? asTimetabled(ride);
     const own = calls.filter(call => call.tripId === ride.tripId && isInForce(call, now));
     // The timetable's time tells a loop's two visits apart, and one run of a trip from the next.
     const find = (stopId: string, timeOf: typeof arrivalAt, time: Instant): LiveCall | undefined =>
@@ -46,12 +48,18 @@ export function rideNews(
     }
 
     const depart = boarding?.departureAt ?? known.depart;
+    const statuses = [boarding?.status, alighting?.status];
     return {
       depart,
       arrive: alighting?.arrivalAt ?? known.arrive + depart - known.depart,
-      isCanceled: boarding?.status === 'canceled' || alighting?.status === 'canceled',
+      isCanceled: statuses.includes('canceled'),
+      isDeleted: statuses.includes('deleted'),
     };
   });
+}
+
+function asTimetabled({ depart, arrive }: RideLeg): RideNews {
+  return { depart, arrive, isCanceled: false, isDeleted: false };
 }
 
 /** The first ride still ahead that will not run or can no longer be caught. */
@@ -62,9 +70,9 @@ export function findProblem(
 ): TripProblem | null {
   let after: TripProblem['after'] = null;
   for (const [index, ride] of ridesOf(itinerary).entries()) {
-    const { depart, arrive, isCanceled } = news[index] ?? { ...ride, isCanceled: false };
-    if (arrive > now && isCanceled) {
-      return { kind: 'canceled', ride, after };
+    const { depart, arrive, isCanceled, isDeleted } = news[index] ?? asTimetabled(ride);
+    if (arrive > now && (isCanceled || isDeleted)) {
+      return { kind: isCanceled ? 'canceled' : 'deleted', ride, after };
     }
     if (arrive > now && after && after.arrive + ride.changeSeconds > depart) {
       return { kind: 'missedChange', ride, after };
@@ -85,6 +93,6 @@ export function restartAfter(
   return {
     origin: placeOf(after?.ride.to ?? start),
     time: Math.max(now, readyAt),
-    avoid: kind === 'canceled' ? ride : undefined,
+    avoid: kind === 'missedChange' ? undefined : ride,
   };
 }

@@ -15,7 +15,7 @@ const idOfRide = (index: number): string => `ride-${index}`;
 
 export const WARNING_IDS = [CANCELLATION_ID, ...range(MAX_RIDES).map(idOfRide)];
 
-/** One before the end of each ride up to the first that is canceled, and one now for that. */
+/** One before the end of each ride up to the first that will not run, and one now for that. */
 export function warningsFor(trip: FollowedTrip, now: Instant): Warning[] {
   const rides = ridesOf(trip.itinerary);
   const problem = findProblem(trip.itinerary, trip.news, now);
@@ -33,7 +33,7 @@ export function warningsFor(trip: FollowedTrip, now: Instant): Warning[] {
       body: problem && problem.ride === next ? problemBody(problem) : usualBody,
     };
   });
-  if (problem?.kind !== 'canceled') {
+  if (!problem || problem.kind === 'missedChange') {
     return warnings;
   }
   return [
@@ -50,8 +50,12 @@ export function warningsFor(trip: FollowedTrip, now: Instant): Warning[] {
 
 function problemBody({ kind, ride }: TripProblem): string {
   const line = lineTowards(ride);
-  const what = kind === 'canceled' ? `The ${line} is canceled` : `You may miss the ${line}`;
-  return `${what}. Open the app to plan again.`;
+  const what: Record<TripProblem['kind'], string> = {
+    canceled: `The ${line} is canceled`,
+    deleted: `The ${line} is no longer in the timetable`,
+    missedChange: `You may miss the ${line}`,
+  };
+  return `${what[kind]}. Open the app to plan again.`;
 }
 
 function changeText(ride: RideLeg, next: RideLeg): string {
