@@ -3,7 +3,8 @@ import { HttpError } from '../../src/services/Http';
 import { MINUTE } from '../../src/transit/time/units';
 import { bringBack, launch, pass, sendToBackground, setConnection } from '../support/app';
 import { singapore, town } from '../support/cities';
-import { departures, openTab, pullToRefresh, text } from '../support/rider';
+import { holdNext } from '../support/phone';
+import { departures, openStation, openTab, pullToRefresh, text } from '../support/rider';
 import { at } from '../support/tinyNetwork';
 
 const BANNER = 'Timetable times – offline';
@@ -125,6 +126,14 @@ test('a known cancellation stays in force offline', async () => {
   await setConnection('offline');
   await pass(4 * MINUTE);
   expect(departures('Red')).toEqual([expect.stringContaining('in 1 minute, scheduled')]);
+});
+
+test('a stop opens on what Nearby has heard, while a weak signal holds up the feed', async () => {
+  const { http } = await launch(town, { trips: { ...LATE, 'x:Red-08:05': 'canceled' } });
+  await pass(15);
+  holdNext(http, 'get');
+  await openStation('Market');
+  expect(departures('Red')).toEqual(['Red to Junction in 31 minutes, live']);
 });
 
 test('a timetable-only city asks for no live times and shows no banner', async () => {

@@ -6,6 +6,7 @@ import { groupBy } from '../transit/collections';
 import { withoutPredictions } from '../transit/departures/mergeLive';
 import type { LiveCall } from '../transit/live/types';
 import type { Station } from '../transit/timetable/types';
+import { useHeldCalls } from './useHeldCalls';
 import { useIsOffline } from './useIsOffline';
 
 export const LIVE_REFRESH_MILLISECONDS = 30_000;
@@ -40,8 +41,11 @@ export function useLiveCalls(
     staleTime: 0,
     refetchInterval: LIVE_REFRESH_MILLISECONDS,
   });
+  // The first answer can take seconds, and a train known to be canceled must not show meanwhile.
+  const held = useHeldCalls(stopIds, isLoading);
 
-  const calls = data?.calls.length ? data.calls : NO_CALLS;
+  const known = data?.calls ?? held;
+  const calls = known.length > 0 ? known : NO_CALLS;
   const callsAt = useMemo(() => {
     const byStop = groupBy(calls, call => call.stopId);
     return (station: Station) => station.stops.flatMap(stop => byStop.get(stop.id) ?? []);
