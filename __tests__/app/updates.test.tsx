@@ -44,6 +44,19 @@ test('a download that failed on mobile data is not started again at each reconne
   expect(download).toHaveBeenCalledTimes(1);
 });
 
+test('leaving Wi-Fi during the weekly check spends no mobile data', async () => {
+  const { http } = await launchBeforeUpdate();
+  await openTab('Settings');
+  await sendToBackground();
+  const catalog = holdNext(http, 'get');
+  await bringBack(morningOf('2027-01-15'));
+  await setConnection('metered');
+
+  await happen(catalog.proceed);
+  await openTab('Nearby');
+  expect(hasNewTimetable()).toBe(false);
+});
+
 test('an app that is never closed updates on a return, and keeps one file', async () => {
   const { disk } = await launchBeforeUpdate();
   await sendToBackground();

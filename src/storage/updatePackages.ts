@@ -16,15 +16,19 @@ export async function updatePackages(services: Services): Promise<void> {
   const { packages, settings } = await openStores(services);
   await packages.removeStrayFiles();
 
-  const connection = await connectivity.current();
   const inUse = packageInUse(packages.installed.get(), settings.get().selectedRegionId);
   // Underground the signal comes and goes, and each return would start the download anew.
   const deservesMobileData = (installed: InstalledPackage): boolean =>
     installed === inUse && packages.downloads.get()[installed.id]?.status !== 'failed';
-  const due = packages.installed
-    .get()
-    .filter(installed => isDue(installed, connection, clock.now()))
-    .filter(installed => connection === 'unmetered' || deservesMobileData(installed));
+  const findDue = async (): Promise<InstalledPackage[]> => {
+    const connection = await connectivity.current();
+    return packages.installed
+      .get()
+      .filter(installed => isDue(installed, connection, clock.now()))
+      .filter(installed => connection === 'unmetered' || deservesMobileData(installed));
+  };
+
+  const due = await findDue();
   if (due.length === 0) {
     return;
   }
@@ -32,8 +36,8 @@ export async function updatePackages(services: Services): Promise<void> {
   const catalog = await fetchCatalog(http, config.packageHostUrl).catch(() => []);
   for (const installed of due) {
     const update = findUpdate(installed, catalog, clock.now());
-    // The rider may have deleted or updated it while the network was being waited for.
-    if (update && packages.installed.get().includes(installed)) {
+    // In the meantime the rider may have left Wi-Fi, or deleted or updated it.
+    if (update && (await findDue()).includes(installed)) {
       await packages.download(update);
     }
   }
