@@ -11,7 +11,16 @@ import {
 } from '../support/app';
 import { town, townWith } from '../support/cities';
 import { holdNext } from '../support/phone';
-import { button, followTripTo, heading, options, returnTo, tap, text } from '../support/rider';
+import {
+  button,
+  followTripTo,
+  heading,
+  options,
+  pullToRefresh,
+  returnTo,
+  tap,
+  text,
+} from '../support/rider';
 import { at } from '../support/tinyNetwork';
 
 const CHANGE = 'Change at Junction';
@@ -216,6 +225,25 @@ describe('a followed trip', () => {
     phone.operator.setTrip('x:Red-08:05', 'canceled');
     await pass(2 * MINUTE);
     expect(phone.notifications.fired).toMatchObject([{ title: 'Your trip has changed' }]);
+  });
+
+  test('tells of a new cancellation after an earlier one was lifted', async () => {
+    phone.operator.setTrip('x:Blue-08:20', 'canceled');
+    await pass(MINUTE);
+    delay('x:Blue-08:20', 0);
+    await pass(MINUTE);
+    phone.operator.setTrip('x:Red-08:05', 'canceled');
+    await pass(MINUTE);
+    expect(phone.notifications.fired.at(-1).body).toMatch('The Red to Junction is canceled');
+  });
+
+  test('learns of a cancellation that a board heard just before the signal went', async () => {
+    await returnTo('Nearby');
+    await pass(10);
+    phone.operator.setTrip('x:Blue-08:20', 'canceled');
+    await pullToRefresh();
+    await setConnection('offline');
+    expect(warnings()).not.toHaveProperty(END);
   });
 
   test('tells of a deleted ride too, without calling it canceled', async () => {

@@ -18,11 +18,13 @@ export function useTripWatcher(): void {
   const seemsOver = useClockValue(now => trip !== null && isFinished(trip, now));
 
   const fetchCalls = async (): Promise<LiveCall[]> => {
-    if (isOffline || trip?.regionId !== region.id) {
+    if (trip?.regionId !== region.id) {
       return [];
     }
     const { stopIds, undisclosed } = stopsToWatch(trip.itinerary);
-    return (await liveFeed.getDepartures(stopIds, { undisclosed })).calls;
+    return isOffline
+      ? liveFeed.heldDepartures(stopIds)
+      : (await liveFeed.getDepartures(stopIds, { undisclosed })).calls;
   };
 
   const refresh = async (calls: LiveCall[]): Promise<void> => {

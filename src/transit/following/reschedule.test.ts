@@ -30,3 +30,7 @@ test('it is repeated after a long hold-up', () => {
 test('the warning for a train that has already arrived is canceled', () => {
   expect(reschedule([warningAt('08:07')], { ride: at('08:13') }, NOW).toCancel).toEqual(['ride']);
 });
+
+test('a warning that has sounded is taken back once it is no longer true', () => {
+  expect(reschedule([], { cancellation: at('08:05') }, NOW).toCancel).toEqual(['cancellation']);
+});

@@ -27,7 +27,12 @@ export function reschedule(
   before: ScheduledWarnings,
   now: Instant,
 ): Rescheduling {
-  const fired = Object.fromEntries(Object.entries(before).filter(([, fireAt]) => fireAt <= now));
+  // One that has sounded but is no longer true is taken back, and may then sound again.
+  const fired = Object.fromEntries(
+    Object.entries(before).filter(
+      ([id, fireAt]) => fireAt <= now && wanted.some(warning => warning.id === id),
+    ),
+  );
   const toSet = wanted.filter(({ id, fireAt, arriveAt }) =>
     id in fired ? fireAt > now + WARN_AGAIN_SECONDS : arriveAt > now,
   );
