@@ -40,6 +40,14 @@ test('search, plan, results and trip detail make no request and store nothing', 
   expect(stored()).toEqual(before);
 });
 
+test('live times and cancellations leave nothing stored', async () => {
+  const phone = await launch();
+  const before = [...phone.records];
+  phone.operator.setTrip('x:Red-08:05', 'canceled');
+  await pass(MINUTE);
+  expect([...phone.records]).toEqual(before);
+});
+
 test('a plan is forgotten when the app closes', async () => {
   await launch();
   await planTo('Harbour');
