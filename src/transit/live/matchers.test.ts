@@ -115,6 +115,11 @@ test('an origin time does not match a train that set out from somewhere else', a
   expect(await boardBy('originTime', train)).toContain('08:10 scheduled');
 });
 
+test('an origin time does not match a train that is further on than the run could be', async () => {
+  const train = update({ tripId: '051000_Red..S', routeId: 'Red' }, leaves('A', '08:12'));
+  expect(await boardBy('originTime', train)).toContain('08:30 scheduled');
+});
+
 describe('of two trains near one run', () => {
   async function departures() {
     const live = await liveNetwork({ trips, source: { match: 'nearestTime' } });

@@ -33,8 +33,8 @@ const SAME_DAY_SECONDS = 12 * HOUR;
 const HEADWAY_TOLERANCE_SECONDS = 5 * MINUTE;
 const ORIGIN_TOLERANCE_SECONDS = 2 * MINUTE;
 
-/** A train this far from a run only shares its origin time: it set out from somewhere else. */
-const SAME_TRAIN_SECONDS = 20 * MINUTE;
+/** A train any further from a run only shares its origin time: it set out from somewhere else. */
+const SAME_TRAIN_SECONDS = { early: 10 * MINUTE, late: 20 * MINUTE };
 
 export function byTripId(input: MatchInput): Matcher {
   const updates = groupBy(input.updates, update => update.trip.tripId);
@@ -96,7 +96,8 @@ export function byOriginTime(input: MatchInput): Matcher {
     const stopIds = pairings.length > 0 ? await readStopIds(input.timetable, pattern) : [];
     return pairings.filter(({ update, run }) => {
       const shared = firstSharedCall(update, stopIds, timeOf);
-      return shared && Math.abs(shared.time - departureAt(run, shared.call)) <= SAME_TRAIN_SECONDS;
+      const delay = shared ? shared.time - departureAt(run, shared.call) : Infinity;
+      return delay >= -SAME_TRAIN_SECONDS.early && delay <= SAME_TRAIN_SECONDS.late;
     });
   };
 }
