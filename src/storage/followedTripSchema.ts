@@ -61,6 +61,13 @@ export const followedTripSchema: v.GenericSchema<ActiveTrip> = v.object({
     walkSeconds: v.number(),
     legs: v.pipe(v.array(v.variant('kind', [walk, ride])), v.nonEmpty()),
   }),
-  news: v.array(v.object({ ...timeFields, isCanceled: v.boolean(), isDeleted: v.boolean() })),
+  news: v.array(
+    v.object({
+      ...timeFields,
+      isCanceled: v.boolean(),
+      canceledStopIds: v.array(v.string()),
+      isDeleted: v.boolean(),
+    }),
+  ),
   scheduled: v.record(v.string(), v.number()),
 });

@@ -66,7 +66,7 @@ const FORMAT_1 = {
     regionId: 'tiny',
     destination: { name: 'Mill', lat: 40.8, lon: -74, stops: [{ lat: 40.8, lon: -74 }] },
     modes: ['subway', 'regionalRail', 'tram', 'bus', 'ferry', 'cableCar'],
-    news: [{ depart: 120, arrive: 660, isCanceled: false, isDeleted: false }],
+    news: [{ depart: 120, arrive: 660, isCanceled: false, canceledStopIds: [], isDeleted: false }],
     scheduled: { 'ride-0': 540 },
     itinerary: {
       id: 'walk@0-120 x:t@120-600',

@@ -13,6 +13,8 @@ export interface RideNews {
   depart: Instant;
   arrive: Instant;
   isCanceled: boolean;
+  /** At which of its two ends. */
+  canceledStopIds: string[];
   /** It does not run either, but riders must never be told that it is canceled. */
   isDeleted: boolean;
 }
@@ -48,18 +50,25 @@ export function rideNews(
     }
 
     const depart = boarding?.departureAt ?? known.depart;
-    const statuses = [boarding?.status, alighting?.status];
+    const ends = [boarding, alighting].filter(call => call !== undefined);
+    const canceled = ends.filter(call => isCanceledAt(call, known));
     return {
       depart,
       arrive: alighting?.arrivalAt ?? known.arrive + depart - known.depart,
-      isCanceled: statuses.includes('canceled'),
-      isDeleted: statuses.includes('deleted'),
+      isCanceled: canceled.length > 0,
+      canceledStopIds: canceled.map(call => call.stopId),
+      isDeleted: ends.some(call => call.status === 'deleted'),
     };
   });
 }
 
 function asTimetabled({ depart, arrive }: RideLeg): RideNews {
-  return { depart, arrive, isCanceled: false, isDeleted: false };
+  return { depart, arrive, isCanceled: false, canceledStopIds: [], isDeleted: false };
+}
+
+/** Once the train has gone by a stop that it skipped, feeds drop that call like any other. */
+function isCanceledAt({ stopId, status }: LiveCall, known: RideNews): boolean {
+  return status === 'passed' ? known.canceledStopIds.includes(stopId) : status === 'canceled';
 }
 
 /** The first ride still ahead that will not run or can no longer be caught. */

@@ -134,6 +134,10 @@ describe.each([
     expect(await statusAt('08:15', [late('B', 10)], 600)).toBe('passed');
   });
 
+  test('is passed two minutes before its time, as a train can leave that early', async () => {
+    expect(await statusAt('08:08', [leaves('B', '08:20'), ...ONWARD])).toBe('passed');
+  });
+
   test('is canceled while its time is still ahead', async () => {
     expect(await statusAt('08:00', [SKIP_B, ...ONWARD])).toBe('canceled');
   });

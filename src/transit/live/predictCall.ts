@@ -24,6 +24,9 @@ const PASSED: Prediction = { status: 'passed', arrivalAt: null, departureAt: nul
 /** A train can leave this much early and still be on time at its next stop. */
 const EARLY_START_SECONDS = MINUTE;
 
+/** Wider where the call is gone either way, since "canceled" would alarm a rider who is on board. */
+const WHOLE_JOURNEY_EARLY_START_SECONDS = 3 * MINUTE;
+
 interface Delays {
   arrival: number;
   departure: number;
@@ -56,7 +59,8 @@ function isBehindTrain(tracked: TrackedRun, call: number, now: Instant): boolean
   }
   const due = departureAt(run, call);
   const ahead = firstLiveArrival(tracked);
-  const mayHaveLeft = due + Math.min(ahead?.delay ?? 0, 0) <= now + EARLY_START_SECONDS;
+  const margin = isWholeJourney ? WHOLE_JOURNEY_EARLY_START_SECONDS : EARLY_START_SECONDS;
+  const mayHaveLeft = due + Math.min(ahead?.delay ?? 0, 0) <= now + margin;
   if (isWholeJourney) {
     return mayHaveLeft;
   }
