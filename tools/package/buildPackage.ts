@@ -12,6 +12,7 @@ import { MAX_RUN_DAYS } from '../gtfs/Row';
 import type { Feed } from '../gtfs/types';
 import type { RegionDefinition } from '../region/definition';
 import { buildContents } from './buildContents';
+import { recasedPlaces, recaseFeed } from './recaseNames';
 import { writeDatabase } from './writeDatabase';
 
 const PACKAGE_DAYS = 35;
@@ -38,14 +39,17 @@ export async function buildPackage(
   recipe: PackageRecipe,
   reporter: Reporter,
 ): Promise<BuiltPackage> {
-  const { definition, places } = recipe;
+  const { definition } = recipe;
+  const places = recasedPlaces(recipe.places, definition);
   const days = { first: recipe.firstDay, last: recipe.firstDay + PACKAGE_DAYS - 1 };
   const daysToRead = { ...days, first: days.first - MAX_RUN_DAYS };
 
   const feeds: Feed[] = [];
   for (const { name, open } of recipe.feeds) {
     reporter.progress(`Reading ${name} (${feeds.length + 1} of ${recipe.feeds.length})`);
-    feeds.push(await readFeed(name, await open(), { definition, days: daysToRead, reporter }));
+    const feed = await readFeed(name, await open(), { definition, days: daysToRead, reporter });
+    recaseFeed(feed, definition);
+    feeds.push(feed);
   }
 
   reporter.progress('Finding patterns, stations and footpaths');

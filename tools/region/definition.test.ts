@@ -17,6 +17,7 @@ test.each([
   ],
   ['a feed with no source', { feeds: [{ name: 'x' }] }, 'feeds.0: Expected either "url" or'],
   ['two feeds of one name', { feeds: [FEED, FEED] }, 'feeds.1: Expected a name that no other'],
+  ['two words kept as one', { namesInCapitals: { keep: ['Co-op'] } }, 'namesInCapitals.keep.0'],
   ['an unknown mode', { modeRules: [{ mode: 'metro' }] }, 'modeRules.0.mode'],
 ])('a definition with %s is refused with the field at fault', (_, fields, cause) => {
   expect(() => definitionWith(fields)).toThrow(`tiny.json: ${cause}`);

@@ -53,6 +53,14 @@ const barrierSchema = v.strictObject({
   line: v.pipe(v.array(v.strictTuple([latitudeSchema, longitudeSchema])), v.minLength(2)),
 });
 
+const namesInCapitalsSchema = v.strictObject({
+  /** The feeds that write so, by their whole name. */
+  feeds: v.optional(expressionSchema),
+  places: v.optional(v.boolean()),
+  /** Words to write as they are given here: "JFK", "DeKalb", "via". */
+  keep: v.optional(v.array(v.pipe(v.string(), v.regex(/^\p{L}+$/u, 'Expected letters only'))), []),
+});
+
 const definitionSchema = v.strictObject({
   ...regionSchema.entries,
   feeds: v.pipe(
@@ -65,6 +73,8 @@ const definitionSchema = v.strictObject({
   /** Calls outside this box are cut from every trip. */
   clip: v.optional(boundsSchema),
   places: v.optional(v.strictObject({ file: v.string(), credit: v.string() })),
+  /** The sources whose names the package is to have in mixed case. */
+  namesInCapitals: v.optional(namesInCapitalsSchema),
   modeRules: v.optional(v.array(modeRuleSchema), []),
   barriers: v.optional(v.array(barrierSchema), []),
   liveSources: v.optional(v.array(liveSourceSchema), []),
