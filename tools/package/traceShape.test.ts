@@ -48,6 +48,25 @@ test('a line that comes back the way it went is followed out and back', () => {
   expect(hops(spur)).toEqual(['300,0 900,0 900,900', '900,900 900,0 300,0']);
 });
 
+test('a turn at the end is drawn, though the shape passes nearer to the last stop before it', () => {
+  const line = { stops: '0,0 600,0', shape: '0,0 900,0 900,20 600,20' };
+  expect(hops(line)).toEqual(['0,0 900,0 900,20 600,20']);
+});
+
+test('a turn at the start is drawn, though the shape passes nearer to the first stop after it', () => {
+  const line = { stops: '600,0 0,0', shape: '600,20 900,20 900,0 0,0' };
+  expect(hops(line)).toEqual(['600,20 900,20 900,0 0,0']);
+});
+
+test("a short trip on the whole line's shape is not sent round the line's far end", () => {
+  const line = { stops: '0,0 600,0', shape: '0,0 900,0 900,20 0,20' };
+  expect(hops(line)).toEqual(['0,0 600,0']);
+});
+
+test('a shape that only runs a little past the last stop is cut there', () => {
+  expect(hops({ stops: '0,0 600,0', shape: '0,0 630,0 640,0' })).toEqual(['0,0 600,0']);
+});
+
 test('straight lines take over only around a stop that is more than 300 m from the shape', () => {
   const line = { stops: '0,0 1000,310 2000,0 3000,900', shape: '0,0 3000,0 3000,900' };
   expect(hops(line)).toEqual(['0,0 1000,310', '1000,310 2000,0', '2000,0 3000,0 3000,900']);

@@ -1,5 +1,5 @@
 import simplify from 'simplify-js';
-import { itemAt, neighbours } from '../../src/transit/collections';
+import { itemAt, lastOf, neighbours } from '../../src/transit/collections';
 import {
   longitudeScale,
   METRES_PER_DEGREE,
@@ -10,6 +10,8 @@ import type { Course } from '../../src/transit/timetable/types';
 
 /** A shape that passes further than this from a stop is not to be trusted there. */
 const MAX_STRAY_METRES = 300;
+/** A shape that ends this near to a trip's first or last stop was drawn to end there. */
+const TERMINUS_METRES = 50;
 const SIMPLIFY_METRES = 4;
 
 /** Metres on a flat map around the trip. */
@@ -33,7 +35,7 @@ export function traceShape(
   const toPoint = ({ x, y }: Spot): Point => [y / METRES_PER_DEGREE, x / metresEast];
 
   const line = shape.map(toSpot);
-  const anchors = anchorStops(stops.map(toSpot), neighbours(line));
+  const anchors = anchorStops(stops.map(toSpot), line);
   const path = [itemAt(anchors, 0).spot];
   const callPoints = [0];
   for (const [from, to] of neighbours(anchors)) {
@@ -53,8 +55,10 @@ interface Anchor {
   segment: number | null;
 }
 
-function anchorStops(stops: Spot[], segments: Segment[]): Anchor[] {
-  const chosen = segments.length > 0 ? chooseSegments(stops, segments) : [];
+function anchorStops(stops: Spot[], line: Spot[]): Anchor[] {
+  const segments = neighbours(line);
+  const chosen =
+    segments.length > 0 ? withEndLoops(chooseSegments(stops, segments), stops, line) : [];
   return stops.map((stop, call) => {
     const segment = chosen[call] ?? null;
     const spot = segment === null ? stop : nearestOn(segments[segment]!, stop);
@@ -90,6 +94,23 @@ function chooseSegments(stops: Spot[], segments: Segment[]): number[] {
     chosen.unshift(segment);
   }
   return chosen;
+}
+
+/** A bus often passes its terminus and turns before it stops, and that pass may be the nearer one. */
+function withEndLoops(chosen: number[], stops: Spot[], line: Spot[]): number[] {
+  const first = itemAt(chosen, 0);
+  const last = lastOf(chosen);
+  return [
+    isLoopAt(itemAt(stops, 0), line.slice(0, first + 1)) ? 0 : first,
+    ...chosen.slice(1, -1),
+    isLoopAt(lastOf(stops), line.slice(last + 1).reverse()) ? line.length - 2 : last,
+  ];
+}
+
+/** Whether an end of the shape, given from its tip, is at the stop and then leaves it. */
+function isLoopAt(stop: Spot, end: Spot[]): boolean {
+  const isAtStop = (spot: Spot): boolean => distance(spot, stop) <= TERMINUS_METRES;
+  return isAtStop(itemAt(end, 0)) && !end.every(isAtStop);
 }
 
 function nearestOn([start, end]: Segment, spot: Spot): Spot {
