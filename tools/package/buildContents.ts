@@ -9,7 +9,6 @@ import type {
   Footpaths,
   Place,
   Route,
-  Station,
   TimetableInfo,
 } from '../../src/transit/timetable/types';
 import { Terrain } from '../../src/transit/walking';
@@ -20,14 +19,14 @@ import { regionOf, type RegionDefinition } from '../region/definition';
 import { buildChangeRules, buildFootpaths } from './footpaths';
 import { Numbering } from './Numbering';
 import { buildPatterns, type BuiltPatterns } from './patterns';
-import { buildStations } from './stations';
+import { buildStations, countDailyCalls, type BuiltStation } from './stations';
 import { regionTimeZone } from './timeZone';
 
 /** Everything that goes into a package. */
 export interface PackageContents extends BuiltPatterns {
   info: TimetableInfo;
   routes: Route[];
-  stations: Station[];
+  stations: BuiltStation[];
   places: Place[];
   footpaths: Footpaths;
   changeRules: ChangeRule[];
@@ -74,7 +73,7 @@ export function buildContents(feeds: readonly Feed[], context: ContentsContext):
     routes,
     places,
     footpaths,
-    stations: buildStations(stopNumbering, transfers, built.patterns),
+    stations: buildStations(stopNumbering, transfers, built.patterns, countDailyCalls(trips)),
     changeRules: buildChangeRules(stops, footpaths, transfers),
     info: {
       region: regionOf(definition),

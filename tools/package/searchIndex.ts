@@ -1,44 +1,43 @@
 import { getOrCreate, itemAt } from '../../src/transit/collections';
-import type { Mode } from '../../src/transit/modes';
 import type { SearchIndex } from '../../src/transit/search/SearchIndex';
-import { searchWords } from '../../src/transit/search/words';
+import { leadKey, searchWords, SMALL_WORDS } from '../../src/transit/search/words';
 import { listStarts, toColumn } from '../../src/transit/timetable/columns';
-import { routesAt } from '../../src/transit/timetable/stations';
-import type { Place, Route, Station } from '../../src/transit/timetable/types';
-import { withUmlautsSpelledOut, wordForms } from './wordForms';
+import type { Place, Route } from '../../src/transit/timetable/types';
+import { LANDMARK_IMPORTANCE, placeImportance, stationImportance } from './importance';
+import type { BuiltStation } from './stations';
+import { otherSpellings, wordForms } from './wordForms';
 
-/** Rail stations rank above places, and places above kerbside stops. */
-const MODE_IMPORTANCE: Record<Mode, number> = {
-  subway: 20,
-  regionalRail: 20,
-  ferry: 15,
-  tram: 12,
-  cableCar: 12,
-  bus: 0,
-};
-const PLACE_IMPORTANCE = 8;
-const MAX_POINTS_FOR_LINES = 7;
+/** "14 St-Union Sq" goes by either of its parts. */
+const BETWEEN_PARTS = /[-–/(,&@]| at /i;
+const INITIALS = /^[a-z]{3,4}$/;
+
+interface Entry {
+  names: string[];
+  importance: number;
+}
 
 export function buildSearchIndex(
-  stations: readonly Station[],
+  stations: readonly BuiltStation[],
   places: readonly Place[],
   routes: readonly Route[],
 ): SearchIndex {
-  const namesByEntry = [
-    ...stations.map(station => [station.name, ...station.otherNames]),
-    ...places.map(place => [place.name]),
+  const entries: Entry[] = [
+    ...stations.map(station => ({
+      // Feeds list timing points on bridges and in tunnels as stops where nobody gets on or off.
+      names: station.dailyCalls > 0 ? [station.name, ...station.otherNames] : [],
+      importance: stationImportance(station, routes),
+    })),
+    ...places.map(place => ({ names: [place.name], importance: placeImportance(place) })),
   ];
 
-  const entriesByWord = new Map<string, number[]>();
   const formsByWord = new Map<string, string[]>();
-  namesByEntry.forEach((names, entry) => {
-    const forms = [...names, ...names.map(withUmlautsSpelledOut)]
-      .flatMap(searchWords)
-      .flatMap(word => getOrCreate(formsByWord, word, () => wordForms(word)));
-    new Set(forms).forEach(form =>
-      getOrCreate(entriesByWord, form, (): number[] => []).push(entry),
-    );
-  });
+  const formsOf = (word: string): string[] => getOrCreate(formsByWord, word, () => wordForms(word));
+  const entriesByWord = new Map<string, number[]>();
+  entries.forEach((entry, index) =>
+    new Set(wordsThatFind(entry, formsOf)).forEach(word =>
+      getOrCreate(entriesByWord, word, (): number[] => []).push(index),
+    ),
+  );
 
   const words = [...entriesByWord.keys()].sort();
   const entryLists = words.map(word => entriesByWord.get(word) ?? []);
@@ -47,15 +46,28 @@ export function buildSearchIndex(
     words,
     firsts: listStarts(entryLists),
     entries: toColumn(entryLists.flat()),
-    importance: toColumn([
-      ...stations.map(station => importanceOf(station, routes)),
-      ...places.map(() => PLACE_IMPORTANCE),
-    ]),
-    wordCounts: toColumn(namesByEntry.map(names => searchWords(itemAt(names, 0)).length)),
+    importance: toColumn(entries.map(entry => entry.importance)),
+    wordCounts: toColumn(entries.map(({ names: [name = ''] }) => mainWords(name).length)),
   };
 }
 
-function importanceOf(station: Station, routes: readonly Route[]): number {
-  const byMode = routesAt(station, routes).map(route => MODE_IMPORTANCE[route.mode]);
-  return Math.max(...byMode) + Math.min(station.routes.length, MAX_POINTS_FOR_LINES);
+function wordsThatFind(
+  { names, importance }: Entry,
+  formsOf: (word: string) => string[],
+): string[] {
+  const spellings = names.flatMap(name => [name, ...otherSpellings(name)]);
+  const parts = spellings
+    .flatMap(name => name.split(BETWEEN_PARTS))
+    .map(mainWords)
+    .filter(words => words.length > 0);
+  const initials = parts.map(words => words.map(word => word.charAt(0)).join(''));
+  return [
+    ...spellings.flatMap(searchWords).flatMap(formsOf),
+    ...parts.flatMap(words => formsOf(itemAt(words, 0))).map(leadKey),
+    ...(importance >= LANDMARK_IMPORTANCE ? initials.filter(text => INITIALS.test(text)) : []),
+  ];
+}
+
+function mainWords(name: string): string[] {
+  return searchWords(name).filter(word => !SMALL_WORDS.includes(word));
 }

@@ -2,16 +2,22 @@ import { getOrCreate, groupBy, itemAt, sum, unique } from '../../src/transit/col
 import { metresBetween } from '../../src/transit/geo';
 import { feedOf } from '../../src/transit/timetable/ids';
 import type { Pattern, Station, Stop } from '../../src/transit/timetable/types';
-import type { FeedStop, FeedTransfer } from '../gtfs/types';
+import type { FeedStop, FeedTransfer, FeedTrip } from '../gtfs/types';
 import type { Numbering } from './Numbering';
 
 const NAMESAKE_METRES = 150;
+
+export interface BuiltStation extends Station {
+  /** How many times on an average day riders can get on or off here. */
+  dailyCalls: number;
+}
 
 export function buildStations(
   stops: Numbering<FeedStop>,
   transfers: readonly FeedTransfer[],
   patterns: readonly Pattern[],
-): Station[] {
+  dailyCalls: ReadonlyMap<FeedStop, number>,
+): BuiltStation[] {
   const patternsAt = new Map<number, Pattern[]>();
   for (const pattern of patterns) {
     for (const stop of new Set(pattern.stops)) {
@@ -40,8 +46,21 @@ export function buildStations(
       lon: sum(members.map(stop => stop.lon)) / members.length,
       routes: unique(members.flatMap(callingAt).map(({ route }) => route)).sort((a, b) => a - b),
       stops: members.map(toStop),
+      dailyCalls: sum(members.map(stop => dailyCalls.get(stop) ?? 0)),
     };
   });
+}
+
+export function countDailyCalls(trips: readonly FeedTrip[]): Map<FeedStop, number> {
+  const dayCount = new Set(unique(trips.map(trip => trip.days)).flat()).size;
+  const calls = new Map<FeedStop, number>();
+  groupBy(trips, trip => trip.stopList).forEach((alike, { stops, canBoard, canAlight }) => {
+    const dailyRuns = sum(alike.map(trip => trip.days.length)) / dayCount;
+    stops
+      .filter((_, call) => canBoard[call] || canAlight[call])
+      .forEach(stop => calls.set(stop, (calls.get(stop) ?? 0) + dailyRuns));
+  });
+  return calls;
 }
 
 /** The stops under one parent, or one stop that has none. */

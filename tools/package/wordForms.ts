@@ -37,6 +37,8 @@ const SYNONYMS = [
   'sta stn station',
   'term terminal',
   'theater theatre',
+  'jfk kennedy',
+  'lga laguardia',
   'hbf hauptbahnhof',
   'bf bhf bahnhof',
   'n north',
@@ -57,6 +59,35 @@ const SYNONYMS = [
   '12 twelfth',
 ].map(row => row.split(' '));
 
+/** Words that sources cut short to fit a column, and that nobody would type so. */
+const CUT_SHORT = new Map(
+  Object.entries({
+    airport: 'arprt',
+    beach: 'bch',
+    'boulevard blvd': 'bl',
+    bridge: 'br brdg',
+    bronx: 'bx',
+    brooklyn: 'bk bkln bklyn brklyn',
+    church: 'ch chur',
+    college: 'coll',
+    'center ctr': 'cntr',
+    garden: 'gdn',
+    'high school': 'hs',
+    history: 'hist',
+    hotel: 'hotl htl',
+    island: 'isl isld',
+    library: 'lib',
+    market: 'mkt',
+    'new york': 'ny nyc',
+    playground: 'pg plgd',
+    queens: 'qn qns',
+    school: 'sch schl',
+    'staten island': 'si',
+    terminal: 'tml trml',
+    'theater theatre': 'thtr',
+  }).flatMap(([full, cuts]) => cuts.split(' ').map(cut => [cut, full.split(' ')])),
+);
+
 const UNSPACED_SCRIPT = /[\u3005-\u9fff]/;
 
 /** Every spelling that should find a word. They are indexed, so a search has none to work out. */
@@ -65,6 +96,7 @@ export function wordForms(written: string): string[] {
   const synonyms = [word, ...SYNONYMS.filter(row => row.includes(word)).flat()];
   return [
     ...synonyms,
+    ...(CUT_SHORT.get(word) ?? []),
     ...synonyms.filter(form => /^\d{1,3}$/.test(form)).map(ordinalOf),
     // German joins "Straße" to the name and often cuts it short: Friedrichstr.
     word.replace(/str$/, 'strasse'),
@@ -84,7 +116,11 @@ function ordinalOf(digits: string): string {
   return digits + (ORDINAL_ENDINGS[ORDINAL_RULES.select(Number(digits))] ?? 'th');
 }
 
-/** German without its keyboard: Duesseldorf. */
-export function withUmlautsSpelledOut(name: string): string {
-  return name.normalize('NFD').replace(/([aou])\u0308/gi, '$1e');
+export function otherSpellings(name: string): string[] {
+  return [
+    // German without its keyboard: Duesseldorf.
+    name.normalize('NFD').replace(/([aou])\u0308/gi, '$1e'),
+    // Initials without their gaps: "P.S. 1" as PS 1, and "U S S" as USS.
+    name.replace(/(?<=\b[A-Z])[. ]+(?=[A-Z]\b)/g, ''),
+  ].filter(spelling => spelling !== name);
 }

@@ -1,5 +1,6 @@
-import { firstIndexWhere, range } from '../collections';
+import { firstIndexWhere, itemAt, range } from '../collections';
 import type { SearchIndex } from './SearchIndex';
+import { leadKey } from './words';
 
 export interface Match {
   entry: number;
@@ -8,7 +9,12 @@ export interface Match {
 
 const WHOLE_WORD_POINTS = 24;
 const WORD_START_POINTS = 18;
+/** Whoever types 14 seldom means 149. */
+const NUMBER_START_POINTS = 6;
 const TYPO_POINTS = 1;
+/** For a name that starts as the typed text does: Central Park before Park Central. */
+const LEAD_POINTS = 4;
+const WHOLE_NAME_POINTS = 4;
 const PENALTY_PER_UNTYPED_WORD = 2;
 
 /** Shorter words, and numbers, are one slip away from too many others. */
@@ -34,6 +40,11 @@ export function matchEntries(
   const points = new Uint16Array(importance.length);
   let complete: number[] = [];
 
+  const lead = wordStart(index.words, leadKey(itemAt(typed, 0)), LEAD_POINTS * typed.length);
+  for (let at = firsts[lead.first]!, end = firsts[lead.end]!; at < end; at++) {
+    points[entries[at]!] = lead.points;
+  }
+
   typed.forEach((word, position) => {
     complete = [];
     // Ranges come best first, and an entry counts once for each typed word.
@@ -55,9 +66,9 @@ export function matchEntries(
     : complete;
   return best(wanted, options.limit, entry => {
     const untypedWords = Math.max(wordCounts[entry]! - typed.length, 0);
-    return (
-      points[entry]! / typed.length + importance[entry]! - untypedWords * PENALTY_PER_UNTYPED_WORD
-    );
+    const forWords = points[entry]! / typed.length - untypedWords * PENALTY_PER_UNTYPED_WORD;
+    const isWholeName = forWords === WHOLE_WORD_POINTS + LEAD_POINTS;
+    return forWords + importance[entry]! + (isWholeName ? WHOLE_NAME_POINTS : 0);
   });
 }
 
@@ -70,23 +81,24 @@ export function isWord(words: readonly string[], text: string): boolean {
 }
 
 function rangesFor(words: readonly string[], typed: string, forgiveTypos: boolean): WordRange[] {
-  const wholeWord = (text: string, points: number): WordRange => {
-    const first = firstWordFrom(words, text);
-    return { first, end: words[first] === text ? first + 1 : first, points };
-  };
-  const wordStart = (text: string, points: number): WordRange => {
-    const first = firstWordFrom(words, text);
-    const end = words[first]?.startsWith(text) ? firstWordFrom(words, `${text}\uffff`) : first;
-    return { first, end, points };
-  };
-
   const corrections = forgiveTypos && TYPO_PRONE.test(typed) ? oneEditAway(typed) : [];
   const corrected = typed.length >= MIN_LENGTH_FOR_UNFINISHED_TYPO ? wordStart : wholeWord;
   return [
-    wholeWord(typed, WHOLE_WORD_POINTS),
-    wordStart(typed, WORD_START_POINTS),
-    ...corrections.map(text => corrected(text, TYPO_POINTS)),
+    wholeWord(words, typed, WHOLE_WORD_POINTS),
+    wordStart(words, typed, /\d$/.test(typed) ? NUMBER_START_POINTS : WORD_START_POINTS),
+    ...corrections.map(text => corrected(words, text, TYPO_POINTS)),
   ];
+}
+
+function wholeWord(words: readonly string[], text: string, points: number): WordRange {
+  const first = firstWordFrom(words, text);
+  return { first, end: words[first] === text ? first + 1 : first, points };
+}
+
+function wordStart(words: readonly string[], text: string, points: number): WordRange {
+  const first = firstWordFrom(words, text);
+  const end = words[first]?.startsWith(text) ? firstWordFrom(words, `${text}\uffff`) : first;
+  return { first, end, points };
 }
 
 function firstWordFrom(words: readonly string[], text: string): number {

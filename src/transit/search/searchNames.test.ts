@@ -1,4 +1,5 @@
 import { metres, tinyNetwork } from '../../../__tests__/support/tinyNetwork';
+import { range } from '../collections';
 import { Pacer } from '../Pacer';
 import { MAX_SEARCH_LENGTH, searchNames } from './searchNames';
 
@@ -10,6 +11,10 @@ function stopsNamed(...names) {
       names.map((name, n) => [`S${n}`, [n * 2000, 0, { stop_name: name }]]),
     ),
   };
+}
+
+function placesNamed(...names) {
+  return { ...stopsNamed('Yard'), places: names.map(name => ({ name, ...metres(0) })) };
 }
 
 async function search(network, text, options) {
@@ -41,6 +46,10 @@ test.each([
   ['a space too many', 'sky tree', 'Tokyo Skytree'],
   ['a space too few', 'grandcentral', 'Grand Central'],
   ['a word that the name lacks', 'jamaica station', 'Jamaica'],
+  ['a mode after the name', 'bowery subway', 'Bowery'],
+  ['one unknown word among several', 'metropolitan museum of art', 'Metropolitan Museum'],
+  ['a word that the source cut short', 'public library', 'Public Lib'],
+  ['initials that the source spaced', 'uss intrepid', 'U. S. S. Intrepid'],
   ['a missing letter', 'coney iland', 'Coney Island'],
   ['an extra letter', 'brooklynn', 'Brooklyn'],
   ['a wrong letter', 'manhatten', 'Manhattan'],
@@ -69,6 +78,49 @@ test('voiced kana are not taken for unvoiced ones', async () => {
 
 test('a number is never taken for a typo', async () => {
   expect(await namesFound(stopsNamed('125 St'), '135 st')).toEqual([]);
+});
+
+test('a number is never taken for a spare word', async () => {
+  expect(await namesFound(stopsNamed('W 125 St'), 'w 135 st')).toEqual([]);
+});
+
+test('one word of two is not enough', async () => {
+  expect(await namesFound(stopsNamed('JFK Airport'), 'newark airport')).toEqual([]);
+});
+
+test('a stop where nobody gets on or off is not found', async () => {
+  const network = { trips: ['Bus: A 08:00, Tunnel 08:05 no-pickup no-drop-off, B 08:10'] };
+  expect(await namesFound(network, 'tunnel')).toEqual([]);
+});
+
+test('initials find a landmark, but not a lesser place', async () => {
+  const network = placesNamed('Royal Oak Motors', 'Royal Ontario Museum');
+  expect(await namesFound(network, 'rom')).toEqual(['Royal Ontario Museum']);
+});
+
+test.each([
+  ['a name that starts with the text', 'mill', 'Mill Lane Bakery', 'Old Mill'],
+  ['a name with a part that starts with it', 'mill', 'Pier-Mill Lane', 'Old Mill'],
+  ['a name that starts with it after "The"', 'mil', 'The Mill Pond', 'Old Mill'],
+  ['the whole name', 'fox island', 'Fox Island', 'Fox Island Ferry Terminal'],
+  ['the whole number', 'pier 4', 'Pier 4 Fish Market', 'Pier 45'],
+  ['a landmark', 'elm', 'Elm Square Park', 'Elm Cafe'],
+  ['any place but a hotel', 'elm', 'Elm Cafe', 'Elm Hotel Airport'],
+  ['any place but a numbered building', 'elm', 'Elm Rowing and Sailing Club', 'Elm Bldg 9'],
+])('%s comes first', async (_, text, better, worse) => {
+  expect(await namesFound(placesNamed(worse, better), text)).toEqual([better, worse]);
+});
+
+test('a busy stop comes before a quiet one with a shorter name', async () => {
+  const { stops } = stopsNamed('Oak St', 'Oak Circus');
+  const frequent = range(40).map(n => `Bus: S1 08:${10 + n}, Depot 09:${10 + n}`);
+  const network = { stops, trips: ['Bus: S0 07:00, Depot 08:00', ...frequent] };
+  expect(await namesFound(network, 'oak')).toEqual(['Oak Circus', 'Oak St']);
+});
+
+test("an airport's bus stop comes before a place", async () => {
+  const network = { ...placesNamed('Logan Library'), ...stopsNamed('Logan Airport') };
+  expect(await namesFound(network, 'logan')).toEqual(['Logan Airport', 'Logan Library']);
 });
 
 test('finds a station by its translated name', async () => {

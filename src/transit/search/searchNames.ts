@@ -5,7 +5,7 @@ import type { Timetable } from '../timetable/Timetable';
 import type { Place, Station } from '../timetable/types';
 import { isWord, isWordStart, matchEntries, type Match } from './matchEntries';
 import type { SearchIndex } from './SearchIndex';
-import { searchWords } from './words';
+import { searchWords, SMALL_WORDS } from './words';
 
 /** The longest station names have about 80 characters. */
 export const MAX_SEARCH_LENGTH = 120;
@@ -15,7 +15,10 @@ const MAX_RESULTS = 25;
 const MAX_MATCHES = 120;
 
 /** Words that people add to a name that may not have them: "the Met", "Jamaica station". */
-const OPTIONAL_WORDS = ['the', 'and', 'at', 'of', 'station', 'stop'];
+const OPTIONAL_WORDS = [...SMALL_WORDS, 'station', 'stop', 'subway', 'train'];
+
+/** With fewer, what is left says too little: "newark airport" is not any airport. */
+const MIN_WORDS_TO_SPARE_ONE = 3;
 
 export interface SearchResult extends Place {
   /** Null for a place. */
@@ -57,16 +60,21 @@ export function resultFor(station: Station): SearchResult {
 }
 
 function findMatches(index: SearchIndex, typed: string[], stationsOnly: boolean): Match[] {
-  const readings = readingsOf(index.words, typed);
-  const match = (forgiveTypos: boolean): Match[] =>
+  const match = (readings: string[][], forgiveTypos = false): Match[] =>
     readings
       .flatMap(words =>
         matchEntries(index, words, { limit: MAX_MATCHES, forgiveTypos, stationsOnly }),
       )
       .sort((a, b) => b.score - a.score);
 
-  const asTyped = match(false);
-  const matches = asTyped.length > 0 ? asTyped : match(true);
+  const readings = readingsOf(index.words, typed);
+  let matches = match(readings);
+  if (matches.length === 0) {
+    matches = match(readings, true);
+  }
+  if (matches.length === 0) {
+    matches = match(withOneWordLess(essentialWords(typed)));
+  }
   const distinct = uniqueBy(matches, ({ entry }) => entry);
   const lowestShown = distinct[MAX_RESULTS - 1]?.score ?? -Infinity;
   return distinct.filter(({ score }) => score >= lowestShown);
@@ -94,9 +102,20 @@ function readingsOf(known: readonly string[], typed: string[]): string[][] {
       .filter(({ head, tail }) => isWord(known, head) && isWordStart(known, tail))
       .map(({ head, tail }) => replacing(at, 1, head, tail));
   });
-  const essential = typed.filter(word => !OPTIONAL_WORDS.includes(word));
 
-  return uniqueBy([typed, ...joined, ...split, essential], words => words.join(' '));
+  const readings = [typed, ...joined, ...split, essentialWords(typed)];
+  return uniqueBy(readings, words => words.join(' ')).filter(words => words.length > 0);
+}
+
+function essentialWords(typed: readonly string[]): string[] {
+  return typed.filter(word => !OPTIONAL_WORDS.includes(word));
+}
+
+/** "metropolitan museum art" for Metropolitan Museum. Without its number, a name is another place. */
+function withOneWordLess(typed: readonly string[]): string[][] {
+  return typed.length < MIN_WORDS_TO_SPARE_ONE
+    ? []
+    : typed.filter(word => !/\d/.test(word)).map(spared => typed.filter(word => word !== spared));
 }
 
 async function readResults(

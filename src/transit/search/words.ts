@@ -18,6 +18,9 @@ const APOSTROPHES = /['’`ʻ]/g;
 // Anything but a digit or a letter, of an alphabet or of Chinese, Japanese or Korean.
 const SEPARATORS = /[^0-9a-z\u00f8-\u1fff\u3005\u3041-\u30fa\u30fc-\ud7ff]+/;
 
+/** Words that people put in or leave out as they please. */
+export const SMALL_WORDS = ['the', 'and', 'at', 'of'];
+
 /** Splits a name or typed text into words with no case, accents or punctuation. */
 export function searchWords(text: string): string[] {
   return text
@@ -29,4 +32,9 @@ export function searchWords(text: string): string[] {
     .replace(APOSTROPHES, '')
     .split(SEPARATORS)
     .filter(word => word !== '');
+}
+
+/** The index word for names that start with a word. Three letters keep the index small. */
+export function leadKey(word: string): string {
+  return `^${word.slice(0, 3)}`;
 }
