@@ -5,7 +5,7 @@ import { listStarts, toColumn } from '../../src/transit/timetable/columns';
 import type { Place, Route } from '../../src/transit/timetable/types';
 import { LANDMARK_IMPORTANCE, placeImportance, stationImportance } from './importance';
 import type { BuiltStation } from './stations';
-import { otherSpellings, wordForms } from './wordForms';
+import { otherSpellings, wordForms, wordsWithin } from './wordForms';
 
 /** "14 St-Union Sq" goes by either of its parts. */
 const BETWEEN_PARTS = /[-–/(,&@]| at /i;
@@ -62,7 +62,7 @@ function wordsThatFind(
     .filter(words => words.length > 0);
   const initials = parts.map(words => words.map(word => word.charAt(0)).join(''));
   return [
-    ...spellings.flatMap(searchWords).flatMap(formsOf),
+    ...spellings.flatMap(searchWords).flatMap(word => [...formsOf(word), ...wordsWithin(word)]),
     ...parts.flatMap(words => formsOf(itemAt(words, 0))).map(leadKey),
     ...(importance >= LANDMARK_IMPORTANCE ? initials.filter(text => INITIALS.test(text)) : []),
   ];

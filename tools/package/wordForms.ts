@@ -100,9 +100,12 @@ export function wordForms(written: string): string[] {
     ...synonyms.filter(form => /^\d{1,3}$/.test(form)).map(ordinalOf),
     // German joins "Straße" to the name and often cuts it short: Friedrichstr.
     word.replace(/str$/, 'strasse'),
-    // Chinese and Japanese put no spaces between words, so one may start at any character.
-    ...(UNSPACED_SCRIPT.test(word) ? range(word.length).map(start => word.slice(start)) : []),
   ];
+}
+
+/** Chinese and Japanese put no spaces between words, so one may start at any character. */
+export function wordsWithin(word: string): string[] {
+  return UNSPACED_SCRIPT.test(word) ? range(word.length).map(start => word.slice(start)) : [];
 }
 
 const ORDINAL_RULES = new Intl.PluralRules('en', { type: 'ordinal' });

@@ -46,6 +46,9 @@ export function matchEntries(
   }
 
   typed.forEach((word, position) => {
+    if (position > 0 && complete.length === 0) {
+      return;
+    }
     complete = [];
     // Ranges come best first, and an entry counts once for each typed word.
     for (const found of rangesFor(index.words, word, options.forgiveTypos)) {

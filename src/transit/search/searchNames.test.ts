@@ -102,6 +102,7 @@ test.each([
   ['a name that starts with the text', 'mill', 'Mill Lane Bakery', 'Old Mill'],
   ['a name with a part that starts with it', 'mill', 'Pier-Mill Lane', 'Old Mill'],
   ['a name that starts with it after "The"', 'mil', 'The Mill Pond', 'Old Mill'],
+  ['a Japanese name that starts with it', '新', '新宿西口', '西新宿'],
   ['the whole name', 'fox island', 'Fox Island', 'Fox Island Ferry Terminal'],
   ['the whole number', 'pier 4', 'Pier 4 Fish Market', 'Pier 45'],
   ['a landmark', 'elm', 'Elm Square Park', 'Elm Cafe'],
