@@ -10,5 +10,6 @@ test('tapping Bus leaves only bus departures', async () => {
   expect(linesShown()).toEqual(expect.arrayContaining(['10', 'M1']));
 
   await choose('Bus');
+  await showWholeList();
   expect(linesShown()).toEqual(['10', '14', '22', '5', '52']);
 });

@@ -35,7 +35,7 @@ export const DepartureTime = memo(function Countdown({
           {time}
         </AppText>
       ) : (
-        <View style={styles.countdown}>
+        <>
           <AppText variant="figure" color={color}>
             {minutes === 0 ? 'Now' : minutes}
             {minutes > 0 && (
@@ -48,7 +48,7 @@ export const DepartureTime = memo(function Countdown({
           <AppText variant="fact" color="caption">
             {time}
           </AppText>
-        </View>
+        </>
       )}
       <SourceTag isLive={isLive} />
     </View>
@@ -57,13 +57,11 @@ export const DepartureTime = memo(function Countdown({
 
 const styles = StyleSheet.create({
   cell: {
-    flexGrow: 1,
     minWidth: 66,
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: 2,
   },
-  countdown: { alignItems: 'center' },
   // Android would give the whole line a nested text's height, and cut off the figure.
   unit: { letterSpacing: 0, lineHeight: undefined },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { DepartureTime } from '../../components/DepartureTime';
@@ -24,7 +24,7 @@ export interface LineRowProps {
 /** The most letters that a badge can have in the column beside the times. */
 const MAX_NAME_BESIDE_TIMES = 8;
 
-export function LineRow({ line, walkMinutes, now }: LineRowProps): ReactElement {
+export const LineRow = memo(function Line({ line, walkMinutes, now }: LineRowProps): ReactElement {
   const { zone } = useRegion();
   const shown = line.departures.slice(0, NEARBY_DEPARTURES_PER_LINE);
   const { headsign } = itemAt(shown, 0);
@@ -52,13 +52,12 @@ export function LineRow({ line, walkMinutes, now }: LineRowProps): ReactElement 
         </View>
         <View style={styles.times}>
           {shown.map(({ scheduledAt, estimatedAt }, index) => (
-            <View key={index}>
-              <DepartureTime
-                scheduledAt={scheduledAt}
-                estimatedAt={estimatedAt}
-                walkMinutes={walkMinutes}
-              />
-            </View>
+            <DepartureTime
+              key={index}
+              scheduledAt={scheduledAt}
+              estimatedAt={estimatedAt}
+              walkMinutes={walkMinutes}
+            />
           ))}
         </View>
       </Row>
@@ -70,7 +69,7 @@ export function LineRow({ line, walkMinutes, now }: LineRowProps): ReactElement 
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { gap: 4 },

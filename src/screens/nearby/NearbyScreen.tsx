@@ -1,10 +1,10 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Heading } from '../../components/Heading';
 import { IconButton } from '../../components/IconButton';
 import { ModeChips } from '../../components/ModeChips';
 import { Screen } from '../../components/Screen';
 import { useRegion } from '../../context/RegionContext';
-import { useModeFilter } from '../../hooks/useModeFilter';
+import { useListFilter } from '../../hooks/useModeFilter';
 import { useZoneNote } from '../../hooks/useZoneNote';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { StationList } from './StationList';
@@ -12,8 +12,7 @@ import { StationList } from './StationList';
 export function NearbyScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { region } = useRegion();
-  // The chip lights up in the frame of the tap, however long the cards take to follow.
-  const filter = useDeferredValue(useModeFilter()[0]);
+  const filter = useListFilter();
   const search = (
     <IconButton
       icon="magnify"

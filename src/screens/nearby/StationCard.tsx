@@ -18,6 +18,7 @@ import { LineRow } from './LineRow';
 export interface StationCardProps {
   schedule: StationSchedule;
   filter: ModeFilter;
+  maxLines?: number;
   position: Position | null;
   liveCallsAt: LiveCalls['callsAt'];
 }
@@ -25,6 +26,7 @@ export interface StationCardProps {
 export const StationCard = memo(function Station({
   schedule,
   filter,
+  maxLines,
   position,
   liveCallsAt,
 }: StationCardProps): ReactElement {
@@ -41,7 +43,7 @@ export const StationCard = memo(function Station({
         <Tappable onPress={open} aria-label={spokenStation(station, walk)}>
           <StationHeader station={station} walk={walk} />
         </Tappable>
-        {lines.map((line, index) => (
+        {lines.slice(0, maxLines).map((line, index) => (
           <Fragment key={line.key}>
             {index > 0 && <Divider />}
             <LineRow line={line} walkMinutes={walk.minutes} now={now} />

@@ -3,24 +3,17 @@ import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { GroupLabel } from '../../components/GroupLabel';
 import { useListSpacing } from '../../components/Screen';
+import { useIsFirstPass } from '../../hooks/useIsFirstPass';
 import { useLocation } from '../../hooks/useLocation';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { filterBoards } from '../../transit/departures/nearby';
-import type { StationSchedule } from '../../transit/departures/types';
 import type { ModeFilter } from '../../transit/modes';
-import { pinKey } from '../../transit/saved/pins';
+import { firstScreenful, listItems, type Item } from './listItems';
 import { MissingPin } from './MissingPin';
 import { NearbyNotices } from './NearbyNotices';
 import { NothingNearby } from './NothingNearby';
 import { StationCard } from './StationCard';
-import { useNearby, type Nearby } from './useNearby';
-
-type Item = { key: string } & (
-  | { kind: 'pinnedLabel' | 'nearbyLabel' | 'nothingNearby' }
-  | { kind: 'missingPin'; name: string }
-  | { kind: 'station'; schedule: StationSchedule }
-);
+import { useNearby } from './useNearby';
 
 export const StationList = memo(function Stations({
   filter,
@@ -31,6 +24,9 @@ export const StationList = memo(function Stations({
   const { reading, position, refresh } = useLocation(useIsFocused());
   const nearby = useNearby(position);
   const { live, boards } = nearby;
+  const items = listItems(nearby, filter);
+  const topItems = firstScreenful(items);
+  const isFirstPass = useIsFirstPass(boards ? filter : 'pins alone');
 
   const list = useRef<FlatList<Item>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
@@ -53,6 +49,7 @@ export const StationList = memo(function Stations({
           <StationCard
             schedule={item.schedule}
             filter={filter}
+            maxLines={item.maxLines}
             position={position}
             liveCallsAt={live.callsAt}
           />
@@ -67,44 +64,14 @@ export const StationList = memo(function Stations({
   return (
     <FlatList
       ref={list}
-      data={listItems(nearby, filter)}
+      data={isFirstPass ? topItems : items}
       renderItem={renderItem}
       ListHeaderComponent={<NearbyNotices isOffline={live.isOffline} reading={reading} />}
       refreshControl={usePullToRefresh(() => Promise.all([refresh(), live.refresh()]))}
-      // One card can fill the screen.
-      initialNumToRender={3}
+      initialNumToRender={topItems.length}
       maxToRenderPerBatch={2}
       windowSize={5}
       {...useListSpacing()}
     />
   );
 });
-
-function listItems({ pinned, boards = [] }: Nearby, filter: ModeFilter): Item[] {
-  const pins = pinned.map(({ pin, schedule }): Item => {
-    const key = pinKey(pin);
-    return schedule
-      ? { key, kind: 'station', schedule }
-      : { key, kind: 'missingPin', name: pin.name };
-  });
-
-  const withDepartures = filterBoards(boards, filter);
-  const others = withDepartures
-    .filter(
-      board =>
-        !pinned.some(({ schedule }) => schedule?.station.index === board.schedule.station.index),
-    )
-    .map(({ schedule }): Item => ({
-      key: `station ${schedule.station.index}`,
-      kind: 'station',
-      schedule,
-    }));
-  const near: Item[] =
-    withDepartures.length > 0 ? others : [{ key: 'nothing', kind: 'nothingNearby' }];
-
-  if (pins.length === 0) {
-    return near;
-  }
-  const nearLabel: Item[] = near.length > 0 ? [{ key: 'near', kind: 'nearbyLabel' }] : [];
-  return [{ key: 'pinned', kind: 'pinnedLabel' }, ...pins, ...nearLabel, ...near];
-}

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { DepartureTime } from '../../components/DepartureTime';
 import { Tappable } from '../../components/Tappable';
 import { useRegion } from '../../context/RegionContext';
@@ -28,7 +29,7 @@ export const DepartureButton = memo(function OpensRide({
   const { zone, key } = useRegion();
   return (
     <Tappable
-      style={{ minWidth: COLUMN_WIDTHS[useRoom()] }}
+      style={[styles.button, { minWidth: COLUMN_WIDTHS[useRoom()] }]}
       aria-label={spokenDeparture(departure, zone, now, walkMinutes)}
       onPress={() =>
         navigation.navigate('Ride', { packageKey: key, ride: referenceTo(departure) })
@@ -41,3 +42,5 @@ export const DepartureButton = memo(function OpensRide({
     </Tappable>
   );
 });
+
+const styles = StyleSheet.create({ button: { flexDirection: 'row', justifyContent: 'center' } });
