@@ -52,6 +52,13 @@ test('a trip lists the stops on the way', async ({ rider }) => {
   }
 });
 
+test("a tap at the edge of the sheet's 44 pt handle raises it", async ({ rider, page }) => {
+  await openTripWithOneChange(rider);
+  const handle = page.getByLabel('Details panel');
+  await handle.click({ position: { x: 100, y: 43 } });
+  await expect.poll(async () => (await handle.boundingBox())?.y).toBeLessThan(100);
+});
+
 test('a change says what to do if it is missed', async ({ rider }) => {
   await openTripWithOneChange(rider);
   await expect(rider.text(/^Take the \d\d:\d\d M2.* later\.$/)).toBeVisible();
