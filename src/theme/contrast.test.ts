@@ -1,6 +1,6 @@
 import { range } from '../transit/collections';
 import { darkColors, lightColors, TONES } from './colors';
-import { BLACK, contrast, readableOn, WHITE, visibleOn } from './contrast';
+import { badgeFill, BLACK, contrast, readableOn, WHITE, visibleOn } from './contrast';
 
 const TEXT_PAIRS = [
   ...['text', 'secondary', 'caption', 'accentText'].flatMap(text =>
@@ -35,6 +35,14 @@ describe.each([
 
 test('a yellow line gets black text', () => {
   expect(readableOn('#fccc0a')).toBe(BLACK);
+});
+
+test('a mid green badge deepens until it takes white text', () => {
+  expect(readableOn(badgeFill('#009952'))).toBe(WHITE);
+});
+
+test.each(['#fccc0a', '#eb6800', '#0039a6'])("a badge keeps its line's %s", color => {
+  expect(badgeFill(color)).toBe(color);
 });
 
 test("a sign keeps its city's lettering where that can be read", () => {

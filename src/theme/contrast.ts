@@ -1,5 +1,6 @@
 const MIN_TEXT_CONTRAST = 4.5;
 const MIN_SHAPE_CONTRAST = 3;
+const NEARLY_READABLE = 3.5;
 const SHADE_STEP = 0.04;
 export const WHITE = '#ffffff';
 export const BLACK = '#000000';
@@ -19,13 +20,20 @@ export function readableOn(background: string, preferred = WHITE): string {
 
 /** A colour, darkened or lightened just enough for a line in it to stand out from a background. */
 export function visibleOn(background: string, color: string): string {
+  return shadedFor(background, color, MIN_SHAPE_CONTRAST);
+}
+
+/** Black on a mid green or red passes the ratio and is still hard to read, so those deepen for white. */
+export function badgeFill(color: string): string {
+  return contrast(color, WHITE) >= NEARLY_READABLE
+    ? shadedFor(WHITE, color, MIN_TEXT_CONTRAST)
+    : color;
+}
+
+function shadedFor(background: string, color: string, minContrast: number): string {
   const extreme = readableOn(background);
   let shade = color;
-  for (
-    let share = SHADE_STEP;
-    contrast(shade, background) < MIN_SHAPE_CONTRAST;
-    share += SHADE_STEP
-  ) {
+  for (let share = SHADE_STEP; contrast(shade, background) < minContrast; share += SHADE_STEP) {
     shade = mix(color, extreme, share);
   }
   return shade;

@@ -1,5 +1,5 @@
 export { TONES, type ColorName, type Colors, type Tone } from './colors';
-export { readableOn, visibleOn, WHITE } from './contrast';
+export { badgeFill, readableOn, visibleOn, WHITE } from './contrast';
 export { radius, space, tabBar, TOUCH_TARGET } from './metrics';
 export { MAX_TEXT_SCALE, textStyles, type TextStyleName } from './textStyles';
 export { themedStyles, useColors, useIsDark } from './useColors';

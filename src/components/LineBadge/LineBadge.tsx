@@ -2,7 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSignStyle } from '../../context/SignStyleContext';
 import { lineColor } from '../../lib/lines';
-import { radius, readableOn, useColors, useTextScale, visibleOn, WHITE } from '../../theme';
+import {
+  badgeFill,
+  radius,
+  readableOn,
+  useColors,
+  useTextScale,
+  visibleOn,
+  WHITE,
+} from '../../theme';
 import { lineName } from '../../transit/timetable/lineName';
 import type { Route } from '../../transit/timetable/types';
 import { AppText } from '../AppText';
@@ -14,7 +22,7 @@ export function LineBadge({ route }: { route: Route }): ReactElement {
   const cityShape = useSignStyle().badge;
   const shape = route.vehicle === 'bus' ? 'rounded' : cityShape;
   const borderColor = visibleOn(useColors().card, lineColor(route));
-  const backgroundColor = shape === 'ring' ? WHITE : lineColor(route);
+  const backgroundColor = shape === 'ring' ? WHITE : badgeFill(lineColor(route));
   const name = lineName(route);
   // It grows with its text, so that a circle stays round.
   const size = SIZE * useTextScale();
