@@ -4,13 +4,15 @@ import { View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapScene } from '../../services/StreetMap';
 import { radius, space, themedStyles, TOUCH_TARGET } from '../../theme';
+import type { Place } from '../../transit/timetable/types';
 import { BackButton } from '../BackButton';
 import { Row } from '../Row';
-import { StreetMapOffer, TransitMap } from '../TransitMap';
+import { NAME_HEADROOM, StreetMapOffer, TransitMap } from '../TransitMap';
 import { SheetHandle } from './SheetHandle';
 
 export interface MapWithSheetProps extends PropsWithChildren {
   scene: MapScene;
+  landmarks?: Place[];
   mapLabel: string;
   /** How much of the screen the map has until the sheet is pulled up. */
   mapShare: number;
@@ -25,6 +27,7 @@ const MAP_MARGIN = 30;
 /** A map under floating buttons, and a sheet whose child is one of the library's scroll views. */
 export function MapWithSheet({
   scene,
+  landmarks,
   mapLabel,
   mapShare,
   action,
@@ -41,19 +44,25 @@ export function MapWithSheet({
       // The map goes on behind the sheet's round corners.
       frame: { width, height: underButtons + (height - underButtons) * mapShare + radius.sheet },
       padding: {
-        top: underButtons + 8,
+        top: landmarks ? underButtons - BUTTON_MARGIN / 2 + NAME_HEADROOM : underButtons + 8,
         right: MAP_MARGIN,
         bottom: radius.sheet + MAP_MARGIN,
         left: MAP_MARGIN,
       },
       snapPoints: [`${100 - mapShare * 100}%`, '100%'],
     }),
-    [width, height, underButtons, mapShare],
+    [width, height, underButtons, mapShare, landmarks],
   );
 
   return (
     <View style={styles.screen}>
-      <TransitMap label={mapLabel} scene={scene} frame={frame} padding={padding} />
+      <TransitMap
+        label={mapLabel}
+        scene={scene}
+        landmarks={landmarks}
+        frame={frame}
+        padding={padding}
+      />
       <Row style={[styles.buttons, { top: buttonsTop }]}>
         <BackButton />
         <Row style={styles.actions}>

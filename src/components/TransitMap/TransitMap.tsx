@@ -10,7 +10,13 @@ export interface TransitMapProps extends BlankMapProps {
 }
 
 /** The street map once the rider has asked for it and it can draw; until then, the blank base. */
-export function TransitMap({ label, scene, frame, padding }: TransitMapProps): ReactElement {
+export function TransitMap({
+  label,
+  scene,
+  landmarks,
+  frame,
+  padding,
+}: TransitMapProps): ReactElement {
   const styles = useStyles();
   const isDark = useIsDark();
   const { StreetMap } = useServices();
@@ -29,7 +35,7 @@ export function TransitMap({ label, scene, frame, padding }: TransitMapProps): R
       )}
       {!(isAllowed && isReady) && (
         <View style={[StyleSheet.absoluteFill, styles.blank]}>
-          <BlankMap scene={scene} frame={frame} padding={padding} />
+          <BlankMap scene={scene} landmarks={landmarks} frame={frame} padding={padding} />
         </View>
       )}
     </View>

@@ -6,7 +6,7 @@ export interface Frame {
   height: number;
 }
 
-interface Spot {
+export interface Spot {
   x: number;
   y: number;
 }

@@ -23,7 +23,7 @@ import { FollowButton } from './FollowButton';
 import { ProblemNotice } from './ProblemNotice';
 import { RideCard } from './RideCard';
 import { StripMap } from './StripMap';
-import { tripScene } from './tripScene';
+import { tripLandmarks, tripScene } from './tripScene';
 import { WalkCard } from './WalkCard';
 
 export function TripDetail({ trip }: { trip: ChosenTrip }): ReactElement {
@@ -50,6 +50,7 @@ export function TripDetail({ trip }: { trip: ChosenTrip }): ReactElement {
   return (
     <MapWithSheet
       scene={useMemo(() => tripScene(itinerary, colors), [itinerary, colors])}
+      landmarks={useMemo(() => tripLandmarks(itinerary), [itinerary])}
       mapLabel="Map of the trip"
       mapShare={0.34}
       footer={

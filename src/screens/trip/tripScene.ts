@@ -1,10 +1,11 @@
 import { lineColor } from '../../lib/lines';
 import type { MapMarker, MapScene } from '../../services/StreetMap';
 import { visibleOn, type Colors } from '../../theme';
-import { itemAt, lastOf } from '../../transit/collections';
+import { itemAt, lastOf, uniqueBy } from '../../transit/collections';
 import { boundsOf, toPosition, widened } from '../../transit/geo';
 import { ridesOf } from '../../transit/planner/ridesOf';
 import type { Itinerary, RideLeg } from '../../transit/planner/types';
+import type { Place } from '../../transit/timetable/types';
 
 const MARGIN_METRES = 50;
 
@@ -38,4 +39,10 @@ export function tripScene(itinerary: Itinerary, colors: Colors): MapScene {
       { position: lastOf(legs).to, radius: 7, fill: colors.text, ring: colors.card },
     ],
   };
+}
+
+/** The destination, the stop where the rider first gets on, and each where they get off. */
+export function tripLandmarks(itinerary: Itinerary): Place[] {
+  const stops = ridesOf(itinerary).flatMap(({ from, to }, at) => (at === 0 ? [from, to] : [to]));
+  return uniqueBy([lastOf(itinerary.legs).to, ...stops], place => place.name);
 }
