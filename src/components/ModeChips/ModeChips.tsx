@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useModeFilter } from '../../hooks/useModeFilter';
 import { MODE_ICONS, MODE_NAMES } from '../../lib/lines';
 import { MODE_FILTERS } from '../../transit/modes';
@@ -21,9 +21,13 @@ export function ModeChips(): ReactElement {
           label={MODE_NAMES[filter]}
           icon={hasIcons ? MODE_ICONS[filter] : undefined}
           isOn={filter === chosen}
+          style={styles.chip}
           onPress={() => choose(filter)}
         />
       ))}
     </SideScroller>
   );
 }
+
+// Chips grow to fill the row. This is the least, with which all four fit a 360 pt screen.
+const styles = StyleSheet.create({ chip: { paddingHorizontal: 5 } });

@@ -33,7 +33,8 @@ export const LineRow = memo(function Line({ line, walkMinutes, now }: LineRowPro
     other => other.headsign,
   );
 
-  const isWide = useRoom() === 'wide';
+  const room = useRoom();
+  const isWide = room === 'wide';
   const label = <LineLabel route={line.route} />;
   const needsOwnRow = isWide && lineName(line.route).length > MAX_NAME_BESIDE_TIMES;
 
@@ -45,12 +46,14 @@ export const LineRow = memo(function Line({ line, walkMinutes, now }: LineRowPro
         .join('. ')}
       style={styles.line}>
       {needsOwnRow && label}
-      <Row wraps gap={4}>
+      <Row wraps gap={4} style={styles.columns}>
         <View style={isWide ? styles.besideTimes : styles.aboveTimes}>
           {!needsOwnRow && label}
-          <AppText variant="control">{headsign}</AppText>
+          <AppText variant="control" style={needsOwnRow && styles.underOwnRow}>
+            {headsign}
+          </AppText>
         </View>
-        <View style={styles.times}>
+        <View style={[styles.times, room === 'narrow' && styles.spread]}>
           {shown.map(({ scheduledAt, estimatedAt }, index) => (
             <DepartureTime
               key={index}
@@ -63,8 +66,8 @@ export const LineRow = memo(function Line({ line, walkMinutes, now }: LineRowPro
       </Row>
       {Array.from(goingElsewhere, ([destination, departures]) => (
         <AppText key={destination} variant="small" color="secondary">
-          {departures.map(departure => clockTime(zone, expectedAt(departure))).join(', ')} to{' '}
-          {destination}
+          The {departures.map(departure => clockTime(zone, expectedAt(departure))).join(' and ')}{' '}
+          {departures.length > 1 ? 'go' : 'goes'} to {destination}
         </AppText>
       ))}
     </View>
@@ -73,6 +76,9 @@ export const LineRow = memo(function Line({ line, walkMinutes, now }: LineRowPro
 
 const styles = StyleSheet.create({
   line: { gap: 4 },
+  columns: { alignItems: 'flex-start' },
+  // Level with the figures, and clear of the first.
+  underOwnRow: { paddingTop: 6, paddingRight: 8 },
   besideTimes: { flexGrow: 1, flexBasis: 90, gap: 3 },
   aboveTimes: {
     width: '100%',
@@ -82,4 +88,5 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   times: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, minWidth: 204, gap: 3 },
+  spread: { columnGap: 14 },
 });

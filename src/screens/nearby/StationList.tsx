@@ -26,7 +26,8 @@ export const StationList = memo(function Stations({
   const { live, boards } = nearby;
   const items = listItems(nearby, filter);
   const topItems = firstScreenful(items);
-  const isFirstPass = useIsFirstPass(boards ? filter : 'pins alone');
+  const hasStations = items.some(item => item.kind === 'station');
+  const isFirstPass = useIsFirstPass(hasStations ? filter : 'no stations');
 
   const list = useRef<FlatList<Item>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
