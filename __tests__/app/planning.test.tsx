@@ -1,6 +1,6 @@
 import { Planner } from '../../src/transit/planner/Planner';
 import { HOUR } from '../../src/transit/time/units';
-import { launch } from '../support/app';
+import { launch, pass } from '../support/app';
 import { town, townWith } from '../support/cities';
 import { holdNext } from '../support/phone';
 import {
@@ -23,7 +23,7 @@ test('a trip that wins every label is shown once, with all its figures', async (
   await launch();
   await planTo('Lighthouse');
   expect(options()).toEqual([
-    'Fastest, Fewest changes, Least walking, leave 08:03, arrive 08:34, 31 minutes, 1 change, 6 minutes on foot, Red then Blue',
+    'Fastest, Fewest changes, Least walking, leave 08:03, arrive 08:34, 31 minutes, 1 change, 6 minutes on foot, Red then Blue, Catch the 08:05 from Market',
   ]);
 });
 
@@ -44,6 +44,20 @@ test('a search with no match says that addresses are not searched', async () => 
   await tap('To: Where to?');
   await type('Where to?', "12 O'Connell Street; --");
   expect(text(/Street addresses are not searched/)).toBeOnTheScreen();
+});
+
+test('a trip from the current location is not offered it as its destination', async () => {
+  await launch();
+  await openTab('Plan');
+  await tap('To: Where to?');
+  expect(text('Current location')).toBeNull();
+});
+
+test('a result counts down to when the rider must leave', async () => {
+  await launch();
+  await planTo('Harbour');
+  await pass(60);
+  expect(text('Leave in 2 min')).toBeOnTheScreen();
 });
 
 test('the two ends can be swapped', async () => {
@@ -144,7 +158,8 @@ test('a change card gives the walk and the time to spare', async () => {
   const trips = ['Red: Market 08:05, Junction 08:15', 'Blue: Annex 08:25, Harbour 08:35'];
   await launch(townWith({ trips, stops: { Annex: [6200, 0] } }));
   await openTripTo('Harbour');
-  expect(text('Walk 4 min to Annex · 6 min to spare')).toBeOnTheScreen();
+  expect(text('Walk 4 min east to Annex')).toBeOnTheScreen();
+  expect(text('6 min to spare')).toBeOnTheScreen();
 });
 
 test.each([

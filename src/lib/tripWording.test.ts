@@ -2,6 +2,7 @@ import { MINUTE, parseInstant } from '../transit/time/units';
 import {
   earlyNote,
   effortText,
+  leaveText,
   otherDayNote,
   tradeOff,
   tripMinutes,
@@ -10,7 +11,14 @@ import {
 
 const ZONE = { name: 'UTC', offset: 0, changes: [] };
 const at = (time, day = '08') => parseInstant(`2027-01-${day}T${time}Z`);
-const WALK = { kind: 'walk' };
+const walkTo = name => ({
+  kind: 'walk',
+  from: { name: 'Market', lat: 0, lon: 0 },
+  to: { name, lat: 0.003, lon: 0 },
+  depart: at('08:10'),
+  arrive: at('08:16'),
+});
+const WALK = walkTo('Mill');
 const ride = shortName => ({
   kind: 'ride',
   route: { shortName },
@@ -66,11 +74,27 @@ test.each([
 
 test.each([
   ['Take the 08:20 Red, then the Blue', [ride('Red'), ride('Blue')]],
-  ['Take the 08:20 Red from Mill', [WALK, ride('Red')]],
+  ['Walk 6 min north to Mill for the 08:20 Red', [WALK, ride('Red')]],
+  ['Take the 08:20 Red', [walkTo('Market'), ride('Red')]],
   ['Walk from here', [WALK]],
 ])('the way on after a missed change can be "%s"', (way, legs) => {
   const outcome = { kind: 'trips', itineraries: [trip({ legs, arriveAt: at('08:45') })] };
   expect(wayOnText(outcome, trip(), ZONE, at('08:00'))).toBe(`${way}. Arrive 08:45, 15 min later.`);
+});
+
+test.each(['08:25', '08:30'])('a way on that arrives at %s for 08:30 loses no time', time => {
+  const outcome = { kind: 'trips', itineraries: [trip({ arriveAt: at(time) })] };
+  expect(wayOnText(outcome, trip(), ZONE, at('08:00'))).toMatch(`${time}, with no time lost.`);
+});
+
+test.each([
+  ['06:59', null],
+  ['07:55:30', 'Leave in 4 min'],
+  ['07:59:30', 'Leave now'],
+  ['08:00:30', 'Leave now'],
+  ['08:01', null],
+])('at %s, the call to leave for an 08:00 trip is %j', (time, words) => {
+  expect(leaveText(trip(), at(time))).toBe(words);
 });
 
 test('a change with no other way on says so', () => {

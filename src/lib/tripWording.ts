@@ -1,7 +1,15 @@
+import { MAX_COUNTDOWN_MINUTES } from '../transit/departures/countdown';
 import type { TripProblem } from '../transit/following/rideNews';
+import { compassPoint } from '../transit/geo';
 import type { SteppedRequest } from '../transit/planner/followUps';
 import { ridesOf } from '../transit/planner/ridesOf';
-import type { Itinerary, PlanOutcome, PlanRequest, TripLabel } from '../transit/planner/types';
+import type {
+  Itinerary,
+  PlanOutcome,
+  PlanRequest,
+  TripLabel,
+  WalkLeg,
+} from '../transit/planner/types';
 import {
   clockTime,
   dayAndTime,
@@ -90,6 +98,37 @@ export function effortText(itinerary: Itinerary): string {
   return facts(changes, `${itinerary.walkSeconds / MINUTE} min walk`);
 }
 
+/** "Leave in 4 min", for a trip that starts within the hour. */
+export function leaveText(itinerary: Itinerary, now: Instant): string | null {
+  // Rounded down like a countdown, so that it never promises time that the rider does not have.
+  const minutes = Math.floor((itinerary.departAt - now) / MINUTE);
+  if (hasLeft(itinerary, now) || minutes > MAX_COUNTDOWN_MINUTES) {
+    return null;
+  }
+  return minutes > 0 ? `Leave in ${minutes} min` : 'Leave now';
+}
+
+export function hasLeft({ departAt }: Itinerary, now: Instant): boolean {
+  return minutesBetween(departAt, now) > 0;
+}
+
+/** "Catch the 08:04 from Times Sq-42 St" */
+export function boardingText(itinerary: Itinerary, zone: TimeZone): string | null {
+  const [first] = ridesOf(itinerary);
+  return first ? `Catch the ${clockTime(zone, first.depart)} from ${first.from.name}` : null;
+}
+
+/** "Walk 4 min east to Annex". Inside one station its signs show the way. */
+export function walkText(walk: WalkLeg): string {
+  const { from, to, depart, arrive } = walk;
+  const where = leadsElsewhere(walk) ? ` ${compassPoint(from, to)} to ${to.name}` : '';
+  return `Walk ${minutesBetween(depart, arrive)} min${where}`;
+}
+
+function leadsElsewhere({ from, to }: WalkLeg): boolean {
+  return from.name !== to.name;
+}
+
 /** The next way on after a missed change, and what it costs against the plan. */
 export function wayOnText(
   outcome: PlanOutcome,
@@ -104,18 +143,21 @@ export function wayOnText(
   const later = minutesBetween(planned.arriveAt, way.arriveAt);
   const arrival = clauses(
     `Arrive ${timeInSentence(zone, way.arriveAt, now)}`,
-    later > 0 && `${durationText(later)} later`,
+    later > 0 ? `${durationText(later)} later` : 'with no time lost',
   );
 
   const [first, ...others] = ridesOf(way);
   if (!first) {
     return `Walk from here. ${arrival}.`;
   }
-  const from = way.legs[0] === first ? '' : ` from ${first.from.name}`;
   const time = clockTime(zone, first.depart);
   const line = lineName(first.route);
   // "The 08:38 45" would read as one number.
   const vehicle = /^\d/.test(line) ? `${line} at ${time}` : `${time} ${line}`;
-  const take = `Take the ${vehicle}${from}`;
+  const [start] = way.legs;
+  const take =
+    start?.kind === 'walk' && leadsElsewhere(start)
+      ? `${walkText(start)} for the ${vehicle}`
+      : `Take the ${vehicle}`;
   return `${clauses(take, ...others.map(ride => `then the ${lineName(ride.route)}`))}. ${arrival}.`;
 }

@@ -7,7 +7,7 @@ import { Row } from '../Row';
 import { LineBadge } from './LineBadge';
 
 /** About two rows of badges, counting each as its letters plus its padding. */
-const MAX_CHARACTERS = 56;
+const MAX_CHARACTERS = 60;
 const PADDING_CHARACTERS = 3;
 
 export function LineBadges({ routes }: { routes: readonly Route[] }): ReactElement {

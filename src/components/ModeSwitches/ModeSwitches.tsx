@@ -4,8 +4,13 @@ import { useRegion } from '../../context/RegionContext';
 import { MODE_ICONS, MODE_NAMES } from '../../lib/lines';
 import { Chip, type ChipProps } from '../Chip';
 
+export interface ModeSwitchesProps {
+  hasIcons?: boolean;
+  chipStyle?: ChipProps['style'];
+}
+
 /** One chip for each mode that the region has. The caller lays them out. */
-export function ModeSwitches({ chipStyle }: { chipStyle?: ChipProps['style'] }): ReactElement[] {
+export function ModeSwitches({ hasIcons, chipStyle }: ModeSwitchesProps): ReactElement[] {
   const { modesOff, change } = usePlan();
   return useRegion().timetable.info.modes.map(mode => {
     const isOn = !modesOff.includes(mode);
@@ -14,7 +19,7 @@ export function ModeSwitches({ chipStyle }: { chipStyle?: ChipProps['style'] }):
         key={mode}
         role="switch"
         label={MODE_NAMES[mode]}
-        icon={MODE_ICONS[mode]}
+        icon={hasIcons ? MODE_ICONS[mode] : undefined}
         isOn={isOn}
         style={chipStyle}
         onPress={() =>

@@ -13,6 +13,7 @@ import { useRegion } from '../../context/RegionContext';
 import { useServices } from '../../context/ServicesContext';
 import { useLocation } from '../../hooks/useLocation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useRoom } from '../../theme';
 import type { TripEnd } from '../../transit/planner/types';
 import { TripEnds } from './TripEnds';
 import { WhenPicker } from './WhenPicker';
@@ -23,9 +24,10 @@ export function PlanScreen(): ReactElement {
   const { plannerSupported } = useRegion().region;
   const { reading, position } = useLocation(useIsFocused());
   const { when, change, ...ends } = usePlan();
+  const isCramped = useRoom() === 'cramped';
 
   const settle = (end: PlanState['origin']): TripEnd | null =>
-    end === 'here' ? position && { ...position, name: 'Current location' } : end;
+    end === 'here' ? position && { ...position, name: 'your location' } : end;
   const origin = settle(ends.origin);
   const destination = settle(ends.destination);
 
@@ -49,7 +51,7 @@ export function PlanScreen(): ReactElement {
             <WhenPicker />
             <GroupLabel label="Travel by" />
             <Row wraps>
-              <ModeSwitches chipStyle={styles.mode} />
+              <ModeSwitches hasIcons chipStyle={!isCramped && styles.halfWidth} />
             </Row>
           </>
         ) : (
@@ -67,4 +69,4 @@ export function PlanScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ mode: { flexGrow: 0, paddingHorizontal: 14 } });
+const styles = StyleSheet.create({ halfWidth: { flexBasis: '40%' } });

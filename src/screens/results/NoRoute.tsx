@@ -23,7 +23,7 @@ export function NoRoute({ cause, request }: NoRouteProps): ReactElement {
     outsideTimetable: `The timetable on this phone runs from ${dateText(firstDay)} to ${dateText(lastDay)}.`,
     noStopNearOrigin: 'There is no stop within walking range of the start.',
     noStopNearDestination: 'There is no stop within walking range of the destination.',
-    modesSwitchedOff: 'There is a way with the modes that are switched off.',
+    modesSwitchedOff: 'This trip needs a mode that you have switched off.',
     tooLateToLeave: 'The last trip that arrives in time has already left.',
   };
 

@@ -8,12 +8,15 @@ import { Row } from '../../components/Row';
 import { Tag } from '../../components/Tag';
 import { Tappable } from '../../components/Tappable';
 import { useRegion } from '../../context/RegionContext';
-import { useNow } from '../../hooks/useClock';
+import { useClockValue, useNow } from '../../hooks/useClock';
 import { useHeldNews } from '../../hooks/useHeldNews';
 import {
+  boardingText,
   earlyNote,
   effortText,
+  hasLeft,
   LABEL_NAMES,
+  leaveText,
   otherDayNote,
   problemText,
   timeSpan,
@@ -24,7 +27,7 @@ import { counted, clauses } from '../../lib/wording';
 import { findProblem } from '../../transit/following/rideNews';
 import { ridesOf } from '../../transit/planner/ridesOf';
 import type { Itinerary, PlanRequest } from '../../transit/planner/types';
-import { clockTime, durationText, minutesBetween } from '../../transit/time/format';
+import { clockTime, durationText } from '../../transit/time/format';
 import { MINUTE } from '../../transit/time/units';
 import { lineName } from '../../transit/timetable/lineName';
 import { LegChain } from './LegChain';
@@ -50,10 +53,12 @@ export function OptionCard({
   const labels = itinerary.labels.map(label => LABEL_NAMES[label]);
   const walkMinutes = itinerary.walkSeconds / MINUTE;
   const cost = itinerary !== fastest && tradeOff(itinerary, fastest, request.mode);
+  const boarding = boardingText(itinerary, zone);
+  const leave = useClockValue(time => leaveText(itinerary, time) ?? false);
   const cautions = [
     otherDayNote(itinerary, zone, now),
     earlyNote(itinerary, request),
-    minutesBetween(departAt, now) > 0 ? 'Already left' : null,
+    hasLeft(itinerary, now) ? 'Already left' : null,
   ].filter(caution => caution !== null);
 
   const summary = clauses(
@@ -68,6 +73,8 @@ export function OptionCard({
       .map(ride => lineName(ride.route))
       .join(' then '),
     problem && problemText(problem),
+    boarding,
+    cost,
   );
 
   return (
@@ -81,16 +88,28 @@ export function OptionCard({
             <Tag key={caution} label={caution} tone="warning" />
           ))}
         </Row>
-        <Row wraps style={styles.times}>
+        <Row wraps style={styles.apart}>
           <AppText variant="figure">{timeSpan(itinerary, zone)}</AppText>
           <AppText variant="smallFigure">{durationText(tripMinutes(itinerary))}</AppText>
         </Row>
         <LegChain legs={itinerary.legs} />
+        {boarding && (
+          <AppText variant="small" color="secondary">
+            {boarding}
+          </AppText>
+        )}
         <Divider />
         <View style={styles.figures}>
-          <AppText variant="fact" color="caption">
-            {effortText(itinerary)}
-          </AppText>
+          <Row wraps gap={2} style={styles.apart}>
+            <AppText variant="fact" color="caption">
+              {effortText(itinerary)}
+            </AppText>
+            {boarding && !problem && leave && (
+              <AppText variant="control" color="accentText">
+                {leave}
+              </AppText>
+            )}
+          </Row>
           {cost && (
             <AppText variant="small" color="secondary">
               {cost}
@@ -104,7 +123,7 @@ export function OptionCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10 },
-  times: { justifyContent: 'space-between' },
+  card: { gap: 8 },
+  apart: { justifyContent: 'space-between', columnGap: 8 },
   figures: { gap: 2 },
 });

@@ -36,7 +36,7 @@ export function ResultsScreen(): ReactElement {
         <>
           <Heading
             variant="sheetTitle"
-            title={destination.name}
+            title={`To ${destination.name}`}
             caption={`From ${origin.name}\n${facts(step ? STEP_NAMES[step] : asked, zoneNote)}`}
             leading={<BackButton />}
           />

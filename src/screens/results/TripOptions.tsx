@@ -29,8 +29,9 @@ export function TripOptions({ request }: { request: PlanRequest }): ReactElement
       <Message
         icon="flag-checkered"
         title="You're already there"
-        body="The start and the destination are the same place."
-      />
+        body="The start and the destination are the same place.">
+        <Button label="Change the plan" look="card" onPress={() => navigation.goBack()} />
+      </Message>
     );
   }
   if (outcome.kind === 'noRoute') {

@@ -4,6 +4,7 @@ import { BackButton } from '../../components/BackButton';
 import { Message } from '../../components/Message';
 import { Row } from '../../components/Row';
 import { Screen, ScreenScroll } from '../../components/Screen';
+import { Waiting } from '../../components/Waiting';
 import { usePlan } from '../../context/PlanContext';
 import { useLocation } from '../../hooks/useLocation';
 import { useSearch } from '../../hooks/useSearch';
@@ -16,6 +17,7 @@ import { SearchField } from './SearchField';
 import { Suggestions } from './Suggestions';
 
 const PROMPTS = { origin: 'Where from?', destination: 'Where to?', stop: 'Which stop?' };
+const OTHER_END = { origin: 'destination', destination: 'origin' } as const;
 
 export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): ReactElement {
   const { purpose } = route.params;
@@ -23,6 +25,7 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
   const { position } = useLocation(true);
   const [text, setText] = useState('');
   const found = useSearch(text, { near: position, stationsOnly: purpose === 'stop' });
+  const offersHere = purpose !== 'stop' && plan[OTHER_END[purpose]] !== 'here';
 
   const choose = (choice: SearchResult | 'here'): void => {
     if (purpose !== 'stop') {
@@ -43,8 +46,11 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
         />
       );
     }
+    if (!found && text.trim() !== '') {
+      return <Waiting label="Searching" />;
+    }
     if (!found || found.text.trim() === '') {
-      return <Suggestions position={position} offersHere={purpose !== 'stop'} onChoose={choose} />;
+      return <Suggestions position={position} offersHere={offersHere} onChoose={choose} />;
     }
     if (found.results.length === 0) {
       const advice =

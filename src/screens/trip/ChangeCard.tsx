@@ -8,12 +8,11 @@ import { useRegion } from '../../context/RegionContext';
 import { useServices } from '../../context/ServicesContext';
 import { usePlanOutcome } from '../../hooks/usePlanner';
 import { useSetting } from '../../hooks/useSetting';
-import { wayOnText } from '../../lib/tripWording';
-import { facts } from '../../lib/wording';
+import { walkText, wayOnText } from '../../lib/tripWording';
 import type { ChosenTrip } from '../../transit/following/trip';
 import { ifMissed } from '../../transit/planner/followUps';
 import type { RideLeg } from '../../transit/planner/types';
-import { durationText, minutesBetween } from '../../transit/time/format';
+import { durationText } from '../../transit/time/format';
 import { MINUTE } from '../../transit/time/units';
 
 export interface ChangeCardProps {
@@ -31,7 +30,6 @@ export function ChangeCard({ trip, from, to }: ChangeCardProps): ReactElement {
   const { legs } = trip.itinerary;
   const walk = legs.slice(legs.indexOf(from), legs.indexOf(to)).find(leg => leg.kind === 'walk');
   const spareMinutes = Math.floor((to.depart - (walk ?? from).arrive) / MINUTE);
-  const elsewhere = to.from.name === from.to.name ? '' : ` to ${to.from.name}`;
 
   return (
     <Card look="tinted" style={styles.card}>
@@ -41,12 +39,12 @@ export function ChangeCard({ trip, from, to }: ChangeCardProps): ReactElement {
           Change at {from.to.name}
         </AppText>
       </Row>
-      <AppText variant="fact" color="secondary">
-        {facts(
-          walk ? `Walk ${minutesBetween(walk.depart, walk.arrive)} min${elsewhere}` : 'No walk',
-          spareMinutes > 0 ? `${durationText(spareMinutes)} to spare` : 'No time to spare',
-        )}
-      </AppText>
+      <Row wraps gap={2} style={styles.apart}>
+        <AppText variant="small">{walk ? walkText(walk) : 'No walk'}</AppText>
+        <AppText variant="fact" color="secondary">
+          {spareMinutes > 0 ? `${durationText(spareMinutes)} to spare` : 'No time to spare'}
+        </AppText>
+      </Row>
       <View accessible>
         <AppText variant="control" color="accentText">
           If you miss it
@@ -61,4 +59,8 @@ export function ChangeCard({ trip, from, to }: ChangeCardProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 8 }, title: { flex: 1 } });
+const styles = StyleSheet.create({
+  card: { gap: 8 },
+  title: { flex: 1 },
+  apart: { justifyContent: 'space-between', columnGap: 12 },
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Circle, Line } from 'react-native-svg';
@@ -16,8 +16,8 @@ import { namedRides } from './namedRides';
 
 const HEIGHT = 14;
 
-/** More dots than this would merge into a smear. */
-const MAX_STOP_DOTS = 8;
+/** Dots any closer would merge into a smear. */
+const MIN_DOT_SPACING = 9;
 
 /** The trip from left to right, each leg about as long as it takes. */
 export function StripMap({ itinerary }: { itinerary: Itinerary }): ReactElement {
@@ -56,9 +56,13 @@ export function StripMap({ itinerary }: { itinerary: Itinerary }): ReactElement 
 function RideStretch({ ride }: { ride: RideLeg }): ReactElement {
   const backgroundColor = lineColor(ride.route);
   const borderColor = visibleOn(useColors().card, backgroundColor);
-  const stops = ride.intermediateStops.length <= MAX_STOP_DOTS ? ride.intermediateStops : [];
+  const [width, setWidth] = useState(0);
+  const spacing = width / (ride.intermediateStops.length + 1);
+  const stops = spacing >= MIN_DOT_SPACING ? ride.intermediateStops : [];
   return (
-    <View style={[styles.track, styles.bar, { backgroundColor, borderColor }]}>
+    <View
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      style={[styles.track, styles.bar, { backgroundColor, borderColor }]}>
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         {stops.map((_, index) => (
           <Circle

@@ -17,7 +17,7 @@ export function WalkCard({ walk: { from, to, depart, arrive } }: { walk: WalkLeg
         title={`Walk ${minutesBetween(depart, arrive)} min to ${to.name}`}
         caption={facts(
           `${clockTime(zone, depart)} – ${clockTime(zone, arrive)}`,
-          compassPoint(from, to),
+          `head ${compassPoint(from, to)}`,
         )}
       />
     </Card>
