@@ -36,12 +36,12 @@ test.describe('with a city downloaded', () => {
     await rider.launch({ ...OFFLINE, location: 'nofix' });
     await rider.chooseEnd('From', 'Northgate');
     await rider.planTo('Southfields');
-    await expect(rider.button(/^Fastest.*M1$/)).toBeVisible();
+    await expect(rider.button(/^Fastest.*M1, Catch the /)).toBeVisible();
   });
 
   test('the map draws a path for each leg', async ({ rider, page }) => {
     await rider.planTo('Northgate');
-    await rider.tap(/ 0 changes, .*M1$/);
+    await rider.tap(/ 0 changes, .*M1, Catch the /);
     await expect(page.getByLabel('Map of the trip').getByTestId('map-path')).toHaveCount(2);
   });
 });
