@@ -164,6 +164,7 @@ test('a change card gives the walk and the time to spare', async () => {
 
 test.each([
   [{ 'x:Blue-08:20': 'canceled' }, 'The Blue from Junction is canceled'],
+  [{ 'x:Blue-08:20': 'deleted' }, 'The Blue from Junction is no longer in the timetable'],
   [{ 'x:Red-08:05': { delaySeconds: 240 } }, 'A delay leaves too little time for the Blue'],
 ])('a result is flagged when Nearby has already heard %j', async (trips, flag) => {
   await launch(town, { trips });

@@ -84,9 +84,15 @@ function timeCost(trip: Itinerary, fastest: Itinerary, mode: PlanRequest['mode']
 }
 
 export function problemText({ kind, ride }: TripProblem): string {
-  return kind === 'canceled'
-    ? `The ${lineName(ride.route)} from ${ride.from.name} is canceled`
-    : `A delay leaves too little time for the ${lineName(ride.route)} at ${ride.from.name}`;
+  const line = lineName(ride.route);
+  switch (kind) {
+    case 'canceled':
+      return `The ${line} from ${ride.from.name} is canceled`;
+    case 'deleted':
+      return `The ${line} from ${ride.from.name} is no longer in the timetable`;
+    case 'missedChange':
+      return `A delay leaves too little time for the ${line} at ${ride.from.name}`;
+  }
 }
 
 /** "1 change · 9 min walk" */
