@@ -84,6 +84,10 @@ test('a number is never taken for a spare word', async () => {
   expect(await namesFound(stopsNamed('W 125 St'), 'w 135 st')).toEqual([]);
 });
 
+test('an unknown word typed three times finds nothing', async () => {
+  expect(await namesFound(stopsNamed('Main St'), 'blah blah blah')).toEqual([]);
+});
+
 test('one word of two is not enough', async () => {
   expect(await namesFound(stopsNamed('JFK Airport'), 'newark airport')).toEqual([]);
 });

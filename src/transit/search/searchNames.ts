@@ -1,4 +1,4 @@
-import { neighbours, range, uniqueBy } from '../collections';
+import { neighbours, range, unique, uniqueBy } from '../collections';
 import { metresBetween, type Position } from '../geo';
 import { placeOf } from '../timetable/stations';
 import type { Timetable } from '../timetable/Timetable';
@@ -73,7 +73,7 @@ function findMatches(index: SearchIndex, typed: string[], stationsOnly: boolean)
     matches = match(readings, true);
   }
   if (matches.length === 0) {
-    matches = match(withOneWordLess(essentialWords(typed)));
+    matches = match(withOneWordLess(unique(essentialWords(typed))));
   }
   const distinct = uniqueBy(matches, ({ entry }) => entry);
   const lowestShown = distinct[MAX_RESULTS - 1]?.score ?? -Infinity;
