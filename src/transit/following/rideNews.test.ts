@@ -4,19 +4,13 @@ import { at } from '../../../__tests__/support/tinyNetwork';
 import { findProblem, restartAfter, rideNews } from './rideNews';
 
 /** Plans A to C, hears something about each ride, and plans again around the problem. */
-async function planAgain(trips, heard) {
-  const { planner, request, outcome, zone } = await planOn({ trips }, 'A', 'C');
+async function planAgain(trips, heard, { from = 'A', now = at('08:00'), ...network } = {}) {
+  const { planner, request, outcome, zone } = await planOn({ trips, ...network }, from, 'C');
   const [itinerary] = outcome.itineraries;
-  const news = rideNews(itinerary, [], request.time).map((ride, index) => ({
-    ...ride,
-    ...heard[index],
-  }));
-  const problem = findProblem(itinerary, news, request.time);
-  const again = await planner.plan({
-    ...request,
-    ...restartAfter(problem, itinerary, request.time),
-  });
-  return oneLine(again.itineraries[0], zone, request.time);
+  const news = rideNews(itinerary, [], now).map((ride, index) => ({ ...ride, ...heard[index] }));
+  const problem = findProblem(itinerary, news, now);
+  const again = await planner.plan({ ...request, ...restartAfter(problem, itinerary, now) });
+  return oneLine(again.itineraries[0], zone, now);
 }
 
 test('a canceled ride can be replaced by one that leaves before it', async () => {
@@ -37,6 +31,31 @@ test('a new plan after a delay still leaves time for the change', async () => {
     'Blue: B 09:00, C 09:10',
   ];
   expect(await planAgain(trips, [{ arrive: at('08:45') }])).toBe('Blue B 09:00 C 09:10');
+});
+
+test("a new plan leaves the station's own time for the change", async () => {
+  const trips = [
+    'Red: A 08:00, B 08:10',
+    'Blue: B 08:15, C 08:25',
+    'Blue: B 08:16, C 08:26',
+    'Blue: B 08:17, C 08:27',
+  ];
+  const rule = { from_stop_id: 'B', to_stop_id: 'B', transfer_type: 2, min_transfer_time: 300 };
+  const tables = { 'transfers.txt': [rule] };
+  expect(await planAgain(trips, [{ arrive: at('08:12') }], { tables })).toBe(
+    'Blue B 08:17 C 08:27',
+  );
+});
+
+test('a ride that is missed because it runs early is not offered again', async () => {
+  const trips = ['Red: A 08:00, B 08:10', 'Blue: B 08:15, C 08:25', 'Blue: B 08:45, C 08:55'];
+  expect(await planAgain(trips, [{}, { depart: at('08:11') }])).toBe('Blue B 08:45 C 08:55');
+});
+
+test('a rider who is still walking to the stop is offered nothing that leaves before they get there', async () => {
+  const trips = ['Red: A 08:10, C 08:20', 'Slow: A 08:03, C 08:30', 'Red: A 08:25, C 08:35'];
+  const onTheWay = { stops: { A: [600, 0] }, from: [0, 0], now: at('08:01') };
+  expect(await planAgain(trips, [{ isCanceled: true }], onTheWay)).toBe('Red A 08:25 C 08:35');
 });
 
 describe('a ride from A to C', () => {

@@ -93,15 +93,17 @@ export function findProblem(
 
 /** Where and when to plan again from: the end of the last good ride, or else the trip's start. */
 export function restartAfter(
-  { kind, ride, after }: TripProblem,
-  itinerary: Itinerary,
+  { ride, after }: TripProblem,
+  { legs, departAt }: Itinerary,
   now: Instant,
 ): Pick<PlanRequest, 'origin' | 'time' | 'avoid'> {
-  const start = now > itinerary.departAt ? ride.from : itemAt(itinerary.legs, 0).from;
-  const readyAt = after ? after.arrive + MIN_CHANGE_SECONDS : itinerary.departAt;
-  return {
-    origin: placeOf(after?.ride.to ?? start),
-    time: Math.max(now, readyAt),
-    avoid: kind === 'missedChange' ? undefined : ride,
-  };
+  if (!after) {
+    // A rider who has set out gets to the stop just as the ride was due.
+    const { from, depart } = now > departAt ? ride : itemAt(legs, 0);
+    return { origin: placeOf(from), time: Math.max(now, depart), avoid: ride };
+  }
+  // The new plan counts the walk, but not the rest of what the station needs for a change.
+  const walkSeconds = itemAt(legs, legs.indexOf(ride) - 1).arrive - after.ride.arrive;
+  const readyAt = after.arrive + Math.max(MIN_CHANGE_SECONDS, ride.changeSeconds - walkSeconds);
+  return { origin: placeOf(after.ride.to), time: Math.max(now, readyAt), avoid: ride };
 }
