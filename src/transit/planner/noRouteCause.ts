@@ -21,18 +21,18 @@ export async function findNoRouteCause(
   if (!isCovered(request.time)) {
     return 'outsideTimetable';
   }
-  if (firstWalks.length === 0) {
-    return 'noStopNearOrigin';
-  }
-  if (lastWalks.length === 0) {
-    return 'noStopNearDestination';
-  }
   if (query.usable.includes(0) && (await worksWith({ usable: query.usable.slice().fill(1) }))) {
     return 'modesSwitchedOff';
   }
   const isCutShort = query.horizonSeconds < HORIZON_SECONDS;
   if (isCutShort && (await worksWith({ horizonSeconds: HORIZON_SECONDS }))) {
     return 'tooLateToLeave';
+  }
+  if (firstWalks.length === 0) {
+    return 'noStopNearOrigin';
+  }
+  if (lastWalks.length === 0) {
+    return 'noStopNearDestination';
   }
   const horizon = request.time + (query.isMirrored ? -query.horizonSeconds : query.horizonSeconds);
   return isCovered(horizon) ? null : 'outsideTimetable';

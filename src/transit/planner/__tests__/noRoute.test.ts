@@ -1,4 +1,4 @@
-import { planOn } from '../../../../__tests__/support/planning';
+import { arriveBy, planOn } from '../../../../__tests__/support/planning';
 import { at } from '../../../../__tests__/support/tinyNetwork';
 
 const network = { trips: ['Red: A 08:00, B 08:10'] };
@@ -20,6 +20,11 @@ test.each(['departAt', 'arriveBy'])(
     expect(await causeOf('A', NOWHERE, { mode })).toBe('noStopNearDestination');
   },
 );
+
+test('says when it is too late for a walk, though no stop is near', async () => {
+  const inFiveMinutes = { ...arriveBy('08:05'), notBefore: at('08:00') };
+  expect(await causeOf(NOWHERE, [600, 0], inFiveMinutes)).toBe('tooLateToLeave');
+});
 
 test('says when the date is outside the timetable', async () => {
   expect(await causeOf('A', 'B', { time: at('08:00', '2027-03-01') })).toBe('outsideTimetable');
