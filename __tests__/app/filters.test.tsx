@@ -13,7 +13,7 @@ import {
   tap,
   text,
 } from '../support/rider';
-import { metres } from '../support/tinyNetwork';
+import { at, metres } from '../support/tinyNetwork';
 
 const chosenChip = () => screen.getByRole('radio', { checked: true });
 
@@ -90,6 +90,20 @@ describe('Subway, with only buses near', () => {
     await tap('Show all');
     expect(stations()[0]).toMatch('Chapel');
   });
+});
+
+test('an empty chip does not skip a first train that has just come within 90 minutes', async () => {
+  const trips = ['Red: Market 09:32, Mill 09:40', '7: Market 08:30, Hill 08:50'];
+  await launch(townWith({ trips }), { connection: 'offline' });
+  await pass(180);
+  await choose('Subway');
+  expect(text(/^Next:/)).toHaveTextContent('Next: 09:32');
+});
+
+test('a station whose timetable has run out is not said to be missing', async () => {
+  await launch(town, { now: at('22:00', '2027-02-07'), connection: 'offline' });
+  await choose('Subway');
+  expect(heading(/^No subway/)).toHaveTextContent('No subway departures in the next 90 minutes');
 });
 
 test('a mode that the city lacks says so', async () => {

@@ -1,27 +1,29 @@
 import { useMemo, type ReactElement } from 'react';
 import { useRegion } from '../../context/RegionContext';
-import { useServices } from '../../context/ServicesContext';
 import { useNextDepartureText } from '../../hooks/useNextDepartureText';
 import { departuresNoun } from '../../lib/lines';
 import { BOARD_MINUTES } from '../../transit/departures/board';
 import type { StationSchedule } from '../../transit/departures/types';
 import type { ModeFilter } from '../../transit/modes';
+import type { Instant } from '../../transit/time/units';
 import { timetableWarning } from '../../transit/timetable/expiry';
 import { AppText } from '../AppText';
 
 export interface EmptyBoardNoteProps {
   schedule: StationSchedule;
   filter: ModeFilter;
+  now: Instant;
 }
 
 /** Why one station has nothing to show under a chip. */
-export function EmptyBoardNote({ schedule, filter }: EmptyBoardNoteProps): ReactElement {
+export function EmptyBoardNote({ schedule, filter, now }: EmptyBoardNoteProps): ReactElement {
   const next = useNextDepartureText(
     useMemo(() => [schedule], [schedule]),
     filter,
+    now,
   );
   const { info } = useRegion().timetable;
-  const isUnusable = timetableWarning(info, useServices().clock.now())?.isUnusable;
+  const isUnusable = timetableWarning(info, now)?.isUnusable;
   const when = next ? `in the next ${BOARD_MINUTES} minutes. ${next}` : 'here';
   return (
     <AppText variant="small" color="secondary">

@@ -14,23 +14,23 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { BOARD_MINUTES } from '../../transit/departures/board';
 import { metresToStation, NEARBY_METRES, type StationBoard } from '../../transit/departures/nearby';
 import type { Position } from '../../transit/geo';
-import type { ModeFilter } from '../../transit/modes';
+import { passesFilter, type ModeFilter } from '../../transit/modes';
+import type { Instant } from '../../transit/time/units';
 import { anyStopIdOf } from '../../transit/timetable/stations';
 
 export interface EmptyFilterProps {
   boards: StationBoard[];
+  now: Instant;
   filter: ModeFilter;
   position: Position;
 }
 
 /** A chip with nothing under it always says why, and where to go from here. */
-export function EmptyFilter({ boards, filter, position }: EmptyFilterProps): ReactElement {
+export function EmptyFilter({ boards, now, filter, position }: EmptyFilterProps): ReactElement {
   const { region, timetable } = useRegion();
   const [, chooseFilter] = useModeFilter();
-  const next = useNextDepartureText(
-    useMemo(() => boards.map(board => board.schedule), [boards]),
-    filter,
-  );
+  const schedules = useMemo(() => boards.map(board => board.schedule), [boards]);
+  const next = useNextDepartureText(schedules, filter, now);
 
   const icon = filter === 'all' ? 'sign-direction' : MODE_ICONS[filter];
   const what = filter === 'all' ? 'stops' : MODE_NAMES[filter].toLowerCase();
@@ -45,7 +45,9 @@ export function EmptyFilter({ boards, filter, position }: EmptyFilterProps): Rea
       </Message>
     );
   }
-  if (next) {
+  if (
+    schedules.some(({ boardings }) => boardings.some(({ route }) => passesFilter(route, filter)))
+  ) {
     const title = `No ${departuresNoun(filter)} in the next ${BOARD_MINUTES} minutes`;
     return (
       <Message icon="clock-outline" title={title} body={next}>
@@ -64,7 +66,7 @@ export function EmptyFilter({ boards, filter, position }: EmptyFilterProps): Rea
 function NearestStation({
   filter,
   position,
-}: Omit<EmptyFilterProps, 'boards'>): ReactElement | null {
+}: Pick<EmptyFilterProps, 'filter' | 'position'>): ReactElement | null {
   const navigation = useAppNavigation();
   const station = usePackageQuery(['nearest', position, filter], timetable =>
     timetable.nearestStation(position, filter),

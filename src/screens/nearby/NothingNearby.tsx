@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { Message } from '../../components/Message';
 import { Waiting } from '../../components/Waiting';
 import { useRegion } from '../../context/RegionContext';
-import { useServices } from '../../context/ServicesContext';
 import type { LocationReading } from '../../services/Locator';
 import { coversPosition, type StationBoard } from '../../transit/departures/nearby';
 import type { ModeFilter } from '../../transit/modes';
+import type { Instant } from '../../transit/time/units';
 import { timetableWarning } from '../../transit/timetable/expiry';
 import { EmptyFilter } from './EmptyFilter';
 import { NoLocation } from './NoLocation';
@@ -14,6 +14,7 @@ import { OutsideRegion } from './OutsideRegion';
 export interface NothingNearbyProps {
   reading: LocationReading | undefined;
   boards: StationBoard[] | undefined;
+  now: Instant;
   filter: ModeFilter;
   onLocate: () => Promise<unknown>;
 }
@@ -22,11 +23,11 @@ export interface NothingNearbyProps {
 export function NothingNearby({
   reading,
   boards,
+  now,
   filter,
   onLocate,
 }: NothingNearbyProps): ReactElement {
   const { info } = useRegion().timetable;
-  const { clock } = useServices();
 
   if (reading && reading.status !== 'found') {
     return <NoLocation status={reading.status} onLocate={onLocate} />;
@@ -37,7 +38,7 @@ export function NothingNearby({
   if (!coversPosition(info.bounds, reading.position)) {
     return <OutsideRegion position={reading.position} />;
   }
-  if (timetableWarning(info, clock.now())?.isUnusable) {
+  if (timetableWarning(info, now)?.isUnusable) {
     return (
       <Message
         icon="calendar-alert"
@@ -46,5 +47,5 @@ export function NothingNearby({
       />
     );
   }
-  return <EmptyFilter boards={boards} filter={filter} position={reading.position} />;
+  return <EmptyFilter boards={boards} now={now} filter={filter} position={reading.position} />;
 }

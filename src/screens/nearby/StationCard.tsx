@@ -49,7 +49,7 @@ export const StationCard = memo(function Station({
             <LineRow line={line} walkMinutes={walk.minutes} now={now} />
           </Fragment>
         ))}
-        {lines.length === 0 && <EmptyBoardNote schedule={schedule} filter={filter} />}
+        {lines.length === 0 && <EmptyBoardNote schedule={schedule} filter={filter} now={now} />}
       </Card>
     </Tappable>
   );

@@ -23,7 +23,7 @@ export const StationList = memo(function Stations({
   const navigation = useAppNavigation();
   const { reading, position, refresh } = useLocation(useIsFocused());
   const nearby = useNearby(position);
-  const { live, boards } = nearby;
+  const { live, boards, now } = nearby;
   const items = listItems(nearby, filter);
   const topItems = firstScreenful(items);
   const hasStations = items.some(item => item.kind === 'station');
@@ -57,7 +57,13 @@ export const StationList = memo(function Stations({
         );
       case 'nothingNearby':
         return (
-          <NothingNearby reading={reading} boards={boards} filter={filter} onLocate={refresh} />
+          <NothingNearby
+            reading={reading}
+            boards={boards}
+            now={now}
+            filter={filter}
+            onLocate={refresh}
+          />
         );
     }
   };

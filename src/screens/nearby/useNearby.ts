@@ -13,7 +13,7 @@ import {
   type StationBoard,
 } from '../../transit/departures/nearby';
 import type { Position } from '../../transit/geo';
-import { MINUTE } from '../../transit/time/units';
+import { MINUTE, type Instant } from '../../transit/time/units';
 import { stopIdsOf } from '../../transit/timetable/stations';
 
 /** Each card keeps its own times up to date. This is only for which stations are listed. */
@@ -28,6 +28,8 @@ export interface Nearby {
   pinned: PinnedStation[];
   /** Every station in range under every chip, nearest first. Undefined until it has been read. */
   boards: StationBoard[] | undefined;
+  /** When the boards were cut. */
+  now: Instant;
   live: LiveCalls;
 }
 
@@ -57,5 +59,5 @@ export function useNearby(position: Position | null): Nearby {
     () => (scheduled ? withLiveTimes(timetable, scheduled, now, live.callsAt) : undefined),
     [timetable, scheduled, now, live.callsAt],
   );
-  return { pinned, boards, live };
+  return { pinned, boards, now, live };
 }

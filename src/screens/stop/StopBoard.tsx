@@ -66,7 +66,7 @@ export const StopBoard = memo(function Board({
       <StopAlerts station={station} routes={stationRoutes} filter={filter} />
       {lines.length === 0 && (
         <Card look="outlined">
-          <EmptyBoardNote schedule={schedule} filter={filter} />
+          <EmptyBoardNote schedule={schedule} filter={filter} now={now} />
           {filter !== 'all' && <ShowAll />}
         </Card>
       )}
