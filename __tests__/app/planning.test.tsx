@@ -80,6 +80,19 @@ test.each([
   expect(options()[0]).toMatch(trip);
 });
 
+test.each([
+  ['Later', 'only a walk', 'Chapel', 'Earlier'],
+  ['Earlier', 'only a walk', 'Chapel', 'Later'],
+  ['Later', 'no route', 'Hill', 'Earlier'],
+])('when %s finds %s, the rider can step back', async (step, _, destination, back) => {
+  await launch();
+  await planTo(destination);
+  const before = options();
+  await tap(step);
+  await tap(back);
+  expect(options()).toEqual(before);
+});
+
 test('Earlier does not pass itself off as a deadline', async () => {
   await launch();
   await planTo('Harbour');

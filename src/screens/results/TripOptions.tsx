@@ -1,19 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Message } from '../../components/Message';
-import { Row } from '../../components/Row';
 import { Waiting } from '../../components/Waiting';
 import { usePlan } from '../../context/PlanContext';
 import { useRegion } from '../../context/RegionContext';
 import { usePlanOutcome } from '../../hooks/usePlanner';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { itemAt } from '../../transit/collections';
-import { earlierThan, laterThan } from '../../transit/planner/followUps';
-import { ridesOf } from '../../transit/planner/ridesOf';
 import type { Itinerary, PlanRequest } from '../../transit/planner/types';
 import { NoRoute } from './NoRoute';
 import { OptionCard } from './OptionCard';
+import { StepButtons } from './StepButtons';
 
 export function TripOptions({ request }: { request: PlanRequest }): ReactElement {
   const navigation = useAppNavigation();
@@ -35,12 +32,15 @@ export function TripOptions({ request }: { request: PlanRequest }): ReactElement
     );
   }
   if (outcome.kind === 'noRoute') {
-    return <NoRoute cause={outcome.cause} request={request} />;
+    return (
+      <>
+        <NoRoute cause={outcome.cause} request={request} />
+        <StepButtons request={request} itineraries={[]} />
+      </>
+    );
   }
 
   const { itineraries } = outcome;
-  // A walk can start at any time, so only a trip with a ride has neighbours.
-  const timed = itineraries.find(itinerary => ridesOf(itinerary).length > 0);
   const open = (itinerary: Itinerary): void => {
     change({
       chosen: {
@@ -64,26 +64,7 @@ export function TripOptions({ request }: { request: PlanRequest }): ReactElement
           onPress={() => open(itinerary)}
         />
       ))}
-      {timed && (
-        <Row wraps gap={10}>
-          <Button
-            label="Earlier"
-            icon="arrow-up"
-            look="card"
-            style={styles.step}
-            onPress={() => change({ question: earlierThan(request, timed) })}
-          />
-          <Button
-            label="Later"
-            icon="arrow-down"
-            look="card"
-            style={styles.step}
-            onPress={() => change({ question: laterThan(request, timed) })}
-          />
-        </Row>
-      )}
+      <StepButtons request={request} itineraries={itineraries} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ step: { flexGrow: 1 } });

@@ -25,6 +25,8 @@ export function ifMissed(
 export interface SteppedRequest extends PlanRequest {
   /** Set when the time comes from stepping, and so is not one that the rider asked for. */
   step?: 'earlier' | 'later';
+  /** The way back from a step that finds no ride to step on from. */
+  steppedFrom?: SteppedRequest;
 }
 
 /** The trips that leave after the fastest one shown. */
@@ -32,6 +34,7 @@ export function laterThan(request: PlanRequest, fastest: Itinerary): SteppedRequ
   return {
     ...request,
     step: 'later',
+    steppedFrom: request,
     mode: 'departAt',
     time: startOfMinute(fastest.departAt) + MINUTE,
   };
@@ -42,8 +45,9 @@ export function earlierThan(request: PlanRequest, fastest: Itinerary): SteppedRe
   return {
     ...request,
     step: 'earlier',
+    steppedFrom: request,
     mode: 'arriveBy',
-    time: startOfMinute(fastest.arriveAt - 1),
+    time: startOfMinute(fastest.arriveAt) - 1,
     notBefore: undefined,
   };
 }

@@ -53,8 +53,8 @@ describe('from a result', () => {
     `Blue: B ${hour}:15, C ${hour}:30`,
   ]);
 
-  async function followUp(nextRequest) {
-    const { planner, request, outcome, zone } = await planOn({ trips }, 'A', 'C');
+  async function followUp(nextRequest, network = { trips }) {
+    const { planner, request, outcome, zone } = await planOn(network, 'A', 'C');
     const next = await planner.plan(nextRequest(request, outcome.itineraries[0]));
     return oneLine(next.itineraries[0], zone, request.time);
   }
@@ -65,6 +65,11 @@ describe('from a result', () => {
 
   test('Earlier steps to the one before', async () => {
     expect(await followUp(earlierThan)).toBe('Red A 07:00 B 07:10 > Blue B 07:15 C 07:30');
+  });
+
+  test('Earlier does not skip a trip that arrives part of a minute before', async () => {
+    const network = { trips: [...trips, 'Slow: A 07:50, C 08:29:30'] };
+    expect(await followUp(earlierThan, network)).toBe('Slow A 07:50 C 08:29');
   });
 
   test('a missed change is planned on from where it was missed', async () => {
