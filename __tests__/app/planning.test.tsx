@@ -113,6 +113,13 @@ test('a walk all the way has nothing to follow', async () => {
   expect(text('Follow trip')).toBeNull();
 });
 
+test('a walk all the way never says that it has left', async () => {
+  await launch();
+  await planTo('Chapel');
+  await pass(60);
+  expect(options()[0]).toMatch('leave 08:00, arrive 08:07, 7 minutes');
+});
+
 test('when a switched-off mode is why there is no route, one tap turns it on', async () => {
   await launch();
   await planTo('Harbour');

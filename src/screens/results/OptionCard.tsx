@@ -58,7 +58,7 @@ export function OptionCard({
   const cautions = [
     otherDayNote(itinerary, zone, now),
     earlyNote(itinerary, request),
-    hasLeft(itinerary, now) ? 'Already left' : null,
+    boarding && hasLeft(itinerary, now) ? 'Already left' : null,
   ].filter(caution => caution !== null);
 
   const summary = clauses(
