@@ -182,6 +182,20 @@ test('a change card gives the walk and the time to spare', async () => {
   expect(text('6 min to spare')).toBeOnTheScreen();
 });
 
+test("a station's own time for a change is not time to spare", async () => {
+  const stops = { from_stop_id: 'Junction', to_stop_id: 'Junction' };
+  const rule = { ...stops, transfer_type: 2, min_transfer_time: 300 };
+  await launch(townWith({ tables: { 'transfers.txt': [rule] } }));
+  await openTripTo('Harbour');
+  expect(text(/to spare/)).toHaveTextContent('No time to spare');
+});
+
+test("a way on that lies past the timetable's end is not said to be missing", async () => {
+  await launch(town, { now: at('08:20', '2027-02-07'), connection: 'offline' });
+  await openTripTo('Harbour');
+  expect(text('The timetable on this phone does not cover the next way on.')).toBeOnTheScreen();
+});
+
 test.each([
   [{ 'x:Blue-08:20': 'canceled' }, 'The Blue from Junction is canceled'],
   [{ 'x:Blue-08:20': 'deleted' }, 'The Blue from Junction is no longer in the timetable'],

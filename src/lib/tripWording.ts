@@ -142,6 +142,9 @@ export function wayOnText(
   zone: TimeZone,
   now: Instant,
 ): string {
+  if (outcome.kind === 'noRoute' && outcome.cause === 'outsideTimetable') {
+    return 'The timetable on this phone does not cover the next way on.';
+  }
   const [way] = outcome.kind === 'trips' ? outcome.itineraries : [];
   if (!way) {
     return 'There is no other way on within 24 hours.';

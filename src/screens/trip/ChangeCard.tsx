@@ -29,7 +29,7 @@ export function ChangeCard({ trip, from, to }: ChangeCardProps): ReactElement {
 
   const { legs } = trip.itinerary;
   const walk = legs.slice(legs.indexOf(from), legs.indexOf(to)).find(leg => leg.kind === 'walk');
-  const spareMinutes = Math.floor((to.depart - (walk ?? from).arrive) / MINUTE);
+  const spareMinutes = Math.floor((to.depart - from.arrive - to.changeSeconds) / MINUTE);
 
   return (
     <Card look="tinted" style={styles.card}>
