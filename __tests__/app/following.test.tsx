@@ -192,13 +192,13 @@ describe('a followed trip', () => {
     expect(warnings()).toEqual({ [END]: at('08:48') });
   });
 
-  test('offers a new plan when a delay breaks its change', async () => {
+  test('offers a new plan from the door when a delay breaks its change before it starts', async () => {
     delay('x:Red-08:05', 4);
     await pass(30);
     expect(text('A delay leaves too little time for the Blue at Junction')).toBeOnTheScreen();
 
     await tap('Plan again');
-    expect(options()[0]).toMatch('leave 08:40, arrive 08:50');
+    expect(options()[0]).toMatch('leave 08:23, arrive 08:50');
   });
 
   test.each(['canceled', 'deleted'])(

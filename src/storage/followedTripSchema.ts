@@ -45,13 +45,23 @@ const ride = v.object({
   intermediateStops: v.array(v.object({ ...stopFields, arrive: v.number() })),
 });
 
+const tripEnd = v.object({
+  ...placeFields,
+  stops: v.optional(v.array(v.object({ lat: v.number(), lon: v.number() }))),
+});
+
 export const followedTripSchema: v.GenericSchema<ActiveTrip> = v.object({
   regionId: v.string(),
-  destination: v.object({
-    ...placeFields,
-    stops: v.optional(v.array(v.object({ lat: v.number(), lon: v.number() }))),
+  request: v.object({
+    origin: tripEnd,
+    destination: tripEnd,
+    mode: v.picklist(['departAt', 'arriveBy']),
+    time: v.number(),
+    modes: v.array(mode),
+    walkSpeedMps: v.number(),
+    boardFrom: v.optional(v.number()),
+    avoid: v.optional(v.array(ride)),
   }),
-  modes: v.array(mode),
   itinerary: v.object({
     id: v.string(),
     labels: v.array(v.picklist(TRIP_LABELS)),

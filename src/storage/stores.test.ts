@@ -64,8 +64,16 @@ const FORMAT_1 = {
   ],
   followedTrip: {
     regionId: 'tiny',
-    destination: { name: 'Mill', lat: 40.8, lon: -74, stops: [{ lat: 40.8, lon: -74 }] },
-    modes: ['subway', 'regionalRail', 'tram', 'bus', 'ferry', 'cableCar'],
+    request: {
+      origin: { name: 'Door', lat: 40.7, lon: -74 },
+      destination: { name: 'Mill', lat: 40.8, lon: -74, stops: [{ lat: 40.8, lon: -74 }] },
+      mode: 'departAt',
+      time: 0,
+      modes: ['subway', 'regionalRail', 'tram', 'bus', 'ferry', 'cableCar'],
+      walkSpeedMps: 1.3,
+      boardFrom: 120,
+      avoid: [],
+    },
     news: [{ depart: 120, arrive: 660, isCanceled: false, canceledStopIds: [], isDeleted: false }],
     scheduled: { 'ride-0': 540 },
     itinerary: {

@@ -35,7 +35,7 @@ export function FollowedTripCard(): ReactElement | null {
     <Card>
       <ListRow
         icon="bell-ring-outline"
-        title={`To ${trip.destination.name}`}
+        title={`To ${trip.request.destination.name}`}
         caption={facts(
           'Following',
           trip.regionId === region.id &&

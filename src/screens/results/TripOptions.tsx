@@ -7,6 +7,7 @@ import { useRegion } from '../../context/RegionContext';
 import { usePlanOutcome } from '../../hooks/usePlanner';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { itemAt } from '../../transit/collections';
+import { withoutSteps } from '../../transit/planner/followUps';
 import type { Itinerary, PlanRequest } from '../../transit/planner/types';
 import { NoRoute } from './NoRoute';
 import { OptionCard } from './OptionCard';
@@ -42,14 +43,7 @@ export function TripOptions({ request }: { request: PlanRequest }): ReactElement
 
   const { itineraries } = outcome;
   const open = (itinerary: Itinerary): void => {
-    change({
-      chosen: {
-        regionId: region.id,
-        destination: request.destination,
-        modes: [...request.modes],
-        itinerary,
-      },
-    });
+    change({ chosen: { regionId: region.id, request: withoutSteps(request), itinerary } });
     navigation.navigate('Trip', { which: 'chosen' });
   };
 

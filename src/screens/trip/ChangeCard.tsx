@@ -25,7 +25,7 @@ export function ChangeCard({ trip, from, to }: ChangeCardProps): ReactElement {
   const { zone } = useRegion();
   const { clock } = useServices();
   const [walkSpeedMps] = useSetting('walkSpeedMps');
-  const wayOn = usePlanOutcome(ifMissed({ ...trip, walkSpeedMps }, to));
+  const wayOn = usePlanOutcome(ifMissed({ ...trip.request, walkSpeedMps }, to));
 
   const { legs } = trip.itinerary;
   const walk = legs.slice(legs.indexOf(from), legs.indexOf(to)).find(leg => leg.kind === 'walk');

@@ -4,7 +4,8 @@ import { usePlan } from '../../context/PlanContext';
 import { useServices } from '../../context/ServicesContext';
 import { problemText } from '../../lib/tripWording';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { restartAfter, type TripProblem } from '../../transit/following/rideNews';
+import { planAround } from '../../transit/following/planAround';
+import type { TripProblem } from '../../transit/following/rideNews';
 import type { ChosenTrip } from '../../transit/following/trip';
 import { MODES } from '../../transit/modes';
 
@@ -20,12 +21,8 @@ export function ProblemNotice({ problem, trip }: ProblemNoticeProps): ReactEleme
 
   const planAgain = (): void => {
     change({
-      question: {
-        ...restartAfter(problem, trip.itinerary, clock.now()),
-        destination: trip.destination,
-        mode: 'departAt',
-      },
-      modesOff: MODES.filter(mode => !trip.modes.includes(mode)),
+      question: planAround(problem, trip, clock.now()),
+      modesOff: MODES.filter(mode => !trip.request.modes.includes(mode)),
     });
     navigation.popTo('Results');
   };

@@ -63,7 +63,7 @@ export function TripDetail({ trip }: { trip: ChosenTrip }): ReactElement {
       <BottomSheetScrollView contentContainerStyle={useContentStyle()}>
         <Heading
           variant="sheetTitle"
-          title={`To ${trip.destination.name}`}
+          title={`To ${trip.request.destination.name}`}
           caption={`${figures}\n${when}`.trim()}
         />
         <StripMap itinerary={itinerary} />

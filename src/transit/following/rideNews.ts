@@ -1,12 +1,9 @@
-import { itemAt } from '../collections';
 import { isInForce } from '../departures/mergeLive';
 import type { LiveCall } from '../live/types';
-import { MIN_CHANGE_SECONDS } from '../planner/limits';
 import { ridesOf } from '../planner/ridesOf';
-import type { Itinerary, PlanRequest, RideLeg } from '../planner/types';
+import type { Itinerary, RideLeg } from '../planner/types';
 import type { Instant } from '../time/units';
 import { arrivalAt, departureAt } from '../timetable/runs';
-import { placeOf } from '../timetable/stations';
 
 /** A ride's times as last heard. With no word, they are the timetable's. */
 export interface RideNews {
@@ -89,21 +86,4 @@ export function findProblem(
     after = { ride, arrive };
   }
   return null;
-}
-
-/** Where and when to plan again from: the end of the last good ride, or else the trip's start. */
-export function restartAfter(
-  { ride, after }: TripProblem,
-  { legs, departAt }: Itinerary,
-  now: Instant,
-): Pick<PlanRequest, 'origin' | 'time' | 'avoid'> {
-  if (!after) {
-    // A rider who has set out gets to the stop just as the ride was due.
-    const { from, depart } = now > departAt ? ride : itemAt(legs, 0);
-    return { origin: placeOf(from), time: Math.max(now, depart), avoid: ride };
-  }
-  // The new plan counts the walk, but not the rest of what the station needs for a change.
-  const walkSeconds = itemAt(legs, legs.indexOf(ride) - 1).arrive - after.ride.arrive;
-  const readyAt = after.arrive + Math.max(MIN_CHANGE_SECONDS, ride.changeSeconds - walkSeconds);
-  return { origin: placeOf(after.ride.to), time: Math.max(now, readyAt), avoid: ride };
 }

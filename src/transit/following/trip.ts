@@ -1,7 +1,6 @@
 import { lastOf } from '../collections';
-import type { Mode } from '../modes';
 import { ridesOf } from '../planner/ridesOf';
-import type { Itinerary, TripEnd } from '../planner/types';
+import type { Itinerary, PlanRequest } from '../planner/types';
 import { MINUTE, type Instant } from '../time/units';
 import type { ScheduledWarnings } from './reschedule';
 import type { RideNews } from './rideNews';
@@ -11,8 +10,7 @@ const FINISH_AFTER_SECONDS = 10 * MINUTE;
 /** A trip with all that is needed to show it and to plan on from it, whatever becomes of the package. */
 export interface ChosenTrip {
   regionId: string;
-  destination: TripEnd;
-  modes: Mode[];
+  request: PlanRequest;
   itinerary: Itinerary;
 }
 

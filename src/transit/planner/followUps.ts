@@ -52,6 +52,10 @@ export function earlierThan(request: PlanRequest, fastest: Itinerary): SteppedRe
   };
 }
 
+export function withoutSteps(request: SteppedRequest): SteppedRequest {
+  return { ...request, step: undefined, steppedFrom: undefined };
+}
+
 function startOfMinute(instant: number): number {
   return instant - (instant % MINUTE);
 }

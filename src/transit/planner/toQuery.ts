@@ -15,13 +15,20 @@ export async function toQuery(
   loaded: LoadedNetwork,
   pacer: Pacer,
 ): Promise<Query> {
-  const { time, notBefore = -Infinity, fastestOnly = false } = request;
+  const {
+    time,
+    notBefore = -Infinity,
+    boardFrom = time,
+    fastestOnly = false,
+    avoid = [],
+  } = request;
   const { patterns, stopPositions } = loaded.network;
   const { routes, terrain } = timetable;
   const views = await loaded.viewsAround(time, request.walkSpeedMps, pacer);
-  const { forward, backward } = request.avoid
-    ? withoutRide(views, request.avoid, timetable, loaded.network)
-    : views;
+  const { forward, backward } = avoid.reduce(
+    (left, ride) => withoutRide(left, ride, timetable, loaded.network),
+    views,
+  );
 
   const isAllowed = routes.map(route => modesOf(route).some(mode => request.modes.includes(mode)));
   const usable = new Uint8Array(patterns.length);
@@ -35,6 +42,7 @@ export async function toQuery(
     ahead: forward,
     back: backward,
     start: time,
+    firstBoardingSeconds: boardFrom - time,
     usable,
     horizonSeconds: HORIZON_SECONDS,
     windowSeconds: fastestOnly ? 0 : (request.windowMinutes ?? DEFAULT_WINDOW_MINUTES) * MINUTE,

@@ -18,11 +18,13 @@ export interface PlanRequest {
   walkSpeedMps: number;
   /** Arrive by offers no trip that leaves before this. */
   notBefore?: Instant;
+  /** Depart at boards nothing before this, for a rider who starts with a change. */
+  boardFrom?: Instant;
   windowMinutes?: number;
   /** Skips the search for the other two options. */
   fastestOnly?: boolean;
-  /** A ride whose vehicle is known not to run. */
-  avoid?: RideLeg;
+  /** Rides whose vehicles will not run, or cannot be caught. */
+  avoid?: RideLeg[];
 }
 
 export const TRIP_LABELS = ['fastest', 'fewestChanges', 'leastWalking'] as const;

@@ -1,7 +1,7 @@
 import { FORBIDDEN, forEachPatternFrom, shortestOf } from '../network/graph';
 import { firstRunFrom } from '../network/runLists';
 import type { CostToGo } from './CostToGo';
-import type { Journey, Query } from './query';
+import { readyAfter, type Journey, type Query } from './query';
 import type { Ride } from './rides';
 import { StopBags, type BagLabel } from './StopBags';
 
@@ -63,9 +63,10 @@ class WalkingSearch {
     const { fence } = this;
     const { costs: timeToGo, slots } = fence.timeToGo.onBoarding(fence.rides);
     const walkAllowed = this.walkBudget - shortestOf(this.query.lastWalks);
-    for (const { stop, seconds } of this.query.firstWalks) {
-      if (seconds <= walkAllowed && seconds + timeToGo[slots[stop]!]! <= fence.seconds) {
-        this.ready.offer(stop, seconds, seconds, null, null);
+    for (const walk of this.query.firstWalks) {
+      const seconds = readyAfter(walk, this.query);
+      if (walk.seconds <= walkAllowed && seconds + timeToGo[slots[walk.stop]!]! <= fence.seconds) {
+        this.ready.offer(walk.stop, seconds, walk.seconds, null, null);
       }
     }
   }

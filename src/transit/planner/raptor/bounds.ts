@@ -1,6 +1,6 @@
 import { shortestOf } from '../network/graph';
 import { atLeast, fromOtherEnd, type CostToGo } from './CostToGo';
-import { mirrorQuery, type Query } from './query';
+import { mirrorQuery, readyAfter, type Query } from './query';
 import { rideByTimetable, rideWithoutWaiting } from './riding';
 import { searchInRounds, type RoundResult } from './rounds';
 
@@ -30,7 +30,7 @@ export function earliestArrivals(
           boardable,
           alighted,
         ),
-      starts: query.firstWalks,
+      starts: query.firstWalks.map(walk => ({ stop: walk.stop, seconds: readyAfter(walk, query) })),
       ends: query.lastWalks,
       maxRides,
       limit,

@@ -11,6 +11,8 @@ export interface Query {
   /** The mirror of `ahead`, for searching from the far end. */
   back: View;
   start: number;
+  /** No ride is boarded sooner after the start, however short the walk to it. */
+  firstBoardingSeconds: number;
   firstWalks: EndWalk[];
   lastWalks: EndWalk[];
   /** Null where the two ends are out of walking range. */
@@ -42,9 +44,15 @@ export function mirrorQuery(query: Query, instant: number): Query {
     ahead: query.back,
     back: query.ahead,
     start: -instant,
+    firstBoardingSeconds: 0,
     firstWalks: query.lastWalks,
     lastWalks: query.firstWalks,
   };
+}
+
+/** How long after the start a first walk lets the rider board. */
+export function readyAfter({ seconds }: EndWalk, query: Query): number {
+  return Math.max(seconds, query.firstBoardingSeconds);
 }
 
 export function inRealTime(query: Query): Query {
