@@ -1,4 +1,5 @@
 import { createInterface } from 'node:readline';
+import { pipeline } from 'node:stream/promises';
 import { program } from 'commander';
 import initSqlJs from 'sql.js';
 import * as v from 'valibot';
@@ -23,13 +24,22 @@ const lineSchema = v.pipe(v.string(), v.trim(), v.parseJson(), requestSchema);
 runCommand(async () => {
   const { bytes } = await loadPackage(options.dir, options.id);
   const answerer = new Answerer(await openTimetable(sqlJsDatabase(await initSqlJs(), bytes)));
-
-  let lineNumber = 0;
-  for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
-    lineNumber++;
-    if (line.trim() !== '') {
-      const answer = await answerer.answer(validate(`line ${lineNumber}`, lineSchema, line));
-      process.stdout.write(`${JSON.stringify(answer)}\n`);
-    }
-  }
+  await pipeline(answerLines(answerer), process.stdout);
 });
+
+async function* answerLines(answerer: Answerer): AsyncGenerator<string> {
+  const lines = createInterface({ input: process.stdin, crlfDelay: Infinity });
+  let lineNumber = 0;
+  try {
+    for await (const line of lines) {
+      lineNumber++;
+      if (line.trim() !== '') {
+        const answer = await answerer.answer(validate(`line ${lineNumber}`, lineSchema, line));
+        yield `${JSON.stringify(answer)}\n`;
+      }
+    }
+  } finally {
+    // A terminal would otherwise keep the command alive after a bad request.
+    lines.close();
+  }
+}

@@ -1,8 +1,6 @@
-import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import { tinyGtfs } from '../__tests__/support/tinyNetwork';
-import { ONE_TRIP, scratchFolder, zipOf } from './__tests__/support';
+import { ONE_TRIP, scratchFolder, startCommand, zipOf } from './__tests__/support';
 
 const scratch = scratchFolder();
 const out = scratchFolder();
@@ -10,44 +8,44 @@ const out = scratchFolder();
 const FEED = zipOf(tinyGtfs({ trips: ONE_TRIP }));
 const BROKEN_FEED = zipOf({ ...tinyGtfs({ trips: ONE_TRIP }), 'stops.txt': '' });
 
-function build(zip, ...options) {
-  const command = ['--import', 'tsx', path.join(__dirname, 'buildRegion.ts')];
+async function build(zip, ...options) {
   const usual = ['--id', 'tiny', '--from', '2027-01-04', '--out', out.path()];
   const feed = scratch.write('bus.zip', zip);
-  const { status, stderr } = spawnSync(process.execPath, [...command, ...usual, ...options, feed]);
-  return { status, lastLine: String(stderr).trim().split('\n').at(-1) };
+  const { ending } = startCommand('tools/buildRegion.ts', ...usual, ...options, feed);
+  const { status, errors } = await ending;
+  return { status, lastLine: errors.at(-1) };
 }
 
 const output = () =>
   readdirSync(out.path()).map(file => [file, readFileSync(out.path(file), 'base64')]);
 
-test('a build writes the package and the catalogue, and nothing else', () => {
-  build(FEED);
+test('a build writes the package and the catalogue, and nothing else', async () => {
+  await build(FEED);
   expect(readdirSync(out.path())).toEqual([
     'catalog.json',
     expect.stringMatching(/^tiny-2027-01-04-[0-9a-f]{8}\.sqlite$/),
   ]);
 });
 
-test('bad input ends the command with one line and a failing status', () => {
-  expect(build(BROKEN_FEED)).toEqual({
+test('bad input ends the command with one line and a failing status', async () => {
+  expect(await build(BROKEN_FEED)).toEqual({
     status: 1,
     lastLine: 'Error: bus.zip: stops.txt has no rows',
   });
 });
 
-test('a failed build leaves the previous output whole', () => {
-  build(FEED);
+test('a failed build leaves the previous output whole', async () => {
+  await build(FEED);
   const before = output();
-  build(BROKEN_FEED);
+  await build(BROKEN_FEED);
   expect(output()).toEqual(before);
 });
 
 test.each([
   ['--id', '../New York', 'Expected lower-case letters'],
   ['--from', '04/01/2027', 'Expected a date like'],
-])('%s "%s" is refused with what was expected', (option, value, advice) => {
-  expect(build(FEED, option, value)).toEqual({
+])('%s "%s" is refused with what was expected', async (option, value, advice) => {
+  expect(await build(FEED, option, value)).toEqual({
     status: 1,
     lastLine: expect.stringContaining(advice),
   });

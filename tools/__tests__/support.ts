@@ -1,3 +1,5 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -73,6 +75,25 @@ export function scratchFolder() {
       return path.join(folder, name);
     },
   };
+}
+
+/** Starts a script as its npm command does. `ending` has its status and what it printed. */
+export function startCommand(script, ...options) {
+  const child = spawn(process.execPath, ['--import', 'tsx', script, ...options], {
+    cwd: path.join(__dirname, '../..'),
+    // Newer versions of Node print warnings of their own about libraries.
+    env: { ...process.env, NODE_NO_WARNINGS: '1' },
+  });
+  let output = '';
+  let errors = '';
+  child.stdout.on('data', chunk => (output += chunk));
+  child.stderr.on('data', chunk => (errors += chunk));
+  const ending = once(child, 'close').then(([status]) => ({
+    status,
+    output,
+    errors: errors.trim().split('\n'),
+  }));
+  return { child, ending };
 }
 
 export function zipOf(files, options = {}) {

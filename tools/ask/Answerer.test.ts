@@ -37,6 +37,19 @@ test('a stop that the package lacks gives a cause in place of departures', async
   });
 });
 
+test.each([
+  ['of a misspelt feed', { feed: 'y', file: 'y.pb' }, 'y.pb: the package has no feed "y", only x'],
+  ['that is a folder', { feed: 'x', file: __dirname }, `${__dirname}: cannot be read`],
+])('a recording %s is refused by name', async (_, recording, message) => {
+  const request = { ask: 'departures', stopId: 'x:A', tripUpdates: [recording] };
+  await expect(answerTo(request)).rejects.toThrow(message);
+});
+
+test('a day that the month lacks is refused', async () => {
+  const request = { ask: 'departures', stopId: 'x:A', time: '2027-02-30T08:00Z' };
+  await expect(answerTo(request)).rejects.toThrow('Expected a date that exists');
+});
+
 test('the walk to a nearby station is to its nearest stop on this side of a river', async () => {
   const river = { name: 'River', line: [metres(-500, 50), metres(500, 50)].map(toPoint) };
   const { stations } = await answerTo(

@@ -16,6 +16,7 @@ import { tripNumberOf } from '../../src/transit/timetable/runs';
 import { stopIdsOf } from '../../src/transit/timetable/stations';
 import type { Timetable } from '../../src/transit/timetable/Timetable';
 import { DEFAULT_WALK_SPEED_MPS, walkMinutes } from '../../src/transit/walking';
+import { InputError, messageOf, quote } from '../cli/InputError';
 import { recordedLiveFeed, type Recording } from './recordedLiveFeed';
 import type { Asked } from './requests';
 
@@ -31,7 +32,9 @@ export async function answerDepartures(
     // A package holds only served stops, so it cannot tell the two apart.
     return { departures: [], cause: 'unknownOrUnservedStop' };
   }
-  const recordings = await Promise.all(request.tripUpdates.map(readRecording));
+  const recordings = await Promise.all(
+    request.tripUpdates.map(saved => readRecording(timetable, saved)),
+  );
   const liveFeed = recordedLiveFeed(timetable, recordings, () => request.time);
   const { calls, trouble } = await liveFeed.getDepartures(stopIdsOf(schedule.station));
   const board = buildBoard(timetable, schedule, request.time, calls);
@@ -61,8 +64,18 @@ export async function answerNearby(
   return { stations: await Promise.all(stations) };
 }
 
-async function readRecording({ feed, file }: { feed: string; file: string }): Promise<Recording> {
-  return { feed, provides: 'departures', body: await readFile(file) };
+async function readRecording(
+  { info }: Timetable,
+  { feed, file }: { feed: string; file: string },
+): Promise<Recording> {
+  const feeds = info.feeds.map(({ name }) => name);
+  if (!feeds.includes(feed)) {
+    throw new InputError(file, `the package has no feed ${quote(feed)}, only ${feeds.join(', ')}`);
+  }
+  const body = await readFile(file).catch((error: unknown) => {
+    throw new InputError(file, `cannot be read (${messageOf(error)})`);
+  });
+  return { feed, provides: 'departures', body };
 }
 
 function describeAll(timetable: Timetable, departures: readonly Departure[]): Promise<object[]> {

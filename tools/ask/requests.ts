@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { MODE_FILTERS, MODES } from '../../src/transit/modes';
 import { latitudeSchema, longitudeSchema } from '../../src/transit/region/region';
 import { MAX_SEARCH_LENGTH } from '../../src/transit/search/searchNames';
-import { parseInstant } from '../../src/transit/time/units';
+import { parseDay, parseInstant } from '../../src/transit/time/units';
 import {
   DEFAULT_WALK_SPEED_MPS,
   MAX_WALK_SPEED_MPS,
@@ -16,6 +16,8 @@ const TIME_EXPECTED = 'Expected a time like 2027-01-08T09:00:00-05:00';
 const time = v.pipe(
   v.string(),
   v.regex(/^\d{4}-\d\d-\d\dT.+(Z|[+-]\d\d:\d\d)$/, TIME_EXPECTED),
+  // Date would take 31 September for 1 October.
+  v.check(text => parseDay(text.replace(/T.*/, '')) !== null, 'Expected a date that exists'),
   v.transform(parseInstant),
   v.integer(TIME_EXPECTED),
 );

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import type { CatalogEntry } from '../../src/api/catalog';
 import { PACKAGE_FORMAT_VERSION } from '../../src/storage/package/format';
 import { MODE_FILTERS, passesFilter } from '../../src/transit/modes';
@@ -12,6 +11,7 @@ import { MAX_RUN_DAYS } from '../gtfs/Row';
 import type { Feed } from '../gtfs/types';
 import type { RegionDefinition } from '../region/definition';
 import { buildContents } from './buildContents';
+import { checksum } from './checksum';
 import { recasedPlaces, recaseFeed } from './recaseNames';
 import { writeDatabase } from './writeDatabase';
 
@@ -60,7 +60,7 @@ export async function buildPackage(
   reporter.progress(`Lines under each chip: ${countLinesByChip(contents.routes)}`);
 
   const bytes = await writeDatabase(contents);
-  const sha256 = createHash('sha256').update(bytes).digest('hex');
+  const sha256 = checksum(bytes);
   const { region, bounds, zone, firstDay, lastDay } = contents.info;
   const packageVersion = `${isoDay(firstDay)}-${sha256.slice(0, 8)}`;
   return {

@@ -64,3 +64,9 @@ test('a folder with a damaged catalogue is refused', async () => {
 test('asking for a region that was never built says how to build it', async () => {
   await expect(loadPackage(folder.path(), 'oslo')).rejects.toThrow('build one with region:build');
 });
+
+test('a package that was only half copied is refused by name', async () => {
+  const { entry, bytes } = await save('oslo');
+  const file = folder.write(packageFileName(entry), bytes.subarray(0, bytes.length / 2));
+  await expect(loadPackage(folder.path(), 'oslo')).rejects.toThrow(`${file}: does not match`);
+});

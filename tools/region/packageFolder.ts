@@ -12,6 +12,7 @@ import { InputError, messageOf } from '../cli/InputError';
 import { readJson } from '../cli/readJson';
 import { validate } from '../cli/validate';
 import type { BuiltPackage } from '../package/buildPackage';
+import { checksum } from '../package/checksum';
 
 /** Makes the folder, and finds out before a long build whether it can take a package. */
 export async function prepareFolder(folder: string): Promise<void> {
@@ -47,7 +48,12 @@ export async function loadPackage(folder: string, regionId: string): Promise<Bui
   if (!entry) {
     throw new InputError(folder, `has no package for "${regionId}"; build one with region:build`);
   }
-  return { entry, bytes: await readFile(path.join(folder, packageFileName(entry))) };
+  const file = path.join(folder, packageFileName(entry));
+  const bytes = await readFile(file);
+  if (checksum(bytes) !== entry.sha256) {
+    throw new InputError(file, `does not match its checksum in ${CATALOG_FILE}; build it again`);
+  }
+  return { entry, bytes };
 }
 
 export async function listPackages(folder: string): Promise<CatalogEntry[]> {
