@@ -1,4 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { program } from 'commander';
@@ -34,21 +33,16 @@ runCommand(async () => {
   const firstDay = options.from ?? Math.floor((systemClock.now() + systemClock.utcOffset()) / DAY);
 
   const byHand = path.join(REGIONS_FOLDER, 'downloads');
-  const scratch = await mkdtemp(path.join(tmpdir(), 'whistlestop-'));
-  try {
-    const feeds =
-      program.args.length > 0
-        ? feedsFromFiles(definition, program.args, terminalReporter)
-        : feedsFromDefinition(definition, { byHand, scratch });
-    await prepareFolder(options.out);
-    const built = await buildPackage({ definition, feeds, places, firstDay }, terminalReporter);
-    if (placesFile) {
-      checkPlacesAreIn(built.entry.bounds, places, placesFile);
-    }
-    const file = await savePackage(options.out, built);
-    const megabytes = (built.bytes.length / 1e6).toFixed(1);
-    terminalReporter.progress(`Wrote ${file} (${megabytes} MB, valid to ${built.entry.lastDay})`);
-  } finally {
-    await rm(scratch, { recursive: true });
+  const feeds =
+    program.args.length > 0
+      ? feedsFromFiles(definition, program.args, terminalReporter)
+      : feedsFromDefinition(definition, { byHand, scratch: tmpdir() });
+  await prepareFolder(options.out);
+  const built = await buildPackage({ definition, feeds, places, firstDay }, terminalReporter);
+  if (placesFile) {
+    checkPlacesAreIn(built.entry.bounds, places, placesFile);
   }
+  const file = await savePackage(options.out, built);
+  const megabytes = (built.bytes.length / 1e6).toFixed(1);
+  terminalReporter.progress(`Wrote ${file} (${megabytes} MB, valid to ${built.entry.lastDay})`);
 });

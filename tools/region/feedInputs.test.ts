@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { text } from 'node:stream/consumers';
 import { definitionWith, recordingReporter, scratchFolder, zipOf } from '../__tests__/support';
 import { silentReporter } from '../cli/Reporter';
@@ -34,6 +35,11 @@ describe("a definition's sources", () => {
     expect(() => sources(BUS, FERRY)).toThrow(
       `${byHand.path('ferry.zip')}: is missing, and has to be fetched by hand. Ask at the pier.`,
     );
+  });
+
+  test('a download is off the disk before its tables are read', async () => {
+    await sources(BUS)[0].open();
+    expect(readdirSync(scratch.path())).toEqual([]);
   });
 
   test('a refused download names the address and the status', async () => {

@@ -1,8 +1,9 @@
 import { existsSync } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { InputError, messageOf } from '../cli/InputError';
 import type { Reporter } from '../cli/Reporter';
+import type { GtfsSource } from '../gtfs/GtfsSource';
 import { zipSource } from '../gtfs/zipSource';
 import type { FeedInput } from '../package/buildPackage';
 import type { RegionDefinition } from './definition';
@@ -53,8 +54,7 @@ export function feedsFromDefinition(
   }
   return feeds.map(({ name, url, fetchByHand = '' }) => {
     if (url !== undefined) {
-      const file = path.join(folders.scratch, `${name}.zip`);
-      return { name, open: () => download(url, file).then(() => zipSource(file)) };
+      return { name, open: () => downloadedSource(name, url, folders.scratch) };
     }
     const file = path.join(folders.byHand, `${name}.zip`);
     if (!existsSync(file)) {
@@ -62,6 +62,18 @@ export function feedsFromDefinition(
     }
     return { name, open: () => zipSource(file) };
   });
+}
+
+/** An open zip is in memory, so its file goes at once and an interrupted build cannot leave it. */
+async function downloadedSource(name: string, url: string, scratch: string): Promise<GtfsSource> {
+  const folder = await mkdtemp(path.join(scratch, 'whistlestop-'));
+  const file = path.join(folder, `${name}.zip`);
+  try {
+    await download(url, file);
+    return await zipSource(file);
+  } finally {
+    await rm(folder, { recursive: true });
+  }
 }
 
 async function download(url: string, file: string): Promise<void> {
