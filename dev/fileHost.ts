@@ -4,6 +4,8 @@ import type { Connect, Plugin } from 'vite';
 import { CATALOG_FILE, packageFileName } from '../src/api/catalog';
 import { getOrCreate } from '../src/transit/collections';
 import { DAY, type Day } from '../src/transit/time/units';
+import { messageOf } from '../tools/cli/InputError';
+import { terminalReporter } from '../tools/cli/Reporter';
 import type { BuiltPackage } from '../tools/package/buildPackage';
 import { listPackages } from '../tools/region/packageFolder';
 import { buildSample } from './buildSample';
@@ -27,12 +29,15 @@ export function fileHost(folder: string): Plugin {
   }
 
   const attach = ({ middlewares }: { middlewares: Connect.Server }): void => {
-    middlewares.use('/host', (request, response, fail) => {
+    middlewares.use('/host', (request, response) => {
       const { pathname, searchParams } = new URL(request.url ?? '', 'http://localhost');
       const now = Number(searchParams.get('now') ?? Date.now() / 1000);
       read(pathname.slice(1), Math.floor(now / DAY)).then(
         body => response.writeHead(body ? 200 : 404).end(body),
-        fail,
+        (error: unknown) => {
+          terminalReporter.warn(`${pathname} cannot be served (${messageOf(error)})`);
+          response.writeHead(500).end();
+        },
       );
     });
   };

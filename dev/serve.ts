@@ -1,13 +1,21 @@
 import path from 'node:path';
 import { program } from 'commander';
+import { folderOption } from '../tools/cli/folderOption';
+import { portOption } from '../tools/cli/portOption';
 import { runCommand } from '../tools/cli/runCommand';
+import { listPackages } from '../tools/region/packageFolder';
 import { fileHost } from './fileHost';
 
 program
   .name('npm run dev --')
   .description('Serves the app in a browser, with stand-ins for the phone.')
-  .option('--port <number>', 'the port on 127.0.0.1', Number, 5173)
-  .option('--packages <folder>', 'built packages to offer beside the samples', 'packages')
+  .option('--port <number>', 'the port on 127.0.0.1', portOption, 5173)
+  .option(
+    '--packages <folder>',
+    'built packages to offer beside the samples',
+    folderOption,
+    'packages',
+  )
   .option('--optimised', 'build once without development checks, for browser tests and timing')
   .parse();
 
@@ -18,6 +26,9 @@ const { port, packages, optimised } = program.opts<{
 }>();
 
 runCommand(async () => {
+  // A damaged catalogue would hide the samples too, so it stops the command here.
+  await listPackages(packages);
+
   const { build, createServer, preview } = await import('vite');
   const config = {
     configFile: path.join(__dirname, 'vite.config.mts'),
