@@ -1,7 +1,8 @@
 import { definitionWith, feedSettings } from '../__tests__/support';
-import { regionOf } from './definition';
+import { checkFeedNames, regionOf } from './definition';
 
 const [FEED] = feedSettings().feeds;
+const SOURCE = { format: 'gtfsRealtime', provides: 'alerts', url: 'https://operator.invalid/' };
 
 test.each([
   ['a misspelt field', { modeRule: [] }, 'modeRule'],
@@ -21,6 +22,14 @@ test.each([
   ['an unknown mode', { modeRules: [{ mode: 'metro' }] }, 'modeRules.0.mode'],
 ])('a definition with %s is refused with the field at fault', (_, fields, cause) => {
   expect(() => definitionWith(fields)).toThrow(`tiny.json: ${cause}`);
+});
+
+test.each([
+  ['mode rule', { modeRules: [{ feed: 'y', mode: 'bus' }] }],
+  ['live source', { liveSources: [{ ...SOURCE, feeds: ['x', 'y'] }] }],
+])('a %s for a feed that the definition lacks is refused', (_, fields) => {
+  const definition = definitionWith({ feeds: [FEED], ...fields });
+  expect(() => checkFeedNames('tiny.json', definition)).toThrow('"y", which is not one of its');
 });
 
 test("the places' credit is shown with the region's own", () => {

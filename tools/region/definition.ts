@@ -9,6 +9,7 @@ import {
   slugSchema,
   type Region,
 } from '../../src/transit/region/region';
+import { InputError, quote } from '../cli/InputError';
 import { validate } from '../cli/validate';
 
 const modeSchema = v.picklist(MODES);
@@ -84,6 +85,23 @@ export type RegionDefinition = v.InferOutput<typeof definitionSchema>;
 
 export function parseDefinition(fileName: string, json: unknown): RegionDefinition {
   return validate(fileName, definitionSchema, json);
+}
+
+/** A misspelt name would build a package in which the rule or live source does nothing. */
+export function checkFeedNames(
+  fileName: string,
+  { feeds, modeRules, liveSources }: RegionDefinition,
+): void {
+  const unknown = [
+    ...modeRules.flatMap(rule => rule.feed ?? []),
+    ...liveSources.flatMap(source => source.feeds),
+  ].find(name => !feeds.some(feed => feed.name === name));
+  if (unknown !== undefined) {
+    throw new InputError(
+      fileName,
+      `a mode rule or live source names ${quote(unknown)}, which is not one of its feeds`,
+    );
+  }
 }
 
 /** The part of a definition that riders' phones get to see. */

@@ -3,7 +3,12 @@ import path from 'node:path';
 import { InputError } from '../cli/InputError';
 import { readJson } from '../cli/readJson';
 import type { Reporter } from '../cli/Reporter';
-import { defaultDefinition, parseDefinition, type RegionDefinition } from './definition';
+import {
+  checkFeedNames,
+  defaultDefinition,
+  parseDefinition,
+  type RegionDefinition,
+} from './definition';
 
 export const REGIONS_FOLDER = path.relative('.', path.join(__dirname, '../../regions'));
 
@@ -17,5 +22,6 @@ export async function loadDefinition(id: string, reporter: Reporter): Promise<Re
   if (definition.id !== id) {
     throw new InputError(file, `id must be "${id}", like the file's name`);
   }
+  checkFeedNames(file, definition);
   return definition;
 }
