@@ -38,7 +38,7 @@ const NETWORK = ['fetch', 'XMLHttpRequest', 'WebSocket'].map(name => ({
 }));
 
 export default defineConfig(
-  { ignores: ['android', 'ios', 'coverage', 'packages', 'test-results', '**/dist'] },
+  { ignores: ['android', 'ios', 'vendor', 'coverage', 'packages', 'test-results', '**/dist'] },
   reactNative,
   {
     files: ['**/*.{ts,tsx,mts}'],

@@ -77,7 +77,7 @@ test.each(readdirSync('regions').filter(name => name.endsWith('.json')))(
   name => {
     const region = readRegion(name);
     const settings = { ...KEYS, FEED_MTA_MIRROR_URL: 'https://mirror.example' };
-    const provided = region.liveSources.map(
+    const provided = (region.liveSources ?? []).map(
       source => feedRequest(source, settings) && source.provides,
     );
     const promised = [
