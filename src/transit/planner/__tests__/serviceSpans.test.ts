@@ -1,9 +1,9 @@
 import { HOUR } from '../../time/units';
-import { listServiceSpans } from '../network/serviceSpans';
+import { serviceSpans } from '../network/serviceSpans';
 
 function spansInHours(startHours) {
   const runs = { starts: startHours.map(hour => hour * HOUR) };
-  const spans = listServiceSpans([{ longestSeconds: HOUR }], [runs]);
+  const spans = serviceSpans({ longestSeconds: HOUR }, runs);
   return spans.map(({ from, to }) => `${from / HOUR}-${to / HOUR}`);
 }
 

@@ -6,9 +6,9 @@ import type { Network } from '../../timetable/types';
 import { HORIZON_SECONDS } from '../limits';
 import { timeChanges } from './changes';
 import { mapPatterns, type Changes, type PatternCalls, type PatternMap } from './graph';
-import { mirrorPattern, mirrorRuns, type Direction, type Mirrored } from './mirror';
+import { mirrorPattern, mirrorRuns, mirrorSpan, type Direction, type Mirrored } from './mirror';
 import { listRuns, type RunList } from './runLists';
-import { listServiceSpans, type ServiceSpan } from './serviceSpans';
+import { serviceSpans, type ServiceSpan } from './serviceSpans';
 import { assignCells, sketchChanges, sketchPattern, type Cells } from './sketch';
 
 /** Runs are listed this far around the asked time, so that nearby times need no new lists. */
@@ -114,11 +114,16 @@ export class LoadedNetwork {
       const backward = await pacer.map(patterns, pattern =>
         mirrorRuns(forward[pattern.index]!, pattern),
       );
-      const spans = {
-        forward: listServiceSpans(patterns, forward),
-        backward: listServiceSpans(patterns, backward),
+      const spansByPattern = await pacer.map(patterns, pattern =>
+        serviceSpans(pattern, forward[pattern.index]!),
+      );
+      const spans = spansByPattern.flat();
+      this.period = {
+        from,
+        to,
+        runs: { forward, backward },
+        spans: { forward: spans, backward: spans.map(mirrorSpan) },
       };
-      this.period = { from, to, runs: { forward, backward }, spans };
     }
     return this.period;
   }

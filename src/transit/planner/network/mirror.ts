@@ -1,6 +1,7 @@
 import type { Column } from '../../timetable/types';
 import type { PatternCalls } from './graph';
 import type { RunList } from './runLists';
+import type { ServiceSpan } from './serviceSpans';
 
 // In the mirror every instant is negated and vehicles run backwards, so "the latest departure"
 // becomes "the earliest arrival". The searches never know which side they are on.
@@ -35,6 +36,10 @@ export function mirrorRuns({ starts, rows }: RunList, pattern: PatternCalls): Ru
     starts: starts.map(start => -start - pattern.longestSeconds).reverse(),
     rows: rows.map(row => lastRow - row).reverse(),
   };
+}
+
+export function mirrorSpan({ pattern, from, to }: ServiceSpan): ServiceSpan {
+  return { pattern, from: -to, to: -from };
 }
 
 export function mirrorCall(call: number, pattern: PatternCalls): number {

@@ -1,5 +1,5 @@
 import { HOUR, type Instant } from '../../time/units';
-import type { PatternCalls } from './graph';
+import type { Pattern } from '../../timetable/types';
 import type { RunList } from './runLists';
 
 /** Searches cover hours, so a shorter break in service would seldom rule a pattern out. */
@@ -12,20 +12,18 @@ export interface ServiceSpan {
   to: Instant;
 }
 
-export function listServiceSpans(
-  patterns: readonly PatternCalls[],
-  runs: readonly RunList[],
+export function serviceSpans(
+  { index, longestSeconds }: Pattern,
+  { starts }: RunList,
 ): ServiceSpan[] {
-  return patterns.flatMap(({ longestSeconds }, pattern) => {
-    const spans: ServiceSpan[] = [];
-    let current: ServiceSpan | undefined;
-    runs[pattern]!.starts.forEach(start => {
-      if (!current || start > current.to + LONG_BREAK_SECONDS) {
-        current = { pattern, from: start, to: start };
-        spans.push(current);
-      }
-      current.to = start + longestSeconds;
-    });
-    return spans;
+  const spans: ServiceSpan[] = [];
+  let current: ServiceSpan | undefined;
+  starts.forEach(start => {
+    if (!current || start > current.to + LONG_BREAK_SECONDS) {
+      current = { pattern: index, from: start, to: start };
+      spans.push(current);
+    }
+    current.to = start + longestSeconds;
   });
+  return spans;
 }
