@@ -1,5 +1,5 @@
 import polyline from '@mapbox/polyline';
-import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+import { gunzipSync, gzipSync, strFromU8, strToU8 } from 'fflate';
 import type { Column, Course, Pattern, TripName } from '../../transit/timetable/types';
 import { packColumns, unpackColumns } from './columnBytes';
 import { PATTERN_COLUMNS } from './format';
@@ -43,11 +43,12 @@ export function encodeTripNames(names: readonly TripName[]): Uint8Array {
     /[^ -~]/g,
     unit => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );
-  return deflateSync(strToU8(ascii), { level: 9 });
+  // Gzip states its unpacked size, which spares the reader growing a buffer.
+  return gzipSync(strToU8(ascii), { level: 9, mtime: 0 });
 }
 
 export function decodeTripNames(base64: string): TripName[] {
-  const pairs = JSON.parse(strFromU8(inflateSync(blobBytes(base64)), true)) as [string, string][];
+  const pairs = JSON.parse(strFromU8(gunzipSync(blobBytes(base64)), true)) as [string, string][];
   return pairs.map(([id, shortName]) => ({ id, shortName }));
 }
 

@@ -28,7 +28,7 @@ export const PACKAGE_SCHEMA = `
   );
 `;
 
-/** Trip ids are deflated in blocks, so that naming one ride inflates only a few of them. */
+/** Trip ids are gzipped in blocks, so that naming one ride unpacks only a few of them. */
 export const TRIP_NAMES_PER_BLOCK = 32;
 
 export const PATTERN_COLUMNS = [
