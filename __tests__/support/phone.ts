@@ -1,9 +1,9 @@
-import { createHash } from 'node:crypto';
 import { strToU8 } from 'fflate';
 import initSqlJs from 'sql.js';
 import { createStandIns } from '../../dev/standIns/createStandIns';
 import { CATALOG_FILE, packageFileName } from '../../src/api/catalog';
 import { HttpError } from '../../src/services/Http';
+import { checksum } from '../../tools/package/checksum';
 
 /** The dev stand-ins on storage that a test can look into. `hosted` is what the file host has. */
 export async function createPhone({ hosted, now, utcOffset = 0 }) {
@@ -27,7 +27,7 @@ export async function createPhone({ hosted, now, utcOffset = 0 }) {
     sqlJs: await initSqlJs(),
     disk: phone.disk,
     fileHost,
-    sha256: bytes => createHash('sha256').update(bytes).digest('hex'),
+    sha256: checksum,
   });
   return Object.assign(phone, standIns);
 }

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import { town, townWith } from '../../__tests__/support/cities';
 import { createPhone, holdNext } from '../../__tests__/support/phone';
+import { checksum } from '../../tools/package/checksum';
 import { packageFileName } from '../api/catalog';
 import { isoDay } from '../transit/time/units';
 import { openTimetable } from './package/openTimetable';
@@ -83,7 +83,7 @@ test('a checksum mismatch deletes the partial file', async () => {
 
 test('a file that has the right checksum and does not open is not swapped in', async () => {
   const bytes = Buffer.from('Not a package');
-  const entry = { ...update.entry, sha256: createHash('sha256').update(bytes).digest('hex') };
+  const entry = { ...update.entry, sha256: checksum(bytes) };
   phone.hosted = [{ entry, bytes }];
 
   expect(await packages.download(entry)).toBe(false);
