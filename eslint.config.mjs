@@ -88,7 +88,7 @@ export default defineConfig(
         {
           patterns: [
             OUTSIDE_THE_APP,
-            { regex: '^(?!\\.|valibot$)', message: 'transit/ is plain TypeScript.' },
+            { regex: '^(?!\\.|valibot$|es-toolkit/)', message: 'transit/ is plain TypeScript.' },
           ],
         },
       ],

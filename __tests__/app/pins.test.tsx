@@ -1,6 +1,6 @@
 import { fireEvent } from '@testing-library/react-native';
+import { range } from 'es-toolkit/math';
 import { openStores } from '../../src/storage/stores';
-import { range } from '../../src/transit/collections';
 import { happen, launch, restart } from '../support/app';
 import { town, townWith } from '../support/cities';
 import {

@@ -1,6 +1,7 @@
+import { range } from 'es-toolkit/math';
 import { transit_realtime as realtime } from 'gtfs-realtime-bindings';
 import type { Clock } from '../../src/services/Clock';
-import { itemAt, range } from '../../src/transit/collections';
+import { itemAt } from '../../src/transit/collections';
 import { coverageOf } from '../../src/transit/live/coverage';
 import { HOUR, isoDay, MINUTE, type Instant } from '../../src/transit/time/units';
 import { gtfsIdOf } from '../../src/transit/timetable/ids';

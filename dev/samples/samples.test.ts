@@ -1,5 +1,5 @@
+import { uniq } from 'es-toolkit/array';
 import Papa from 'papaparse';
-import { unique } from '../../src/transit/collections';
 import { metresBetween } from '../../src/transit/geo';
 import { Terrain } from '../../src/transit/walking';
 import { parseDefinition } from '../../tools/region/definition';
@@ -18,7 +18,7 @@ describe.each(SAMPLE_REGIONS)('$definition.name', ({ definition, tables }) => {
 
   test('no two trips share an id', () => {
     const ids = columnOf(feed['trips.txt'], 'trip_id');
-    expect(unique(ids)).toHaveLength(ids.length);
+    expect(uniq(ids)).toHaveLength(ids.length);
   });
 
   test('trips call at every stop and at no other', () => {

@@ -1,10 +1,10 @@
+import { range } from 'es-toolkit/math';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { BlankMap } from '../../src/components/TransitMap/BlankMap';
 import type { StreetMapProps } from '../../src/services/StreetMap';
 import { useColors } from '../../src/theme';
-import { range } from '../../src/transit/collections';
 
 const STREETS = range(40)
   .map(street => `M${street * 36} 0V1400M0 ${street * 36}H1400`)

@@ -1,5 +1,5 @@
-import { TaskQueue } from '../lib/TaskQueue';
-import { unique } from '../transit/collections';
+import { uniq } from 'es-toolkit/array';
+import pLimit from 'p-limit';
 import { collapseAlerts } from '../transit/live/collapseAlerts';
 import { coverageOf } from '../transit/live/coverage';
 import type { FeedContext } from '../transit/live/FeedContext';
@@ -20,7 +20,7 @@ export function createLiveFeed(timetable: Timetable, services: LiveServices): Li
   const pacer = new Pacer();
   // Side by side, eight feeds would each take a full slice of the thread between two frames, and
   // two screens would match the same trips twice.
-  const queue = new TaskQueue();
+  const queue = pLimit(1);
   const stations = new StationFinder(timetable, pacer);
   const sources = knownSources(liveSources);
 
@@ -56,7 +56,7 @@ async function gatherAlerts(
   const answers = await Promise.all(feeds.map(feed => feed.get(routeIds)));
   return {
     alerts: collapseAlerts(answers.flatMap(answer => answer.alerts)),
-    unansweredRouteIds: unique(answers.flatMap(answer => answer.unansweredRouteIds)),
+    unansweredRouteIds: uniq(answers.flatMap(answer => answer.unansweredRouteIds)),
     isWhole: answers.every(answer => answer.isWhole),
   };
 }

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { minBy, uniq } from 'es-toolkit/array';
 import { useRegion } from '../context/RegionContext';
 import { useServices } from '../context/ServicesContext';
 import { useStores } from '../context/StoresContext';
-import { minBy, unique } from '../transit/collections';
 import type { ServiceAlert } from '../transit/live/types';
 import { alertsForRoutes, withFreshAlerts, type HeldAlerts } from '../transit/saved/heldAlerts';
 import { MINUTE, type Instant } from '../transit/time/units';
@@ -27,7 +27,7 @@ export function useAlerts(routes: readonly Route[]): Alerts {
   const { key, region, liveFeed } = useRegion();
   const isOffline = useIsOffline();
   const now = useNow(MINUTE);
-  const routeIds = unique(routes.map(route => route.id));
+  const routeIds = uniq(routes.map(route => route.id));
 
   const stored = (): HeldAlerts =>
     store.get().find(({ regionId }) => regionId === region.id) ?? {

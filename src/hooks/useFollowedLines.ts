@@ -1,9 +1,9 @@
+import { uniq } from 'es-toolkit/array';
 import { useMemo } from 'react';
 import { useRegion } from '../context/RegionContext';
 import { useServices } from '../context/ServicesContext';
 import { useStores } from '../context/StoresContext';
 import { reportFailedSave } from '../lib/toast';
-import { unique } from '../transit/collections';
 import { followedLineFor, routesOfLine } from '../transit/saved/lines';
 import type { Route } from '../transit/timetable/types';
 import { useWatched } from './useWatched';
@@ -17,7 +17,7 @@ export function useFollowedLines(): { routes: Route[]; toggle: (route: Route) =>
 
   const routes = useMemo(
     () =>
-      unique(
+      uniq(
         lines
           .filter(line => line.regionId === region.id)
           .flatMap(line => routesOfLine(line, timetable.routes)),

@@ -1,9 +1,9 @@
+import { uniqBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
 import { useRegion } from '../context/RegionContext';
 import { useServices } from '../context/ServicesContext';
 import { useStores } from '../context/StoresContext';
 import { reportFailedSave, showToast } from '../lib/toast';
-import { uniqueBy } from '../transit/collections';
 import { readSchedules } from '../transit/departures/schedule';
 import type { StationSchedule } from '../transit/departures/types';
 import {
@@ -27,7 +27,7 @@ export interface PinnedStation {
 export function usePinnedStations(): PinnedStation[] | undefined {
   const all = useEveryPin();
   return useMemo(
-    () => all && uniqueBy(all, ({ pin, schedule }) => schedule?.station.index ?? pin),
+    () => all && uniqBy(all, ({ pin, schedule }) => schedule?.station.index ?? pin),
     [all],
   );
 }

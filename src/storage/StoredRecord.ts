@@ -1,5 +1,5 @@
+import pLimit from 'p-limit';
 import * as v from 'valibot';
-import { TaskQueue } from '../lib/TaskQueue';
 import type { KeyValueStore } from '../services/KeyValueStore';
 import { Observable, type Watchable } from './Observable';
 
@@ -31,7 +31,7 @@ export async function loadRecord<T>(
   }
   let saved = v.parse(schema, envelope.success ? envelope.output.value : undefined);
   const shown = new Observable(saved);
-  const writes = new TaskQueue();
+  const inTurn = pLimit(1);
 
   const write = async (value: T): Promise<void> => {
     try {
@@ -51,7 +51,7 @@ export async function loadRecord<T>(
     update: change => {
       const value = change(shown.get());
       shown.set(value);
-      return writes.run(() => write(value));
+      return inTurn(() => write(value));
     },
   };
 }

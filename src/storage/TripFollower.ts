@@ -1,4 +1,4 @@
-import { TaskQueue } from '../lib/TaskQueue';
+import pLimit from 'p-limit';
 import type { Services } from '../services';
 import type { Permission } from '../services/Permission';
 import { reschedule, type ScheduledWarnings } from '../transit/following/reschedule';
@@ -15,7 +15,7 @@ type Refusal = 'notificationsDenied' | 'alarmsDenied';
 /** The one followed trip, and its warnings. A trip is stored only while it is active. */
 export class TripFollower {
   readonly trip: Watchable<ActiveTrip | null>;
-  private readonly queue = new TaskQueue();
+  private readonly queue = pLimit(1);
   /** Android wipes an app's alarms when it is force-stopped, so each run sets them again. */
   private hasSetWarnings = false;
 
@@ -32,7 +32,7 @@ export class TripFollower {
     if (refusal) {
       return refusal;
     }
-    await this.queue.run(async () => {
+    await this.queue(async () => {
       await this.forget();
       try {
         await this.save(trip, {});
@@ -45,13 +45,13 @@ export class TripFollower {
   }
 
   stop(): Promise<void> {
-    return this.queue.run(() => this.forget());
+    return this.queue(() => this.forget());
   }
 
   /** Moves the warnings to the live times, and lets go of a trip that is over or cannot warn. */
   refresh(calls: readonly LiveCall[]): Promise<'following' | 'finished' | Refusal> {
     const { notifications, clock } = this.services;
-    return this.queue.run(async () => {
+    return this.queue(async () => {
       const before = this.record.get();
       if (!before) {
         return 'finished';

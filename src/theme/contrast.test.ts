@@ -1,4 +1,4 @@
-import { range } from '../transit/collections';
+import { range } from 'es-toolkit/math';
 import { darkColors, lightColors, TONES } from './colors';
 import { badgeFill, BLACK, contrast, readableOn, WHITE, visibleOn } from './contrast';
 

@@ -11,21 +11,6 @@ export function lastOf<T>(items: ArrayLike<T>): T {
   return itemAt(items, items.length - 1);
 }
 
-export function unique<T>(items: Iterable<T>): T[] {
-  return Array.from(new Set(items));
-}
-
-/** Keeps the first item of each key. */
-export function uniqueBy<T>(items: readonly T[], keyOf: (item: T) => unknown): T[] {
-  const seen = new Set<unknown>();
-  return items.filter(item => {
-    const key = keyOf(item);
-    const isFirst = !seen.has(key);
-    seen.add(key);
-    return isFirst;
-  });
-}
-
 export function getOrCreate<K, V>(map: Map<K, V>, key: K, create: () => V): V {
   let value = map.get(key);
   if (value === undefined) {
@@ -35,37 +20,11 @@ export function getOrCreate<K, V>(map: Map<K, V>, key: K, create: () => V): V {
   return value;
 }
 
+/** Hermes has no `Map.groupBy`, and libraries group into objects, whose keys are only text. */
 export function groupBy<T, K>(items: readonly T[], keyOf: (item: T) => K): Map<K, T[]> {
   const groups = new Map<K, T[]>();
   items.forEach(item => getOrCreate(groups, keyOf(item), (): T[] => []).push(item));
   return groups;
-}
-
-/** The first item with the lowest score. */
-export function minBy<T>(items: readonly T[], scoreOf: (item: T) => number): T | undefined {
-  let best: T | undefined;
-  let bestScore = Infinity;
-  for (const item of items) {
-    const score = scoreOf(item);
-    if (score < bestScore) {
-      best = item;
-      bestScore = score;
-    }
-  }
-  return best;
-}
-
-export function sum(values: readonly number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
-/** 0, 1, ... up to `count - 1`. */
-export function range(count: number): number[] {
-  return Array.from({ length: count }, (_, index) => index);
-}
-
-export function chunks<T>(items: readonly T[], size: number): T[][] {
-  return range(Math.ceil(items.length / size)).map(at => items.slice(at * size, (at + 1) * size));
 }
 
 /** Each item with the one after it. */

@@ -1,4 +1,6 @@
-import { itemAt, lastOf, neighbours, sum, uniqueBy } from '../../src/transit/collections';
+import { uniqBy } from 'es-toolkit/array';
+import { sum } from 'es-toolkit/math';
+import { itemAt, lastOf, neighbours } from '../../src/transit/collections';
 import { metresBetween } from '../../src/transit/geo';
 import type { ListedCall } from './readStopTimes';
 import type { FeedStop } from './types';
@@ -40,7 +42,7 @@ export function cleanCalls(listed: readonly ListedCall[]): Call[] | TripFault {
 }
 
 function withoutRepeatedRows(calls: ListedCall[]): ListedCall[] {
-  return repeatsSequence(calls) ? uniqueBy(calls, call => JSON.stringify(call)) : calls;
+  return repeatsSequence(calls) ? uniqBy(calls, call => JSON.stringify(call)) : calls;
 }
 
 function repeatsSequence(calls: readonly ListedCall[]): boolean {

@@ -1,6 +1,6 @@
+import { chunk } from 'es-toolkit/array';
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { chunks } from '../../src/transit/collections';
 import { readCsv } from './readCsv';
 
 async function rowsOf(...pieces) {
@@ -64,7 +64,7 @@ test('any rows come back as written, wherever the stream cuts them', async () =>
     fc.constantFrom('\n', '\r\n'),
     fc.integer({ min: 1, max: 20 }),
     async (rows, newline, size) => {
-      const pieces = chunks([...Papa.unparse(rows, { newline })], size).map(part => part.join(''));
+      const pieces = chunk([...Papa.unparse(rows, { newline })], size).map(part => part.join(''));
       expect(await rowsOf(`stop_id,stop_name${newline}`, ...pieces)).toEqual(rows);
     },
   );

@@ -1,4 +1,5 @@
-import { getOrCreate, range } from '../../src/transit/collections';
+import { range } from 'es-toolkit/math';
+import { getOrCreate } from '../../src/transit/collections';
 import { weekdayOf, type Day } from '../../src/transit/time/units';
 import type { FeedTables } from './FeedTables';
 import { oncePerKey } from './oncePerKey';

@@ -1,4 +1,5 @@
-import { getOrCreate, unique } from '../../src/transit/collections';
+import { uniq } from 'es-toolkit/array';
+import { getOrCreate } from '../../src/transit/collections';
 import type { FeedTables } from './FeedTables';
 
 interface Translation {
@@ -36,7 +37,7 @@ export async function readTranslations(tables: FeedTables): Promise<Translations
   return {
     all: (field, recordId, text) => {
       const found = find(field, recordId, text).sort((a, b) => +b.isEnglish - +a.isEnglish);
-      return unique(found.map(translation => translation.text)).filter(other => other !== text);
+      return uniq(found.map(translation => translation.text)).filter(other => other !== text);
     },
     english: (field, recordId, text) =>
       find(field, recordId, text).find(({ isEnglish }) => isEnglish)?.text ?? text,

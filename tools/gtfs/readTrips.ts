@@ -1,4 +1,5 @@
-import { groupBy, itemAt, lastOf, unique } from '../../src/transit/collections';
+import { uniq } from 'es-toolkit/array';
+import { groupBy, itemAt, lastOf } from '../../src/transit/collections';
 import { isInside, type Bounds } from '../../src/transit/geo';
 import { CallCompactor } from './CallCompactor';
 import { cleanCalls, type Call } from './cleanCalls';
@@ -23,7 +24,7 @@ export async function readTrips(
   { stops, translations, clip }: TripContext,
 ): Promise<FeedTrip[]> {
   const frequencies = await readFrequencies(tables, rows.listedIds);
-  const shapes = await readShapes(tables, unique([...rows.byId.values()].map(row => row.shapeId)));
+  const shapes = await readShapes(tables, uniq([...rows.byId.values()].map(row => row.shapeId)));
   const callsByTrip = await readStopTimes(tables, stops, rows);
   const compactor = new CallCompactor(text => translations.english('stop_headsign', '', text));
 

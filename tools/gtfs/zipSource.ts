@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { crc32 } from 'node:zlib';
+import { sum } from 'es-toolkit/math';
 import yauzl, { type Entry, type ZipFile } from 'yauzl';
-import { groupBy, itemAt, sum } from '../../src/transit/collections';
+import { groupBy, itemAt } from '../../src/transit/collections';
 import { InputError, messageOf, quote } from '../cli/InputError';
 import type { GtfsSource } from './GtfsSource';
 

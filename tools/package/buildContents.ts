@@ -1,4 +1,6 @@
-import { getOrCreate, itemAt, lastOf, range, unique } from '../../src/transit/collections';
+import { uniq } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
+import { getOrCreate, itemAt, lastOf } from '../../src/transit/collections';
 import { boundsOf } from '../../src/transit/geo';
 import { MODES, modesOf } from '../../src/transit/modes';
 import { DAY, isoDay, type Day } from '../../src/transit/time/units';
@@ -50,9 +52,9 @@ export function buildContents(feeds: readonly Feed[], context: ContentsContext):
   const transfers = feeds.flatMap(feed => feed.transfers);
   const barriers = definition.barriers.map(barrier => barrier.line);
 
-  const routes = unique(trips.map(trip => trip.route)).sort(compareRoutes);
-  const stopLists = unique(trips.map(trip => trip.stopList));
-  const stops = unique(stopLists.flatMap(list => list.stops)).sort((a, b) => a.lat - b.lat);
+  const routes = uniq(trips.map(trip => trip.route)).sort(compareRoutes);
+  const stopLists = uniq(trips.map(trip => trip.stopList));
+  const stops = uniq(stopLists.flatMap(list => list.stops)).sort((a, b) => a.lat - b.lat);
   const stopNumbering = new Numbering(stops);
 
   const services = new Numbering<string>();

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
+import { range } from 'es-toolkit/math';
 import { parseCatalog } from '../../src/api/catalog';
 import { encodePatternColumns } from '../../src/storage/package/encodings';
-import { range } from '../../src/transit/collections';
 import { isoDay, parseInstant } from '../../src/transit/time/units';
 import { buildFeeds, feedSettings, ONE_TRIP } from '../__tests__/support';
 

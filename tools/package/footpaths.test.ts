@@ -1,5 +1,5 @@
+import { range } from 'es-toolkit/math';
 import { metres } from '../../__tests__/support/tinyNetwork';
-import { range } from '../../src/transit/collections';
 import { toPoint } from '../../src/transit/geo';
 import { Pacer } from '../../src/transit/Pacer';
 import { gtfsIdOf } from '../../src/transit/timetable/ids';

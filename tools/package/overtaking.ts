@@ -1,4 +1,6 @@
-import { getOrCreate, itemAt, range, unique } from '../../src/transit/collections';
+import { uniq } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
+import { getOrCreate, itemAt } from '../../src/transit/collections';
 import type { Day, Instant } from '../../src/transit/time/units';
 import type { FeedTrip, RunTimes } from '../gtfs/types';
 
@@ -30,7 +32,7 @@ function findRivals(
   dayStart: (day: Day) => Instant,
 ): Map<FeedTrip, Set<FeedTrip>> {
   const rivals = new Map<FeedTrip, Set<FeedTrip>>();
-  const greatestGain = spreadOf(unique(trips.map(trip => trip.times)));
+  const greatestGain = spreadOf(uniq(trips.map(trip => trip.times)));
   if (greatestGain === 0) {
     return rivals;
   }

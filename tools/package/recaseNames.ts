@@ -1,4 +1,5 @@
-import { getOrCreate, unique } from '../../src/transit/collections';
+import { uniq } from 'es-toolkit/array';
+import { getOrCreate } from '../../src/transit/collections';
 import { matchesWhole } from '../../src/transit/modes';
 import type { Place } from '../../src/transit/timetable/types';
 import type { Feed } from '../gtfs/types';
@@ -14,7 +15,7 @@ export function recaseFeed(feed: Feed, { namesInCapitals }: RegionDefinition): v
   const rewritten = new Map<string, string>();
   const recase = (name: string): string => getOrCreate(rewritten, name, () => rewrite(name));
 
-  const stops = unique(feed.trips.map(trip => trip.stopList)).flatMap(list => list.stops);
+  const stops = uniq(feed.trips.map(trip => trip.stopList)).flatMap(list => list.stops);
   for (const stop of [...stops, ...stops.flatMap(({ parent }) => parent ?? [])]) {
     stop.name = recase(stop.name);
   }

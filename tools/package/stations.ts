@@ -1,4 +1,6 @@
-import { getOrCreate, groupBy, itemAt, sum, unique } from '../../src/transit/collections';
+import { uniq } from 'es-toolkit/array';
+import { sum } from 'es-toolkit/math';
+import { getOrCreate, groupBy, itemAt } from '../../src/transit/collections';
 import { metresBetween } from '../../src/transit/geo';
 import { feedOf } from '../../src/transit/timetable/ids';
 import type { Pattern, Station, Stop } from '../../src/transit/timetable/types';
@@ -41,10 +43,10 @@ export function buildStations(
     return {
       index,
       name: named.name,
-      otherNames: unique([named, ...members].flatMap(stop => stop.otherNames)),
+      otherNames: uniq([named, ...members].flatMap(stop => stop.otherNames)),
       lat: sum(members.map(stop => stop.lat)) / members.length,
       lon: sum(members.map(stop => stop.lon)) / members.length,
-      routes: unique(members.flatMap(callingAt).map(({ route }) => route)).sort((a, b) => a - b),
+      routes: uniq(members.flatMap(callingAt).map(({ route }) => route)).sort((a, b) => a - b),
       stops: members.map(toStop),
       dailyCalls: sum(members.map(stop => dailyCalls.get(stop) ?? 0)),
     };
@@ -52,7 +54,7 @@ export function buildStations(
 }
 
 export function countDailyCalls(trips: readonly FeedTrip[]): Map<FeedStop, number> {
-  const dayCount = new Set(unique(trips.map(trip => trip.days)).flat()).size;
+  const dayCount = new Set(uniq(trips.map(trip => trip.days)).flat()).size;
   const calls = new Map<FeedStop, number>();
   groupBy(trips, trip => trip.stopList).forEach((alike, { stops, canBoard, canAlight }) => {
     const dailyRuns = sum(alike.map(trip => trip.days.length)) / dayCount;

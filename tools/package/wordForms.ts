@@ -1,4 +1,4 @@
-import { range } from '../../src/transit/collections';
+import { range } from 'es-toolkit/math';
 
 /** Words that people use for each other. `st` is in several rows, so it finds all of them. */
 const SYNONYMS = [

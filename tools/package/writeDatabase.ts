@@ -1,3 +1,5 @@
+import { chunk, uniq } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
 import initSqlJs, { type Database, type SqlValue } from 'sql.js';
 import { packColumns } from '../../src/storage/package/columnBytes';
 import {
@@ -12,7 +14,7 @@ import {
   SEARCH_COLUMNS,
   TRIP_NAMES_PER_BLOCK,
 } from '../../src/storage/package/format';
-import { chunks, itemAt, range, unique } from '../../src/transit/collections';
+import { itemAt } from '../../src/transit/collections';
 import { modesOf } from '../../src/transit/modes';
 import type { Station } from '../../src/transit/timetable/types';
 import type { PackageContents } from './buildContents';
@@ -78,13 +80,13 @@ function rowsOf(contents: PackageContents): Record<string, SqlValue[][]> {
       json(pattern.variants),
       encodePatternColumns(pattern),
     ]),
-    trip_names: chunks(tripNames, TRIP_NAMES_PER_BLOCK).map((names, block) => [
+    trip_names: chunk(tripNames, TRIP_NAMES_PER_BLOCK).map((names, block) => [
       block,
       encodeTripNames(names),
     ]),
     courses: courses.map((course, index) => [index, encodeCourse(course)]),
     change_rules: contents.changeRules.map(({ from, to, minSeconds }) => [from, to, minSeconds]),
-    search_words: chunks(search.words, WORDS_PER_PART).map((words, part) => [part, json(words)]),
+    search_words: chunk(search.words, WORDS_PER_PART).map((words, part) => [part, json(words)]),
     blobs: [
       ...blobParts('footpaths', packColumns(FOOTPATH_COLUMNS, contents.footpaths)),
       ...blobParts('search', packColumns(SEARCH_COLUMNS, search)),
@@ -101,7 +103,7 @@ function departingModes({ stops }: Station, { patterns, routes }: PackageContent
         pattern.stops.some((at, call) => at === stop.index && pattern.canBoard[call]),
       ),
   );
-  return unique(boarded.flatMap(pattern => modesOf(itemAt(routes, pattern.route))));
+  return uniq(boarded.flatMap(pattern => modesOf(itemAt(routes, pattern.route))));
 }
 
 function blobParts(name: string, bytes: Uint8Array): SqlValue[][] {

@@ -1,4 +1,5 @@
-import { lastOf, neighbours, range } from '../../../src/transit/collections';
+import { range } from 'es-toolkit/math';
+import { lastOf, neighbours } from '../../../src/transit/collections';
 import type { Position } from '../../../src/transit/geo';
 import type { Course, Row } from './network';
 import { rounded } from './positions';

@@ -1,4 +1,4 @@
-import { uniqueBy } from '../../../src/transit/collections';
+import { uniqBy } from 'es-toolkit/array';
 import type { Position } from '../../../src/transit/geo';
 import type { Call, Course, Row } from './network';
 import { shifted } from './positions';
@@ -45,7 +45,7 @@ export function stopOf({ id, line, direction }: Course, { stationId, station }: 
 
 export function stopRows(courses: readonly Course[]): Row[] {
   const stops = courses.flatMap(course => course.calls.flatMap(call => withParent(course, call)));
-  return uniqueBy(stops, stop => stop.id).map(stop => ({
+  return uniqBy(stops, stop => stop.id).map(stop => ({
     stop_id: stop.id,
     stop_name: stop.name,
     stop_lat: stop.position.lat,

@@ -1,4 +1,5 @@
-import { itemAt, lastOf, neighbours, range } from '../../../src/transit/collections';
+import { range } from 'es-toolkit/math';
+import { itemAt, lastOf, neighbours } from '../../../src/transit/collections';
 import { metresBetween } from '../../../src/transit/geo';
 import type { Mode } from '../../../src/transit/modes';
 import { MINUTE } from '../../../src/transit/time/units';

@@ -1,6 +1,6 @@
+import { range } from 'es-toolkit/math';
 import { alertAbout, alertsFile, liveNetwork } from '../../../__tests__/support/liveNetwork';
 import { at } from '../../../__tests__/support/tinyNetwork';
-import { range } from '../../transit/collections';
 
 const NETWORK = {
   trips: ['Red: A 08:10, B 08:20', 'Blue: B 08:10, C 08:20'],

@@ -1,6 +1,7 @@
-import type { TaskQueue } from '../../lib/TaskQueue';
+import { uniq } from 'es-toolkit/array';
+import type { LimitFunction } from 'p-limit';
 import type { HttpRequest } from '../../services/Http';
-import { getOrCreate, unique } from '../../transit/collections';
+import { getOrCreate } from '../../transit/collections';
 import type { FeedContext } from '../../transit/live/FeedContext';
 import { currentPeriod, type Notice, type Selector } from '../../transit/live/notice';
 import { routeSelector } from '../../transit/live/selectRoutes';
@@ -29,10 +30,10 @@ export class AlertFeed {
     private readonly context: FeedContext,
     request: HttpRequest,
     private readonly services: LiveServices,
-    private readonly queue: TaskQueue,
+    private readonly queue: LimitFunction,
   ) {
     const receive = (body: Uint8Array, fetchedAt: Instant): Promise<void> =>
-      queue.run(() => this.receive(body, fetchedAt));
+      queue(() => this.receive(body, fetchedAt));
     this.endpoint = new Endpoint(services, request, receive, context.source.refreshSeconds);
   }
 
@@ -47,7 +48,7 @@ export class AlertFeed {
     }
     const trouble = await this.endpoint.refresh();
     return {
-      alerts: await this.queue.run(() => this.alertsFor(trouble ? [] : routes)),
+      alerts: await this.queue(() => this.alertsFor(trouble ? [] : routes)),
       unansweredRouteIds: trouble ? routes.map(route => route.id) : [],
       isWhole: !trouble,
     };
@@ -108,8 +109,8 @@ function reachOf({ selectors }: Notice, routesOf: (selector: Selector) => readon
   );
   const stopIds = targets.flatMap(({ stopId }) => stopId ?? []);
   return {
-    routeIds: unique(targets.map(({ routeId }) => routeId)),
-    stopIds: stopIds.length === targets.length ? unique(stopIds) : [],
+    routeIds: uniq(targets.map(({ routeId }) => routeId)),
+    stopIds: stopIds.length === targets.length ? uniq(stopIds) : [],
   };
 }
 

@@ -1,4 +1,4 @@
-import type { TaskQueue } from '../../lib/TaskQueue';
+import type { LimitFunction } from 'p-limit';
 import type { HttpRequest } from '../../services/Http';
 import type { FeedContext } from '../../transit/live/FeedContext';
 import { LIVE_SECONDS } from '../../transit/live/liveWindow';
@@ -21,10 +21,10 @@ export class DepartureFeed {
     context: FeedContext,
     request: HttpRequest,
     services: LiveServices,
-    queue: TaskQueue,
+    queue: LimitFunction,
   ) {
     const receive = async (body: Uint8Array, fetchedAt: Instant): Promise<void> =>
-      this.keep(await queue.run(() => read(body, context, fetchedAt)), fetchedAt);
+      this.keep(await queue(() => read(body, context, fetchedAt)), fetchedAt);
     this.endpoint = new Endpoint(services, request, receive, context.source.refreshSeconds);
     this.namesStop = pathFor !== undefined;
   }

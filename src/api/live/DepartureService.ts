@@ -1,4 +1,4 @@
-import type { TaskQueue } from '../../lib/TaskQueue';
+import type { LimitFunction } from 'p-limit';
 import { groupBy } from '../../transit/collections';
 import { withoutPredictions } from '../../transit/departures/mergeLive';
 import type { StationFinder } from '../../transit/live/StationFinder';
@@ -25,7 +25,7 @@ export class DepartureService {
     private readonly stations: StationFinder,
     private readonly directory: FeedDirectory,
     private readonly clock: LiveServices['clock'],
-    private readonly queue: TaskQueue,
+    private readonly queue: LimitFunction,
   ) {}
 
   async get(
@@ -59,7 +59,7 @@ export class DepartureService {
   ): Promise<LiveCall[]> {
     const asked = new Set(stopIds);
     const feeds = await this.feedsOf(stopIds);
-    return this.queue.run(async () => {
+    return this.queue(async () => {
       const calls: LiveCall[][] = [];
       for (const { feed, station, visits } of feeds) {
         const held = await feed.heldCalls(station, visits);
@@ -70,7 +70,7 @@ export class DepartureService {
   }
 
   private feedsOf(stopIds: readonly string[]): Promise<StationFeed[]> {
-    return this.queue.run(async () => this.directory.feedsOf(await this.stations.find(stopIds)));
+    return this.queue(async () => this.directory.feedsOf(await this.stations.find(stopIds)));
   }
 
   /** An empty or frozen feed is trouble only while trains are running: at night it is the truth. */

@@ -1,5 +1,6 @@
-import type { TaskQueue } from '../../lib/TaskQueue';
-import { getOrCreate, groupBy, unique } from '../../transit/collections';
+import { uniq } from 'es-toolkit/array';
+import type { LimitFunction } from 'p-limit';
+import { getOrCreate, groupBy } from '../../transit/collections';
 import type { FeedContext } from '../../transit/live/FeedContext';
 import { feedOf } from '../../transit/timetable/ids';
 import type { Station } from '../../transit/timetable/types';
@@ -24,7 +25,7 @@ export class FeedDirectory {
   constructor(
     private readonly contexts: readonly FeedContext[],
     private readonly services: LiveServices,
-    private readonly queue: TaskQueue,
+    private readonly queue: LimitFunction,
   ) {}
 
   async feedsOf(stations: readonly Station[]): Promise<StationFeed[]> {
@@ -36,7 +37,7 @@ export class FeedDirectory {
   }
 
   private async lookUp(station: Station): Promise<StationFeed[]> {
-    const names = unique(station.stops.map(stop => feedOf(stop.id)));
+    const names = uniq(station.stops.map(stop => feedOf(stop.id)));
     const feeds: StationFeed[] = [];
     let visits: Visit[] | undefined;
     for (const context of this.contexts) {

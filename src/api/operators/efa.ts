@@ -1,5 +1,6 @@
+import { minBy } from 'es-toolkit/array';
 import * as v from 'valibot';
-import { groupBy, itemAt, minBy } from '../../transit/collections';
+import { groupBy, itemAt } from '../../transit/collections';
 import type { FeedContext } from '../../transit/live/FeedContext';
 import { LIVE_SECONDS, runsAround } from '../../transit/live/liveWindow';
 import type { Notice } from '../../transit/live/notice';

@@ -1,6 +1,6 @@
+import { range } from 'es-toolkit/math';
 import { liveNetwork } from '../../../__tests__/support/liveNetwork';
 import { at } from '../../../__tests__/support/tinyNetwork';
-import { range } from '../../transit/collections';
 import { isoInstant } from '../../transit/time/units';
 
 const source = {

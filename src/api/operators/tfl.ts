@@ -1,5 +1,6 @@
+import { uniqBy } from 'es-toolkit/array';
 import * as v from 'valibot';
-import { groupBy, itemAt, uniqueBy } from '../../transit/collections';
+import { groupBy, itemAt } from '../../transit/collections';
 import type { FeedContext } from '../../transit/live/FeedContext';
 import { LIVE_SECONDS } from '../../transit/live/liveWindow';
 import type { Notice } from '../../transit/live/notice';
@@ -65,7 +66,7 @@ export const tflDepartures: DepartureAdapter = {
         for (const trains of platforms.values()) {
           calls.push(...(await platformCalls(context, trains, visits, madeAt)));
         }
-        return uniqueBy(calls, call => call.tripId);
+        return uniqBy(calls, call => call.tripId);
       },
     };
   },

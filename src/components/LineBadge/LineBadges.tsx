@@ -1,5 +1,5 @@
+import { uniqBy } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
-import { uniqueBy } from '../../transit/collections';
 import { lineName } from '../../transit/timetable/lineName';
 import type { Route } from '../../transit/timetable/types';
 import { AppText } from '../AppText';
@@ -11,7 +11,7 @@ const MAX_CHARACTERS = 60;
 const PADDING_CHARACTERS = 3;
 
 export function LineBadges({ routes }: { routes: readonly Route[] }): ReactElement {
-  const lines = uniqueBy(routes, lineName);
+  const lines = uniqBy(routes, lineName);
   let characters = 0;
   const shown = lines.filter((route, index) => {
     characters += lineName(route).length + PADDING_CHARACTERS;

@@ -1,4 +1,6 @@
-import { minBy, neighbours, range } from '../../transit/collections';
+import { minBy } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
+import { neighbours } from '../../transit/collections';
 import type { Spot } from './projection';
 
 export interface Box extends Spot {

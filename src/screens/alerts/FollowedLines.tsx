@@ -1,3 +1,4 @@
+import { uniq, uniqBy } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -8,19 +9,18 @@ import { LineLabel } from '../../components/LineBadge';
 import { Row } from '../../components/Row';
 import { useRegion } from '../../context/RegionContext';
 import { useFollowedLines } from '../../hooks/useFollowedLines';
-import { unique, uniqueBy } from '../../transit/collections';
 import { feedOf } from '../../transit/timetable/ids';
 import { lineName } from '../../transit/timetable/lineName';
 
 export function FollowedLines(): ReactElement {
   const { routes, toggle } = useFollowedLines();
   const { liveFeed } = useRegion();
-  const uncovered = unique(routes.filter(route => !liveFeed.hasAlertsFor(route)).map(lineName));
+  const uncovered = uniq(routes.filter(route => !liveFeed.hasAlertsFor(route)).map(lineName));
   return (
     <>
       <GroupLabel label="Your lines" />
       <Card>
-        {uniqueBy(routes, route => `${feedOf(route.id)} ${lineName(route)}`).map(route => (
+        {uniqBy(routes, route => `${feedOf(route.id)} ${lineName(route)}`).map(route => (
           <Row key={route.id} style={styles.line}>
             <LineLabel route={route} />
             <Button

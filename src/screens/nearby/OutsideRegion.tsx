@@ -1,3 +1,4 @@
+import { minBy } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Message } from '../../components/Message';
@@ -6,7 +7,6 @@ import { useStores } from '../../context/StoresContext';
 import { useSetting } from '../../hooks/useSetting';
 import { useWatched } from '../../hooks/useWatched';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { minBy } from '../../transit/collections';
 import { metresToBounds, type Position } from '../../transit/geo';
 
 export function OutsideRegion({ position }: { position: Position }): ReactElement {

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
+import { uniq } from 'es-toolkit/array';
 import { useMemo } from 'react';
 import { useRegion } from '../../context/RegionContext';
 import { useNow } from '../../hooks/useClock';
 import { useLiveCalls, type LiveCalls } from '../../hooks/useLiveCalls';
 import { usePackageQuery } from '../../hooks/usePackageQuery';
 import { usePinnedStations, type PinnedStation } from '../../hooks/usePins';
-import { unique } from '../../transit/collections';
 import {
   buildBoards,
   readNearby,
@@ -47,7 +47,7 @@ export function useNearby(position: Position | null): Nearby {
     const near = schedules ?? [];
     const pins = pinned.flatMap(({ schedule }) => schedule ?? []);
     const shown = [...near.slice(0, NEAREST_BEFORE_PINS), ...pins, ...near];
-    return unique(shown.flatMap(({ station }) => stopIdsOf(station)));
+    return uniq(shown.flatMap(({ station }) => stopIdsOf(station)));
   }, [pinned, schedules]);
   const live = useLiveCalls(stopIds, useIsFocused());
 

@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import type { CatalogEntry } from '../../api/catalog';
 import { Button } from '../../components/Button';
@@ -13,7 +14,6 @@ import { useCatalog } from '../../hooks/useCatalog';
 import { useLocation } from '../../hooks/useLocation';
 import { useWatched } from '../../hooks/useWatched';
 import { facts, sizeText } from '../../lib/wording';
-import { uniqueBy } from '../../transit/collections';
 import { coversPosition } from '../../transit/departures/nearby';
 
 export interface RegionListProps {
@@ -32,7 +32,7 @@ export function RegionList({ currentId, onChosen }: RegionListProps): ReactEleme
   const isDownloaded = ({ id }: CatalogEntry): boolean => installed.some(other => other.id === id);
   const isHere = ({ bounds }: CatalogEntry): boolean =>
     position !== null && coversPosition(bounds, position);
-  const entries = uniqueBy([...installed, ...(catalog.data ?? [])], ({ id }) => id).sort(
+  const entries = uniqBy([...installed, ...(catalog.data ?? [])], ({ id }) => id).sort(
     (a, b) => Number(isHere(b)) - Number(isHere(a)) || (a.name < b.name ? -1 : 1),
   );
 

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import { Fragment, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
@@ -6,7 +7,6 @@ import { ListRow } from '../../components/ListRow';
 import { useRegion } from '../../context/RegionContext';
 import { MODE_ICONS, MODE_NAMES } from '../../lib/lines';
 import { distanceText, facts } from '../../lib/wording';
-import { unique } from '../../transit/collections';
 import { metresBetween, type Position } from '../../transit/geo';
 import type { SearchResult } from '../../transit/search/searchNames';
 import { routesAt } from '../../transit/timetable/stations';
@@ -23,7 +23,7 @@ export function ResultList({ results, position, onChoose }: ResultListProps): Re
     <Card>
       {results.map((result, index) => {
         const routes = result.station ? routesAt(result.station, timetable.routes) : [];
-        const kind = unique(routes.map(route => MODE_NAMES[route.mode])).join(', ') || 'Place';
+        const kind = uniq(routes.map(route => MODE_NAMES[route.mode])).join(', ') || 'Place';
         return (
           <Fragment key={index}>
             {index > 0 && <Divider />}

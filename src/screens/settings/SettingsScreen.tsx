@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -9,7 +10,6 @@ import { Screen, ScreenScroll } from '../../components/Screen';
 import { useStores } from '../../context/StoresContext';
 import { useWatched } from '../../hooks/useWatched';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { unique } from '../../transit/collections';
 import { MAX_PINS } from '../../transit/saved/pins';
 import { ClearData } from './ClearData';
 import { DownloadedRegion } from './DownloadedRegion';
@@ -23,7 +23,7 @@ export function SettingsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { packages, pins } = useStores();
   const installed = useWatched(packages.installed);
-  const credits = unique([...installed.flatMap(region => region.credits), APP_CREDIT]);
+  const credits = uniq([...installed.flatMap(region => region.credits), APP_CREDIT]);
 
   return (
     <Screen header={<Heading title="Settings" caption="No account. Kept on this phone only" />}>

@@ -1,5 +1,6 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
+import { uniq } from 'es-toolkit/array';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -19,7 +20,6 @@ import { useWalkTo } from '../../hooks/useWalkTo';
 import { useZoneNote } from '../../hooks/useZoneNote';
 import { facts } from '../../lib/wording';
 import { space } from '../../theme';
-import { unique } from '../../transit/collections';
 import { BOARD_MINUTES } from '../../transit/departures/board';
 import type { StationSchedule } from '../../transit/departures/types';
 import type { Position } from '../../transit/geo';
@@ -49,7 +49,7 @@ export const StopBoard = memo(function Board({
   // Lines that are not running now come last, so that they can still be followed.
   const stationRoutes = routesAt(station, timetable.routes);
   const followable = stationRoutes.filter(route => passesFilter(route, filter) && !route.replaces);
-  const routes = unique([...lines.map(line => line.route), ...followable]);
+  const routes = uniq([...lines.map(line => line.route), ...followable]);
   const isFirstPass = useIsFirstPass(filter);
 
   const header = (

@@ -1,9 +1,10 @@
+import { uniqBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
 import { usePackageQuery } from '../../hooks/usePackageQuery';
 import { lineColor } from '../../lib/lines';
 import type { MapPath, MapScene } from '../../services/StreetMap';
 import { useColors, visibleOn } from '../../theme';
-import { itemAt, uniqueBy } from '../../transit/collections';
+import { itemAt } from '../../transit/collections';
 import type { StationSchedule } from '../../transit/departures/types';
 import { boundsOf, widened, type Position } from '../../transit/geo';
 import type { Timetable } from '../../transit/timetable/Timetable';
@@ -40,7 +41,7 @@ async function readPaths(timetable: Timetable, { boardings }: StationSchedule): 
   const busiestFirst = [...boardings].sort(
     (a, b) => b.pattern.tripStarts.length - a.pattern.tripStarts.length,
   );
-  const ways = uniqueBy(
+  const ways = uniqBy(
     busiestFirst,
     ({ route, pattern }) => `${route.id} ${pattern.direction ?? ''}`,
   );

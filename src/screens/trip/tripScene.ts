@@ -1,7 +1,8 @@
+import { uniqBy } from 'es-toolkit/array';
 import { lineColor } from '../../lib/lines';
 import type { MapMarker, MapScene } from '../../services/StreetMap';
 import { visibleOn, type Colors } from '../../theme';
-import { itemAt, lastOf, uniqueBy } from '../../transit/collections';
+import { itemAt, lastOf } from '../../transit/collections';
 import { boundsOf, toPosition, widened } from '../../transit/geo';
 import { ridesOf } from '../../transit/planner/ridesOf';
 import type { Itinerary, RideLeg } from '../../transit/planner/types';
@@ -44,5 +45,5 @@ export function tripScene(itinerary: Itinerary, colors: Colors): MapScene {
 /** The destination, the stop where the rider first gets on, and each where they get off. */
 export function tripLandmarks(itinerary: Itinerary): Place[] {
   const stops = ridesOf(itinerary).flatMap(({ from, to }, at) => (at === 0 ? [from, to] : [to]));
-  return uniqueBy([lastOf(itinerary.legs).to, ...stops], place => place.name);
+  return uniqBy([lastOf(itinerary.legs).to, ...stops], place => place.name);
 }

@@ -1,4 +1,4 @@
-import { sum } from '../../transit/collections';
+import { sum } from 'es-toolkit/math';
 import type { Column } from '../../transit/timetable/types';
 
 // Columns lie end to end after a header of two 32-bit numbers each: bytes an item, and length.

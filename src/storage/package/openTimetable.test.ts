@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit/math';
 import initSqlJs from 'sql.js';
 import {
   metres,
@@ -7,7 +8,6 @@ import {
 } from '../../../__tests__/support/tinyNetwork';
 import { buildFootpaths } from '../../../tools/package/footpaths';
 import { sqlJsDatabase } from '../../../tools/sqlite/sqlJsDatabase';
-import { range } from '../../transit/collections';
 import { boundsAround } from '../../transit/geo';
 import { CanceledError, Pacer } from '../../transit/Pacer';
 import { Terrain } from '../../transit/walking';

@@ -1,5 +1,6 @@
+import { uniq } from 'es-toolkit/array';
+import QuickLRU from 'quick-lru';
 import type { Database } from '../../services/Database';
-import { getOrCreate, unique } from '../../transit/collections';
 
 type RowDecoder<Row, Value> = (row: Row) => Value;
 
@@ -12,7 +13,7 @@ export async function selectRows<Row>(
   return (await database.select(sql, parameters)) as Row[];
 }
 
-/** Reads a table's rows by index, and keeps what it has decoded until it holds too much. */
+/** Reads a table's rows by index, and caches the most recently used, decoded. */
 export function rowReader<Row extends { idx: number }, Value>(
   database: Database,
   /** A table's name, or a query in brackets. */
@@ -20,21 +21,20 @@ export function rowReader<Row extends { idx: number }, Value>(
   decode: RowDecoder<Row, Value>,
   rowsToKeep: number,
 ): (indexes: readonly number[]) => Promise<Value[]> {
-  let kept = new Map<number, Value>();
+  const cache = new QuickLRU<number, Value>({ maxSize: rowsToKeep });
   return async indexes => {
-    if (kept.size > rowsToKeep) {
-      kept = new Map();
-    }
-    // A read that is under way goes on with its own map, even if another starts a new one.
-    const decoded = kept;
-    const missing = unique(indexes).filter(index => !decoded.has(index));
+    // One read can be larger than the cache, so it gathers its answers by itself.
+    const values = new Map(indexes.map(index => [index, cache.get(index)]));
+    const missing = uniq(indexes).filter(index => values.get(index) === undefined);
     if (missing.length > 0) {
-      const rows = await selectRows<Row>(
-        database,
-        `SELECT * FROM ${source} WHERE idx IN (${missing.join()})`,
-      );
-      rows.forEach(row => getOrCreate(decoded, row.idx, () => decode(row)));
+      const sql = `SELECT * FROM ${source} WHERE idx IN (${missing.join()})`;
+      for (const row of await selectRows<Row>(database, sql)) {
+        // Another read may have decoded it meanwhile, and callers compare patterns by identity.
+        const value = cache.get(row.idx) ?? decode(row);
+        cache.set(row.idx, value);
+        values.set(row.idx, value);
+      }
     }
-    return indexes.map(index => decoded.get(index)!);
+    return indexes.map(index => values.get(index)!);
   };
 }

@@ -1,5 +1,6 @@
+import { chunk, uniqBy } from 'es-toolkit/array';
 import type { Database } from '../../services/Database';
-import { chunks, getOrCreate, uniqueBy } from '../../transit/collections';
+import { getOrCreate } from '../../transit/collections';
 import { longitudeScale } from '../../transit/geo';
 import type { Timetable } from '../../transit/timetable/Timetable';
 import type { Station } from '../../transit/timetable/types';
@@ -28,7 +29,7 @@ export function stationQueries(database: Database): StationQueries {
 
     stationsByStopId: async stopIds => {
       const found = await Promise.all(
-        chunks(stopIds, IDS_PER_QUERY).map(ids => {
+        chunk(stopIds, IDS_PER_QUERY).map(ids => {
           const marks = ids.map(() => '?').join();
           return readStations(
             database,
@@ -37,7 +38,7 @@ export function stationQueries(database: Database): StationQueries {
           );
         }),
       );
-      return uniqueBy(found.flat(), station => station.index);
+      return uniqBy(found.flat(), station => station.index);
     },
 
     nearestStation: async ({ lat, lon }, mode) => {

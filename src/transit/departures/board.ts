@@ -1,4 +1,5 @@
-import { groupBy, itemAt, minBy } from '../collections';
+import { minBy } from 'es-toolkit/array';
+import { groupBy, itemAt } from '../collections';
 import type { LiveCall } from '../live/types';
 import { passesFilter, type ModeFilter } from '../modes';
 import { DAY, MINUTE, type Instant } from '../time/units';

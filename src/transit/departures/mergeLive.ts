@@ -1,4 +1,5 @@
-import { lastOf, uniqueBy } from '../collections';
+import { uniqBy } from 'es-toolkit/array';
+import { lastOf } from '../collections';
 import type { LiveCall } from '../live/types';
 import type { Instant } from '../time/units';
 import { departureAt, isSameRun } from '../timetable/runs';
@@ -41,7 +42,7 @@ export function mergeLive(
 }
 
 export function withoutTwins(departures: readonly Departure[]): Departure[] {
-  return uniqueBy(departures, departure =>
+  return uniqBy(departures, departure =>
     departure.runCall ? twinKey(departure.runCall) : departure,
   );
 }

@@ -1,4 +1,6 @@
-import { itemAt, range, unique } from '../collections';
+import { uniq } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
+import { itemAt } from '../collections';
 import type { LiveCall } from '../live/types';
 import type { Instant } from '../time/units';
 import { arrivalAt, departureAt, isSameRun, servesRiders, type Run } from '../timetable/runs';
@@ -65,9 +67,7 @@ export async function readRide(timetable: Timetable, reference: RideReference): 
       0,
     ),
     run: null,
-    stops: await timetable.stopLabels(
-      unique(patterns.flatMap(pattern => Array.from(pattern.stops))),
-    ),
+    stops: await timetable.stopLabels(uniq(patterns.flatMap(pattern => Array.from(pattern.stops)))),
   };
 }
 

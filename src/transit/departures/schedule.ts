@@ -1,4 +1,4 @@
-import { unique } from '../collections';
+import { uniq } from 'es-toolkit/array';
 import type { Instant } from '../time/units';
 import { departureAt, headsignAt, runsUnderWay } from '../timetable/runs';
 import type { Timetable } from '../timetable/Timetable';
@@ -11,7 +11,7 @@ export async function readSchedules(
   timetable: Timetable,
   stations: readonly Station[],
 ): Promise<StationSchedule[]> {
-  const indexes = unique(stations.flatMap(station => station.stops.flatMap(stop => stop.patterns)));
+  const indexes = uniq(stations.flatMap(station => station.stops.flatMap(stop => stop.patterns)));
   const patterns = new Map(
     (await timetable.patterns(indexes)).map(pattern => [pattern.index, pattern]),
   );

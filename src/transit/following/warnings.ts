@@ -1,4 +1,4 @@
-import { range } from '../collections';
+import { range } from 'es-toolkit/math';
 import { MAX_RIDES } from '../planner/limits';
 import { ridesOf } from '../planner/ridesOf';
 import type { RideLeg } from '../planner/types';

@@ -1,4 +1,4 @@
-import { chunks, unique } from '../collections';
+import { chunk, uniq } from 'es-toolkit/array';
 import type { Pacer } from '../Pacer';
 import type { Timetable } from '../timetable/Timetable';
 import type { Station } from '../timetable/types';
@@ -16,8 +16,8 @@ export class StationFinder {
 
   /** In the order asked. Unknown ids are passed over. */
   async find(stopIds: readonly string[]): Promise<Station[]> {
-    const unread = unique(stopIds).filter(id => !this.byStopId.has(id));
-    for (const ids of chunks(unread, IDS_PER_BREATH)) {
+    const unread = uniq(stopIds).filter(id => !this.byStopId.has(id));
+    for (const ids of chunk(unread, IDS_PER_BREATH)) {
       const stations = await this.timetable.stationsByStopId(ids);
       ids.forEach(id => this.remember(id, null));
       for (const station of stations) {
@@ -28,7 +28,7 @@ export class StationFinder {
       }
       await this.pacer.breathe();
     }
-    return unique(stopIds.flatMap(id => this.byStopId.get(id) ?? []));
+    return uniq(stopIds.flatMap(id => this.byStopId.get(id) ?? []));
   }
 
   private remember(id: string, station: Station | null): void {

@@ -1,4 +1,5 @@
-import { getOrCreate, groupBy, itemAt, uniqueBy } from '../collections';
+import { uniqBy } from 'es-toolkit/array';
+import { getOrCreate, groupBy, itemAt } from '../collections';
 import { MINUTE, type Instant } from '../time/units';
 import { feedOf, gtfsIdOf } from '../timetable/ids';
 import { headsignAt, tripNumberOf } from '../timetable/runs';
@@ -33,7 +34,7 @@ export class TripSnapshot {
     readonly madeAt: Instant,
   ) {
     // Two trains that start in the same minute can share an id that is made from that time.
-    const updates = context.source.match === 'originTime' ? listed : uniqueBy(listed, identityOf);
+    const updates = context.source.match === 'originTime' ? listed : uniqBy(listed, identityOf);
     this.isEmpty = updates.length === 0;
     this.matcher = new RunMatcher(context, updates, madeAt);
     this.tracker = new RunTracker(context);

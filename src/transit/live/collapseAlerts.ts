@@ -1,4 +1,5 @@
-import { groupBy, itemAt, unique } from '../collections';
+import { uniq } from 'es-toolkit/array';
+import { groupBy, itemAt } from '../collections';
 import type { ServiceAlert } from './types';
 
 const WORST_FIRST = ['severe', 'warning', 'info'] as const;
@@ -14,8 +15,8 @@ function merge(repeats: readonly ServiceAlert[]): ServiceAlert {
   const end = repeats.reduce((latest, alert) => Math.max(latest, alert.activeTo ?? Infinity), 0);
   return {
     ...itemAt(repeats, 0),
-    routeIds: unique(repeats.flatMap(alert => alert.routeIds)),
-    stopIds: isAboutWholeLine ? [] : unique(repeats.flatMap(alert => alert.stopIds)),
+    routeIds: uniq(repeats.flatMap(alert => alert.routeIds)),
+    stopIds: isAboutWholeLine ? [] : uniq(repeats.flatMap(alert => alert.stopIds)),
     severity: WORST_FIRST.find(level => repeats.some(alert => alert.severity === level)) ?? 'info',
     activeFrom: repeats.reduce((earliest, alert) => Math.min(earliest, alert.activeFrom), Infinity),
     activeTo: end === Infinity ? null : end,

@@ -1,4 +1,5 @@
-import { lastOf, unique } from '../collections';
+import { uniq } from 'es-toolkit/array';
+import { lastOf } from '../collections';
 import type { Instant } from '../time/units';
 import { feedOf, gtfsIdOf, qualifiedId } from '../timetable/ids';
 import { tripNumbersOf } from '../timetable/runs';
@@ -80,7 +81,7 @@ async function headingOfLine(
     return null;
   }
   const ends = await timetable.stopLabels(ways.map(({ pattern }) => lastOf(pattern.stops)));
-  const [end = null, ...otherEnds] = unique(ends.map(({ name }) => name));
+  const [end = null, ...otherEnds] = uniq(ends.map(({ name }) => name));
   return {
     goesOn: true,
     direction: sharedDirection(ways),

@@ -1,4 +1,4 @@
-import { minBy } from '../collections';
+import { minBy } from 'es-toolkit/array';
 import type { Instant } from '../time/units';
 import type { ServiceAlert } from './types';
 

@@ -1,4 +1,5 @@
-import { itemAt, unique, groupBy } from '../collections';
+import { uniq } from 'es-toolkit/array';
+import { itemAt, groupBy } from '../collections';
 import type { Instant } from '../time/units';
 import { feedOf, gtfsIdOf, qualifiedId } from '../timetable/ids';
 import { readAllPatterns } from '../timetable/readAllPatterns';
@@ -16,7 +17,7 @@ export async function routeSelector(
   now: Instant,
 ): Promise<(selector: Selector) => readonly Route[]> {
   const routeless = selectors.filter(({ routeId }) => routeId === undefined);
-  const stopIds = unique(routeless.flatMap(({ stopId }) => stopId ?? []));
+  const stopIds = uniq(routeless.flatMap(({ stopId }) => stopId ?? []));
   const byStop = await routesByStop(context, routes, stopIds);
   const needsTrips = routes.length > 0 && routeless.some(({ tripId }) => tripId !== undefined);
   const byTrip = needsTrips ? await routesByTrip(context, routes, now) : null;
@@ -54,7 +55,7 @@ async function routesByStop(
   routes: readonly Route[],
   stopIds: readonly string[],
 ): Promise<Map<string, Set<Route>>> {
-  const feeds = unique(routes.map(route => feedOf(route.id)));
+  const feeds = uniq(routes.map(route => feedOf(route.id)));
   const qualify = (stopId: string): string[] => feeds.map(feed => qualifiedId(feed, stopId));
   const routeAt = (index: number): Route => itemAt(timetable.routes, index);
   // One query for all of them, where the loop would make one each.

@@ -1,4 +1,5 @@
-import { lastOf, range, sum } from '../collections';
+import { range, sum } from 'es-toolkit/math';
+import { lastOf } from '../collections';
 import { metresBetween, toPoint } from '../geo';
 import { MINUTE, type Instant } from '../time/units';
 import {

@@ -1,4 +1,5 @@
-import { groupBy, itemAt, unique } from '../collections';
+import { uniq } from 'es-toolkit/array';
+import { groupBy, itemAt } from '../collections';
 import type { ServiceAlert } from '../live/types';
 import type { Instant } from '../time/units';
 
@@ -41,7 +42,7 @@ export function withFreshAlerts(
 function joinVersions(alerts: readonly ServiceAlert[]): ServiceAlert[] {
   return Array.from(groupBy(alerts, alert => alert.id).values(), versions => ({
     ...itemAt(versions, 0),
-    routeIds: unique(versions.flatMap(alert => alert.routeIds)),
+    routeIds: uniq(versions.flatMap(alert => alert.routeIds)),
   }));
 }
 

@@ -1,4 +1,4 @@
-import { minBy } from '../collections';
+import { minBy } from 'es-toolkit/array';
 import { boundsAround, metresBetween } from '../geo';
 import { searchWords } from '../search/words';
 import type { Instant } from '../time/units';

@@ -1,4 +1,5 @@
-import { firstIndexWhere, itemAt, range } from '../collections';
+import { range } from 'es-toolkit/math';
+import { firstIndexWhere, itemAt } from '../collections';
 import type { SearchIndex } from './SearchIndex';
 import { leadKey } from './words';
 

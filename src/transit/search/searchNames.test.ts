@@ -1,5 +1,5 @@
+import { range } from 'es-toolkit/math';
 import { metres, tinyNetwork } from '../../../__tests__/support/tinyNetwork';
-import { range } from '../collections';
 import { Pacer } from '../Pacer';
 import { MAX_SEARCH_LENGTH, searchNames } from './searchNames';
 

@@ -1,4 +1,6 @@
-import { neighbours, range, unique, uniqueBy } from '../collections';
+import { uniq, uniqBy } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
+import { neighbours } from '../collections';
 import { metresBetween, type Position } from '../geo';
 import { placeOf } from '../timetable/stations';
 import type { Timetable } from '../timetable/Timetable';
@@ -73,9 +75,9 @@ function findMatches(index: SearchIndex, typed: string[], stationsOnly: boolean)
     matches = match(readings, true);
   }
   if (matches.length === 0) {
-    matches = match(withOneWordLess(unique(essentialWords(typed))));
+    matches = match(withOneWordLess(uniq(essentialWords(typed))));
   }
-  const distinct = uniqueBy(matches, ({ entry }) => entry);
+  const distinct = uniqBy(matches, ({ entry }) => entry);
   const lowestShown = distinct[MAX_RESULTS - 1]?.score ?? -Infinity;
   return distinct.filter(({ score }) => score >= lowestShown);
 }
@@ -104,7 +106,7 @@ function readingsOf(known: readonly string[], typed: string[]): string[][] {
   });
 
   const readings = [typed, ...joined, ...split, essentialWords(typed)];
-  return uniqueBy(readings, words => words.join(' ')).filter(words => words.length > 0);
+  return uniqBy(readings, words => words.join(' ')).filter(words => words.length > 0);
 }
 
 function essentialWords(typed: readonly string[]): string[] {

@@ -1,4 +1,4 @@
-import { uniqueBy } from '../collections';
+import { uniqBy } from 'es-toolkit/array';
 import { dateText } from '../time/format';
 import type { Day, Instant } from '../time/units';
 import { localDay } from '../time/zone';
@@ -33,7 +33,7 @@ function startsAhead(feeds: readonly FeedInfo[], today: Day): string[] {
   const latestFirst = feeds
     .filter(feed => feed.firstDay > today)
     .sort((a, b) => b.firstDay - a.firstDay);
-  return uniqueBy(latestFirst, feed => feed.operator).map(
+  return uniqBy(latestFirst, feed => feed.operator).map(
     feed => `${feed.operator} timetable starts ${dateText(feed.firstDay)}`,
   );
 }
@@ -44,7 +44,7 @@ function endsNear(feeds: readonly FeedInfo[], lastDay: Day, today: Day): string[
     .map(feed => ({ subject: `${feed.operator} timetable`, end: feed.lastDay }))
     .sort((a, b) => a.end - b.end);
   // All that are near, or one that ended long ago would hide the others.
-  return uniqueBy([...earlyEnds, { subject: 'Timetable', end: lastDay }], ({ subject }) => subject)
+  return uniqBy([...earlyEnds, { subject: 'Timetable', end: lastDay }], ({ subject }) => subject)
     .filter(({ end }) => end - today <= WARN_DAYS_AHEAD)
     .map(({ subject, end }) => `${subject} ${end < today ? 'ended' : 'ends'} ${dateText(end)}`);
 }

@@ -1,4 +1,5 @@
-import { firstIndexWhere, range } from '../collections';
+import { range } from 'es-toolkit/math';
+import { firstIndexWhere } from '../collections';
 import type { Day, Instant } from '../time/units';
 import type { Calendar, Pattern, TripVariant } from './types';
 

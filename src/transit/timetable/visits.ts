@@ -1,4 +1,5 @@
-import { itemAt, minBy, unique } from '../collections';
+import { minBy, uniq } from 'es-toolkit/array';
+import { itemAt } from '../collections';
 import { gtfsIdOf } from './ids';
 import type { Timetable } from './Timetable';
 import type { Pattern, Route, Station, Stop, StopLabel } from './types';
@@ -18,7 +19,7 @@ export interface Way {
 }
 
 export async function readVisits(timetable: Timetable, { stops }: Station): Promise<Visit[]> {
-  const patterns = await timetable.patterns(unique(stops.flatMap(stop => stop.patterns)));
+  const patterns = await timetable.patterns(uniq(stops.flatMap(stop => stop.patterns)));
   return patterns.flatMap(pattern => stops.flatMap(stop => visitsOf(timetable, pattern, stop)));
 }
 
@@ -59,7 +60,7 @@ export async function findWay(
 
 /** Null unless all of the visits go one way. */
 export function sharedDirection(visits: readonly Visit[]): number | null {
-  const [direction = null, ...others] = unique(visits.map(({ pattern }) => pattern.direction));
+  const [direction = null, ...others] = uniq(visits.map(({ pattern }) => pattern.direction));
   return others.length === 0 ? direction : null;
 }
 

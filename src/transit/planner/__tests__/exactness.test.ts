@@ -1,6 +1,7 @@
+import { sum } from 'es-toolkit/math';
 import fc from 'fast-check';
 import { at, metres, tinyNetwork } from '../../../../__tests__/support/tinyNetwork';
-import { neighbours, sum } from '../../collections';
+import { neighbours } from '../../collections';
 import { Planner } from '../Planner';
 import { bruteForce } from './bruteForce';
 

@@ -1,4 +1,4 @@
-import { range } from '../../collections';
+import { range } from 'es-toolkit/math';
 import type { Pacer } from '../../Pacer';
 import { HOUR, type Instant } from '../../time/units';
 import type { Timetable } from '../../timetable/Timetable';

@@ -1,4 +1,5 @@
-import { getOrCreate, groupBy, range } from '../../collections';
+import { range } from 'es-toolkit/math';
+import { getOrCreate, groupBy } from '../../collections';
 import { longitudeScale, METRES_PER_DEGREE, type Position } from '../../geo';
 import type { Pacer } from '../../Pacer';
 import { listStarts } from '../../timetable/columns';
