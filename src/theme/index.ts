@@ -4,3 +4,4 @@ export { radius, space, tabBar, TOUCH_TARGET } from './metrics';
 export { MAX_TEXT_SCALE, textStyles, type TextStyleName } from './textStyles';
 export { themedStyles, useColors, useIsDark } from './useColors';
 export { useRoom, useTextScale } from './useRoom';
+export * from './lineColors';

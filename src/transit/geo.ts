@@ -81,10 +81,6 @@ export function compassPoint(from: Position, to: Position): string {
   return itemAt(COMPASS, Math.round((turns + 1) * COMPASS.length) % COMPASS.length);
 }
 
-export function isInside({ lat, lon }: Position, bounds: Bounds): boolean {
-  return lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east;
-}
-
 /** Zero inside the box. */
 export function metresToBounds(position: Position, bounds: Bounds): number {
   return metresBetween(position, {

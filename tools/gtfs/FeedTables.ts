@@ -1,5 +1,5 @@
-import { counted } from '../../src/lib/wording';
 import { qualifiedId } from '../../src/transit/timetable/ids';
+import { counted } from '../../src/wording/phrases';
 import { InputError, messageOf } from '../cli/InputError';
 import type { Reporter } from '../cli/Reporter';
 import type { GtfsSource } from './GtfsSource';

@@ -1,6 +1,7 @@
 import { getOrCreate } from '../../src/transit/collections';
-import { classifyLine, matchesWhole, type ModeRule } from '../../src/transit/modes';
+import { matchesWhole } from '../../src/transit/modes';
 import type { Route } from '../../src/transit/timetable/types';
+import { classifyLine, type ModeRule } from './classifyLine';
 import type { FeedTables } from './FeedTables';
 import { oncePerKey } from './oncePerKey';
 import type { Agency } from './readAgency';

@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit/array';
 import { groupBy, itemAt, lastOf } from '../../src/transit/collections';
-import { isInside, type Bounds } from '../../src/transit/geo';
+import type { Bounds } from '../../src/transit/geo';
+import { isInside } from '../region/isInside';
 import { CallCompactor } from './CallCompactor';
 import { cleanCalls, type Call } from './cleanCalls';
 import type { FeedTables } from './FeedTables';

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import { range } from 'es-toolkit/math';
 import { parseCatalog } from '../../src/api/catalog';
-import { encodePatternColumns } from '../../src/storage/package/encodings';
 import { isoDay, parseInstant } from '../../src/transit/time/units';
 import { buildFeeds, feedSettings, ONE_TRIP } from '../__tests__/support';
+import { encodePatternColumns } from './encode';
 
 const onlyOn = date => ({
   trips: [[ONE_TRIP[0], { service_id: 'once' }]],

@@ -1,16 +1,9 @@
 import { chunk, uniq } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import initSqlJs, { type Database, type SqlValue } from 'sql.js';
-import { packColumns } from '../../src/storage/package/columnBytes';
-import {
-  encodeCourse,
-  encodePatternColumns,
-  encodeTripNames,
-} from '../../src/storage/package/encodings';
 import {
   FOOTPATH_COLUMNS,
   PACKAGE_FORMAT_VERSION,
-  PACKAGE_SCHEMA,
   SEARCH_COLUMNS,
   TRIP_NAMES_PER_BLOCK,
 } from '../../src/storage/package/format';
@@ -18,6 +11,8 @@ import { itemAt } from '../../src/transit/collections';
 import { modesOf } from '../../src/transit/modes';
 import type { Station } from '../../src/transit/timetable/types';
 import type { PackageContents } from './buildContents';
+import { encodeCourse, encodePatternColumns, encodeTripNames, packColumns } from './encode';
+import { PACKAGE_SCHEMA } from './schema';
 import { buildSearchIndex } from './searchIndex';
 
 /** Small enough for Android's cursor, and for the app to decode one between two frames. */

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
-import { counted } from '../../src/lib/wording';
 import { groupBy } from '../../src/transit/collections';
 import { metresBetween, metresToBounds, type Bounds } from '../../src/transit/geo';
 import { latitudeSchema, longitudeSchema } from '../../src/transit/region/region';
 import type { Place } from '../../src/transit/timetable/types';
 import { WALK_RANGE_METRES } from '../../src/transit/walking';
+import { counted } from '../../src/wording/phrases';
 import { InputError } from '../cli/InputError';
 import { readJson } from '../cli/readJson';
 import type { Reporter } from '../cli/Reporter';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import type { ModeRule } from '../../../src/transit/modes';
 import { regionSchema } from '../../../src/transit/region/region';
+import type { ModeRule } from '../../../tools/gtfs/classifyLine';
 import type { RegionDefinition } from '../../../tools/region/definition';
 import { sampleLiveSources } from '../../live/addresses';
 import type { Service } from '../gtfs/network';

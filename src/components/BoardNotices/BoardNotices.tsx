@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useRegion } from '../../context/RegionContext';
-import { useNow } from '../../hooks/useClock';
-import { useUpdateRegion } from '../../hooks/useUpdateRegion';
+import { useNow } from '../../hooks/app/useClock';
+import { useUpdateRegion } from '../../hooks/region/useUpdateRegion';
 import { HOUR } from '../../transit/time/units';
 import { timetableWarning } from '../../transit/timetable/expiry';
 import { DownloadStatus } from '../DownloadStatus';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRegion } from '../../context/RegionContext';
-import { useClockValue } from '../../hooks/useClock';
+import { useClockValue } from '../../hooks/app/useClock';
 import {
   countdownMinutes,
   expectedAt,

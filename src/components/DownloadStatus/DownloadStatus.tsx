@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStores } from '../../context/StoresContext';
-import { useWatched } from '../../hooks/useWatched';
+import { useWatched } from '../../hooks/app/useWatched';
 import type { DownloadFailure } from '../../storage/PackageStore';
 import { radius, themedStyles } from '../../theme';
 import { AppText } from '../AppText';

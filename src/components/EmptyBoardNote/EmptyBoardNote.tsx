@@ -1,12 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { useRegion } from '../../context/RegionContext';
-import { useNextDepartureText } from '../../hooks/useNextDepartureText';
-import { departuresNoun } from '../../lib/lines';
+import { useNextDepartureText } from '../../hooks/boards/useNextDepartureText';
 import { BOARD_MINUTES } from '../../transit/departures/board';
 import type { StationSchedule } from '../../transit/departures/types';
 import type { ModeFilter } from '../../transit/modes';
 import type { Instant } from '../../transit/time/units';
 import { timetableWarning } from '../../transit/timetable/expiry';
+import { departuresNoun } from '../../wording/lines';
 import { AppText } from '../AppText';
 
 export interface EmptyBoardNoteProps {

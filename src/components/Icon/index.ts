@@ -1,1 +1,2 @@
 export { Icon, type IconName } from './Icon';
+export * from './modeIcons';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSignStyle } from '../../context/SignStyleContext';
-import { lineColor } from '../../lib/lines';
 import {
+  lineColor,
   badgeFill,
   radius,
   readableOn,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { MODE_ICONS, REPLACEMENT_BUS } from '../../lib/lines';
 import type { Route } from '../../transit/timetable/types';
-import { Icon } from '../Icon';
+import { REPLACEMENT_BUS } from '../../wording/lines';
+import { MODE_ICONS, Icon } from '../Icon';
 import { Row } from '../Row';
 import { Tag } from '../Tag';
 import { LineBadge } from './LineBadge';

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useModeFilter } from '../../hooks/useModeFilter';
-import { MODE_ICONS, MODE_NAMES } from '../../lib/lines';
+import { useModeFilter } from '../../hooks/boards/useModeFilter';
 import { MODE_FILTERS } from '../../transit/modes';
+import { MODE_NAMES } from '../../wording/lines';
 import { Chip } from '../Chip';
+import { MODE_ICONS } from '../Icon';
 import { SideScroller } from '../SideScroller';
 
 /** On the smallest phones the icons would push Bus out of sight. */

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { usePlan } from '../../context/PlanContext';
 import { useRegion } from '../../context/RegionContext';
-import { MODE_ICONS, MODE_NAMES } from '../../lib/lines';
+import { MODE_NAMES } from '../../wording/lines';
 import { Chip, type ChipProps } from '../Chip';
+import { MODE_ICONS } from '../Icon';
 
 export interface ModeSwitchesProps {
   hasIcons?: boolean;

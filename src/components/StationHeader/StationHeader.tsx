@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRegion } from '../../context/RegionContext';
-import type { WalkTo } from '../../hooks/useWalkTo';
-import { lineColor } from '../../lib/lines';
-import { counted, distanceText, clauses } from '../../lib/wording';
-import { useRoom } from '../../theme';
+import type { WalkTo } from '../../hooks/boards/useWalkTo';
+import { lineColor, useRoom } from '../../theme';
 import { itemAt } from '../../transit/collections';
 import type { Station } from '../../transit/timetable/types';
+import { counted, distanceText, clauses } from '../../wording/phrases';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Row } from '../Row';

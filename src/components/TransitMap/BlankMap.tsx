@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Circle, G, Path, Polyline, Text } from 'react-native-svg';
-import { distanceText } from '../../lib/wording';
 import {
   MAP_DASHED_PATH_WIDTH,
   MAP_PATH_WIDTH,
@@ -11,6 +10,7 @@ import {
 import { textStyles, useColors } from '../../theme';
 import { toPosition } from '../../transit/geo';
 import type { Place } from '../../transit/timetable/types';
+import { distanceText } from '../../wording/phrases';
 import { MapName } from './MapName';
 import { NAME_HEADROOM, placeNames } from './placeNames';
 import { fitInto, withoutHiddenBends, type Frame } from './projection';

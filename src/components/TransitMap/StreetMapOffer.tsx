@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
-import { useSetting } from '../../hooks/useSetting';
+import { useSetting } from '../../hooks/saved/useSetting';
 import { radius, themedStyles } from '../../theme';
 import { AppText } from '../AppText';
 import { Tappable } from '../Tappable';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
-import { useSetting } from '../../hooks/useSetting';
+import { useSetting } from '../../hooks/saved/useSetting';
 import { themedStyles, useIsDark } from '../../theme';
 import { BlankMap, type BlankMapProps } from './BlankMap';
 

@@ -5,12 +5,12 @@ import { Message } from '../../components/Message';
 import { Screen, ScreenScroll } from '../../components/Screen';
 import { Waiting } from '../../components/Waiting';
 import { useRegion } from '../../context/RegionContext';
-import { useAlerts } from '../../hooks/useAlerts';
-import { useFollowedLines } from '../../hooks/useFollowedLines';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useZoneNote } from '../../hooks/useZoneNote';
-import { facts } from '../../lib/wording';
+import { usePullToRefresh } from '../../hooks/app/usePullToRefresh';
+import { useAlerts } from '../../hooks/live/useAlerts';
+import { useZoneNote } from '../../hooks/region/useZoneNote';
+import { useFollowedLines } from '../../hooks/saved/useFollowedLines';
 import { clockTime } from '../../transit/time/format';
+import { facts } from '../../wording/phrases';
 import { FollowedLines } from './FollowedLines';
 
 export function AlertsScreen(): ReactElement {

@@ -8,7 +8,7 @@ import { GroupLabel } from '../../components/GroupLabel';
 import { LineLabel } from '../../components/LineBadge';
 import { Row } from '../../components/Row';
 import { useRegion } from '../../context/RegionContext';
-import { useFollowedLines } from '../../hooks/useFollowedLines';
+import { useFollowedLines } from '../../hooks/saved/useFollowedLines';
 import { feedOf } from '../../transit/timetable/ids';
 import { lineName } from '../../transit/timetable/lineName';
 

@@ -1,15 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { Icon, MODE_ICONS } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Message } from '../../components/Message';
 import { useRegion } from '../../context/RegionContext';
-import { useModeFilter } from '../../hooks/useModeFilter';
-import { useNextDepartureText } from '../../hooks/useNextDepartureText';
-import { usePackageQuery } from '../../hooks/usePackageQuery';
-import { departuresNoun, MODE_ICONS, MODE_NAMES } from '../../lib/lines';
-import { distanceText, facts } from '../../lib/wording';
+import { useModeFilter } from '../../hooks/boards/useModeFilter';
+import { useNextDepartureText } from '../../hooks/boards/useNextDepartureText';
+import { usePackageQuery } from '../../hooks/region/usePackageQuery';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { BOARD_MINUTES } from '../../transit/departures/board';
 import { metresToStation, NEARBY_METRES, type StationBoard } from '../../transit/departures/nearby';
@@ -17,6 +15,8 @@ import type { Position } from '../../transit/geo';
 import { passesFilter, type ModeFilter } from '../../transit/modes';
 import type { Instant } from '../../transit/time/units';
 import { anyStopIdOf } from '../../transit/timetable/stations';
+import { departuresNoun, MODE_NAMES } from '../../wording/lines';
+import { distanceText, facts } from '../../wording/phrases';
 
 export interface EmptyFilterProps {
   boards: StationBoard[];

@@ -5,16 +5,16 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { useRegion } from '../../context/RegionContext';
 import { useStores } from '../../context/StoresContext';
-import { useNow } from '../../hooks/useClock';
-import { useSetting } from '../../hooks/useSetting';
-import { useWatched } from '../../hooks/useWatched';
-import { problemText } from '../../lib/tripWording';
-import { facts } from '../../lib/wording';
+import { useNow } from '../../hooks/app/useClock';
+import { useWatched } from '../../hooks/app/useWatched';
+import { useSetting } from '../../hooks/saved/useSetting';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { findProblem } from '../../transit/following/rideNews';
 import { expectedArrival } from '../../transit/following/trip';
 import { timeInSentence } from '../../transit/time/format';
 import { MINUTE } from '../../transit/time/units';
+import { facts } from '../../wording/phrases';
+import { problemText } from '../../wording/trips';
 
 export function FollowedTripCard(): ReactElement | null {
   const navigation = useAppNavigation();

@@ -5,7 +5,6 @@ import { DepartureTime } from '../../components/DepartureTime';
 import { LineLabel } from '../../components/LineBadge';
 import { Row } from '../../components/Row';
 import { useRegion } from '../../context/RegionContext';
-import { spokenDeparture } from '../../lib/spokenDepartures';
 import { useRoom } from '../../theme';
 import { groupBy, itemAt } from '../../transit/collections';
 import { expectedAt } from '../../transit/departures/countdown';
@@ -14,6 +13,7 @@ import type { LineBoard } from '../../transit/departures/types';
 import { clockTime } from '../../transit/time/format';
 import type { Instant } from '../../transit/time/units';
 import { lineName } from '../../transit/timetable/lineName';
+import { spokenDeparture } from '../../wording/departures';
 
 export interface LineRowProps {
   line: LineBoard;

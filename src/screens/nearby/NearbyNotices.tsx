@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OfflineNotice, TimetableNotice } from '../../components/BoardNotices';
 import { Notice } from '../../components/Notice';
-import { distanceText } from '../../lib/wording';
 import type { LocationReading } from '../../services/Locator';
+import { distanceText } from '../../wording/phrases';
 import { FollowedTripCard } from './FollowedTripCard';
 
 export interface NearbyNoticesProps {

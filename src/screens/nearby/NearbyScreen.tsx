@@ -4,8 +4,8 @@ import { IconButton } from '../../components/IconButton';
 import { ModeChips } from '../../components/ModeChips';
 import { Screen } from '../../components/Screen';
 import { useRegion } from '../../context/RegionContext';
-import { useListFilter } from '../../hooks/useModeFilter';
-import { useZoneNote } from '../../hooks/useZoneNote';
+import { useListFilter } from '../../hooks/boards/useModeFilter';
+import { useZoneNote } from '../../hooks/region/useZoneNote';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { StationList } from './StationList';
 

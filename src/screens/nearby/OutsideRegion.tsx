@@ -4,8 +4,8 @@ import { Button } from '../../components/Button';
 import { Message } from '../../components/Message';
 import { useRegion } from '../../context/RegionContext';
 import { useStores } from '../../context/StoresContext';
-import { useSetting } from '../../hooks/useSetting';
-import { useWatched } from '../../hooks/useWatched';
+import { useWatched } from '../../hooks/app/useWatched';
+import { useSetting } from '../../hooks/saved/useSetting';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { metresToBounds, type Position } from '../../transit/geo';
 

@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { uniq } from 'es-toolkit/array';
 import { useMemo } from 'react';
 import { useRegion } from '../../context/RegionContext';
-import { useNow } from '../../hooks/useClock';
-import { useLiveCalls, type LiveCalls } from '../../hooks/useLiveCalls';
-import { usePackageQuery } from '../../hooks/usePackageQuery';
-import { usePinnedStations, type PinnedStation } from '../../hooks/usePins';
+import { useNow } from '../../hooks/app/useClock';
+import { useLiveCalls, type LiveCalls } from '../../hooks/live/useLiveCalls';
+import { usePackageQuery } from '../../hooks/region/usePackageQuery';
+import { usePinnedStations, type PinnedStation } from '../../hooks/saved/usePins';
 import {
   buildBoards,
   readNearby,

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { Heading } from '../../components/Heading';
 import { Screen } from '../../components/Screen';
-import { useSetting } from '../../hooks/useSetting';
+import { useSetting } from '../../hooks/saved/useSetting';
 import { RegionList } from '../regions';
 import { Welcome } from './Welcome';
 

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { MODE_COLORS } from '../../lib/lines';
-import { radius, themedStyles, useColors } from '../../theme';
+import { MODE_COLORS, radius, themedStyles, useColors } from '../../theme';
 
 const LINES = [
   { color: MODE_COLORS.subway, path: 'M-10 70H90L150 130H250L290 170H370' },

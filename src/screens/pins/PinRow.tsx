@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Tappable } from '../../components/Tappable';
 import { useStores } from '../../context/StoresContext';
-import { useWatched } from '../../hooks/useWatched';
+import { useWatched } from '../../hooks/app/useWatched';
 import { useRoom } from '../../theme';
 import type { PinnedStop } from '../../transit/saved/pins';
 

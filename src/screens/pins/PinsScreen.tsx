@@ -6,10 +6,10 @@ import { Heading } from '../../components/Heading';
 import { Message } from '../../components/Message';
 import { Screen, useListSpacing } from '../../components/Screen';
 import { useStores } from '../../context/StoresContext';
-import { useWatched } from '../../hooks/useWatched';
+import { useWatched } from '../../hooks/app/useWatched';
 import { reportFailedSave } from '../../lib/toast';
-import { facts } from '../../lib/wording';
 import { MAX_PINS, pinKey } from '../../transit/saved/pins';
+import { facts } from '../../wording/phrases';
 import { HOLD_MILLISECONDS, PinRow } from './PinRow';
 
 /** By default the rows below show through a dragged one. */

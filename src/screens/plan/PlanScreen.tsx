@@ -11,7 +11,7 @@ import { Screen, ScreenFooter, ScreenScroll } from '../../components/Screen';
 import { usePlan, type PlanState } from '../../context/PlanContext';
 import { useRegion } from '../../context/RegionContext';
 import { useServices } from '../../context/ServicesContext';
-import { useLocation } from '../../hooks/useLocation';
+import { useLocation } from '../../hooks/app/useLocation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useRoom } from '../../theme';
 import type { TripEnd } from '../../transit/planner/types';

@@ -7,10 +7,10 @@ import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { Tappable } from '../../components/Tappable';
 import { usePlan } from '../../context/PlanContext';
-import { facts } from '../../lib/wording';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { LocationReading } from '../../services/Locator';
 import { useRoom } from '../../theme';
+import { facts } from '../../wording/phrases';
 
 interface TripEndsProps {
   reading: LocationReading | undefined;

@@ -6,7 +6,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { usePlan, type PlanState } from '../../context/PlanContext';
 import { useRegion } from '../../context/RegionContext';
 import { useServices } from '../../context/ServicesContext';
-import { useZoneNote } from '../../hooks/useZoneNote';
+import { useZoneNote } from '../../hooks/region/useZoneNote';
 import { clockTime, dayText } from '../../transit/time/format';
 import { HOUR, MINUTE } from '../../transit/time/units';
 

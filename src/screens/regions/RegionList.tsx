@@ -10,11 +10,11 @@ import { Message } from '../../components/Message';
 import { ScreenScroll } from '../../components/Screen';
 import { Waiting } from '../../components/Waiting';
 import { useStores } from '../../context/StoresContext';
-import { useCatalog } from '../../hooks/useCatalog';
-import { useLocation } from '../../hooks/useLocation';
-import { useWatched } from '../../hooks/useWatched';
-import { facts, sizeText } from '../../lib/wording';
+import { useLocation } from '../../hooks/app/useLocation';
+import { useWatched } from '../../hooks/app/useWatched';
 import { coversPosition } from '../../transit/departures/nearby';
+import { facts, sizeText } from '../../wording/phrases';
+import { useCatalog } from './useCatalog';
 
 export interface RegionListProps {
   currentId?: string;

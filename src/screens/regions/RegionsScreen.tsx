@@ -3,7 +3,7 @@ import { BackButton } from '../../components/BackButton';
 import { Heading } from '../../components/Heading';
 import { Screen } from '../../components/Screen';
 import { useRegion } from '../../context/RegionContext';
-import { useSetting } from '../../hooks/useSetting';
+import { useSetting } from '../../hooks/saved/useSetting';
 import type { ScreenProps } from '../../navigation/types';
 import { RegionList } from './RegionList';
 

@@ -8,8 +8,15 @@ import { Row } from '../../components/Row';
 import { Tag } from '../../components/Tag';
 import { Tappable } from '../../components/Tappable';
 import { useRegion } from '../../context/RegionContext';
-import { useClockValue, useNow } from '../../hooks/useClock';
-import { useHeldNews } from '../../hooks/useHeldNews';
+import { useClockValue, useNow } from '../../hooks/app/useClock';
+import { useHeldNews } from '../../hooks/following/useHeldNews';
+import { findProblem } from '../../transit/following/rideNews';
+import { ridesOf } from '../../transit/planner/ridesOf';
+import type { Itinerary, PlanRequest } from '../../transit/planner/types';
+import { clockTime, durationText } from '../../transit/time/format';
+import { MINUTE } from '../../transit/time/units';
+import { lineName } from '../../transit/timetable/lineName';
+import { counted, clauses } from '../../wording/phrases';
 import {
   boardingText,
   earlyNote,
@@ -22,14 +29,7 @@ import {
   timeSpan,
   tradeOff,
   tripMinutes,
-} from '../../lib/tripWording';
-import { counted, clauses } from '../../lib/wording';
-import { findProblem } from '../../transit/following/rideNews';
-import { ridesOf } from '../../transit/planner/ridesOf';
-import type { Itinerary, PlanRequest } from '../../transit/planner/types';
-import { clockTime, durationText } from '../../transit/time/format';
-import { MINUTE } from '../../transit/time/units';
-import { lineName } from '../../transit/timetable/lineName';
+} from '../../wording/trips';
 import { LegChain } from './LegChain';
 
 export interface OptionCardProps {

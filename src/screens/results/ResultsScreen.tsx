@@ -9,11 +9,11 @@ import { SideScroller } from '../../components/SideScroller';
 import { usePlan } from '../../context/PlanContext';
 import { useRegion } from '../../context/RegionContext';
 import { useServices } from '../../context/ServicesContext';
-import { useSetting } from '../../hooks/useSetting';
-import { useZoneNote } from '../../hooks/useZoneNote';
-import { facts } from '../../lib/wording';
+import { useZoneNote } from '../../hooks/region/useZoneNote';
+import { useSetting } from '../../hooks/saved/useSetting';
 import { MODES } from '../../transit/modes';
 import { timeInSentence } from '../../transit/time/format';
+import { facts } from '../../wording/phrases';
 import { TripOptions } from './TripOptions';
 
 const STEP_NAMES = { earlier: 'Earlier trips', later: 'Later trips' };

@@ -4,7 +4,7 @@ import { Message } from '../../components/Message';
 import { Waiting } from '../../components/Waiting';
 import { usePlan } from '../../context/PlanContext';
 import { useRegion } from '../../context/RegionContext';
-import { usePlanOutcome } from '../../hooks/usePlanner';
+import { usePlanOutcome } from '../../hooks/planning/usePlanner';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { itemAt } from '../../transit/collections';
 import { withoutSteps } from '../../transit/planner/followUps';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Gone } from '../../components/Gone';
 import { Screen } from '../../components/Screen';
 import { useRegion } from '../../context/RegionContext';
-import { usePackageQuery } from '../../hooks/usePackageQuery';
+import { usePackageQuery } from '../../hooks/region/usePackageQuery';
 import type { ScreenProps } from '../../navigation/types';
 import { readRide } from '../../transit/departures/ride';
 import { RideStops } from './RideStops';

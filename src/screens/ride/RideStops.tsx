@@ -13,11 +13,10 @@ import { LineLabel } from '../../components/LineBadge';
 import { LongTitleScreen } from '../../components/Screen';
 import { Tag } from '../../components/Tag';
 import { useRegion } from '../../context/RegionContext';
-import { useNow } from '../../hooks/useClock';
-import { useLiveCalls } from '../../hooks/useLiveCalls';
-import { useZoneNote } from '../../hooks/useZoneNote';
-import { lineColor, platformText } from '../../lib/lines';
-import { counted, facts } from '../../lib/wording';
+import { useNow } from '../../hooks/app/useClock';
+import { useLiveCalls } from '../../hooks/live/useLiveCalls';
+import { useZoneNote } from '../../hooks/region/useZoneNote';
+import { lineColor } from '../../theme';
 import { expectedAt } from '../../transit/departures/countdown';
 import {
   callsOfLiveTrip,
@@ -27,6 +26,8 @@ import {
 } from '../../transit/departures/ride';
 import { clockTime } from '../../transit/time/format';
 import { MINUTE } from '../../transit/time/units';
+import { platformText } from '../../wording/lines';
+import { counted, facts } from '../../wording/phrases';
 
 export interface RideStopsProps {
   ride: Vehicle;

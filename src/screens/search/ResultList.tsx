@@ -2,14 +2,15 @@ import { uniq } from 'es-toolkit/array';
 import { Fragment, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
+import { MODE_ICONS } from '../../components/Icon';
 import { LineBadges } from '../../components/LineBadge';
 import { ListRow } from '../../components/ListRow';
 import { useRegion } from '../../context/RegionContext';
-import { MODE_ICONS, MODE_NAMES } from '../../lib/lines';
-import { distanceText, facts } from '../../lib/wording';
 import { metresBetween, type Position } from '../../transit/geo';
 import type { SearchResult } from '../../transit/search/searchNames';
 import { routesAt } from '../../transit/timetable/stations';
+import { MODE_NAMES } from '../../wording/lines';
+import { distanceText, facts } from '../../wording/phrases';
 
 export interface ResultListProps {
   results: SearchResult[];

@@ -3,7 +3,7 @@ import { Card } from '../../components/Card';
 import { GroupLabel } from '../../components/GroupLabel';
 import { ListRow } from '../../components/ListRow';
 import { Message } from '../../components/Message';
-import { usePinnedStations } from '../../hooks/usePins';
+import { usePinnedStations } from '../../hooks/saved/usePins';
 import type { Position } from '../../transit/geo';
 import { resultFor, type SearchResult } from '../../transit/search/searchNames';
 import { ResultList } from './ResultList';

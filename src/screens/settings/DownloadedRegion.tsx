@@ -8,15 +8,15 @@ import { PromptSheet } from '../../components/PromptSheet';
 import { Row } from '../../components/Row';
 import { useRegion } from '../../context/RegionContext';
 import { useStores } from '../../context/StoresContext';
-import { useSetting } from '../../hooks/useSetting';
-import { useUpdateRegion } from '../../hooks/useUpdateRegion';
-import { useWatched } from '../../hooks/useWatched';
+import { useWatched } from '../../hooks/app/useWatched';
+import { useUpdateRegion } from '../../hooks/region/useUpdateRegion';
+import { useSetting } from '../../hooks/saved/useSetting';
 import { reportFailedSave } from '../../lib/toast';
-import { facts, sizeText } from '../../lib/wording';
 import type { InstalledPackage } from '../../storage/recordSchemas';
 import { removeRegion } from '../../storage/stores';
 import { dateText } from '../../transit/time/format';
 import { parseDay } from '../../transit/time/units';
+import { facts, sizeText } from '../../wording/phrases';
 
 export function DownloadedRegion({ installed }: { installed: InstalledPackage }): ReactElement {
   const { id, name, packageSizeBytes, packageVersion } = installed;

@@ -8,7 +8,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Screen, ScreenScroll } from '../../components/Screen';
 import { useStores } from '../../context/StoresContext';
-import { useWatched } from '../../hooks/useWatched';
+import { useWatched } from '../../hooks/app/useWatched';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { MAX_PINS } from '../../transit/saved/pins';
 import { ClearData } from './ClearData';

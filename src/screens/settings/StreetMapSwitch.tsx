@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useServices } from '../../context/ServicesContext';
-import { useSetting } from '../../hooks/useSetting';
+import { useSetting } from '../../hooks/saved/useSetting';
 import { radius, themedStyles } from '../../theme';
 
 export function StreetMapSwitch(): ReactElement | null {

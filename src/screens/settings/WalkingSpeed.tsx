@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Row';
-import { useSetting } from '../../hooks/useSetting';
+import { useSetting } from '../../hooks/saved/useSetting';
 import { MINUTE } from '../../transit/time/units';
 import { MAX_WALK_SPEED_MPS, MIN_WALK_SPEED_MPS } from '../../transit/walking';
 

@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 import { DepartureTime } from '../../components/DepartureTime';
 import { Tappable } from '../../components/Tappable';
 import { useRegion } from '../../context/RegionContext';
-import { spokenDeparture } from '../../lib/spokenDepartures';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useRoom } from '../../theme';
 import { referenceTo } from '../../transit/departures/ride';
 import type { Departure } from '../../transit/departures/types';
 import type { Instant } from '../../transit/time/units';
+import { spokenDeparture } from '../../wording/departures';
 
 export interface DepartureButtonProps {
   departure: Departure;

@@ -6,15 +6,15 @@ import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { LineLabel } from '../../components/LineBadge';
 import { Row } from '../../components/Row';
-import { useFollowedLines } from '../../hooks/useFollowedLines';
-import { platformText } from '../../lib/lines';
-import { facts } from '../../lib/wording';
+import { useFollowedLines } from '../../hooks/saved/useFollowedLines';
 import { groupBy } from '../../transit/collections';
 import { BOARD_MINUTES } from '../../transit/departures/board';
 import type { LineBoard } from '../../transit/departures/types';
 import type { Instant } from '../../transit/time/units';
 import { lineName } from '../../transit/timetable/lineName';
 import type { Route } from '../../transit/timetable/types';
+import { platformText } from '../../wording/lines';
+import { facts } from '../../wording/phrases';
 import { DepartureButton } from './DepartureButton';
 
 export interface RouteCardProps {

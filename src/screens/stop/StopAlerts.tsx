@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { AlertCard, OutdatedNotice } from '../../components/AlertCard';
 import { Notice } from '../../components/Notice';
-import { useAlerts } from '../../hooks/useAlerts';
-import { counted } from '../../lib/wording';
+import { useAlerts } from '../../hooks/live/useAlerts';
 import type { ServiceAlert } from '../../transit/live/types';
 import { passesFilter, type ModeFilter } from '../../transit/modes';
 import { concernsRoutes } from '../../transit/saved/heldAlerts';
 import type { Route, Station } from '../../transit/timetable/types';
+import { counted } from '../../wording/phrases';
 
 export interface StopAlertsProps {
   station: Station;

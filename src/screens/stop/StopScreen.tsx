@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Gone } from '../../components/Gone';
 import { Screen } from '../../components/Screen';
-import { usePackageQuery } from '../../hooks/usePackageQuery';
+import { usePackageQuery } from '../../hooks/region/usePackageQuery';
 import type { ScreenProps } from '../../navigation/types';
 import { readSchedules } from '../../transit/departures/schedule';
 import { StopDetail } from './StopDetail';

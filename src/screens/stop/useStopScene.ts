@@ -1,9 +1,8 @@
 import { uniqBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
-import { usePackageQuery } from '../../hooks/usePackageQuery';
-import { lineColor } from '../../lib/lines';
+import { usePackageQuery } from '../../hooks/region/usePackageQuery';
 import type { MapPath, MapScene } from '../../services/StreetMap';
-import { useColors, visibleOn } from '../../theme';
+import { lineColor, useColors, visibleOn } from '../../theme';
 import { itemAt } from '../../transit/collections';
 import type { StationSchedule } from '../../transit/departures/types';
 import { boundsOf, widened, type Position } from '../../transit/geo';

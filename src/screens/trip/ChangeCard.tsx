@@ -6,14 +6,14 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { useRegion } from '../../context/RegionContext';
 import { useServices } from '../../context/ServicesContext';
-import { usePlanOutcome } from '../../hooks/usePlanner';
-import { useSetting } from '../../hooks/useSetting';
-import { walkText, wayOnText } from '../../lib/tripWording';
+import { usePlanOutcome } from '../../hooks/planning/usePlanner';
+import { useSetting } from '../../hooks/saved/useSetting';
 import type { ChosenTrip } from '../../transit/following/trip';
 import { ifMissed } from '../../transit/planner/followUps';
 import type { RideLeg } from '../../transit/planner/types';
 import { durationText } from '../../transit/time/format';
 import { MINUTE } from '../../transit/time/units';
+import { walkText, wayOnText } from '../../wording/trips';
 
 export interface ChangeCardProps {
   trip: ChosenTrip;

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { usePlan } from '../../context/PlanContext';
 import { useServices } from '../../context/ServicesContext';
-import { problemText } from '../../lib/tripWording';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { planAround } from '../../transit/following/planAround';
 import type { TripProblem } from '../../transit/following/rideNews';
 import type { ChosenTrip } from '../../transit/following/trip';
 import { MODES } from '../../transit/modes';
+import { problemText } from '../../wording/trips';
 
 export interface ProblemNoticeProps {
   problem: TripProblem;

@@ -7,11 +7,12 @@ import { LineLabel } from '../../components/LineBadge';
 import { Row } from '../../components/Row';
 import { Tag } from '../../components/Tag';
 import { useRegion } from '../../context/RegionContext';
-import { lineColor, platformText } from '../../lib/lines';
-import { counted, facts } from '../../lib/wording';
+import { lineColor } from '../../theme';
 import type { RideNews } from '../../transit/following/rideNews';
 import type { RideLeg } from '../../transit/planner/types';
 import { clockTime, durationText, minutesBetween } from '../../transit/time/format';
+import { platformText } from '../../wording/lines';
+import { counted, facts } from '../../wording/phrases';
 
 export interface RideCardProps {
   ride: RideLeg;

@@ -3,15 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { Icon, MODE_ICONS } from '../../components/Icon';
 import { LineBadge } from '../../components/LineBadge';
 import { Row } from '../../components/Row';
 import { useRegion } from '../../context/RegionContext';
-import { lineColor, MODE_ICONS } from '../../lib/lines';
-import { timeSpan } from '../../lib/tripWording';
-import { readableOn, space, useColors, useTextScale, visibleOn } from '../../theme';
+import { lineColor, readableOn, space, useColors, useTextScale, visibleOn } from '../../theme';
 import type { Itinerary, RideLeg } from '../../transit/planner/types';
 import { clockTime } from '../../transit/time/format';
+import { timeSpan } from '../../wording/trips';
 import { namedRides } from './namedRides';
 
 const HEIGHT = 14;

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useRegion } from '../../context/RegionContext';
-import { facts } from '../../lib/wording';
 import { compassPoint } from '../../transit/geo';
 import type { WalkLeg } from '../../transit/planner/types';
 import { clockTime, minutesBetween } from '../../transit/time/format';
+import { facts } from '../../wording/phrases';
 
 export function WalkCard({ walk: { from, to, depart, arrive } }: { walk: WalkLeg }): ReactElement {
   const { zone } = useRegion();

@@ -1,7 +1,6 @@
 import { uniqBy } from 'es-toolkit/array';
-import { lineColor } from '../../lib/lines';
 import type { MapMarker, MapScene } from '../../services/StreetMap';
-import { visibleOn, type Colors } from '../../theme';
+import { lineColor, visibleOn, type Colors } from '../../theme';
 import { itemAt, lastOf } from '../../transit/collections';
 import { boundsOf, toPosition, widened } from '../../transit/geo';
 import { ridesOf } from '../../transit/planner/ridesOf';

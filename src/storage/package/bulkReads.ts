@@ -7,7 +7,7 @@ import { readAllPatterns } from '../../transit/timetable/readAllPatterns';
 import type { Timetable } from '../../transit/timetable/Timetable';
 import type { ChangeRule, Footpaths, Network } from '../../transit/timetable/types';
 import { unpackColumns } from './columnBytes';
-import { blobBytes } from './encodings';
+import { blobBytes } from './decode';
 import { FOOTPATH_COLUMNS, SEARCH_COLUMNS } from './format';
 import { selectRows } from './rows';
 

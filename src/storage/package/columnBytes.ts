@@ -1,27 +1,8 @@
-import { sum } from 'es-toolkit/math';
 import type { Column } from '../../transit/timetable/types';
 
 // Columns lie end to end after a header of two 32-bit numbers each: bytes an item, and length.
 // Each starts on a multiple of four, so that reading lays views over the bytes and copies nothing.
 const HEADER_BYTES_PER_COLUMN = 8;
-
-export function packColumns<Name extends string>(
-  names: readonly Name[],
-  source: Record<Name, Column>,
-): Uint8Array {
-  const columns = names.map(name => source[name]);
-  const header = Uint32Array.from(
-    columns.flatMap(column => [column.BYTES_PER_ELEMENT, column.length]),
-  );
-  const parts = [header, ...columns];
-  const bytes = new Uint8Array(sum(parts.map(paddedBytes)));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(new Uint8Array(part.buffer, part.byteOffset, part.byteLength), offset);
-    offset += paddedBytes(part);
-  }
-  return bytes;
-}
 
 export function unpackColumns<Name extends string>(
   names: readonly Name[],
@@ -52,6 +33,6 @@ function viewOf(
     : new Uint32Array(buffer, offset, length);
 }
 
-function paddedBytes(column: Column): number {
+export function paddedBytes(column: Column): number {
   return Math.ceil(column.byteLength / 4) * 4;
 }

@@ -12,7 +12,7 @@ import type {
 } from '../../transit/timetable/types';
 import { Terrain } from '../../transit/walking';
 import { readFootpaths, readNetwork, readSearchIndex } from './bulkReads';
-import { decodeCourse, decodePatternColumns, decodeTripNames } from './encodings';
+import { decodeCourse, decodePatternColumns, decodeTripNames } from './decode';
 import { PACKAGE_FORMAT_VERSION, TRIP_NAMES_PER_BLOCK } from './format';
 import { rowReader, selectRows } from './rows';
 import { stationQueries } from './stationQueries';

@@ -1,0 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
+import { useRegion } from '../../context/RegionContext';
+import type { LiveCall } from '../../transit/live/types';
+
+/** What earlier requests have brought in about some stops, read afresh each time that it is wanted. */
+export function useHeldCalls(stopIds: readonly string[], isWanted: boolean): LiveCall[] {
+  const { key, liveFeed } = useRegion();
+  const { data } = useQuery({
+    queryKey: [key, 'heldCalls', stopIds],
+    queryFn: () => liveFeed.heldDepartures(stopIds),
+    enabled: isWanted,
+    staleTime: 0,
+  });
+  return data ?? [];
+}

@@ -1,0 +1,27 @@
+import { useRegion } from '../../context/RegionContext';
+import { useServices } from '../../context/ServicesContext';
+import { useStores } from '../../context/StoresContext';
+import { Planner } from '../../transit/planner/Planner';
+import type { PlanOutcome, PlanRequest } from '../../transit/planner/types';
+import { usePackageQuery, type PackageQueryOptions } from '../region/usePackageQuery';
+
+export function usePlanner({ enabled = true, isAhead }: PackageQueryOptions = {}):
+  Planner | undefined {
+  const { clock } = useServices();
+  const { settings } = useStores();
+  const { region } = useRegion();
+  return usePackageQuery(
+    ['planner'],
+    (timetable, signal) =>
+      Planner.load(timetable, clock.now(), settings.get().walkSpeedMps, signal),
+    { enabled: enabled && region.plannerSupported, isAhead },
+  );
+}
+
+/** Undefined while the search runs. It is canceled when its screen closes, and its result forgotten. */
+export function usePlanOutcome(request: PlanRequest): PlanOutcome | undefined {
+  const planner = usePlanner();
+  return usePackageQuery(['plan', request], async (_, signal) => planner?.plan(request, signal), {
+    enabled: planner !== undefined,
+  });
+}

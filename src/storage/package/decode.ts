@@ -1,0 +1,42 @@
+import polyline from '@mapbox/polyline';
+import { gunzipSync, strFromU8 } from 'fflate';
+import type { Column, Course, Pattern, TripName } from '../../transit/timetable/types';
+import { unpackColumns } from './columnBytes';
+import { PATTERN_COLUMNS } from './format';
+
+// Reads the values that a package holds as bytes or packed text. tools/package/encode.ts writes them.
+
+declare function atob(base64: string): string;
+
+type PatternColumns = Record<(typeof PATTERN_COLUMNS)[number], Column>;
+
+/** SQLite hands BLOBs over as base64. `atob` is native, and skips Android's line breaks. */
+export function blobBytes(base64: string): Uint8Array {
+  const text = atob(base64);
+  const { length } = text;
+  const bytes = new Uint8Array(length);
+  for (let index = 0; index < length; index++) {
+    bytes[index] = text.charCodeAt(index);
+  }
+  return bytes;
+}
+
+export function decodePatternColumns(base64: string): PatternColumns {
+  const columns = unpackColumns(PATTERN_COLUMNS, blobBytes(base64).buffer);
+  if (columns.departures.length === 0) {
+    columns.departures = columns.arrivals;
+  }
+  return columns;
+}
+
+export function decodeTripNames(base64: string): TripName[] {
+  const pairs = JSON.parse(strFromU8(gunzipSync(blobBytes(base64)), true)) as [string, string][];
+  return pairs.map(([id, shortName]) => ({ id, shortName }));
+}
+
+export type StoredCourse = [sequences: number[], points: string, callPoints: number[]];
+
+export function decodeCourse(text: string): Course {
+  const [sequences, points, callPoints] = JSON.parse(text) as StoredCourse;
+  return { sequences, points: polyline.decode(points), callPoints };
+}

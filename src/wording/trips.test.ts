@@ -1,0 +1,102 @@
+import { MINUTE, parseInstant } from '../transit/time/units';
+import {
+  earlyNote,
+  effortText,
+  leaveText,
+  otherDayNote,
+  tradeOff,
+  tripMinutes,
+  wayOnText,
+} from './trips';
+
+const ZONE = { name: 'UTC', offset: 0, changes: [] };
+const at = (time, day = '08') => parseInstant(`2027-01-${day}T${time}Z`);
+const walkTo = name => ({
+  kind: 'walk',
+  from: { name: 'Market', lat: 0, lon: 0 },
+  to: { name, lat: 0.003, lon: 0 },
+  depart: at('08:10'),
+  arrive: at('08:16'),
+});
+const WALK = walkTo('Mill');
+const ride = shortName => ({
+  kind: 'ride',
+  route: { shortName },
+  from: { name: 'Mill' },
+  depart: at('08:20'),
+});
+
+const trip = differences => ({
+  departAt: at('08:00'),
+  arriveAt: at('08:30'),
+  changes: 1,
+  walkSeconds: 12 * MINUTE,
+  legs: [ride('Red')],
+  ...differences,
+});
+
+test("a trip's minutes agree with its two clock times", () => {
+  expect(tripMinutes(trip({ departAt: at('08:00:50'), arriveAt: at('08:30:10') }))).toBe(30);
+});
+
+test.each([
+  ['6 min later, 9 min less walking', 'departAt', { arriveAt: at('08:36'), walkSeconds: 180 }],
+  ['Same arrival, 1 fewer change', 'departAt', { changes: 0 }],
+  ['Leave 10 min earlier, 2 more changes', 'arriveBy', { departAt: at('07:50'), changes: 3 }],
+  ['Same departure, 1 min more walking', 'arriveBy', { walkSeconds: 780 }],
+])('an option is set against the fastest as "%s"', (words, mode, differences) => {
+  expect(tradeOff(trip(differences), trip(), mode)).toBe(words);
+});
+
+test.each([
+  [null, {}],
+  ['Tomorrow 10:00', { departAt: at('10:00', '09'), arriveAt: at('10:30', '09') }],
+  ['Arrives 00:10 tomorrow', { departAt: at('23:50'), arriveAt: at('00:10', '09') }],
+])("the note on a trip's day is %j", (note, differences) => {
+  expect(otherDayNote(trip(differences), ZONE, at('07:00'))).toBe(note);
+});
+
+test.each([
+  ['arriveBy', '13:20', 'Arrives 4 h 50 early'],
+  ['arriveBy', '08:59', null],
+  ['departAt', '13:20', null],
+])('arriving at 08:30 for %s %s is noted as %j', (mode, time, note) => {
+  expect(earlyNote(trip(), { mode, time: at(time) })).toBe(note);
+});
+
+test.each([
+  ['1 change · 12 min walk', {}],
+  ['No changes · 12 min walk', { changes: 0 }],
+  ['Walk all the way', { legs: [WALK] }],
+])('the effort of a trip reads "%s"', (words, differences) => {
+  expect(effortText(trip(differences))).toBe(words);
+});
+
+test.each([
+  ['Take the 08:20 Red, then the Blue', [ride('Red'), ride('Blue')]],
+  ['Walk 6 min north to Mill for the 08:20 Red', [WALK, ride('Red')]],
+  ['Take the 08:20 Red', [walkTo('Market'), ride('Red')]],
+  ['Walk from here', [WALK]],
+])('the way on after a missed change can be "%s"', (way, legs) => {
+  const outcome = { kind: 'trips', itineraries: [trip({ legs, arriveAt: at('08:45') })] };
+  expect(wayOnText(outcome, trip(), ZONE, at('08:00'))).toBe(`${way}. Arrive 08:45, 15 min later.`);
+});
+
+test.each(['08:25', '08:30'])('a way on that arrives at %s for 08:30 loses no time', time => {
+  const outcome = { kind: 'trips', itineraries: [trip({ arriveAt: at(time) })] };
+  expect(wayOnText(outcome, trip(), ZONE, at('08:00'))).toMatch(`${time}, with no time lost.`);
+});
+
+test.each([
+  ['06:59', null],
+  ['07:55:30', 'Leave in 4 min'],
+  ['07:59:30', 'Leave now'],
+  ['08:00:30', 'Leave now'],
+  ['08:01', null],
+])('at %s, the call to leave for an 08:00 trip is %j', (time, words) => {
+  expect(leaveText(trip(), at(time))).toBe(words);
+});
+
+test('a change with no other way on says so', () => {
+  expect(wayOnText({ kind: 'noRoute' }, trip(), ZONE, at('08:00'))).toMatch('no other way on');
+});

@@ -1,0 +1,172 @@
+import { MAX_COUNTDOWN_MINUTES } from '../transit/departures/countdown';
+import type { TripProblem } from '../transit/following/rideNews';
+import { compassPoint } from '../transit/geo';
+import type { SteppedRequest } from '../transit/planner/followUps';
+import { ridesOf } from '../transit/planner/ridesOf';
+import type {
+  Itinerary,
+  PlanOutcome,
+  PlanRequest,
+  TripLabel,
+  WalkLeg,
+} from '../transit/planner/types';
+import {
+  clockTime,
+  dayAndTime,
+  durationText,
+  isSameDay,
+  minutesBetween,
+  timeInSentence,
+} from '../transit/time/format';
+import { MINUTE, type Instant } from '../transit/time/units';
+import type { TimeZone } from '../transit/time/zone';
+import { lineName } from '../transit/timetable/lineName';
+import { counted, facts, clauses } from './phrases';
+
+export const LABEL_NAMES: Record<TripLabel, string> = {
+  fastest: 'Fastest',
+  fewestChanges: 'Fewest changes',
+  leastWalking: 'Least walking',
+};
+
+/** An arrival this far ahead of the deadline is worth pointing out. */
+const NOTABLY_EARLY_MINUTES = 30;
+
+export function timeSpan({ departAt, arriveAt }: Itinerary, zone: TimeZone): string {
+  return `${clockTime(zone, departAt)} – ${clockTime(zone, arriveAt)}`;
+}
+
+export function tripMinutes({ departAt, arriveAt }: Itinerary): number {
+  return minutesBetween(departAt, arriveAt);
+}
+
+/** Set only where the clock times alone would pass for today's. */
+export function otherDayNote(
+  { departAt, arriveAt }: Itinerary,
+  zone: TimeZone,
+  now: Instant,
+): string | null {
+  if (!isSameDay(zone, departAt, now)) {
+    return dayAndTime(zone, departAt, now);
+  }
+  return isSameDay(zone, arriveAt, now) ? null : `Arrives ${timeInSentence(zone, arriveAt, now)}`;
+}
+
+export function earlyNote(
+  { arriveAt }: Itinerary,
+  { mode, time, step }: Pick<SteppedRequest, 'mode' | 'time' | 'step'>,
+): string | null {
+  const minutes = minutesBetween(arriveAt, time);
+  return mode === 'arriveBy' && !step && minutes >= NOTABLY_EARLY_MINUTES
+    ? `Arrives ${durationText(minutes)} early`
+    : null;
+}
+
+/** What an option costs and saves against the fastest: "6 min later, 9 min less walking". */
+export function tradeOff(trip: Itinerary, fastest: Itinerary, mode: PlanRequest['mode']): string {
+  const extraChanges = trip.changes - fastest.changes;
+  const extraWalk = (trip.walkSeconds - fastest.walkSeconds) / MINUTE;
+  return clauses(
+    timeCost(trip, fastest, mode),
+    extraChanges !== 0 &&
+      counted(Math.abs(extraChanges), extraChanges > 0 ? 'more change' : 'fewer change'),
+    extraWalk !== 0 && `${Math.abs(extraWalk)} min ${extraWalk > 0 ? 'more' : 'less'} walking`,
+  );
+}
+
+function timeCost(trip: Itinerary, fastest: Itinerary, mode: PlanRequest['mode']): string {
+  if (mode === 'arriveBy') {
+    const earlier = minutesBetween(trip.departAt, fastest.departAt);
+    return earlier === 0 ? 'Same departure' : `Leave ${durationText(earlier)} earlier`;
+  }
+  const later = minutesBetween(fastest.arriveAt, trip.arriveAt);
+  return later === 0 ? 'Same arrival' : `${durationText(later)} later`;
+}
+
+export function problemText({ kind, ride }: TripProblem): string {
+  const line = lineName(ride.route);
+  switch (kind) {
+    case 'canceled':
+      return `The ${line} from ${ride.from.name} is canceled`;
+    case 'deleted':
+      return `The ${line} from ${ride.from.name} is no longer in the timetable`;
+    case 'missedChange':
+      return `A delay leaves too little time for the ${line} at ${ride.from.name}`;
+  }
+}
+
+/** "1 change · 9 min walk" */
+export function effortText(itinerary: Itinerary): string {
+  if (ridesOf(itinerary).length === 0) {
+    return 'Walk all the way';
+  }
+  const changes = itinerary.changes === 0 ? 'No changes' : counted(itinerary.changes, 'change');
+  return facts(changes, `${itinerary.walkSeconds / MINUTE} min walk`);
+}
+
+/** "Leave in 4 min", for a trip that starts within the hour. */
+export function leaveText(itinerary: Itinerary, now: Instant): string | null {
+  // Rounded down like a countdown, so that it never promises time that the rider does not have.
+  const minutes = Math.floor((itinerary.departAt - now) / MINUTE);
+  if (hasLeft(itinerary, now) || minutes > MAX_COUNTDOWN_MINUTES) {
+    return null;
+  }
+  return minutes > 0 ? `Leave in ${minutes} min` : 'Leave now';
+}
+
+export function hasLeft({ departAt }: Itinerary, now: Instant): boolean {
+  return minutesBetween(departAt, now) > 0;
+}
+
+/** "Catch the 08:04 from Times Sq-42 St" */
+export function boardingText(itinerary: Itinerary, zone: TimeZone): string | null {
+  const [first] = ridesOf(itinerary);
+  return first ? `Catch the ${clockTime(zone, first.depart)} from ${first.from.name}` : null;
+}
+
+/** "Walk 4 min east to Annex". Inside one station its signs show the way. */
+export function walkText(walk: WalkLeg): string {
+  const { from, to, depart, arrive } = walk;
+  const where = leadsElsewhere(walk) ? ` ${compassPoint(from, to)} to ${to.name}` : '';
+  return `Walk ${minutesBetween(depart, arrive)} min${where}`;
+}
+
+function leadsElsewhere({ from, to }: WalkLeg): boolean {
+  return from.name !== to.name;
+}
+
+/** The next way on after a missed change, and what it costs against the plan. */
+export function wayOnText(
+  outcome: PlanOutcome,
+  planned: Itinerary,
+  zone: TimeZone,
+  now: Instant,
+): string {
+  if (outcome.kind === 'noRoute' && outcome.cause === 'outsideTimetable') {
+    return 'The timetable on this phone does not cover the next way on.';
+  }
+  const [way] = outcome.kind === 'trips' ? outcome.itineraries : [];
+  if (!way) {
+    return 'There is no other way on within 24 hours.';
+  }
+  const later = minutesBetween(planned.arriveAt, way.arriveAt);
+  const arrival = clauses(
+    `Arrive ${timeInSentence(zone, way.arriveAt, now)}`,
+    later > 0 ? `${durationText(later)} later` : 'with no time lost',
+  );
+
+  const [first, ...others] = ridesOf(way);
+  if (!first) {
+    return `Walk from here. ${arrival}.`;
+  }
+  const time = clockTime(zone, first.depart);
+  const line = lineName(first.route);
+  // "The 08:38 45" would read as one number.
+  const vehicle = /^\d/.test(line) ? `${line} at ${time}` : `${time} ${line}`;
+  const [start] = way.legs;
+  const take =
+    start?.kind === 'walk' && leadsElsewhere(start)
+      ? `${walkText(start)} for the ${vehicle}`
+      : `Take the ${vehicle}`;
+  return `${clauses(take, ...others.map(ride => `then the ${lineName(ride.route)}`))}. ${arrival}.`;
+}

@@ -1,0 +1,26 @@
+/** Plain SQL that Android 7's SQLite 3.9 can read. Lists are JSON, which Hermes parses natively. */
+export const PACKAGE_SCHEMA = `
+  CREATE TABLE meta (name TEXT PRIMARY KEY, json TEXT NOT NULL);
+  CREATE TABLE stations (
+    idx INTEGER PRIMARY KEY, name TEXT NOT NULL, other_names TEXT NOT NULL,
+    lat REAL NOT NULL, lon REAL NOT NULL, routes TEXT NOT NULL, departing_modes TEXT NOT NULL
+  );
+  CREATE TABLE stops (
+    idx INTEGER PRIMARY KEY, id TEXT NOT NULL, station INTEGER NOT NULL, own_name TEXT,
+    lat REAL NOT NULL, lon REAL NOT NULL, platform TEXT, parent_id TEXT, patterns TEXT NOT NULL
+  );
+  CREATE INDEX stops_by_station ON stops (station);
+  CREATE INDEX stops_by_lat ON stops (lat);
+  CREATE TABLE places (idx INTEGER PRIMARY KEY, name TEXT NOT NULL, lat REAL NOT NULL, lon REAL NOT NULL);
+  CREATE TABLE patterns (
+    idx INTEGER PRIMARY KEY, route INTEGER NOT NULL, direction INTEGER, first_trip INTEGER NOT NULL,
+    longest_seconds INTEGER NOT NULL, variants TEXT NOT NULL, data BLOB NOT NULL
+  );
+  CREATE TABLE trip_names (idx INTEGER PRIMARY KEY, data BLOB NOT NULL);
+  CREATE TABLE courses (idx INTEGER PRIMARY KEY, data TEXT NOT NULL);
+  CREATE TABLE change_rules (from_stop INTEGER NOT NULL, to_stop INTEGER NOT NULL, min_seconds INTEGER);
+  CREATE TABLE search_words (idx INTEGER PRIMARY KEY, words TEXT NOT NULL);
+  CREATE TABLE blobs (
+    name TEXT NOT NULL, start INTEGER NOT NULL, data BLOB NOT NULL, PRIMARY KEY (name, start)
+  );
+`;
