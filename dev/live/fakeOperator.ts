@@ -108,7 +108,7 @@ async function updateFor(
     return { trip: realtime.TripDescriptor.fromObject({ ...trip, scheduleRelationship }) };
   }
 
-  const stopTimeUpdate = (await timetable.stopLabels([...run.pattern.stops]))
+  const stopTimeUpdate = (await timetable.namedStops([...run.pattern.stops]))
     .map((stop, call) => ({
       stopId: gtfsIdOf(stop.id),
       arrival: { time: arrivalAt(run, call) + fate.delaySeconds },

@@ -28,7 +28,7 @@ export interface LiveFeed {
   /** Give the most wanted stops first: a service that is asked stop by stop gets only a few. */
   getDepartures(stopIds: readonly string[], options?: DepartureOptions): Promise<LiveDepartures>;
   /** What earlier requests have already brought in. Makes none itself. */
-  heldDepartures(stopIds: readonly string[]): Promise<LiveCall[]>;
+  cachedDepartures(stopIds: readonly string[]): Promise<LiveCall[]>;
   getAlerts(routeIds: readonly string[]): Promise<LiveAlerts>;
   /** False where no feed covers a route or its key is missing, so that silence means nothing. */
   hasAlertsFor(route: Route): boolean;

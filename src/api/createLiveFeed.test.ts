@@ -66,19 +66,19 @@ describe('requests', () => {
     expect(live.requests).toHaveLength(count);
   });
 
-  test('a cancellation that one board learned is held for other stops', async () => {
+  test('a cancellation that one board learned is cached for other stops', async () => {
     const live = await liveNetwork({ trips });
     live.publish(CANCELED_RED);
     await live.board('A');
     live.now += 60;
-    expect(await live.feed.heldDepartures(['x:B'])).toMatchObject([{ status: 'canceled' }]);
+    expect(await live.feed.cachedDepartures(['x:B'])).toMatchObject([{ status: 'canceled' }]);
   });
 
-  test('reading what is held makes no request', async () => {
+  test('reading what is cached makes no request', async () => {
     const live = await lateRed();
     await live.board('A');
     live.now += 60;
-    await live.feed.heldDepartures(['x:B']);
+    await live.feed.cachedDepartures(['x:B']);
     expect(live.requests).toHaveLength(1);
   });
 

@@ -43,7 +43,7 @@ export function createLiveFeed(timetable: Timetable, services: LiveServices): Li
 
   return {
     getDepartures: (stopIds, options) => departures.get(stopIds, options),
-    heldDepartures: stopIds => departures.held(stopIds),
+    cachedDepartures: stopIds => departures.cached(stopIds),
     getAlerts: routeIds => gatherAlerts(alertFeeds, new Set(routeIds)),
     hasAlertsFor: route => alertFeeds.some(feed => feed.covers(route)),
   };

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { catalogEntrySchema } from '../api/catalog';
 import { MODE_FILTERS } from '../transit/modes';
-import type { HeldAlerts } from '../transit/saved/heldAlerts';
+import type { CachedAlerts } from '../transit/saved/cachedAlerts';
 import type { FollowedLine } from '../transit/saved/lines';
 import type { PinnedStop } from '../transit/saved/pins';
 import { DEFAULT_WALK_SPEED_MPS, MAX_WALK_SPEED_MPS, MIN_WALK_SPEED_MPS } from '../transit/walking';
@@ -44,7 +44,7 @@ export const followedLineSchema: v.GenericSchema<FollowedLine> = v.object({
   createdAt: v.number(),
 });
 
-export const heldAlertsSchema: v.GenericSchema<HeldAlerts> = v.object({
+export const cachedAlertsSchema: v.GenericSchema<CachedAlerts> = v.object({
   regionId: v.string(),
   fetchedAt: v.nullable(v.number()),
   alerts: v.array(

@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 import type { Services } from '../services';
-import type { HeldAlerts } from '../transit/saved/heldAlerts';
+import type { CachedAlerts } from '../transit/saved/cachedAlerts';
 import type { FollowedLine } from '../transit/saved/lines';
 import type { PinnedStop } from '../transit/saved/pins';
 import { followedTripSchema } from './followedTripSchema';
 import { PackageStore } from './PackageStore';
 import {
   followedLineSchema,
-  heldAlertsSchema,
+  cachedAlertsSchema,
   installedPackageSchema,
   pinSchema,
   settingsSchema,
@@ -23,7 +23,7 @@ export interface Stores {
   /** In the rider's order. */
   pins: StoredRecord<PinnedStop[]>;
   followedLines: StoredRecord<FollowedLine[]>;
-  alerts: StoredRecord<HeldAlerts[]>;
+  alerts: StoredRecord<CachedAlerts[]>;
   packages: PackageStore;
   follower: TripFollower;
 }
@@ -55,7 +55,7 @@ export async function removeRegion(
     await follower.stop();
   }
   await packages.remove(regionId);
-  await alerts.update(all => all.filter(held => held.regionId !== regionId));
+  await alerts.update(all => all.filter(cached => cached.regionId !== regionId));
 }
 
 export async function clearStores(stores: Stores, { keyValues }: Services): Promise<void> {
@@ -78,7 +78,7 @@ async function loadStores(services: Services): Promise<Stores> {
     loadRecord(keyValues, 'settings', settingsSchema),
     loadRecord(keyValues, 'pins', listOf(pinSchema)),
     loadRecord(keyValues, 'followedLines', listOf(followedLineSchema)),
-    loadRecord(asCache, 'alerts', listOf(heldAlertsSchema)),
+    loadRecord(asCache, 'alerts', listOf(cachedAlertsSchema)),
     loadRecord(keyValues, 'packages', listOf(installedPackageSchema)),
     loadRecord(keyValues, 'followedTrip', v.fallback(v.nullable(followedTripSchema), null)),
   ]);

@@ -4,14 +4,14 @@ beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] })
 afterEach(() => jest.useRealTimers());
 
 test('short work goes on without a pause', () => {
-  new Pacer().breathe();
+  new Pacer().yieldIfDue();
   expect(jest.getTimerCount()).toBe(0);
 });
 
 test('work that has used up its slice waits for a timer, which lets touches through', () => {
   const pacer = new Pacer();
   jest.setSystemTime(Date.now() + 100);
-  pacer.breathe();
+  pacer.yieldIfDue();
   expect(jest.getTimerCount()).toBe(1);
 });
 

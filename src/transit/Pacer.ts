@@ -1,7 +1,7 @@
 /** On a phone each pause costs about a frame, so slices are longer than one. */
 const SLICE_MILLISECONDS = 24;
 
-const ITEMS_PER_BREATH = 50;
+const ITEMS_PER_BATCH = 50;
 
 export class CanceledError extends Error {
   constructor() {
@@ -25,7 +25,7 @@ export class Pacer {
   constructor(private readonly signal?: CancelSignal) {}
 
   /** Call between steps. Pauses when the slice is used up; throws once the work is canceled. */
-  async breathe(): Promise<void> {
+  async yieldIfDue(): Promise<void> {
     if (Date.now() - this.sliceStart >= SLICE_MILLISECONDS) {
       // Only a timer lets touches through: `await` and `setImmediate` are microtasks.
       await new Promise<void>(resolve => setTimeout(resolve, 0));
@@ -39,13 +39,13 @@ export class Pacer {
   /** Like an array's `map`, for work that takes up to half a millisecond an item. */
   async map<T, Result>(items: readonly T[], work: (item: T) => Result): Promise<Result[]> {
     const batches: Result[][] = [];
-    await this.inBatches(items, ITEMS_PER_BREATH, batch =>
+    await this.inBatches(items, ITEMS_PER_BATCH, batch =>
       batches.push(batch.map(item => work(item))),
     );
     return batches.flat();
   }
 
-  /** Works through a list in batches, breathing after each. */
+  /** Works through a list in batches, yielding between them when due. */
   async inBatches<Batch>(
     items: Sliceable<Batch>,
     size: number,
@@ -53,7 +53,7 @@ export class Pacer {
   ): Promise<void> {
     for (let start = 0; start < items.length; start += size) {
       work(items.slice(start, start + size));
-      await this.breathe();
+      await this.yieldIfDue();
     }
   }
 }

@@ -7,7 +7,7 @@ import { DAY, isoDay, type Day } from '../../src/transit/time/units';
 import { serviceDayStart } from '../../src/transit/time/zone';
 import { lineName } from '../../src/transit/timetable/lineName';
 import type {
-  ChangeRule,
+  TransferRule,
   Footpaths,
   Place,
   Route,
@@ -18,7 +18,7 @@ import { InputError } from '../cli/InputError';
 import type { Reporter } from '../cli/Reporter';
 import type { DayRange, Feed, FeedTrip } from '../gtfs/types';
 import { regionOf, type RegionDefinition } from '../region/definition';
-import { buildChangeRules, buildFootpaths } from './footpaths';
+import { buildTransferRules, buildFootpaths } from './footpaths';
 import { Numbering } from './Numbering';
 import { buildPatterns, type BuiltPatterns } from './patterns';
 import { buildStations, countDailyCalls, type BuiltStation } from './stations';
@@ -31,7 +31,7 @@ export interface PackageContents extends BuiltPatterns {
   stations: BuiltStation[];
   places: Place[];
   footpaths: Footpaths;
-  changeRules: ChangeRule[];
+  transferRules: TransferRule[];
 }
 
 interface ContentsContext {
@@ -76,7 +76,7 @@ export function buildContents(feeds: readonly Feed[], context: ContentsContext):
     places,
     footpaths,
     stations: buildStations(stopNumbering, transfers, built.patterns, countDailyCalls(trips)),
-    changeRules: buildChangeRules(stops, footpaths, transfers),
+    transferRules: buildTransferRules(stops, footpaths, transfers),
     info: {
       region: regionOf(definition),
       zone,

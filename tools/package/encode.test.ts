@@ -2,13 +2,13 @@ import fc from 'fast-check';
 import { unpackColumns } from '../../src/storage/package/columnBytes';
 import {
   blobBytes,
-  decodeCourse,
+  decodeShape,
   decodePatternColumns,
   decodeTripNames,
 } from '../../src/storage/package/decode';
 import { PATTERN_COLUMNS } from '../../src/storage/package/format';
 import { toColumn } from '../../src/transit/timetable/columns';
-import { packColumns, encodeCourse, encodePatternColumns, encodeTripNames } from './encode';
+import { packColumns, encodeShape, encodePatternColumns, encodeTripNames } from './encode';
 
 const forAny = (arbitrary, check) => fc.assert(fc.property(arbitrary, check), { seed: 1 });
 
@@ -66,15 +66,15 @@ test('trip names in any script come back', () => {
   });
 });
 
-test('any course comes back to five decimals of a degree', () => {
+test('any shape comes back to five decimals of a degree', () => {
   const degrees = limit =>
     fc.integer({ min: -limit * 1e5, max: limit * 1e5 }).map(value => value / 1e5);
-  const anyCourse = fc.record({
+  const anyShape = fc.record({
     sequences: fc.array(fc.nat()),
     points: fc.array(fc.tuple(degrees(90), degrees(180))),
     callPoints: fc.array(fc.nat()),
   });
-  forAny(anyCourse, course => {
-    expect(decodeCourse(encodeCourse(course))).toEqual(course);
+  forAny(anyShape, shape => {
+    expect(decodeShape(encodeShape(shape))).toEqual(shape);
   });
 });

@@ -2,9 +2,9 @@ import polyline from '@mapbox/polyline';
 import { sum } from 'es-toolkit/math';
 import { gzipSync, strToU8 } from 'fflate';
 import { paddedBytes } from '../../src/storage/package/columnBytes';
-import type { StoredCourse } from '../../src/storage/package/decode';
+import type { StoredShape } from '../../src/storage/package/decode';
 import { PATTERN_COLUMNS } from '../../src/storage/package/format';
-import type { Column, Course, Pattern, TripName } from '../../src/transit/timetable/types';
+import type { Column, Shape, Pattern, TripName } from '../../src/transit/timetable/types';
 
 // The counterpart of src/storage/package/decode.ts.
 
@@ -44,6 +44,6 @@ export function encodeTripNames(names: readonly TripName[]): Uint8Array {
   return gzipSync(strToU8(ascii), { level: 9, mtime: 0 });
 }
 
-export function encodeCourse({ sequences, points, callPoints }: Course): string {
-  return JSON.stringify([sequences, polyline.encode(points), callPoints] satisfies StoredCourse);
+export function encodeShape({ sequences, points, callPoints }: Shape): string {
+  return JSON.stringify([sequences, polyline.encode(points), callPoints] satisfies StoredShape);
 }

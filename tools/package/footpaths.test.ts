@@ -56,9 +56,9 @@ describe('rules for changing', () => {
 
   async function rulesFrom(...transfers) {
     const { timetable } = await buildWith(transfers);
-    const { changeRules } = await timetable.readNetwork(new Pacer());
-    const ids = (await timetable.stopLabels(range(2))).map(({ id }) => gtfsIdOf(id));
-    return changeRules.map(
+    const { transferRules } = await timetable.readNetwork(new Pacer());
+    const ids = (await timetable.namedStops(range(2))).map(({ id }) => gtfsIdOf(id));
+    return transferRules.map(
       ({ from, to, minSeconds }) => `${ids[from]} to ${ids[to]}: ${minSeconds ?? 'forbidden'}`,
     );
   }

@@ -1,6 +1,6 @@
 import type { Position } from '../../src/transit/geo';
-import { listStarts, toColumn } from '../../src/transit/timetable/columns';
-import type { ChangeRule, Footpaths } from '../../src/transit/timetable/types';
+import { offsetsOf, toColumn } from '../../src/transit/timetable/columns';
+import type { TransferRule, Footpaths } from '../../src/transit/timetable/types';
 import type { Terrain } from '../../src/transit/walking';
 import type { FeedStop, FeedTransfer } from '../gtfs/types';
 
@@ -22,16 +22,16 @@ export function buildFootpaths(stops: readonly Position[], terrain: Terrain): Fo
   return {
     southEnds: toColumn(walks.map(({ from }) => from)),
     northEnds: toColumn(walks.map(({ to }) => to)),
-    firsts: listStarts(tallies),
+    offsets: offsetsOf(tallies),
   };
 }
 
 /** Settles transfers.txt for each footpath, so that the planner knows nothing of stations. */
-export function buildChangeRules(
+export function buildTransferRules(
   stops: readonly FeedStop[],
   { southEnds, northEnds }: Footpaths,
   transfers: readonly FeedTransfer[],
-): ChangeRule[] {
+): TransferRule[] {
   const minimums = new Map<string, number | null>();
   const ruledIds = new Set<string | null>();
   for (const { fromId, toId, rule } of transfers) {
@@ -41,7 +41,7 @@ export function buildChangeRules(
     }
   }
 
-  const rules: ChangeRule[] = [];
+  const rules: TransferRule[] = [];
   const settle = (from: number, to: number): void => {
     const leave = stops[from]!;
     const board = stops[to]!;

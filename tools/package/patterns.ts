@@ -2,7 +2,7 @@ import { getOrCreate, groupBy, itemAt, lastOf } from '../../src/transit/collecti
 import type { Day, Instant } from '../../src/transit/time/units';
 import { toColumn } from '../../src/transit/timetable/columns';
 import type {
-  Course,
+  Shape,
   Pattern,
   Route,
   TripName,
@@ -27,19 +27,19 @@ export interface BuiltPatterns {
   patterns: Pattern[];
   /** By trip number. */
   tripNames: TripName[];
-  courses: Course[];
+  shapes: Shape[];
 }
 
 export function buildPatterns(trips: readonly FeedTrip[], context: PatternContext): BuiltPatterns {
   const identities = new Numbering<unknown>();
   const keyOf = (...parts: unknown[]): string => parts.map(part => identities.indexOf(part)).join();
 
-  const courses: Course[] = [];
-  const courseIndexes = new Map<string, number>();
-  const courseOf = ({ stopList, shape, sequences }: FeedTrip): number =>
-    getOrCreate(courseIndexes, keyOf(stopList, shape, sequences), () => {
-      courses.push({ sequences, ...traceShape(stopList.stops, shape ?? []) });
-      return courses.length - 1;
+  const shapes: Shape[] = [];
+  const shapeIndexes = new Map<string, number>();
+  const shapeOf = ({ stopList, shape, sequences }: FeedTrip): number =>
+    getOrCreate(shapeIndexes, keyOf(stopList, shape, sequences), () => {
+      shapes.push({ sequences, ...traceShape(stopList.stops, shape ?? []) });
+      return shapes.length - 1;
     });
 
   const alike = groupBy(trips, trip => keyOf(trip.route, trip.direction, trip.stopList));
@@ -49,22 +49,22 @@ export function buildPatterns(trips: readonly FeedTrip[], context: PatternContex
 
   let firstTripNumber = 0;
   const patterns = groups.map((group, index) => {
-    const pattern = { index, firstTripNumber, ...describe(group, context, courseOf) };
+    const pattern = { index, firstTripNumber, ...describe(group, context, shapeOf) };
     firstTripNumber += group.length;
     return pattern;
   });
-  return { patterns, tripNames: groups.flat().map(trip => trip.name), courses };
+  return { patterns, tripNames: groups.flat().map(trip => trip.name), shapes };
 }
 
 function describe(
   trips: readonly FeedTrip[],
   { stops, routes, serviceOf }: PatternContext,
-  courseOf: (trip: FeedTrip) => number,
+  shapeOf: (trip: FeedTrip) => number,
 ): Omit<Pattern, 'index' | 'firstTripNumber'> {
   const { route, direction, stopList } = itemAt(trips, 0);
   const profiles = new Numbering(trips.map(trip => trip.times));
   const variantTexts = trips.map(trip =>
-    JSON.stringify({ headsigns: trip.headsigns, course: courseOf(trip) } satisfies TripVariant),
+    JSON.stringify({ headsigns: trip.headsigns, shape: shapeOf(trip) } satisfies TripVariant),
   );
   const variants = new Numbering(variantTexts);
 

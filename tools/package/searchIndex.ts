@@ -1,7 +1,7 @@
 import { getOrCreate, itemAt } from '../../src/transit/collections';
 import type { SearchIndex } from '../../src/transit/search/SearchIndex';
 import { leadKey, searchWords, SMALL_WORDS } from '../../src/transit/search/words';
-import { listStarts, toColumn } from '../../src/transit/timetable/columns';
+import { offsetsOf, toColumn } from '../../src/transit/timetable/columns';
 import type { Place, Route } from '../../src/transit/timetable/types';
 import { LANDMARK_IMPORTANCE, placeImportance, stationImportance } from './importance';
 import type { BuiltStation } from './stations';
@@ -44,7 +44,7 @@ export function buildSearchIndex(
   return {
     stationCount: stations.length,
     words,
-    firsts: listStarts(entryLists),
+    offsets: offsetsOf(entryLists),
     entries: toColumn(entryLists.flat()),
     importance: toColumn(entries.map(entry => entry.importance)),
     wordCounts: toColumn(entries.map(({ names: [name = ''] }) => mainWords(name).length)),

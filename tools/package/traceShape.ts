@@ -6,7 +6,7 @@ import {
   type Point,
   type Position,
 } from '../../src/transit/geo';
-import type { Course } from '../../src/transit/timetable/types';
+import type { Shape } from '../../src/transit/timetable/types';
 
 /** A shape that passes further than this from a stop is not to be trusted there. */
 const MAX_STRAY_METRES = 300;
@@ -26,7 +26,7 @@ type Segment = [start: Spot, end: Spot];
 export function traceShape(
   stops: readonly Position[],
   shape: readonly Position[],
-): Pick<Course, 'points' | 'callPoints'> {
+): Pick<Shape, 'points' | 'callPoints'> {
   const metresEast = METRES_PER_DEGREE * longitudeScale(itemAt(stops, 0).lat);
   const toSpot = ({ lat, lon }: Position): Spot => ({
     x: lon * metresEast,

@@ -11,7 +11,7 @@ import { itemAt } from '../../src/transit/collections';
 import { modesOf } from '../../src/transit/modes';
 import type { Station } from '../../src/transit/timetable/types';
 import type { PackageContents } from './buildContents';
-import { encodeCourse, encodePatternColumns, encodeTripNames, packColumns } from './encode';
+import { encodeShape, encodePatternColumns, encodeTripNames, packColumns } from './encode';
 import { PACKAGE_SCHEMA } from './schema';
 import { buildSearchIndex } from './searchIndex';
 
@@ -34,7 +34,7 @@ export async function writeDatabase(contents: PackageContents): Promise<Uint8Arr
 
 /** Each table's rows, with their cells in the order of `PACKAGE_SCHEMA`. */
 function rowsOf(contents: PackageContents): Record<string, SqlValue[][]> {
-  const { info, routes, stations, places, patterns, tripNames, courses } = contents;
+  const { info, routes, stations, places, patterns, tripNames, shapes } = contents;
   const search = buildSearchIndex(stations, places, routes);
   const json = JSON.stringify;
   return {
@@ -72,15 +72,15 @@ function rowsOf(contents: PackageContents): Record<string, SqlValue[][]> {
       pattern.direction,
       pattern.firstTripNumber,
       pattern.longestSeconds,
-      json(pattern.variants),
+      json(pattern.variants.map(({ headsigns, shape }) => ({ headsigns, course: shape }))),
       encodePatternColumns(pattern),
     ]),
     trip_names: chunk(tripNames, TRIP_NAMES_PER_BLOCK).map((names, block) => [
       block,
       encodeTripNames(names),
     ]),
-    courses: courses.map((course, index) => [index, encodeCourse(course)]),
-    change_rules: contents.changeRules.map(({ from, to, minSeconds }) => [from, to, minSeconds]),
+    courses: shapes.map((shape, index) => [index, encodeShape(shape)]),
+    change_rules: contents.transferRules.map(({ from, to, minSeconds }) => [from, to, minSeconds]),
     search_words: chunk(search.words, WORDS_PER_PART).map((words, part) => [part, json(words)]),
     blobs: [
       ...blobParts('footpaths', packColumns(FOOTPATH_COLUMNS, contents.footpaths)),

@@ -93,7 +93,7 @@ export class AlertFeed {
           fetchedAt: this.fetchedAt,
         });
       }
-      await pacer.breathe();
+      await pacer.yieldIfDue();
     }
     return alerts.filter(alert => alert.header !== '');
   }

@@ -14,7 +14,7 @@ export class DepartureFeed {
   readonly endpoint: Endpoint;
   /** Whether the address gives away which stop is wanted. */
   readonly namesStop: boolean;
-  private held: { snapshot: DepartureSnapshot; calls: Map<Station, LiveCall[]> } | null = null;
+  private cached: { snapshot: DepartureSnapshot; calls: Map<Station, LiveCall[]> } | null = null;
 
   constructor(
     { read, pathFor }: DepartureAdapter,
@@ -30,14 +30,14 @@ export class DepartureFeed {
   }
 
   isLive(now: Instant): boolean {
-    return this.held !== null && Math.abs(now - this.held.snapshot.madeAt) <= LIVE_SECONDS;
+    return this.cached !== null && Math.abs(now - this.cached.snapshot.madeAt) <= LIVE_SECONDS;
   }
 
-  async heldCalls(station: Station, visits: readonly Visit[]): Promise<LiveCall[]> {
-    if (!this.held) {
+  async cachedCalls(station: Station, visits: readonly Visit[]): Promise<LiveCall[]> {
+    if (!this.cached) {
       return [];
     }
-    const { snapshot, calls } = this.held;
+    const { snapshot, calls } = this.cached;
     const matched = calls.get(station) ?? (await snapshot.callsAt(station, visits));
     calls.set(station, matched);
     return matched;
@@ -45,9 +45,9 @@ export class DepartureFeed {
 
   /** Operators' servers now and then hand out an empty file, or an older one than before. */
   private keep(snapshot: DepartureSnapshot, now: Instant): void {
-    const isOlder = this.isLive(now) && snapshot.madeAt < (this.held?.snapshot.madeAt ?? 0);
+    const isOlder = this.isLive(now) && snapshot.madeAt < (this.cached?.snapshot.madeAt ?? 0);
     if (!snapshot.isEmpty && !isOlder) {
-      this.held = { snapshot, calls: new Map() };
+      this.cached = { snapshot, calls: new Map() };
     }
   }
 }

@@ -47,13 +47,13 @@ export class DepartureService {
     const troubles = await Promise.all(wanted.map(([feed, served]) => this.refresh(feed, served)));
     const failing = wanted.filter((_, index) => troubles[index]).map(([feed]) => feed);
     return {
-      calls: await this.held(stopIds, failing),
+      calls: await this.cached(stopIds, failing),
       trouble: troubles.includes('offline') ? 'offline' : (troubles.find(Boolean) ?? null),
     };
   }
 
   /** A failing feed's predictions give way to the timetable. What it said was gone stays gone. */
-  async held(
+  async cached(
     stopIds: readonly string[],
     failing: readonly DepartureFeed[] = [],
   ): Promise<LiveCall[]> {
@@ -62,8 +62,8 @@ export class DepartureService {
     return this.queue(async () => {
       const calls: LiveCall[][] = [];
       for (const { feed, station, visits } of feeds) {
-        const held = await feed.heldCalls(station, visits);
-        calls.push(failing.includes(feed) ? withoutPredictions(held) : held);
+        const cached = await feed.cachedCalls(station, visits);
+        calls.push(failing.includes(feed) ? withoutPredictions(cached) : cached);
       }
       return calls.flat().filter(call => asked.has(call.stopId));
     });

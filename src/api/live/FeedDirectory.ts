@@ -45,7 +45,7 @@ export class FeedDirectory {
         visits ??= await readVisits(context.timetable, station);
         const covered = visits.filter(visit => context.coverage.has(visit.route));
         feeds.push(...this.addressesOf(context, station, covered));
-        await context.pacer.breathe();
+        await context.pacer.yieldIfDue();
       }
     }
     this.byStation.set(station, feeds);

@@ -116,7 +116,7 @@ async function matchEvents(
     );
     taken.add(due);
     calls.push(await callOf(context, event, due, lineVisits, madeAt));
-    await pacer.breathe();
+    await pacer.yieldIfDue();
   }
   return calls.filter(call => call !== null);
 }

@@ -17,7 +17,7 @@ export async function readJson<T>(
   for (let start = 0; start < body.length; start += BYTES_PER_BREATH) {
     const end = start + BYTES_PER_BREATH;
     decoder.push(body.subarray(start, end), end >= body.length);
-    await pacer.breathe();
+    await pacer.yieldIfDue();
   }
   // Trimming also drops a byte-order mark.
   return v.parse(schema, JSON.parse(pieces.join('').trim()), { abortEarly: true });

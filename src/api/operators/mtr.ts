@@ -71,7 +71,7 @@ export const mtrDepartures: DepartureAdapter = {
         const calls: (LiveCall | null)[] = [];
         for (const train of trains) {
           calls.push(await callOf(context, train, visits, madeAt));
-          await context.pacer.breathe();
+          await context.pacer.yieldIfDue();
         }
         return calls.filter(call => call !== null);
       },

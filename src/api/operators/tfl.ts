@@ -7,7 +7,7 @@ import type { Notice } from '../../transit/live/notice';
 import type { LiveCall } from '../../transit/live/types';
 import type { Instant } from '../../transit/time/units';
 import { gtfsIdOf } from '../../transit/timetable/ids';
-import type { StopLabel } from '../../transit/timetable/types';
+import type { NamedStop } from '../../transit/timetable/types';
 import { canBoard, findWay, sharedDirection, type Visit } from '../../transit/timetable/visits';
 import { madeAtOf, type DepartureAdapter } from '../live/adapter';
 import { listSchema, readJson, readRows, textSchema, utcTimeSchema } from './json';
@@ -104,7 +104,7 @@ async function platformCalls(
     if (way) {
       ways.set(naptanId, way.visit);
     }
-    await pacer.breathe();
+    await pacer.yieldIfDue();
   }
   // "Check Front of Train" goes the way of the other trains at its platform.
   const [usualWay] = ways.values();
@@ -140,7 +140,7 @@ function vehicleOf({ vehicleId, naptanId, expectedArrival }: Arrival): string {
 }
 
 /** Platform `9400ZZLUBST1` is in station `940GZZLUBST`, and `9100LIVSTLLA` in `910GLIVSTLL`. */
-function naptanOf({ id, platform }: Pick<StopLabel, 'id' | 'platform'>): string {
+function naptanOf({ id, platform }: Pick<NamedStop, 'id' | 'platform'>): string {
   const code = gtfsIdOf(id);
   const isRailPlatform = code.startsWith('9100') && platform !== null && code.endsWith(platform);
   const station = isRailPlatform ? code.slice(0, -platform.length) : code.replace(/\d{1,2}$/, '');

@@ -23,7 +23,7 @@ export function useTripWatcher(): void {
     }
     const { stopIds, undisclosed } = stopsToWatch(trip.itinerary);
     return isOffline
-      ? liveFeed.heldDepartures(stopIds)
+      ? liveFeed.cachedDepartures(stopIds)
       : (await liveFeed.getDepartures(stopIds, { undisclosed })).calls;
   };
 

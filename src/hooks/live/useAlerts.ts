@@ -5,7 +5,11 @@ import { useRegion } from '../../context/RegionContext';
 import { useServices } from '../../context/ServicesContext';
 import { useStores } from '../../context/StoresContext';
 import type { ServiceAlert } from '../../transit/live/types';
-import { alertsForRoutes, withFreshAlerts, type HeldAlerts } from '../../transit/saved/heldAlerts';
+import {
+  alertsForRoutes,
+  withFreshAlerts,
+  type CachedAlerts,
+} from '../../transit/saved/cachedAlerts';
 import { MINUTE, type Instant } from '../../transit/time/units';
 import type { Route } from '../../transit/timetable/types';
 import { useNow } from '../app/useClock';
@@ -29,7 +33,7 @@ export function useAlerts(routes: readonly Route[]): Alerts {
   const now = useNow(MINUTE);
   const routeIds = uniq(routes.map(route => route.id));
 
-  const stored = (): HeldAlerts =>
+  const stored = (): CachedAlerts =>
     store.get().find(({ regionId }) => regionId === region.id) ?? {
       regionId: region.id,
       fetchedAt: null,
@@ -40,26 +44,26 @@ export function useAlerts(routes: readonly Route[]): Alerts {
     queryKey: [key, 'alerts', routeIds],
     queryFn: async ({ signal }) => {
       const heard = await liveFeed.getAlerts(routeIds);
-      const held = withFreshAlerts(stored(), heard, routeIds, clock.now());
+      const cached = withFreshAlerts(stored(), heard, routeIds, clock.now());
       if (!signal.aborted) {
         // The alerts are shown even if they cannot be kept for later.
         store
-          .update(all => [...all.filter(({ regionId }) => regionId !== region.id), held])
+          .update(all => [...all.filter(({ regionId }) => regionId !== region.id), cached])
           .catch(() => undefined);
       }
-      return { held, isWhole: heard.isWhole };
+      return { cached, isWhole: heard.isWhole };
     },
     enabled: useIsFocused() && region.alertsSupported && !isOffline,
     staleTime: 0,
     refetchInterval: LIVE_REFRESH_MILLISECONDS,
   });
 
-  const held = (isOffline ? undefined : data?.held) ?? stored();
-  const alerts = alertsForRoutes(held.alerts, routeIds, now);
+  const cached = (isOffline ? undefined : data?.cached) ?? stored();
+  const alerts = alertsForRoutes(cached.alerts, routeIds, now);
   return {
     alerts,
     // The region's last fetch may have been for other lines.
-    fetchedAt: minBy(alerts, alert => alert.fetchedAt)?.fetchedAt ?? held.fetchedAt,
+    fetchedAt: minBy(alerts, alert => alert.fetchedAt)?.fetchedAt ?? cached.fetchedAt,
     mayBeOutdated: isOffline || data?.isWhole === false,
     isLoading,
     refresh: refetch,

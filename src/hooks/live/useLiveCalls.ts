@@ -7,7 +7,7 @@ import { withoutPredictions } from '../../transit/departures/mergeLive';
 import type { LiveCall } from '../../transit/live/types';
 import type { Station } from '../../transit/timetable/types';
 import { useIsOffline } from '../app/useIsOffline';
-import { useHeldCalls } from './useHeldCalls';
+import { useCachedCalls } from './useCachedCalls';
 
 export const LIVE_REFRESH_MILLISECONDS = 30_000;
 const NO_CALLS: LiveCall[] = [];
@@ -34,7 +34,7 @@ export function useLiveCalls(
     queryKey: [key, 'live', stopIds, options, isPhoneOffline],
     queryFn: async () =>
       isPhoneOffline
-        ? { calls: withoutPredictions(await liveFeed.heldDepartures(stopIds)), trouble: null }
+        ? { calls: withoutPredictions(await liveFeed.cachedDepartures(stopIds)), trouble: null }
         : liveFeed.getDepartures(stopIds, options),
     enabled: isWanted && stopIds.length > 0,
     placeholderData: (previous, query) => (query?.queryKey[0] === key ? previous : undefined),
@@ -42,9 +42,9 @@ export function useLiveCalls(
     refetchInterval: LIVE_REFRESH_MILLISECONDS,
   });
   // The first answer can take seconds, and a train known to be canceled must not show meanwhile.
-  const held = useHeldCalls(stopIds, isLoading);
+  const cached = useCachedCalls(stopIds, isLoading);
 
-  const known = data?.calls ?? held;
+  const known = data?.calls ?? cached;
   const calls = known.length > 0 ? known : NO_CALLS;
   const callsAt = useMemo(() => {
     const byStop = groupBy(calls, call => call.stopId);

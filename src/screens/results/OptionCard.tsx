@@ -9,7 +9,7 @@ import { Tag } from '../../components/Tag';
 import { Tappable } from '../../components/Tappable';
 import { useRegion } from '../../context/RegionContext';
 import { useClockValue, useNow } from '../../hooks/app/useClock';
-import { useHeldNews } from '../../hooks/following/useHeldNews';
+import { useCachedNews } from '../../hooks/following/useCachedNews';
 import { findProblem } from '../../transit/following/rideNews';
 import { ridesOf } from '../../transit/planner/ridesOf';
 import type { Itinerary, PlanRequest } from '../../transit/planner/types';
@@ -47,7 +47,7 @@ export function OptionCard({
 }: OptionCardProps): ReactElement {
   const { zone } = useRegion();
   const now = useNow(MINUTE);
-  const problem = findProblem(itinerary, useHeldNews(itinerary), now);
+  const problem = findProblem(itinerary, useCachedNews(itinerary), now);
   const { departAt, arriveAt, changes } = itinerary;
 
   const labels = itinerary.labels.map(label => LABEL_NAMES[label]);

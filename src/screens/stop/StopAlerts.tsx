@@ -4,7 +4,7 @@ import { Notice } from '../../components/Notice';
 import { useAlerts } from '../../hooks/live/useAlerts';
 import type { ServiceAlert } from '../../transit/live/types';
 import { passesFilter, type ModeFilter } from '../../transit/modes';
-import { concernsRoutes } from '../../transit/saved/heldAlerts';
+import { concernsRoutes } from '../../transit/saved/cachedAlerts';
 import type { Route, Station } from '../../transit/timetable/types';
 import { counted } from '../../wording/phrases';
 

@@ -44,11 +44,11 @@ async function readPaths(timetable: Timetable, { boardings }: StationSchedule): 
     busiestFirst,
     ({ route, pattern }) => `${route.id} ${pattern.direction ?? ''}`,
   );
-  const courses = await timetable.courses(
-    ways.map(({ pattern }) => itemAt(pattern.variants, 0).course),
+  const shapes = await timetable.shapes(
+    ways.map(({ pattern }) => itemAt(pattern.variants, 0).shape),
   );
   return ways.map(({ route }, at) => ({
-    points: itemAt(courses, at).points,
+    points: itemAt(shapes, at).points,
     color: lineColor(route),
     isDashed: false,
   }));

@@ -8,7 +8,7 @@ import { useRegion } from '../../context/RegionContext';
 import { useStores } from '../../context/StoresContext';
 import { useNow } from '../../hooks/app/useClock';
 import { useWatched } from '../../hooks/app/useWatched';
-import { useHeldNews } from '../../hooks/following/useHeldNews';
+import { useCachedNews } from '../../hooks/following/useCachedNews';
 import { useZoneNote } from '../../hooks/region/useZoneNote';
 import { useColors } from '../../theme';
 import { findProblem } from '../../transit/following/rideNews';
@@ -36,8 +36,8 @@ export function TripDetail({ trip }: { trip: ChosenTrip }): ReactElement {
 
   const followed = useWatched(useStores().follower.trip);
   const isFollowed = followed?.itinerary.id === itinerary.id;
-  const heldNews = useHeldNews(itinerary);
-  const news = isFollowed ? followed.news : heldNews;
+  const cachedNews = useCachedNews(itinerary);
+  const news = isFollowed ? followed.news : cachedNews;
   const problem = findProblem(itinerary, news, now);
 
   const rides = ridesOf(itinerary);

@@ -5,7 +5,7 @@ import type { Pacer } from '../../transit/Pacer';
 import type { SearchIndex } from '../../transit/search/SearchIndex';
 import { readAllPatterns } from '../../transit/timetable/readAllPatterns';
 import type { Timetable } from '../../transit/timetable/Timetable';
-import type { ChangeRule, Footpaths, Network } from '../../transit/timetable/types';
+import type { TransferRule, Footpaths, Network } from '../../transit/timetable/types';
 import { unpackColumns } from './columnBytes';
 import { blobBytes } from './decode';
 import { FOOTPATH_COLUMNS, SEARCH_COLUMNS } from './format';
@@ -22,7 +22,7 @@ export async function readNetwork(
     patterns: await readAllPatterns(timetable, pacer),
     stopPositions: await readStopPositions(database, pacer),
 
-    changeRules: await selectRows<ChangeRule>(
+    transferRules: await selectRows<TransferRule>(
       database,
       'SELECT from_stop AS "from", to_stop AS "to", min_seconds AS minSeconds FROM change_rules',
     ),
@@ -51,7 +51,7 @@ async function readStopPositions(database: Database, pacer: Pacer): Promise<Posi
   for (let first = 0; first < count; first += STOPS_PER_QUERY) {
     const sql = `SELECT lat, lon FROM stops WHERE idx >= ${first} ORDER BY idx LIMIT ${STOPS_PER_QUERY}`;
     positions.push(...(await selectRows<Position>(database, sql)));
-    await pacer.breathe();
+    await pacer.yieldIfDue();
   }
   return positions;
 }
@@ -69,7 +69,7 @@ async function readBlob(database: Database, name: string, pacer: Pacer): Promise
     const part = blobBytes(itemAt(rows, 0).data);
     bytes.set(part, start);
     start += part.length;
-    await pacer.breathe();
+    await pacer.yieldIfDue();
   }
   return bytes.buffer;
 }

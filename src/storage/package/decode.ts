@@ -1,6 +1,6 @@
 import polyline from '@mapbox/polyline';
 import { gunzipSync, strFromU8 } from 'fflate';
-import type { Column, Course, Pattern, TripName } from '../../transit/timetable/types';
+import type { Column, Shape, Pattern, TripName } from '../../transit/timetable/types';
 import { unpackColumns } from './columnBytes';
 import { PATTERN_COLUMNS } from './format';
 
@@ -34,9 +34,9 @@ export function decodeTripNames(base64: string): TripName[] {
   return pairs.map(([id, shortName]) => ({ id, shortName }));
 }
 
-export type StoredCourse = [sequences: number[], points: string, callPoints: number[]];
+export type StoredShape = [sequences: number[], points: string, callPoints: number[]];
 
-export function decodeCourse(text: string): Course {
-  const [sequences, points, callPoints] = JSON.parse(text) as StoredCourse;
+export function decodeShape(text: string): Shape {
+  const [sequences, points, callPoints] = JSON.parse(text) as StoredShape;
   return { sequences, points: polyline.decode(points), callPoints };
 }

@@ -16,6 +16,6 @@ export const PATTERN_COLUMNS = [
   'tripVariants',
 ] as const;
 
-export const FOOTPATH_COLUMNS = ['southEnds', 'northEnds', 'firsts'] as const;
+export const FOOTPATH_COLUMNS = ['southEnds', 'northEnds', 'offsets'] as const;
 
-export const SEARCH_COLUMNS = ['firsts', 'entries', 'importance', 'wordCounts'] as const;
+export const SEARCH_COLUMNS = ['offsets', 'entries', 'importance', 'wordCounts'] as const;

@@ -39,7 +39,7 @@ test('a package of another format is refused', async () => {
 
 test('rows come back in the order asked, repeats included', async () => {
   const timetable = await tinyNetwork(TOWN);
-  expect(namesOf(await timetable.stopLabels([2, 0, 2]))).toEqual(['C', 'A', 'C']);
+  expect(namesOf(await timetable.namedStops([2, 0, 2]))).toEqual(['C', 'A', 'C']);
 });
 
 test('a row is asked of SQLite only once', async () => {
@@ -53,7 +53,7 @@ test('a row is asked of SQLite only once', async () => {
 
 test("a ride lists a stop under its station's name, with its platform", async () => {
   const timetable = await tinyNetwork(TERMINAL);
-  expect(await timetable.stopLabels([0])).toEqual([
+  expect(await timetable.namedStops([0])).toEqual([
     { id: 'x:T1', name: 'Central', otherName: null, platform: '1', ...metres(0) },
   ]);
 });

@@ -2,17 +2,18 @@ import type { Database } from '../../services/Database';
 import { itemAt } from '../../transit/collections';
 import type { Timetable } from '../../transit/timetable/Timetable';
 import type {
-  Course,
+  Shape,
   Pattern,
   Place,
   Route,
-  StopLabel,
+  NamedStop,
   TimetableInfo,
   TripName,
+  TripVariant,
 } from '../../transit/timetable/types';
 import { Terrain } from '../../transit/walking';
 import { readFootpaths, readNetwork, readSearchIndex } from './bulkReads';
-import { decodeCourse, decodePatternColumns, decodeTripNames } from './decode';
+import { decodeShape, decodePatternColumns, decodeTripNames } from './decode';
 import { PACKAGE_FORMAT_VERSION, TRIP_NAMES_PER_BLOCK } from './format';
 import { rowReader, selectRows } from './rows';
 import { stationQueries } from './stationQueries';
@@ -30,12 +31,17 @@ interface PatternRow extends DataRow {
   variants: string;
 }
 
-interface StopLabelRow extends Omit<StopLabel, 'otherName'> {
+interface StoredVariant {
+  headsigns: TripVariant['headsigns'];
+  course: number;
+}
+
+interface NamedStopRow extends Omit<NamedStop, 'otherName'> {
   idx: number;
   other_names: string;
 }
 
-const STOP_LABELS = `(
+const NAMED_STOPS = `(
   SELECT stops.idx AS idx, id, name, other_names, stops.lat AS lat, stops.lon AS lon, platform
   FROM stops JOIN stations ON stations.idx = station
 )`;
@@ -46,7 +52,7 @@ const ROWS_TO_KEEP = {
   stops: 2000,
   places: 2000,
   nameBlocks: 200,
-  courses: 50,
+  shapes: 50,
 };
 
 export async function openTimetable(database: Database): Promise<Timetable> {
@@ -62,10 +68,10 @@ export async function openTimetable(database: Database): Promise<Timetable> {
     terrain: new Terrain(info.barriers),
     routes: meta.routes as Route[],
     ...stationQueries(database),
-    stopLabels: rowReader(database, STOP_LABELS, toStopLabel, ROWS_TO_KEEP.stops),
+    namedStops: rowReader(database, NAMED_STOPS, toNamedStop, ROWS_TO_KEEP.stops),
     places: rowReader(database, 'places', toPlace, ROWS_TO_KEEP.places),
     patterns: rowReader(database, 'patterns', toPattern, ROWS_TO_KEEP.patterns),
-    courses: rowReader(database, 'courses', toCourse, ROWS_TO_KEEP.courses),
+    shapes: rowReader(database, 'courses', toShape, ROWS_TO_KEEP.shapes),
     tripNames: async numbers => {
       const blocks = await nameBlocks(
         numbers.map(number => Math.floor(number / TRIP_NAMES_PER_BLOCK)),
@@ -84,7 +90,7 @@ async function readMeta(database: Database): Promise<Record<string, unknown>> {
   return Object.fromEntries(rows.map(({ name, json }) => [name, JSON.parse(json)]));
 }
 
-function toStopLabel({ id, name, other_names, lat, lon, platform }: StopLabelRow): StopLabel {
+function toNamedStop({ id, name, other_names, lat, lon, platform }: NamedStopRow): NamedStop {
   const [otherName = null] = JSON.parse(other_names) as string[];
   return { id, name, otherName, lat, lon, platform };
 }
@@ -100,13 +106,16 @@ function toPattern(row: PatternRow): Pattern {
     direction: row.direction,
     firstTripNumber: row.first_trip,
     longestSeconds: row.longest_seconds,
-    variants: JSON.parse(row.variants) as Pattern['variants'],
+    variants: (JSON.parse(row.variants) as StoredVariant[]).map(({ headsigns, course }) => ({
+      headsigns,
+      shape: course,
+    })),
     ...decodePatternColumns(row.data),
   };
 }
 
-function toCourse(row: DataRow): Course {
-  return decodeCourse(row.data);
+function toShape(row: DataRow): Shape {
+  return decodeShape(row.data);
 }
 
 function toTripNames(row: DataRow): TripName[] {

@@ -5,7 +5,7 @@ import type { LiveCall } from '../live/types';
 import type { Instant } from '../time/units';
 import { arrivalAt, departureAt, isSameRun, servesRiders, type Run } from '../timetable/runs';
 import type { Timetable } from '../timetable/Timetable';
-import type { Route, StopLabel } from '../timetable/types';
+import type { Route, NamedStop } from '../timetable/types';
 import { isInForce } from './mergeLive';
 import type { Departure } from './types';
 
@@ -25,11 +25,11 @@ export interface Vehicle {
   route: Route;
   run: Run | null;
   /** A run's stops by call. With no run, every stop that the line reaches from here. */
-  stops: StopLabel[];
+  stops: NamedStop[];
 }
 
 export interface RideCall {
-  stop: StopLabel;
+  stop: NamedStop;
   scheduledAt: Instant;
   estimatedAt: Instant | null;
   isCanceled: boolean;
@@ -52,7 +52,7 @@ export async function readRide(timetable: Timetable, reference: RideReference): 
   const { routes } = timetable;
   if (reference.run) {
     const pattern = itemAt(await timetable.patterns([reference.run.pattern]), 0);
-    const stops = await timetable.stopLabels(Array.from(pattern.stops));
+    const stops = await timetable.namedStops(Array.from(pattern.stops));
     return { route: itemAt(routes, pattern.route), run: { ...reference.run, pattern }, stops };
   }
 
@@ -67,14 +67,14 @@ export async function readRide(timetable: Timetable, reference: RideReference): 
       0,
     ),
     run: null,
-    stops: await timetable.stopLabels(uniq(patterns.flatMap(pattern => Array.from(pattern.stops)))),
+    stops: await timetable.namedStops(uniq(patterns.flatMap(pattern => Array.from(pattern.stops)))),
   };
 }
 
 /** A run's stops in order, with live times where there are any. */
 export function callsOfRun(
   run: Run,
-  stops: readonly StopLabel[],
+  stops: readonly NamedStop[],
   liveCalls: readonly LiveCall[],
   now: Instant,
 ): RideCall[] {
@@ -99,7 +99,7 @@ export function callsOfRun(
 /** The coming stops of a train that only live data knows. */
 export function callsOfLiveTrip(
   tripId: string | null,
-  stops: readonly StopLabel[],
+  stops: readonly NamedStop[],
   liveCalls: readonly LiveCall[],
   now: Instant,
 ): RideCall[] {

@@ -84,7 +84,7 @@ export class RunMatcher {
       }
     }
     this.candidates.set(pattern, candidates);
-    await this.context.pacer.breathe();
+    await this.context.pacer.yieldIfDue();
     return candidates;
   }
 }

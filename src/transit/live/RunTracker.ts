@@ -23,7 +23,7 @@ export class RunTracker {
       // A feed that lists every train is taken at its word about the platform.
       platformsBeside: stopId => (source.listsEveryTrain ? [] : platformsBeside(station, stopId)),
       readSequences: async () =>
-        itemAt(await timetable.courses([variantOf(run).course]), 0).sequences,
+        itemAt(await timetable.shapes([variantOf(run).shape]), 0).sequences,
     });
     return {
       run,

@@ -26,7 +26,7 @@ export class StationFinder {
           this.remember(parentStationId ?? id, station);
         }
       }
-      await this.pacer.breathe();
+      await this.pacer.yieldIfDue();
     }
     return uniq(stopIds.flatMap(id => this.byStopId.get(id) ?? []));
   }

@@ -52,7 +52,7 @@ export class TripSnapshot {
         : await describeExtraCall(this.context, extra, { station, visits }, this.madeAt);
       if (call) {
         calls.push(call);
-        await this.context.pacer.breathe();
+        await this.context.pacer.yieldIfDue();
       }
     }
     return calls;
@@ -95,7 +95,7 @@ export class TripSnapshot {
           });
         }
       }
-      await pacer.breathe();
+      await pacer.yieldIfDue();
     }
     return { calls, used };
   }

@@ -80,7 +80,7 @@ async function headingOfLine(
   if (ways.length === 0 || !ways.every(canBoard)) {
     return null;
   }
-  const ends = await timetable.stopLabels(ways.map(({ pattern }) => lastOf(pattern.stops)));
+  const ends = await timetable.namedStops(ways.map(({ pattern }) => lastOf(pattern.stops)));
   const [end = null, ...otherEnds] = uniq(ends.map(({ name }) => name));
   return {
     goesOn: true,
@@ -121,7 +121,7 @@ async function routeOfTrip(
     if (names.some(({ id }) => gtfsIdOf(id) === tripId)) {
       return route;
     }
-    await pacer.breathe();
+    await pacer.yieldIfDue();
   }
   return null;
 }

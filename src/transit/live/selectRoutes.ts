@@ -70,7 +70,7 @@ async function routesByStop(
       .filter(stop => ids.some(id => id === stop.id || id === stop.parentStationId));
     const patterns = await timetable.patterns(stops.flatMap(stop => stop.patterns));
     byStop.set(stopId, new Set(patterns.map(pattern => routeAt(pattern.route))));
-    await pacer.breathe();
+    await pacer.yieldIfDue();
   }
   return byStop;
 }
@@ -89,7 +89,7 @@ async function routesByTrip(
       const runs = runsAround(calendar, pattern, now);
       const names = await timetable.tripNames(runs.map(tripNumberOf));
       names.forEach(({ id }) => byTrip.set(gtfsIdOf(id), route));
-      await pacer.breathe();
+      await pacer.yieldIfDue();
     }
   }
   return byTrip;

@@ -45,7 +45,7 @@ export class Planner {
     const itineraries: Itinerary[] = [];
     const winners = awardLabels(journeys, query.fastestOnly ? ['fastest'] : TRIP_LABELS);
     for (const [journey, labels] of winners) {
-      await query.pacer.breathe();
+      await query.pacer.yieldIfDue();
       const outline = outlineOf(journey, query, timetable, loaded.network.patterns);
       itineraries.push(await buildItinerary(timetable, request, outline, labels));
     }

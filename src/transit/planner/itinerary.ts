@@ -52,12 +52,12 @@ async function rideLeg(
   const calls = range(alightCall + 1)
     .slice(boardCall)
     .filter(call => servesRiders(pattern, call));
-  const [stops, [name], [course]] = await Promise.all([
-    timetable.stopLabels(calls.map(call => pattern.stops[call]!)),
+  const [stops, [name], [shape]] = await Promise.all([
+    timetable.namedStops(calls.map(call => pattern.stops[call]!)),
     timetable.tripNames([tripNumberOf(run)]),
-    timetable.courses([variantOf(run).course]),
+    timetable.shapes([variantOf(run).shape]),
   ]);
-  const { points, callPoints } = course!;
+  const { points, callPoints } = shape!;
   const from = stops[0]!;
   const to = lastOf(stops);
   return {

@@ -47,7 +47,7 @@ function lastRidesLike(
   const to = alightingStop(view, ride);
   const found: Ride[] = [];
 
-  for (let boarding = map.firsts[from]!; boarding < map.firsts[from + 1]!; boarding++) {
+  for (let boarding = map.offsets[from]!; boarding < map.offsets[from + 1]!; boarding++) {
     const pattern = map.boardedPatterns[boarding]!;
     const boardCall = map.boardedCalls[boarding]!;
     if (!isSameRoute(pattern)) {

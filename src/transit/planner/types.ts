@@ -1,7 +1,7 @@
 import type { Point, Position } from '../geo';
 import type { Mode } from '../modes';
 import type { Instant } from '../time/units';
-import type { Place, Route, StopLabel } from '../timetable/types';
+import type { Place, Route, NamedStop } from '../timetable/types';
 
 /** Where a trip starts or ends. */
 export interface TripEnd extends Place {
@@ -56,13 +56,13 @@ export interface RideLeg {
   route: Route;
   tripId: string;
   headsign: string;
-  from: StopLabel;
-  to: StopLabel;
+  from: NamedStop;
+  to: NamedStop;
   depart: Instant;
   arrive: Instant;
   /** The least time that the change onto this ride needs. Zero for the first ride. */
   changeSeconds: number;
-  intermediateStops: (StopLabel & { arrive: Instant })[];
+  intermediateStops: (NamedStop & { arrive: Instant })[];
   shapeSlice: Point[];
 }
 

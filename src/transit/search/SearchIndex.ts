@@ -5,8 +5,8 @@ export interface SearchIndex {
   stationCount: number;
   /** Every word that finds something and every `leadKey`, in code-unit order. */
   words: string[];
-  /** A word's entries lie in `entries` from `firsts[word]` up to `firsts[word + 1]`. */
-  firsts: Column;
+  /** A word's entries lie in `entries` from `offsets[word]` up to `offsets[word + 1]`. */
+  offsets: Column;
   entries: Column;
   /** By entry: how likely riders are to mean it, and its name's words, not counting small ones. */
   importance: Column;

@@ -36,13 +36,13 @@ export function matchEntries(
   typed: readonly string[],
   options: { limit: number; forgiveTypos: boolean; stationsOnly: boolean },
 ): Match[] {
-  const { firsts, entries, importance, wordCounts } = index;
+  const { offsets, entries, importance, wordCounts } = index;
   const wordsFound = new Uint8Array(importance.length);
   const points = new Uint16Array(importance.length);
   let complete: number[] = [];
 
   const lead = wordStart(index.words, leadKey(itemAt(typed, 0)), LEAD_POINTS * typed.length);
-  for (let at = firsts[lead.first]!, end = firsts[lead.end]!; at < end; at++) {
+  for (let at = offsets[lead.first]!, end = offsets[lead.end]!; at < end; at++) {
     points[entries[at]!] = lead.points;
   }
 
@@ -53,8 +53,8 @@ export function matchEntries(
     complete = [];
     // Ranges come best first, and an entry counts once for each typed word.
     for (const found of rangesFor(index.words, word, options.forgiveTypos)) {
-      const end = firsts[found.end]!;
-      for (let at = firsts[found.first]!; at < end; at++) {
+      const end = offsets[found.end]!;
+      for (let at = offsets[found.first]!; at < end; at++) {
         const entry = entries[at]!;
         if (wordsFound[entry] === position) {
           wordsFound[entry] = position + 1;

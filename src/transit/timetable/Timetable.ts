@@ -4,14 +4,14 @@ import type { Pacer } from '../Pacer';
 import type { SearchIndex } from '../search/SearchIndex';
 import type { Terrain } from '../walking';
 import type {
-  Course,
+  Shape,
   Footpaths,
   Network,
   Pattern,
   Place,
   Route,
   Station,
-  StopLabel,
+  NamedStop,
   TimetableInfo,
   TripName,
 } from './types';
@@ -32,10 +32,10 @@ export interface Timetable {
   nearestStation(position: Position, mode: Mode | 'all'): Promise<Station | null>;
 
   /** These answer in the order asked. */
-  stopLabels(indexes: readonly number[]): Promise<StopLabel[]>;
+  namedStops(indexes: readonly number[]): Promise<NamedStop[]>;
   places(indexes: readonly number[]): Promise<Place[]>;
   patterns(indexes: readonly number[]): Promise<Pattern[]>;
-  courses(indexes: readonly number[]): Promise<Course[]>;
+  shapes(indexes: readonly number[]): Promise<Shape[]>;
   tripNames(tripNumbers: readonly number[]): Promise<TripName[]>;
 
   /** These read megabytes, a piece at a time. */

@@ -10,7 +10,7 @@ export function toColumn(values: readonly number[]): Column {
 }
 
 /** Where each list starts when all are laid end to end, and last, where they end. */
-export function listStarts(lists: readonly { length: number }[]): Column {
+export function offsetsOf(lists: readonly { length: number }[]): Column {
   let end = 0;
   return toColumn([0, ...lists.map(list => (end += list.length))]);
 }

@@ -11,7 +11,7 @@ export async function readAllPatterns(timetable: Timetable, pacer: Pacer): Promi
   const patterns: Pattern[] = [];
   for (const indexes of chunk(range(timetable.info.patternCount), PATTERNS_PER_QUERY)) {
     patterns.push(...(await timetable.patterns(indexes)));
-    await pacer.breathe();
+    await pacer.yieldIfDue();
   }
   return patterns;
 }

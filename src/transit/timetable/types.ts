@@ -64,7 +64,7 @@ export interface Stop extends Position {
 }
 
 /** A stop as a ride lists it, under the name of its station. */
-export interface StopLabel extends Pick<Stop, 'id' | 'name' | 'lat' | 'lon' | 'platform'> {
+export interface NamedStop extends Pick<Stop, 'id' | 'name' | 'lat' | 'lon' | 'platform'> {
   otherName: string | null;
 }
 
@@ -119,11 +119,11 @@ export interface Pattern {
 export interface TripVariant {
   /** What the vehicle shows, from each listed call on. The first entry is for call 0. */
   headsigns: [call: number, headsign: string][];
-  course: number;
+  shape: number;
 }
 
-/** The details of a trip's way that boards and searches do not need. */
-export interface Course {
+/** A trip's path and sequence numbers, which boards and searches do not need. */
+export interface Shape {
   /** The feed's `stop_sequence` for each call. */
   sequences: number[];
   points: Point[];
@@ -143,11 +143,11 @@ export interface Footpaths {
   southEnds: Column;
   northEnds: Column;
   /** Where each stop's own footpaths start, once they are laid out stop by stop. */
-  firsts: Column;
+  offsets: Column;
 }
 
 /** The feed's own word on changing from one stop to another. */
-export interface ChangeRule {
+export interface TransferRule {
   from: number;
   to: number;
   /** Null forbids the change. */
@@ -159,5 +159,5 @@ export interface Network {
   /** By stop index, which runs from south to north. */
   stopPositions: Position[];
   patterns: Pattern[];
-  changeRules: ChangeRule[];
+  transferRules: TransferRule[];
 }

@@ -2,7 +2,7 @@ import { minBy, uniq } from 'es-toolkit/array';
 import { itemAt } from '../collections';
 import { gtfsIdOf } from './ids';
 import type { Timetable } from './Timetable';
-import type { Pattern, Route, Station, Stop, StopLabel } from './types';
+import type { Pattern, Route, Station, Stop, NamedStop } from './types';
 
 /** A pattern's call at a stop, whether or not riders can board there. */
 export interface Visit {
@@ -15,7 +15,7 @@ export interface Visit {
 /** How the timetable's trains get from a stop to a destination. */
 export interface Way {
   visit: Visit;
-  destination: StopLabel;
+  destination: NamedStop;
 }
 
 export async function readVisits(timetable: Timetable, { stops }: Station): Promise<Visit[]> {
@@ -36,18 +36,18 @@ export function visitsOf({ routes }: Timetable, pattern: Pattern, stop: Stop): V
 
 /** The feed's own id for the stop of each of a pattern's calls. */
 export async function readStopIds(timetable: Timetable, pattern: Pattern): Promise<string[]> {
-  return (await timetable.stopLabels(Array.from(pattern.stops))).map(({ id }) => gtfsIdOf(id));
+  return (await timetable.namedStops(Array.from(pattern.stops))).map(({ id }) => gtfsIdOf(id));
 }
 
 /** The visit that reaches a destination in the fewest calls. */
 export async function findWay(
   timetable: Timetable,
   visits: readonly Visit[],
-  isDestination: (stop: StopLabel) => boolean,
+  isDestination: (stop: NamedStop) => boolean,
 ): Promise<Way | undefined> {
   const ways: (Way & { calls: number })[] = [];
   for (const visit of visits) {
-    const onward = await timetable.stopLabels(
+    const onward = await timetable.namedStops(
       Array.from(visit.pattern.stops.slice(visit.call + 1)),
     );
     const calls = onward.findIndex(isDestination);

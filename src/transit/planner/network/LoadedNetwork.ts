@@ -4,12 +4,12 @@ import { HOUR, type Instant } from '../../time/units';
 import type { Timetable } from '../../timetable/Timetable';
 import type { Network } from '../../timetable/types';
 import { HORIZON_SECONDS } from '../limits';
-import { timeChanges } from './changes';
 import { mapPatterns, type Changes, type PatternCalls, type PatternMap } from './graph';
 import { mirrorPattern, mirrorRuns, mirrorSpan, type Direction, type Mirrored } from './mirror';
 import { listRuns, type RunList } from './runLists';
 import { serviceSpans, type ServiceSpan } from './serviceSpans';
 import { assignCells, sketchChanges, sketchPattern, type Cells } from './sketch';
+import { timeChanges } from './transfers';
 
 /** Runs are listed this far around the asked time, so that nearby times need no new lists. */
 const SPARE_BEFORE = 3 * HOUR;
@@ -135,6 +135,6 @@ async function mapBothWays(
   pacer: Pacer,
 ): Promise<Mirrored<PatternMap>> {
   const backward = mapPatterns(await pacer.map(patterns, mirrorPattern), stopCount);
-  await pacer.breathe();
+  await pacer.yieldIfDue();
   return { forward: mapPatterns(patterns, stopCount), backward };
 }

@@ -10,15 +10,15 @@ export type PatternCalls = Pick<
 export interface PatternMap {
   patterns: PatternCalls[];
   stopCount: number;
-  /** A stop's boardings lie from `firsts[stop]` up to `firsts[stop + 1]`. */
-  firsts: Uint32Array;
+  /** A stop's boardings lie from `offsets[stop]` up to `offsets[stop + 1]`. */
+  offsets: Uint32Array;
   boardedPatterns: Uint32Array;
   boardedCalls: Uint16Array;
 }
 
 /** The ways from one ride to the next, laid out like footpaths: by stop, shortest walk first. */
 export interface Changes {
-  firsts: Column;
+  offsets: Column;
   targets: Column;
   walkSeconds: Uint16Array;
   /** What a search adds for the change. Never less than its walk. */
@@ -40,26 +40,26 @@ export interface EndWalk {
 }
 
 export function mapPatterns(patterns: PatternCalls[], stopCount: number): PatternMap {
-  const firsts = new Uint32Array(stopCount + 1);
-  forEachBoarding(patterns, stop => firsts[stop + 1]!++);
+  const offsets = new Uint32Array(stopCount + 1);
+  forEachBoarding(patterns, stop => offsets[stop + 1]!++);
   for (let stop = 0; stop < stopCount; stop++) {
-    firsts[stop + 1]! += firsts[stop]!;
+    offsets[stop + 1]! += offsets[stop]!;
   }
 
-  const boardedPatterns = new Uint32Array(firsts[stopCount]!);
+  const boardedPatterns = new Uint32Array(offsets[stopCount]!);
   const boardedCalls = new Uint16Array(boardedPatterns.length);
-  const nextFree = firsts.slice();
+  const nextFree = offsets.slice();
   forEachBoarding(patterns, (stop, pattern, call) => {
     const at = nextFree[stop]!++;
     boardedPatterns[at] = pattern;
     boardedCalls[at] = call;
   });
-  return { patterns, stopCount, firsts, boardedPatterns, boardedCalls };
+  return { patterns, stopCount, offsets, boardedPatterns, boardedCalls };
 }
 
 /** Visits at least the usable patterns that can be boarded at some stops, with a call to start from. */
 export function forEachPatternFrom(
-  { patterns, stopCount, firsts, boardedPatterns, boardedCalls }: PatternMap,
+  { patterns, stopCount, offsets, boardedPatterns, boardedCalls }: PatternMap,
   stops: Int32Array,
   usable: Uint8Array,
   visit: (pattern: number, firstCall: number) => void,
@@ -76,8 +76,8 @@ export function forEachPatternFrom(
 
   for (let at = 0; at < length; at++) {
     const stop = stops[at]!;
-    const end = firsts[stop + 1]!;
-    for (let boarding = firsts[stop]!; boarding < end; boarding++) {
+    const end = offsets[stop + 1]!;
+    for (let boarding = offsets[stop]!; boarding < end; boarding++) {
       const pattern = boardedPatterns[boarding]!;
       if (boardedCalls[boarding]! < firstCalls[pattern]!) {
         if (firstCalls[pattern] === NOT_BOARDED && usable[pattern]) {
@@ -96,15 +96,15 @@ export function shortestOf(walks: readonly EndWalk[]): number {
 
 /** Where the change between two stops lies in `targets`. */
 export function findChange(
-  { firsts, targets }: Pick<Changes, 'firsts' | 'targets'>,
+  { offsets, targets }: Pick<Changes, 'offsets' | 'targets'>,
   from: number,
   to: number,
 ): number {
-  const offset = targets.subarray(firsts[from], firsts[from + 1]).indexOf(to);
+  const offset = targets.subarray(offsets[from], offsets[from + 1]).indexOf(to);
   if (offset < 0) {
     throw new RangeError(`No footpath from stop ${from} to stop ${to}`);
   }
-  return firsts[from]! + offset;
+  return offsets[from]! + offset;
 }
 
 function forEachBoarding(

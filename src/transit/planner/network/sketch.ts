@@ -2,7 +2,7 @@ import { range } from 'es-toolkit/math';
 import { getOrCreate, groupBy } from '../../collections';
 import { longitudeScale, METRES_PER_DEGREE, type Position } from '../../geo';
 import type { Pacer } from '../../Pacer';
-import { listStarts } from '../../timetable/columns';
+import { offsetsOf } from '../../timetable/columns';
 import { MIN_CHANGE_SECONDS } from '../limits';
 import type { Changes, PatternCalls } from './graph';
 
@@ -87,7 +87,7 @@ export async function sketchChanges(
   const walks = lists.flat();
   const walkSeconds = Uint16Array.from(walks, walk => walk.seconds);
   return {
-    firsts: listStarts(lists),
+    offsets: offsetsOf(lists),
     targets: Uint32Array.from(walks, walk => walk.cell),
     walkSeconds,
     costs: walkSeconds.map(seconds => Math.max(seconds, MIN_CHANGE_SECONDS)),
@@ -96,15 +96,15 @@ export async function sketchChanges(
 
 function walksToNeighbours(
   stops: number[],
-  { firsts, targets, walkSeconds }: Changes,
+  { offsets, targets, walkSeconds }: Changes,
   { cellOf, count }: Cells,
 ): { cell: number; seconds: number }[] {
   const unseen = 0xffff;
   const shortest = new Uint16Array(count).fill(unseen);
   const neighbours: number[] = [];
   for (const stop of stops) {
-    const end = firsts[stop + 1]!;
-    for (let change = firsts[stop]!; change < end; change++) {
+    const end = offsets[stop + 1]!;
+    for (let change = offsets[stop]!; change < end; change++) {
       const cell = cellOf[targets[change]!]!;
       if (walkSeconds[change]! < shortest[cell]!) {
         if (shortest[cell] === unseen) {

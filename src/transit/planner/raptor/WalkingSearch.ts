@@ -5,8 +5,8 @@ import { readyAfter, type Journey, type Query } from './query';
 import type { Ride } from './rides';
 import { StopBags, type BagLabel } from './StopBags';
 
-const PATTERNS_PER_BREATH = 100;
-const STOPS_PER_BREATH = 200;
+const PATTERNS_PER_BATCH = 100;
+const STOPS_PER_BATCH = 200;
 
 /** What a trip must stay within, and what is known to lie ahead of each stop. */
 export interface Fence {
@@ -82,7 +82,7 @@ class WalkingSearch {
       }
     });
     this.alighted.startRound();
-    await pacer.inBatches(scans, PATTERNS_PER_BREATH, batch =>
+    await pacer.inBatches(scans, PATTERNS_PER_BATCH, batch =>
       batch.forEach(({ pattern, firstCall }) => this.ridePattern(pattern, firstCall, ridesLeft)),
     );
   }
@@ -105,7 +105,7 @@ class WalkingSearch {
   async makeChanges(ridesLeft: number): Promise<void> {
     const changeFrom = this.changeMaker(ridesLeft);
     this.ready.startRound();
-    await this.query.pacer.inBatches(this.alighted.freshStops(), STOPS_PER_BREATH, stops =>
+    await this.query.pacer.inBatches(this.alighted.freshStops(), STOPS_PER_BATCH, stops =>
       stops.forEach(stop => this.alighted.forEachFresh(stop, changeFrom)),
     );
   }
@@ -176,14 +176,14 @@ class WalkingSearch {
 
   private changeMaker(ridesLeft: number): (from: BagLabel, stop: number) => void {
     const { ready, fence, walkBudget } = this;
-    const { firsts, targets, walkSeconds: walks, costs } = this.query.ahead.changes;
+    const { offsets, targets, walkSeconds: walks, costs } = this.query.ahead.changes;
     const { costs: walkToGo, slots: walkSlots } = fence.walkToGo.onBoarding(ridesLeft);
     const { costs: timeToGo, slots: timeSlots } = fence.timeToGo.onBoarding(ridesLeft);
     const walkAllowed = walkBudget - shortestOf(this.query.lastWalks);
 
     return (from, stop) => {
-      const end = firsts[stop + 1]!;
-      for (let change = firsts[stop]!; change < end; change++) {
+      const end = offsets[stop + 1]!;
+      for (let change = offsets[stop]!; change < end; change++) {
         const walkSeconds = from.walkSeconds + walks[change]!;
         if (walkSeconds > walkAllowed) {
           break;

@@ -9,7 +9,7 @@ import {
 import type { CostToGo, Reach } from './CostToGo';
 import { StopCosts, UNREACHED } from './StopCosts';
 
-const STOPS_PER_BREATH = 1500;
+const STOPS_PER_BATCH = 1500;
 
 export interface RoundSearch {
   map: PatternMap;
@@ -55,7 +55,7 @@ export async function searchInRounds(search: RoundSearch, pacer: Pacer): Promise
       ride(pattern, firstCall, boardable, alighted);
     });
     ridden.push(riddenSoFar);
-    await pacer.breathe();
+    await pacer.yieldIfDue();
 
     const total = leastTotal(alighted.current, ends);
     totals.push(total <= limit ? total : UNREACHED);
@@ -64,7 +64,7 @@ export async function searchInRounds(search: RoundSearch, pacer: Pacer): Promise
     if (ridesLeft > 0 || search.changesAfterLastRide) {
       ready.startRound();
       const stops = alighted.promising(limit, toGo.onAlighting(ridesLeft));
-      await pacer.inBatches(stops, STOPS_PER_BREATH, batch =>
+      await pacer.inBatches(stops, STOPS_PER_BATCH, batch =>
         makeChanges(changes, batch, alighted, ready, limit),
       );
     }
@@ -80,7 +80,7 @@ function leastTotal(alighted: Int32Array, ends: readonly EndWalk[]): number {
 }
 
 function makeChanges(
-  { firsts, targets, walkSeconds, costs }: Changes,
+  { offsets, targets, walkSeconds, costs }: Changes,
   stops: Int32Array,
   alighted: StopCosts,
   ready: StopCosts,
@@ -92,10 +92,10 @@ function makeChanges(
   for (let at = 0; at < stopCount; at++) {
     const stop = stops[at]!;
     const costSoFar = alighted.current[stop]!;
-    const end = firsts[stop + 1]!;
+    const end = offsets[stop + 1]!;
     // Walks come shortest first, so no change can cost less than the last walk that was looked at.
     let floor = costSoFar;
-    for (let change = firsts[stop]!; change < end; change++) {
+    for (let change = offsets[stop]!; change < end; change++) {
       if (floor < readyCosts[targets[change]!]!) {
         floor = costSoFar + walkSeconds[change]!;
         if (floor > limit) {

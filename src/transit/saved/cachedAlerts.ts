@@ -4,7 +4,7 @@ import type { ServiceAlert } from '../live/types';
 import type { Instant } from '../time/units';
 
 /** A region's alerts as last heard, kept for when there is no signal. */
-export interface HeldAlerts {
+export interface CachedAlerts {
   regionId: string;
   /** When every operator that was asked last answered. */
   fetchedAt: Instant | null;
@@ -18,22 +18,22 @@ interface HeardAlerts {
   isWhole: boolean;
 }
 
-/** Puts what was just heard about some routes in place of what was held about them. */
+/** Puts what was just heard about some routes in place of what was cached about them. */
 export function withFreshAlerts(
-  held: HeldAlerts,
+  cached: CachedAlerts,
   heard: HeardAlerts,
   askedRouteIds: readonly string[],
   now: Instant,
-): HeldAlerts {
+): CachedAlerts {
   const answered = askedRouteIds.filter(id => !heard.unansweredRouteIds.includes(id));
-  const notReplaced = held.alerts.flatMap(alert => {
+  const notReplaced = cached.alerts.flatMap(alert => {
     const routeIds = alert.routeIds.filter(id => !answered.includes(id));
     const isReplaced = alert.routeIds.length === 0 ? heard.isWhole : routeIds.length === 0;
     return isReplaced || hasEnded(alert, now) ? [] : { ...alert, routeIds };
   });
   return {
-    regionId: held.regionId,
-    fetchedAt: heard.isWhole && answered.length > 0 ? now : held.fetchedAt,
+    regionId: cached.regionId,
+    fetchedAt: heard.isWhole && answered.length > 0 ? now : cached.fetchedAt,
     alerts: joinVersions([...heard.alerts, ...notReplaced]),
   };
 }

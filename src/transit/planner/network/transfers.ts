@@ -17,7 +17,7 @@ export async function timeChanges(
 ): Promise<Mirrored<Changes>> {
   const forward = await layOutByStop(footpaths, network, speedMps, pacer);
   const backward = { ...forward, costs: forward.costs.slice() };
-  for (const { from, to, minSeconds } of network.changeRules) {
+  for (const { from, to, minSeconds } of network.transferRules) {
     const change = findChange(forward, from, to);
     const cost = Math.min(Math.max(forward.costs[change]!, minSeconds ?? FORBIDDEN), FORBIDDEN);
     forward.costs[change] = cost;
@@ -33,21 +33,21 @@ async function layOutByStop(
   speedMps: number,
   pacer: Pacer,
 ): Promise<Changes> {
-  const { southEnds, northEnds, firsts } = footpaths;
+  const { southEnds, northEnds, offsets } = footpaths;
   const minutesOf = (footpath: number): number =>
     walkMinutes(
       metresBetween(stopPositions[southEnds[footpath]!]!, stopPositions[northEnds[footpath]!]!),
       speedMps,
     );
 
-  const count = lastOf(firsts);
+  const count = lastOf(offsets);
   const changes = {
-    firsts,
+    offsets,
     targets: northEnds instanceof Uint32Array ? new Uint32Array(count) : new Uint16Array(count),
     walkSeconds: new Uint16Array(count),
     costs: new Uint16Array(count),
   };
-  const nextFree = firsts.slice();
+  const nextFree = offsets.slice();
   for (let first = 0; first < southEnds.length;) {
     const minutes = minutesOf(first);
     const end = firstIndexWhere(southEnds.length, footpath => minutesOf(footpath) > minutes);
@@ -57,13 +57,13 @@ async function layOutByStop(
     };
     addBothWays(walks, minutes * MINUTE, changes, nextFree);
     first = end;
-    await pacer.breathe();
+    await pacer.yieldIfDue();
   }
   return changes;
 }
 
 function addBothWays(
-  { southEnds, northEnds }: Omit<Footpaths, 'firsts'>,
+  { southEnds, northEnds }: Omit<Footpaths, 'offsets'>,
   seconds: number,
   { targets, walkSeconds, costs }: Changes,
   nextFree: Column,

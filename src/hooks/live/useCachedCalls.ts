@@ -3,11 +3,11 @@ import { useRegion } from '../../context/RegionContext';
 import type { LiveCall } from '../../transit/live/types';
 
 /** What earlier requests have brought in about some stops, read afresh each time that it is wanted. */
-export function useHeldCalls(stopIds: readonly string[], isWanted: boolean): LiveCall[] {
+export function useCachedCalls(stopIds: readonly string[], isWanted: boolean): LiveCall[] {
   const { key, liveFeed } = useRegion();
   const { data } = useQuery({
-    queryKey: [key, 'heldCalls', stopIds],
-    queryFn: () => liveFeed.heldDepartures(stopIds),
+    queryKey: [key, 'cachedCalls', stopIds],
+    queryFn: () => liveFeed.cachedDepartures(stopIds),
     enabled: isWanted,
     staleTime: 0,
   });
