@@ -99,6 +99,18 @@ export default defineConfig(
     },
   },
   {
+    files: ['src/{lib,wording}/**'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [{ target: './src', from: ['./src/components', './src/hooks', './src/screens'] }],
+        },
+      ],
+    },
+  },
+  {
     // These loops index typed arrays by positions that the builder guarantees. Hermes has no JIT,
     // so a check on every read would cost riders real time.
     files: [

@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import { program } from 'commander';
 import initSqlJs from 'sql.js';
 import * as v from 'valibot';
-import { openTimetable } from '../src/storage/package/openTimetable';
+import { openPackage } from '../src/storage/package/openPackage';
 import { Answerer } from './ask/Answerer';
 import { requestSchema } from './ask/requests';
 import { runCommand } from './cli/runCommand';
@@ -23,7 +23,7 @@ const lineSchema = v.pipe(v.string(), v.trim(), v.parseJson(), requestSchema);
 
 runCommand(async () => {
   const { bytes } = await loadPackage(options.dir, options.id);
-  const answerer = new Answerer(await openTimetable(sqlJsDatabase(await initSqlJs(), bytes)));
+  const answerer = new Answerer(await openPackage(sqlJsDatabase(await initSqlJs(), bytes)));
   await pipeline(answerLines(answerer), process.stdout);
 });
 

@@ -1,14 +1,15 @@
 import { MODES } from '../../src/transit/modes';
 import { Planner } from '../../src/transit/planner/Planner';
 import { dayAndTime } from '../../src/transit/time/format';
-import { at, metres, stationOf, tinyNetwork } from './tinyNetwork';
+import { at, metres, stationOf, tinyRegion } from './tinyNetwork';
 
 /**
  * Plans on a tiny network, leaving at 08:00 unless the request says otherwise. An end is a stop's
  * id, meaning its station, or a position in metres east and north.
  */
 export async function planOn(network, from, to, request = {}) {
-  const timetable = await tinyNetwork(network);
+  const region = await tinyRegion(network);
+  const { timetable } = region;
   const whole = {
     origin: await tripEnd(timetable, from),
     destination: await tripEnd(timetable, to),
@@ -18,7 +19,7 @@ export async function planOn(network, from, to, request = {}) {
     walkSpeedMps: 1.3,
     ...request,
   };
-  const planner = await Planner.load(timetable, at('08:00'), 1.3);
+  const planner = await Planner.load(region, at('08:00'), 1.3);
   return { planner, request: whole, zone: timetable.info.zone, outcome: await planner.plan(whole) };
 }
 

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import initSqlJs from 'sql.js';
-import { openTimetable } from '../../src/storage/package/openTimetable';
+import { openPackage } from '../../src/storage/package/openPackage';
 import { longitudeScale, METRES_PER_DEGREE } from '../../src/transit/geo';
 import { parseDay } from '../../src/transit/time/units';
 import { silentReporter } from '../../tools/cli/Reporter';
@@ -25,7 +25,7 @@ export const at = (time, day = '2027-01-08') => Date.parse(`${day}T${time}-05:00
 /**
  * A few trips, put through the real builder and opened as the app opens a package.
  *
- *     tinyNetwork({ trips: ['Red: A 08:00, B 08:10/08:12, C 08:20'] })
+ *     tinyRegion({ trips: ['Red: A 08:00, B 08:10/08:12, C 08:20'] })
  *
  * - `trips`: a call is a stop and a time (`-` for none), then perhaps `no-pickup` or `no-drop-off`.
  *   Give `['Red: ...', { service_id: 'friday' }]` to set columns of trips.txt. Trips run daily, and
@@ -36,10 +36,13 @@ export const at = (time, day = '2027-01-08') => Date.parse(`${day}T${time}-05:00
  * - `tables`: further GTFS tables, as lists of rows.
  * - `definition`, `places` and `firstDay` go to the builder.
  */
-export async function tinyNetwork(network) {
+export async function tinyRegion(network) {
   const { bytes } = await tinyPackage(network);
-  return openTimetable(sqlJsDatabase(await initSqlJs(), bytes));
+  return openPackage(sqlJsDatabase(await initSqlJs(), bytes));
 }
+
+/** The timetable alone of a `tinyRegion`. */
+export const tinyNetwork = async network => (await tinyRegion(network)).timetable;
 
 export function tinyPackage({ definition = {}, places = [], firstDay = '2027-01-04', ...network }) {
   return buildPackage(

@@ -1,6 +1,6 @@
 import initSqlJs from 'sql.js';
 import { createLiveFeed } from '../../src/api/createLiveFeed';
-import { openTimetable } from '../../src/storage/package/openTimetable';
+import { openPackage } from '../../src/storage/package/openPackage';
 import { buildBoard } from '../../src/transit/departures/board';
 import { readSchedules } from '../../src/transit/departures/schedule';
 import { parseInstant } from '../../src/transit/time/units';
@@ -16,7 +16,7 @@ const NOW = parseInstant('2027-01-08T08:00:00Z');
 /** What the app learns from the fake operator at one station of a sample. */
 async function heardAt(sample, stopId, fates = {}) {
   const { bytes } = await buildSample(sample, NOW);
-  const timetable = await openTimetable(sqlJsDatabase(await initSqlJs(), bytes));
+  const { timetable } = await openPackage(sqlJsDatabase(await initSqlJs(), bytes));
   const clock = { now: () => NOW };
   const operator = fakeOperator(timetable, clock);
   Object.entries(fates).forEach(([tripId, fate]) => operator.setTrip(tripId, fate));

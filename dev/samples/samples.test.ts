@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit/array';
 import Papa from 'papaparse';
 import { metresBetween } from '../../src/transit/geo';
-import { Terrain } from '../../src/transit/walking';
+import { openGround } from '../../src/transit/walking/openGround';
 import { parseDefinition } from '../../tools/region/definition';
 import { STATIONS } from './alderport/stations';
 import { SAMPLE_POSITION, SAMPLE_REGIONS, sampleCity, tinyLondon } from '.';
@@ -30,7 +30,7 @@ describe.each(SAMPLE_REGIONS)('$definition.name', ({ definition, tables }) => {
 });
 
 describe('the layout of Alderport', () => {
-  const terrain = new Terrain(sampleCity.definition.barriers.map(barrier => barrier.line));
+  const ground = openGround(sampleCity.definition.barriers.map(barrier => barrier.line));
 
   test('seven stations are near the sample position', () => {
     const near = Object.values(STATIONS).filter(
@@ -47,15 +47,17 @@ describe('the layout of Alderport', () => {
     expect(arrivalOf('r1-0-daily-0800')).toBe('08:29:00');
   });
 
-  test('nobody can walk between the ferry piers', () => {
-    expect(terrain.walksFrom(STATIONS['north-pier'])(STATIONS['south-pier'])).toBeNull();
+  test('nobody can walk between the ferry piers', async () => {
+    const walks = await ground.walksFrom([STATIONS['north-pier']]);
+    expect(walks.metresTo(STATIONS['south-pier'])).toBeNull();
   });
 
   test.each([
     ['old-bridge', 'southbank'],
     ['foundry-lane', 'saltmarsh'],
-  ])('a bridge carries the walk from %s to %s', (from, to) => {
-    expect(terrain.walksFrom(STATIONS[from])(STATIONS[to])).not.toBeNull();
+  ])('a bridge carries the walk from %s to %s', async (from, to) => {
+    const walks = await ground.walksFrom([STATIONS[from]]);
+    expect(walks.metresTo(STATIONS[to])).not.toBeNull();
   });
 });
 

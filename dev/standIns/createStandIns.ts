@@ -2,7 +2,7 @@ import { strFromU8 } from 'fflate';
 import type { SqlJsStatic } from 'sql.js';
 import { CATALOG_FILE, packageFileName, parseCatalog } from '../../src/api/catalog';
 import type { Services } from '../../src/services';
-import { openTimetable } from '../../src/storage/package/openTimetable';
+import { openPackage } from '../../src/storage/package/openPackage';
 import { getOrCreate, itemAt } from '../../src/transit/collections';
 import { sqlJsDatabase } from '../../tools/sqlite/sqlJsDatabase';
 import { FakeScheduler } from '../FakeScheduler';
@@ -49,7 +49,8 @@ export function createStandIns({
         ),
       ),
     );
-    return fakeOperator(await openTimetable(sqlJsDatabase(sqlJs, bytes)), clock);
+    const { timetable } = await openPackage(sqlJsDatabase(sqlJs, bytes));
+    return fakeOperator(timetable, clock);
   };
 
   const connectivity = new FakeConnectivity();

@@ -3,7 +3,7 @@ import { createPhone, holdNext } from '../../__tests__/support/phone';
 import { checksum } from '../../tools/package/checksum';
 import { packageFileName } from '../api/catalog';
 import { isoDay } from '../transit/time/units';
-import { openTimetable } from './package/openTimetable';
+import { openPackage } from './package/openPackage';
 import { openStores } from './stores';
 
 const STEPS = [
@@ -21,7 +21,9 @@ const restarted = async () => (await openStores({ ...phone })).packages;
 
 /** The files on the phone, and the first day of the package that opens. */
 async function stateOf(store) {
-  const { info } = await openTimetable(await store.open(store.installed.get()[0]));
+  const {
+    timetable: { info },
+  } = await openPackage(await store.open(store.installed.get()[0]));
   return { files: [...phone.disk.keys()], firstDay: isoDay(info.firstDay) };
 }
 

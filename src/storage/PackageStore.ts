@@ -3,7 +3,7 @@ import type { Services } from '../services';
 import type { Database } from '../services/Database';
 import { Observable, type Watchable } from './Observable';
 import { PACKAGE_FORMAT_VERSION } from './package/format';
-import { openTimetable } from './package/openTimetable';
+import { openPackage } from './package/openPackage';
 import type { InstalledPackage } from './recordSchemas';
 import type { StoredRecord } from './StoredRecord';
 
@@ -128,7 +128,7 @@ export class PackageStore {
   private canRead(path: string): Promise<boolean> {
     return this.services.databases
       .open(path)
-      .then(database => openTimetable(database).finally(() => database.close()))
+      .then(database => openPackage(database).finally(() => database.close()))
       .then(
         () => true,
         () => false,

@@ -38,6 +38,7 @@ const ride = v.object({
   kind: v.literal('ride'),
   route,
   tripId: v.string(),
+  runId: v.string(),
   headsign: v.string(),
   from: v.object(stopFields),
   to: v.object(stopFields),
@@ -60,7 +61,7 @@ export const followedTripSchema: v.GenericSchema<ActiveTrip> = v.object({
     modes: v.array(mode),
     walkSpeedMps: v.number(),
     boardFrom: v.optional(v.number()),
-    avoid: v.optional(v.array(ride)),
+    avoid: v.optional(v.array(v.object({ routeId: v.string(), runId: v.string() }))),
   }),
   itinerary: v.object({
     id: v.string(),

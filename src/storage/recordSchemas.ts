@@ -4,7 +4,11 @@ import { MODE_FILTERS } from '../transit/modes';
 import type { CachedAlerts } from '../transit/saved/cachedAlerts';
 import type { FollowedLine } from '../transit/saved/lines';
 import type { PinnedStop } from '../transit/saved/pins';
-import { DEFAULT_WALK_SPEED_MPS, MAX_WALK_SPEED_MPS, MIN_WALK_SPEED_MPS } from '../transit/walking';
+import {
+  DEFAULT_WALK_SPEED_MPS,
+  MAX_WALK_SPEED_MPS,
+  MIN_WALK_SPEED_MPS,
+} from '../transit/walking/rule';
 
 const settingsFields = v.object({
   hasSeenWelcome: v.fallback(v.boolean(), false),

@@ -3,6 +3,7 @@ import type { Services } from '../services';
 import type { CachedAlerts } from '../transit/saved/cachedAlerts';
 import type { FollowedLine } from '../transit/saved/lines';
 import type { PinnedStop } from '../transit/saved/pins';
+import { followedTripFromFormat1 } from './followedTripMigration';
 import { followedTripSchema } from './followedTripSchema';
 import { PackageStore } from './PackageStore';
 import {
@@ -80,7 +81,9 @@ async function loadStores(services: Services): Promise<Stores> {
     loadRecord(keyValues, 'followedLines', listOf(followedLineSchema)),
     loadRecord(asCache, 'alerts', listOf(cachedAlertsSchema)),
     loadRecord(keyValues, 'packages', listOf(installedPackageSchema)),
-    loadRecord(keyValues, 'followedTrip', v.fallback(v.nullable(followedTripSchema), null)),
+    loadRecord(keyValues, 'followedTrip', v.fallback(v.nullable(followedTripSchema), null), [
+      followedTripFromFormat1,
+    ]),
   ]);
   return {
     settings,

@@ -6,7 +6,7 @@ import path from 'node:path';
 import { strToU8, zipSync } from 'fflate';
 import initSqlJs from 'sql.js';
 import { tinyGtfs } from '../../__tests__/support/tinyNetwork';
-import { openTimetable } from '../../src/storage/package/openTimetable';
+import { openPackage } from '../../src/storage/package/openPackage';
 import { parseDay } from '../../src/transit/time/units';
 import { memorySource } from '../gtfs/GtfsSource';
 import { readFeed } from '../gtfs/readFeed';
@@ -57,8 +57,8 @@ export async function buildFeeds(networks, definition = {}) {
   const reporter = recordingReporter();
   const recipe = { definition: definitionWith(definition), feeds, places: [], firstDay: MONDAY };
   const built = await buildPackage(recipe, reporter);
-  const timetable = await openTimetable(sqlJsDatabase(await initSqlJs(), built.bytes));
-  return { ...built, timetable, warnings: reporter.warnings, steps: reporter.steps };
+  const parts = await openPackage(sqlJsDatabase(await initSqlJs(), built.bytes));
+  return { ...built, ...parts, warnings: reporter.warnings, steps: reporter.steps };
 }
 
 /** An empty folder for each test of a file. */

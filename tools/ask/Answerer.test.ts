@@ -1,18 +1,18 @@
 import * as v from 'valibot';
-import { metres, tinyNetwork } from '../../__tests__/support/tinyNetwork';
+import { metres, tinyRegion } from '../../__tests__/support/tinyNetwork';
 import { toPoint } from '../../src/transit/geo';
 import { ONE_TRIP } from '../__tests__/support';
 import { Answerer } from './Answerer';
 import { requestSchema } from './requests';
 
 async function answerTo(request, network) {
-  const timetable = await tinyNetwork({
+  const region = await tinyRegion({
     trips: ONE_TRIP,
     stops: { A: [0, 0], B: [5000, 0] },
     ...network,
   });
   const time = '2027-01-08T07:50:00-05:00';
-  return new Answerer(timetable).answer(v.parse(requestSchema, { time, ...request }));
+  return new Answerer(region).answer(v.parse(requestSchema, { time, ...request }));
 }
 
 describe('plan', () => {

@@ -7,15 +7,16 @@ import {
   filterBoards,
   NEARBY_DEPARTURES_PER_LINE,
   readNearby,
-  walkableMetresToStation,
 } from '../../src/transit/departures/nearby';
 import { readSchedules } from '../../src/transit/departures/schedule';
 import type { Departure } from '../../src/transit/departures/types';
+import type { RegionPackage } from '../../src/transit/RegionPackage';
 import { isoInstant } from '../../src/transit/time/units';
 import { tripNumberOf } from '../../src/transit/timetable/runs';
 import { stopIdsOf } from '../../src/transit/timetable/stations';
 import type { Timetable } from '../../src/transit/timetable/Timetable';
-import { DEFAULT_WALK_SPEED_MPS, walkMinutes } from '../../src/transit/walking';
+import { metresToNearest } from '../../src/transit/walking/reach';
+import { DEFAULT_WALK_SPEED_MPS, walkMinutes } from '../../src/transit/walking/rule';
 import { InputError, messageOf, quote } from '../cli/InputError';
 import { recordedLiveFeed, type Recording } from './recordedLiveFeed';
 import type { Asked } from './requests';
@@ -45,16 +46,19 @@ export async function answerDepartures(
 }
 
 export async function answerNearby(
-  timetable: Timetable,
+  { timetable, ground }: RegionPackage,
   request: Asked<'nearby'>,
 ): Promise<object> {
-  const boards = buildBoards(timetable, await readNearby(timetable, request), request.time);
-  const walkTo = timetable.terrain.walksFrom(request);
+  const walks = await ground.walksFrom([request]);
+  const boards = buildBoards(timetable, await readNearby(timetable, walks), request.time);
   const stations = filterBoards(boards, request.filter).map(
     async ({ schedule: { station }, lines }) => ({
       name: station.name,
       stopIds: stopIdsOf(station),
-      walkMinutes: walkMinutes(walkableMetresToStation(walkTo, station), DEFAULT_WALK_SPEED_MPS),
+      walkMinutes: walkMinutes(
+        metresToNearest(walks, station.stops) ?? Infinity,
+        DEFAULT_WALK_SPEED_MPS,
+      ),
       departures: await describeAll(
         timetable,
         lines.flatMap(line => line.departures.slice(0, NEARBY_DEPARTURES_PER_LINE)),

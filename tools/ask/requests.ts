@@ -7,7 +7,7 @@ import {
   DEFAULT_WALK_SPEED_MPS,
   MAX_WALK_SPEED_MPS,
   MIN_WALK_SPEED_MPS,
-} from '../../src/transit/walking';
+} from '../../src/transit/walking/rule';
 
 const position = { lat: latitudeSchema, lon: longitudeSchema };
 const filter = v.optional(v.picklist(MODE_FILTERS), 'all');

@@ -13,7 +13,7 @@ import type {
   Route,
   TimetableInfo,
 } from '../../src/transit/timetable/types';
-import { Terrain } from '../../src/transit/walking';
+import { openGround, type Barrier } from '../../src/transit/walking/openGround';
 import { InputError } from '../cli/InputError';
 import type { Reporter } from '../cli/Reporter';
 import type { DayRange, Feed, FeedTrip } from '../gtfs/types';
@@ -26,7 +26,7 @@ import { regionTimeZone } from './timeZone';
 
 /** Everything that goes into a package. */
 export interface PackageContents extends BuiltPatterns {
-  info: TimetableInfo;
+  info: TimetableInfo & { barriers: Barrier[] };
   routes: Route[];
   stations: BuiltStation[];
   places: Place[];
@@ -41,7 +41,10 @@ interface ContentsContext {
   reporter: Reporter;
 }
 
-export function buildContents(feeds: readonly Feed[], context: ContentsContext): PackageContents {
+export async function buildContents(
+  feeds: readonly Feed[],
+  context: ContentsContext,
+): Promise<PackageContents> {
   const { definition, days, places } = context;
   checkForService(feeds, context);
   const running = feeds.filter(feed => hasService(feed, days));
@@ -68,7 +71,7 @@ export function buildContents(feeds: readonly Feed[], context: ContentsContext):
         services.indexOf(serviceDays.map(day => (trip.days.includes(day) ? '1' : '0')).join('')),
       ),
   });
-  const footpaths = buildFootpaths(stops, new Terrain(barriers));
+  const footpaths = await buildFootpaths(stops, openGround(barriers));
 
   return {
     ...built,

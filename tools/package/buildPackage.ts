@@ -53,7 +53,7 @@ export async function buildPackage(
   }
 
   reporter.progress('Finding patterns, stations and footpaths');
-  const contents = buildContents(feeds, { definition, days, places, reporter });
+  const contents = await buildContents(feeds, { definition, days, places, reporter });
   reporter.progress(
     `${contents.stations.length} stations, ${contents.tripNames.length} trips, ${places.length} places`,
   );

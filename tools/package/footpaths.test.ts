@@ -3,31 +3,33 @@ import { metres } from '../../__tests__/support/tinyNetwork';
 import { toPoint } from '../../src/transit/geo';
 import { Pacer } from '../../src/transit/Pacer';
 import { gtfsIdOf } from '../../src/transit/timetable/ids';
-import { Terrain } from '../../src/transit/walking';
+import { openGround } from '../../src/transit/walking/openGround';
 import { buildFeeds } from '../__tests__/support';
 import { buildFootpaths } from './footpaths';
 
 describe('footpaths', () => {
   /** The walks between different stops that lie so many metres north. */
-  function walksAmong(norths, barriers = []) {
+  async function walksAmong(norths, barriers = []) {
     const stops = norths.map(north => metres(0, north));
-    const { southEnds, northEnds } = buildFootpaths(stops, new Terrain(barriers));
+    const { southEnds, northEnds } = await buildFootpaths(stops, openGround(barriers));
     return Array.from(southEnds, (south, at) => [norths[south], norths[northEnds[at]]]).filter(
       ([from, to]) => from !== to,
     );
   }
 
-  test('a walk reaches 1,200 m in a straight line and no further', () => {
-    expect(walksAmong([0, 1199, 2400])).toEqual([[0, 1199]]);
+  test('a walk reaches 1,200 m in a straight line and no further', async () => {
+    expect(await walksAmong([0, 1199, 2400])).toEqual([[0, 1199]]);
   });
 
-  test('the shortest come first', () => {
-    expect(walksAmong([0, 500, 600]).map(([from, to]) => to - from)).toEqual([100, 500, 600]);
+  test('the shortest come first', async () => {
+    expect((await walksAmong([0, 500, 600])).map(([from, to]) => to - from)).toEqual([
+      100, 500, 600,
+    ]);
   });
 
-  test('none crosses a barrier', () => {
+  test('none crosses a barrier', async () => {
     const river = [metres(-500, 150), metres(500, 150)].map(toPoint);
-    expect(walksAmong([0, 100, 300], [river])).toEqual([[0, 100]]);
+    expect(await walksAmong([0, 100, 300], [river])).toEqual([[0, 100]]);
   });
 });
 

@@ -1,18 +1,23 @@
 import type { Position } from '../../src/transit/geo';
 import { offsetsOf, toColumn } from '../../src/transit/timetable/columns';
 import type { TransferRule, Footpaths } from '../../src/transit/timetable/types';
-import type { Terrain } from '../../src/transit/walking';
+import type { Ground } from '../../src/transit/walking/Ground';
+import { stopsInReach } from '../../src/transit/walking/reach';
 import type { FeedStop, FeedTransfer } from '../gtfs/types';
 
-export function buildFootpaths(stops: readonly Position[], terrain: Terrain): Footpaths {
-  const walks = stops
-    .flatMap((position, from) =>
-      terrain
-        .stopsInRange(position, stops)
-        .filter(({ stop }) => stop >= from)
-        .map(({ stop, metres }) => ({ from, to: stop, metres })),
-    )
-    .sort((a, b) => a.metres - b.metres);
+export async function buildFootpaths(
+  stops: readonly Position[],
+  ground: Ground,
+): Promise<Footpaths> {
+  const walks: { from: number; to: number; metres: number }[] = [];
+  for (const [from, position] of stops.entries()) {
+    for (const { stop, metres } of stopsInReach(await ground.walksFrom([position]), stops)) {
+      if (stop >= from) {
+        walks.push({ from, to: stop, metres });
+      }
+    }
+  }
+  walks.sort((a, b) => a.metres - b.metres);
 
   const tallies = stops.map(() => ({ length: 0 }));
   for (const { from, to } of walks) {

@@ -1,4 +1,4 @@
-import { metres, stationOf, tinyNetwork } from '../../__tests__/support/tinyNetwork';
+import { metres, stationOf, tinyRegion } from '../../__tests__/support/tinyNetwork';
 import { buildFeeds, definitionWith, readTiny } from '../__tests__/support';
 import { recaseFeed } from './recaseNames';
 
@@ -44,10 +44,10 @@ test.each([
   [true, 'City Hall'],
   [false, 'CITY HALL'],
 ])('with "places" %s, a place in capitals is written %s', async (places, name) => {
-  const timetable = await tinyNetwork({
+  const region = await tinyRegion({
     trips: ['Red: A 08:00, B 08:10'],
     places: [{ name: 'CITY HALL', ...metres(0) }],
     definition: { namesInCapitals: { places } },
   });
-  expect(await timetable.places([0])).toMatchObject([{ name }]);
+  expect(await region.places.byIndex([0])).toMatchObject([{ name }]);
 });

@@ -3,7 +3,7 @@ import { groupBy } from '../../src/transit/collections';
 import { metresBetween, metresToBounds, type Bounds } from '../../src/transit/geo';
 import { latitudeSchema, longitudeSchema } from '../../src/transit/region/region';
 import type { Place } from '../../src/transit/timetable/types';
-import { WALK_RANGE_METRES } from '../../src/transit/walking';
+import { WALK_RANGE_METRES } from '../../src/transit/walking/rule';
 import { counted } from '../../src/wording/phrases';
 import { InputError } from '../cli/InputError';
 import { readJson } from '../cli/readJson';

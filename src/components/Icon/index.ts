@@ -1,2 +1,2 @@
 export { Icon, type IconName } from './Icon';
-export * from './modeIcons';
+export { MODE_ICONS } from './modeIcons';

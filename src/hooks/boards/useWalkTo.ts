@@ -1,28 +1,30 @@
 import { useMemo } from 'react';
-import { useRegion } from '../../context/RegionContext';
-import { metresToStation, walkableMetresToStation } from '../../transit/departures/nearby';
+import { metresToStation } from '../../transit/departures/nearby';
 import type { Position } from '../../transit/geo';
 import type { Station } from '../../transit/timetable/types';
-import { walkMinutes } from '../../transit/walking';
+import { metresToNearest } from '../../transit/walking/reach';
+import { walkMinutes } from '../../transit/walking/rule';
 import { useSetting } from '../saved/useSetting';
+import { useWalks } from './useWalks';
 
 export interface WalkTo {
-  /** Null with no position. */
+  /** In a straight line. Null with no position. */
   metres: number | null;
   /** Null too where the station cannot be walked to. */
   minutes: number | null;
 }
 
 export function useWalkTo(station: Station, position: Position | null): WalkTo {
-  const { terrain } = useRegion().timetable;
+  const walks = useWalks(position);
   const [speedMps] = useSetting('walkSpeedMps');
   return useMemo(() => {
-    const walk = position
-      ? walkableMetresToStation(terrain.walksFrom(position), station)
-      : Infinity;
+    if (!position || !walks) {
+      return { metres: null, minutes: null };
+    }
+    const walkMetres = metresToNearest(walks, station.stops);
     return {
-      metres: position && metresToStation(position, station),
-      minutes: walk === Infinity ? null : walkMinutes(walk, speedMps),
+      metres: metresToStation(position, station),
+      minutes: walkMetres === null ? null : walkMinutes(walkMetres, speedMps),
     };
-  }, [terrain, station, position, speedMps]);
+  }, [walks, station, position, speedMps]);
 }

@@ -12,8 +12,7 @@ export function usePlanner({ enabled = true, isAhead }: PackageQueryOptions = {}
   const { region } = useRegion();
   return usePackageQuery(
     ['planner'],
-    (timetable, signal) =>
-      Planner.load(timetable, clock.now(), settings.get().walkSpeedMps, signal),
+    (parts, signal) => Planner.load(parts, clock.now(), settings.get().walkSpeedMps, signal),
     { enabled: enabled && region.plannerSupported, isAhead },
   );
 }

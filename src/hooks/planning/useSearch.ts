@@ -11,7 +11,7 @@ import { usePackageQuery, type PackageQueryOptions } from '../region/usePackageQ
 export function useSearchIndex(options?: PackageQueryOptions): SearchIndex | undefined {
   return usePackageQuery(
     ['searchIndex'],
-    (timetable, signal) => timetable.readSearchIndex(new Pacer(signal)),
+    ({ places }, signal) => places.readSearchIndex(new Pacer(signal)),
     options,
   );
 }
@@ -24,8 +24,7 @@ export function useSearch(
   const index = useSearchIndex();
   return usePackageQuery(
     ['search', text, options],
-    async timetable =>
-      index && { text, results: await searchNames(timetable, index, text, options) },
+    async parts => index && { text, results: await searchNames(parts, index, text, options) },
     { enabled: index !== undefined && text.length <= MAX_SEARCH_LENGTH, keepsLast: true },
   );
 }

@@ -5,7 +5,7 @@ import type { OpenRegion } from '../../context/RegionContext';
 import { useServices } from '../../context/ServicesContext';
 import { useStores } from '../../context/StoresContext';
 import type { Database } from '../../services/Database';
-import { openTimetable } from '../../storage/package/openTimetable';
+import { openPackage } from '../../storage/package/openPackage';
 import type { InstalledPackage } from '../../storage/recordSchemas';
 
 type Opening =
@@ -22,11 +22,11 @@ export function useOpenRegion(installed: InstalledPackage): Opening {
     const open = async (): Promise<Opening> => {
       const database = await packages.open(installed);
       try {
-        const timetable = await openTimetable(database);
-        const { region, zone } = timetable.info;
+        const parts = await openPackage(database);
+        const { region, zone } = parts.timetable.info;
         const key = `${packageFileName(installed)} ${installed.downloadedAt}`;
-        const liveFeed = createLiveFeed(timetable, services);
-        return { status: 'open', database, value: { key, region, zone, timetable, liveFeed } };
+        const liveFeed = createLiveFeed(parts.timetable, services);
+        return { status: 'open', database, value: { ...parts, key, region, zone, liveFeed } };
       } catch (error) {
         await database.close();
         throw error;

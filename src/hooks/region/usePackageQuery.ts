@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useRegion } from '../../context/RegionContext';
-import type { Timetable } from '../../transit/timetable/Timetable';
+import type { RegionPackage } from '../../transit/RegionPackage';
 
 export interface PackageQueryOptions {
   enabled?: boolean;
@@ -13,13 +13,13 @@ export interface PackageQueryOptions {
 /** Reads from the open package. Undefined until it has answered; a failure goes to the error screen. */
 export function usePackageQuery<T>(
   keyParts: readonly unknown[],
-  read: (timetable: Timetable, signal: AbortSignal) => Promise<T>,
+  read: (parts: RegionPackage, signal: AbortSignal) => Promise<T>,
   { enabled = true, keepsLast = false, isAhead = false }: PackageQueryOptions = {},
 ): T | undefined {
-  const { key, timetable } = useRegion();
+  const { key, ...parts } = useRegion();
   const options: UseQueryOptions<T> = {
     queryKey: [key, ...keyParts],
-    queryFn: ({ signal }) => read(timetable, signal),
+    queryFn: ({ signal }) => read(parts, signal),
     enabled,
     placeholderData: (last, query) => (keepsLast && query?.queryKey[0] === key ? last : undefined),
   };

@@ -37,7 +37,7 @@ function useEveryPin(): PinnedStation[] | undefined {
   const pins = useWatched(useStores().pins).filter(pin => pin.regionId === region.id);
   return usePackageQuery(
     ['pins', pins],
-    async timetable => {
+    async ({ timetable }) => {
       const stations = await findPinnedStations(timetable, pins);
       const schedules = await readSchedules(
         timetable,

@@ -68,7 +68,7 @@ function NearestStation({
   position,
 }: Pick<EmptyFilterProps, 'filter' | 'position'>): ReactElement | null {
   const navigation = useAppNavigation();
-  const station = usePackageQuery(['nearest', position, filter], timetable =>
+  const station = usePackageQuery(['nearest', position, filter], ({ timetable }) =>
     timetable.nearestStation(position, filter),
   );
   return station ? (

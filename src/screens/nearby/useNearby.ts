@@ -3,6 +3,7 @@ import { uniq } from 'es-toolkit/array';
 import { useMemo } from 'react';
 import { useRegion } from '../../context/RegionContext';
 import { useNow } from '../../hooks/app/useClock';
+import { useWalks } from '../../hooks/boards/useWalks';
 import { useLiveCalls, type LiveCalls } from '../../hooks/live/useLiveCalls';
 import { usePackageQuery } from '../../hooks/region/usePackageQuery';
 import { usePinnedStations, type PinnedStation } from '../../hooks/saved/usePins';
@@ -37,9 +38,10 @@ export function useNearby(position: Position | null): Nearby {
   const { timetable } = useRegion();
   const now = useNow(RELIST_SECONDS);
   const pinned = usePinnedStations() ?? NO_PINS;
+  const walks = useWalks(position);
   const schedules = usePackageQuery(
-    ['nearby', position],
-    async () => position && readNearby(timetable, position),
+    ['nearby', walks?.doors],
+    async () => (walks ? readNearby(timetable, walks) : null),
     { keepsLast: true },
   );
 

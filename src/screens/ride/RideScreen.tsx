@@ -11,7 +11,7 @@ export function RideScreen({ route: { params } }: ScreenProps<'Ride'>): ReactEle
   const isSamePackage = useRegion().key === params.packageKey;
   const ride = usePackageQuery(
     ['ride', params.ride],
-    timetable => readRide(timetable, params.ride),
+    ({ timetable }) => readRide(timetable, params.ride),
     { enabled: isSamePackage },
   );
 

@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Row';
 import { useSetting } from '../../hooks/saved/useSetting';
 import { MINUTE } from '../../transit/time/units';
-import { MAX_WALK_SPEED_MPS, MIN_WALK_SPEED_MPS } from '../../transit/walking';
+import { MAX_WALK_SPEED_MPS, MIN_WALK_SPEED_MPS } from '../../transit/walking/rule';
 
 const STEP_MPS = 0.1;
 

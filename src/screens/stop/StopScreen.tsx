@@ -7,7 +7,7 @@ import { readSchedules } from '../../transit/departures/schedule';
 import { StopDetail } from './StopDetail';
 
 export function StopScreen({ route: { params } }: ScreenProps<'Stop'>): ReactElement {
-  const schedules = usePackageQuery(['stop', params.stopId], async timetable =>
+  const schedules = usePackageQuery(['stop', params.stopId], async ({ timetable }) =>
     readSchedules(timetable, await timetable.stationsByStopId([params.stopId])),
   );
   if (!schedules) {

@@ -14,7 +14,7 @@ const SURROUNDINGS_METRES = 120;
 export function useStopScene(schedule: StationSchedule, rider: Position | null): MapScene {
   const colors = useColors();
   const { station } = schedule;
-  const paths = usePackageQuery(['stopPaths', station.index], timetable =>
+  const paths = usePackageQuery(['stopPaths', station.index], ({ timetable }) =>
     readPaths(timetable, schedule),
   );
 

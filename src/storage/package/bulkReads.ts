@@ -1,15 +1,13 @@
 import type { Database } from '../../services/Database';
-import { itemAt } from '../../transit/collections';
 import type { Position } from '../../transit/geo';
 import type { Pacer } from '../../transit/Pacer';
-import type { SearchIndex } from '../../transit/search/SearchIndex';
 import { readAllPatterns } from '../../transit/timetable/readAllPatterns';
 import type { Timetable } from '../../transit/timetable/Timetable';
 import type { TransferRule, Footpaths, Network } from '../../transit/timetable/types';
 import { unpackColumns } from './columnBytes';
-import { blobBytes } from './decode';
-import { FOOTPATH_COLUMNS, SEARCH_COLUMNS } from './format';
-import { selectRows } from './rows';
+import { FOOTPATH_COLUMNS } from './format';
+import { readBlob } from './readBlob';
+import { selectNumber, selectRows } from './rows';
 
 const STOPS_PER_QUERY = 2000;
 
@@ -33,18 +31,6 @@ export async function readFootpaths(database: Database, pacer: Pacer): Promise<F
   return unpackColumns(FOOTPATH_COLUMNS, await readBlob(database, 'footpaths', pacer));
 }
 
-export async function readSearchIndex(database: Database, pacer: Pacer): Promise<SearchIndex> {
-  const parts = await selectRows<{ words: string }>(
-    database,
-    'SELECT words FROM search_words ORDER BY idx',
-  );
-  return {
-    words: parts.flatMap(({ words }) => JSON.parse(words) as string[]),
-    stationCount: await selectNumber(database, 'SELECT count(*) AS value FROM stations'),
-    ...unpackColumns(SEARCH_COLUMNS, await readBlob(database, 'search', pacer)),
-  };
-}
-
 async function readStopPositions(database: Database, pacer: Pacer): Promise<Position[]> {
   const count = await selectNumber(database, 'SELECT count(*) AS value FROM stops');
   const positions: Position[] = [];
@@ -54,30 +40,4 @@ async function readStopPositions(database: Database, pacer: Pacer): Promise<Posi
     await pacer.yieldIfDue();
   }
   return positions;
-}
-
-async function readBlob(database: Database, name: string, pacer: Pacer): Promise<ArrayBuffer> {
-  const size = await selectNumber(
-    database,
-    'SELECT sum(length(data)) AS value FROM blobs WHERE name = ?',
-    [name],
-  );
-  const bytes = new Uint8Array(size);
-  for (let start = 0; start < size;) {
-    const sql = 'SELECT data FROM blobs WHERE name = ? AND start = CAST(? AS INTEGER)';
-    const rows = await selectRows<{ data: string }>(database, sql, [name, start]);
-    const part = blobBytes(itemAt(rows, 0).data);
-    bytes.set(part, start);
-    start += part.length;
-    await pacer.yieldIfDue();
-  }
-  return bytes.buffer;
-}
-
-async function selectNumber(
-  database: Database,
-  sql: string,
-  parameters?: string[],
-): Promise<number> {
-  return itemAt(await selectRows<{ value: number }>(database, sql, parameters), 0).value;
 }

@@ -1,6 +1,6 @@
 import polyline from '@mapbox/polyline';
 import { gunzipSync, strFromU8 } from 'fflate';
-import type { Column, Shape, Pattern, TripName } from '../../transit/timetable/types';
+import type { Column, Shape, TripName } from '../../transit/timetable/types';
 import { unpackColumns } from './columnBytes';
 import { PATTERN_COLUMNS } from './format';
 

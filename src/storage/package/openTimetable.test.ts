@@ -10,8 +10,8 @@ import { buildFootpaths } from '../../../tools/package/footpaths';
 import { sqlJsDatabase } from '../../../tools/sqlite/sqlJsDatabase';
 import { boundsAround } from '../../transit/geo';
 import { CanceledError, Pacer } from '../../transit/Pacer';
-import { Terrain } from '../../transit/walking';
-import { openTimetable } from './openTimetable';
+import { openGround } from '../../transit/walking/openGround';
+import { openPackage } from './openPackage';
 
 const TOWN = {
   trips: ['Bus: A 08:00, B 08:10', 'Metro: D 08:00, C 08:10'],
@@ -34,7 +34,7 @@ const townDatabase = async () => sqlJsDatabase(await initSqlJs(), (await tinyPac
 test('a package of another format is refused', async () => {
   const database = await townDatabase();
   await database.select("UPDATE meta SET json = '99' WHERE name = 'formatVersion'");
-  await expect(openTimetable(database)).rejects.toThrow('a format that this version cannot read');
+  await expect(openPackage(database)).rejects.toThrow('a format that this version cannot read');
 });
 
 test('rows come back in the order asked, repeats included', async () => {
@@ -44,7 +44,7 @@ test('rows come back in the order asked, repeats included', async () => {
 
 test('a row is asked of SQLite only once', async () => {
   const database = await townDatabase();
-  const timetable = await openTimetable(database);
+  const { timetable } = await openPackage(database);
   await timetable.patterns([0, 1]);
   const select = jest.spyOn(database, 'select');
   await timetable.patterns([1]);
@@ -108,7 +108,7 @@ describe("the planner's network", () => {
     });
     const { stopPositions } = await timetable.readNetwork(new Pacer());
     const footpaths = await timetable.readFootpaths(new Pacer());
-    const built = buildFootpaths(stopPositions, new Terrain([]));
+    const built = await buildFootpaths(stopPositions, openGround([]));
     expect(Object.values(footpaths).map(String)).toEqual(Object.values(built).map(String));
   });
 

@@ -4,18 +4,16 @@ import type { Timetable } from '../../transit/timetable/Timetable';
 import type {
   Shape,
   Pattern,
-  Place,
   Route,
   NamedStop,
   TimetableInfo,
   TripName,
   TripVariant,
 } from '../../transit/timetable/types';
-import { Terrain } from '../../transit/walking';
-import { readFootpaths, readNetwork, readSearchIndex } from './bulkReads';
+import { readFootpaths, readNetwork } from './bulkReads';
 import { decodeShape, decodePatternColumns, decodeTripNames } from './decode';
-import { PACKAGE_FORMAT_VERSION, TRIP_NAMES_PER_BLOCK } from './format';
-import { rowReader, selectRows } from './rows';
+import { TRIP_NAMES_PER_BLOCK } from './format';
+import { rowReader } from './rows';
 import { stationQueries } from './stationQueries';
 
 interface DataRow {
@@ -50,26 +48,17 @@ const NAMED_STOPS = `(
 const ROWS_TO_KEEP = {
   patterns: Infinity,
   stops: 2000,
-  places: 2000,
   nameBlocks: 200,
   shapes: 50,
 };
 
-export async function openTimetable(database: Database): Promise<Timetable> {
-  const meta = await readMeta(database);
-  if (meta.formatVersion !== PACKAGE_FORMAT_VERSION) {
-    throw new Error('The package is in a format that this version cannot read');
-  }
-
+export function openTimetable(database: Database, info: TimetableInfo, routes: Route[]): Timetable {
   const nameBlocks = rowReader(database, 'trip_names', toTripNames, ROWS_TO_KEEP.nameBlocks);
-  const info = meta.info as TimetableInfo;
   const timetable: Timetable = {
     info,
-    terrain: new Terrain(info.barriers),
-    routes: meta.routes as Route[],
+    routes,
     ...stationQueries(database),
     namedStops: rowReader(database, NAMED_STOPS, toNamedStop, ROWS_TO_KEEP.stops),
-    places: rowReader(database, 'places', toPlace, ROWS_TO_KEEP.places),
     patterns: rowReader(database, 'patterns', toPattern, ROWS_TO_KEEP.patterns),
     shapes: rowReader(database, 'courses', toShape, ROWS_TO_KEEP.shapes),
     tripNames: async numbers => {
@@ -80,23 +69,13 @@ export async function openTimetable(database: Database): Promise<Timetable> {
     },
     readNetwork: pacer => readNetwork(database, timetable, pacer),
     readFootpaths: pacer => readFootpaths(database, pacer),
-    readSearchIndex: pacer => readSearchIndex(database, pacer),
   };
   return timetable;
-}
-
-async function readMeta(database: Database): Promise<Record<string, unknown>> {
-  const rows = await selectRows<{ name: string; json: string }>(database, 'SELECT * FROM meta');
-  return Object.fromEntries(rows.map(({ name, json }) => [name, JSON.parse(json)]));
 }
 
 function toNamedStop({ id, name, other_names, lat, lon, platform }: NamedStopRow): NamedStop {
   const [otherName = null] = JSON.parse(other_names) as string[];
   return { id, name, otherName, lat, lon, platform };
-}
-
-function toPlace({ name, lat, lon }: Place & { idx: number }): Place {
-  return { name, lat, lon };
 }
 
 function toPattern(row: PatternRow): Pattern {

@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit/array';
 import QuickLRU from 'quick-lru';
 import type { Database } from '../../services/Database';
+import { itemAt } from '../../transit/collections';
 
 type RowDecoder<Row, Value> = (row: Row) => Value;
 
@@ -11,6 +12,14 @@ export async function selectRows<Row>(
   parameters?: readonly (string | number)[],
 ): Promise<Row[]> {
   return (await database.select(sql, parameters)) as Row[];
+}
+
+export async function selectNumber(
+  database: Database,
+  sql: string,
+  parameters?: string[],
+): Promise<number> {
+  return itemAt(await selectRows<{ value: number }>(database, sql, parameters), 0).value;
 }
 
 /** Reads a table's rows by index, and caches the most recently used, decoded. */

@@ -1,10 +1,12 @@
+import { itemAt } from '../collections';
 import { boundsAround, metresBetween, metresToBounds, type Bounds, type Position } from '../geo';
 import type { LiveCall } from '../live/types';
 import type { ModeFilter } from '../modes';
 import type { Instant } from '../time/units';
 import type { Timetable } from '../timetable/Timetable';
 import type { Station } from '../timetable/types';
-import type { WalkMeasure } from '../walking';
+import type { Walks } from '../walking/Ground';
+import { metresToNearest } from '../walking/reach';
 import { buildBoard, filterBoard } from './board';
 import { readSchedules } from './schedule';
 import type { LineBoard, StationSchedule } from './types';
@@ -25,24 +27,19 @@ export function metresToStation(position: Position, station: Station): number {
   return Math.min(...station.stops.map(stop => metresBetween(position, stop)));
 }
 
-/** The same for the stops that can be walked to, and Infinity where none can. */
-export function walkableMetresToStation(walkTo: WalkMeasure, station: Station): number {
-  return Math.min(...station.stops.map(stop => walkTo(stop) ?? Infinity));
-}
-
 export function coversPosition(regionBounds: Bounds, position: Position): boolean {
   return metresToBounds(position, regionBounds) <= OUTSKIRTS_METRES;
 }
 
-/** The stations within a kilometre, nearest first. One on the far bank of a river is not near. */
-export async function readNearby(
-  timetable: Timetable,
-  position: Position,
-): Promise<StationSchedule[]> {
-  const walkTo = timetable.terrain.walksFrom(position);
+/** The stations within a kilometre of the rider that can be walked to, shortest walk first. */
+export async function readNearby(timetable: Timetable, walks: Walks): Promise<StationSchedule[]> {
+  const position = itemAt(walks.doors, 0);
   const stations = (await timetable.stationsWithin(boundsAround(position, NEARBY_METRES)))
-    .map(station => ({ station, metres: walkableMetresToStation(walkTo, station) }))
-    .filter(({ metres }) => metres <= NEARBY_METRES)
+    .filter(station => metresToStation(position, station) <= NEARBY_METRES)
+    .flatMap(station => {
+      const metres = metresToNearest(walks, station.stops);
+      return metres === null ? [] : { station, metres };
+    })
     .sort((a, b) => a.metres - b.metres);
   return readSchedules(
     timetable,

@@ -85,6 +85,15 @@ test('a rider who has not set out keeps their deadline', async () => {
 test('a second cancellation does not bring back the first', async () => {
   const trips = ['Red: A 08:05, C 08:15', 'Red: A 08:25, C 08:35', 'Red: A 08:45, C 08:55'];
   const [first] = (await planOn({ trips }, 'A', 'C')).outcome.itineraries;
-  const asked = { avoid: first.legs };
+  const asked = { avoid: [{ routeId: 'x:Red', runId: first.legs[0].runId }] };
   expect(await planAgain(trips, [{ isCanceled: true }], { asked })).toBe('Red A 08:45 C 08:55');
+});
+
+test('a canceled express does not take the local that leaves with it', async () => {
+  const trips = [
+    ['Red: A 08:00, C 08:10', { trip_id: 'express' }],
+    ['Red: A 08:00, B 08:10, C 08:20', { trip_id: 'local' }],
+    'Red: A 09:00, C 09:10',
+  ];
+  expect(await planAgain(trips, [{ isCanceled: true }])).toBe('Red A 08:00 C 08:20');
 });

@@ -12,7 +12,8 @@ export function planAround(
   { request, itinerary: { legs, departAt } }: ChosenTrip,
   now: Instant,
 ): PlanRequest {
-  const again = { ...request, avoid: [...(request.avoid ?? []), ride] };
+  const broken = { routeId: ride.route.id, runId: ride.runId };
+  const again = { ...request, avoid: [...(request.avoid ?? []), broken] };
   if (now < departAt) {
     return { ...again, time: Math.max(now, request.time), notBefore: now };
   }

@@ -3,6 +3,7 @@ import type { LiveCall } from '../live/types';
 import { ridesOf } from '../planner/ridesOf';
 import type { Itinerary, RideLeg } from '../planner/types';
 import type { Instant } from '../time/units';
+import { runIdOf, standsFor, type RunId } from '../timetable/runId';
 import { arrivalAt, departureAt } from '../timetable/runs';
 
 /** A ride's times as last heard. With no word, they are the timetable's. */
@@ -31,8 +32,8 @@ export function rideNews(
 ): RideNews[] {
   return ridesOf(itinerary).map((ride, index) => {
     const known = earlier[index] ?? asTimetabled(ride);
-    const own = calls.filter(call => call.tripId === ride.tripId && isInForce(call, now));
-    // The timetable's time tells a loop's two visits apart, and one run of a trip from the next.
+    const own = calls.filter(call => isOnRun(call, ride.runId) && isInForce(call, now));
+    // The timetable's time tells a loop's two visits apart.
     const find = (stopId: string, timeOf: typeof arrivalAt, time: Instant): LiveCall | undefined =>
       own.find(
         call =>
@@ -57,6 +58,10 @@ export function rideNews(
       isDeleted: ends.some(call => call.status === 'deleted'),
     };
   });
+}
+
+function isOnRun({ tripId, runCall }: LiveCall, runId: RunId): boolean {
+  return runCall !== null && standsFor(runId, runIdOf(tripId, runCall.run));
 }
 
 function asTimetabled({ depart, arrive }: RideLeg): RideNews {

@@ -1,6 +1,6 @@
 import { Pacer, type CancelSignal } from '../Pacer';
+import type { RegionPackage } from '../RegionPackage';
 import type { Instant } from '../time/units';
-import type { Timetable } from '../timetable/Timetable';
 import { buildItinerary } from './itinerary';
 import { awardLabels } from './labels';
 import { LoadedNetwork } from './network/LoadedNetwork';
@@ -13,26 +13,27 @@ import { TRIP_LABELS, type Itinerary, type PlanOutcome, type PlanRequest } from 
 /** Plans trips from one region's package and nothing else. docs/planner.md explains how. */
 export class Planner {
   private constructor(
-    private readonly timetable: Timetable,
+    private readonly parts: RegionPackage,
     private readonly loaded: LoadedNetwork,
   ) {}
 
   /** Reads the network and readies it for the time and walking speed that will likely be asked. */
   static async load(
-    timetable: Timetable,
+    parts: RegionPackage,
     now: Instant,
     walkSpeedMps: number,
     signal?: CancelSignal,
   ): Promise<Planner> {
     const pacer = new Pacer(signal);
-    const loaded = await LoadedNetwork.read(timetable, pacer);
+    const loaded = await LoadedNetwork.read(parts.timetable, pacer);
     await loaded.viewsAround(now, walkSpeedMps, pacer);
-    return new Planner(timetable, loaded);
+    return new Planner(parts, loaded);
   }
 
   async plan(request: PlanRequest, signal?: CancelSignal): Promise<PlanOutcome> {
-    const { timetable, loaded } = this;
-    const query = await toQuery(request, timetable, loaded, new Pacer(signal));
+    const { parts, loaded } = this;
+    const { timetable } = parts;
+    const query = await toQuery(request, parts, loaded, new Pacer(signal));
     if (query.directWalkSeconds === 0) {
       return { kind: 'alreadyThere' };
     }

@@ -1,6 +1,8 @@
 import type { Position } from '../geo';
 import { MINUTE } from '../time/units';
-import { walkMinutes, type Terrain } from '../walking';
+import type { Ground, Walks } from '../walking/Ground';
+import { metresToNearest, stopsInReach } from '../walking/reach';
+import { walkMinutes } from '../walking/rule';
 import type { EndWalk } from './network/graph';
 import type { Query } from './raptor/query';
 import type { PlanRequest, TripEnd } from './types';
@@ -8,31 +10,21 @@ import type { PlanRequest, TripEnd } from './types';
 type EndWalks = Pick<Query, 'firstWalks' | 'lastWalks' | 'directWalkSeconds'>;
 
 /** Every walk that can start or end a trip. A station's own stops are no walk away from it. */
-export function measureEndWalks(
-  request: PlanRequest,
-  terrain: Terrain,
+export async function measureEndWalks(
+  { origin, destination, walkSpeedMps }: PlanRequest,
+  ground: Ground,
   stops: readonly Position[],
-): EndWalks {
-  const secondsFor = (metres: number): number => walkMinutes(metres, request.walkSpeedMps) * MINUTE;
+): Promise<EndWalks> {
+  const secondsFor = (metres: number): number => walkMinutes(metres, walkSpeedMps) * MINUTE;
+  const toStops = (walks: Walks): EndWalk[] =>
+    stopsInReach(walks, stops).map(({ stop, metres }) => ({ stop, seconds: secondsFor(metres) }));
 
-  const walksAround = (end: TripEnd): EndWalk[] => {
-    const shortest = new Map<number, number>();
-    for (const { stop, metres } of doorsOf(end).flatMap(door =>
-      terrain.stopsInRange(door, stops),
-    )) {
-      shortest.set(stop, Math.min(metres, shortest.get(stop) ?? Infinity));
-    }
-    return Array.from(shortest, ([stop, metres]) => ({ stop, seconds: secondsFor(metres) }));
-  };
-
-  const direct = doorsOf(request.origin)
-    .flatMap(door => doorsOf(request.destination).map(terrain.walksFrom(door)))
-    .filter(metres => metres !== null);
-
+  const fromOrigin = await ground.walksFrom(doorsOf(origin));
+  const direct = metresToNearest(fromOrigin, doorsOf(destination));
   return {
-    firstWalks: walksAround(request.origin),
-    lastWalks: walksAround(request.destination),
-    directWalkSeconds: direct.length > 0 ? secondsFor(Math.min(...direct)) : null,
+    firstWalks: toStops(fromOrigin),
+    lastWalks: toStops(await ground.walksFrom(doorsOf(destination))),
+    directWalkSeconds: direct === null ? null : secondsFor(direct),
   };
 }
 

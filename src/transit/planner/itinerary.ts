@@ -1,7 +1,8 @@
 import { range, sum } from 'es-toolkit/math';
 import { lastOf } from '../collections';
-import { metresBetween, toPoint } from '../geo';
-import { MINUTE, type Instant } from '../time/units';
+import { toPoint } from '../geo';
+import type { Instant } from '../time/units';
+import { runIdOf } from '../timetable/runId';
 import {
   arrivalAt,
   departureAt,
@@ -13,7 +14,6 @@ import {
 import { placeOf } from '../timetable/stations';
 import type { Timetable } from '../timetable/Timetable';
 import type { Place } from '../timetable/types';
-import { walkMinutes } from '../walking';
 import type { TimedRide, TripOutline } from './outline';
 import type { Itinerary, Leg, PlanRequest, RideLeg, TripLabel, WalkLeg } from './types';
 
@@ -64,6 +64,7 @@ async function rideLeg(
     kind: 'ride',
     route: timetable.routes[pattern.route]!,
     tripId: name!.id,
+    runId: runIdOf(name!.id, run),
     headsign: headsignAt(run, boardCall),
     from,
     to,
@@ -81,20 +82,15 @@ async function rideLeg(
   };
 }
 
-function withWalks(
-  rides: RideLeg[],
-  request: PlanRequest,
-  { firstWalkSeconds, lastWalkSeconds }: TripOutline,
-): Leg[] {
+function withWalks(rides: RideLeg[], request: PlanRequest, outline: TripOutline): Leg[] {
+  const { firstWalkSeconds, lastWalkSeconds } = outline;
   const first = rides[0]!;
   const legs: Leg[] = [
     walkLeg(request.origin, first.from, first.depart - firstWalkSeconds, firstWalkSeconds),
   ];
   rides.forEach((ride, at) => {
     const next = rides[at + 1];
-    const seconds = next
-      ? walkMinutes(metresBetween(ride.to, next.from), request.walkSpeedMps) * MINUTE
-      : lastWalkSeconds;
+    const seconds = next ? outline.rides[at + 1]!.walkSeconds : lastWalkSeconds;
     legs.push(ride, walkLeg(ride.to, next?.from ?? request.destination, ride.arrive, seconds));
   });
   return legs.filter(leg => leg.kind === 'ride' || leg.arrive > leg.depart);

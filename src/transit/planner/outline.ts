@@ -2,6 +2,7 @@ import { lastOf } from '../collections';
 import { runsStarting, type Run } from '../timetable/runs';
 import type { Timetable } from '../timetable/Timetable';
 import type { Pattern } from '../timetable/types';
+import { findChange } from './network/graph';
 import { inRealTime, type Journey, type Query } from './raptor/query';
 import { alightingStop, boardingStop, changeSeconds, mirrorRide } from './raptor/rides';
 import { trimWaits } from './trimWaits';
@@ -12,6 +13,8 @@ export interface TimedRide {
   boardCall: number;
   alightCall: number;
   changeSeconds: number;
+  /** The walk from the ride before. */
+  walkSeconds: number;
 }
 
 /** All that a search decides about a trip. */
@@ -48,6 +51,16 @@ export function outlineOf(
         boardCall: ride.boardCall,
         alightCall: ride.alightCall,
         changeSeconds: at === 0 ? 0 : changeSeconds(view, rides[at - 1]!, ride),
+        walkSeconds:
+          at === 0
+            ? 0
+            : view.changes.walkSeconds[
+                findChange(
+                  view.changes,
+                  alightingStop(view, rides[at - 1]!),
+                  boardingStop(view, ride),
+                )
+              ]!,
       };
     }),
   };

@@ -1,17 +1,17 @@
 import { modesOf } from '../modes';
 import type { Pacer } from '../Pacer';
+import type { RegionPackage } from '../RegionPackage';
 import { MINUTE } from '../time/units';
-import type { Timetable } from '../timetable/Timetable';
 import { measureEndWalks } from './endWalks';
 import { DEFAULT_WINDOW_MINUTES, HORIZON_SECONDS } from './limits';
 import type { LoadedNetwork } from './network/LoadedNetwork';
 import { mirrorQuery, type Query } from './raptor/query';
 import type { PlanRequest } from './types';
-import { withoutRide } from './withoutRide';
+import { withoutRuns } from './withoutRuns';
 
 export async function toQuery(
   request: PlanRequest,
-  timetable: Timetable,
+  { timetable, ground }: RegionPackage,
   loaded: LoadedNetwork,
   pacer: Pacer,
 ): Promise<Query> {
@@ -23,12 +23,9 @@ export async function toQuery(
     avoid = [],
   } = request;
   const { patterns, stopPositions } = loaded.network;
-  const { routes, terrain } = timetable;
+  const { routes } = timetable;
   const views = await loaded.viewsAround(time, request.walkSpeedMps, pacer);
-  const { forward, backward } = avoid.reduce(
-    (left, ride) => withoutRide(left, ride, timetable, loaded.network),
-    views,
-  );
+  const { forward, backward } = await withoutRuns(views, avoid, timetable, patterns, time);
 
   const isAllowed = routes.map(route => modesOf(route).some(mode => request.modes.includes(mode)));
   const usable = new Uint8Array(patterns.length);
@@ -37,7 +34,7 @@ export async function toQuery(
   }
 
   const departAt: Query = {
-    ...measureEndWalks(request, terrain, stopPositions),
+    ...(await measureEndWalks(request, ground, stopPositions)),
     isMirrored: false,
     ahead: forward,
     back: backward,

@@ -1,6 +1,7 @@
 import type { Point, Position } from '../geo';
 import type { Mode } from '../modes';
 import type { Instant } from '../time/units';
+import type { RunId } from '../timetable/runId';
 import type { Place, Route, NamedStop } from '../timetable/types';
 
 /** Where a trip starts or ends. */
@@ -23,8 +24,14 @@ export interface PlanRequest {
   windowMinutes?: number;
   /** Skips the search for the other two options. */
   fastestOnly?: boolean;
-  /** Rides whose vehicles will not run, or cannot be caught. */
-  avoid?: RideLeg[];
+  /** Runs that are canceled, or cannot be caught. */
+  avoid?: AvoidedRun[];
+}
+
+export interface AvoidedRun {
+  /** Spares the planner reading the ids of every other line. */
+  routeId: string;
+  runId: RunId;
 }
 
 export const TRIP_LABELS = ['fastest', 'fewestChanges', 'leastWalking'] as const;
@@ -55,6 +62,7 @@ export interface RideLeg {
   kind: 'ride';
   route: Route;
   tripId: string;
+  runId: RunId;
   headsign: string;
   from: NamedStop;
   to: NamedStop;

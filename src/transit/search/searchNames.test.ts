@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit/math';
-import { metres, tinyNetwork } from '../../../__tests__/support/tinyNetwork';
+import { metres, tinyRegion } from '../../../__tests__/support/tinyNetwork';
 import { Pacer } from '../Pacer';
 import { MAX_SEARCH_LENGTH, searchNames } from './searchNames';
 
@@ -18,8 +18,8 @@ function placesNamed(...names) {
 }
 
 async function search(network, text, options) {
-  const timetable = await tinyNetwork(network);
-  return searchNames(timetable, await timetable.readSearchIndex(new Pacer()), text, options);
+  const region = await tinyRegion(network);
+  return searchNames(region, await region.places.readSearchIndex(new Pacer()), text, options);
 }
 
 const namesFound = async (...question) => (await search(...question)).map(result => result.name);

@@ -2,8 +2,8 @@ import { uniq, uniqBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { neighbours } from '../collections';
 import { metresBetween, type Position } from '../geo';
+import type { RegionPackage } from '../RegionPackage';
 import { placeOf } from '../timetable/stations';
-import type { Timetable } from '../timetable/Timetable';
 import type { Place, Station } from '../timetable/types';
 import { isWord, isWordStart, matchEntries, type Match } from './matchEntries';
 import type { SearchIndex } from './SearchIndex';
@@ -34,7 +34,7 @@ export interface SearchOptions {
 
 /** Stations and places for typed text, best first. Namesakes come nearest first. */
 export async function searchNames(
-  timetable: Timetable,
+  parts: RegionPackage,
   index: SearchIndex,
   text: string,
   { near = null, stationsOnly = false }: SearchOptions = {},
@@ -43,7 +43,7 @@ export async function searchNames(
     throw new RangeError(`Search text is limited to ${MAX_SEARCH_LENGTH} characters`);
   }
   const matches = findMatches(index, searchWords(text), stationsOnly);
-  const results = await readResults(timetable, index, matches);
+  const results = await readResults(parts, index, matches);
   const distance = (result: SearchResult): number => (near ? metresBetween(near, result) : 0);
   return matches
     .map(({ entry, score }) => ({ score, result: results.get(entry)! }))
@@ -121,19 +121,19 @@ function withOneWordLess(typed: readonly string[]): string[][] {
 }
 
 async function readResults(
-  timetable: Timetable,
+  { timetable, places }: RegionPackage,
   { stationCount }: SearchIndex,
   matches: readonly Match[],
 ): Promise<Map<number, SearchResult>> {
   const entries = matches.map(({ entry }) => entry);
   const placeEntries = entries.filter(entry => entry >= stationCount);
-  const [stations, places] = await Promise.all([
+  const [stations, placeRows] = await Promise.all([
     timetable.stationsByIndex(entries.filter(entry => entry < stationCount)),
-    timetable.places(placeEntries.map(entry => entry - stationCount)),
+    places.byIndex(placeEntries.map(entry => entry - stationCount)),
   ]);
 
   const results = new Map<number, SearchResult>();
   stations.forEach(station => results.set(station.index, resultFor(station)));
-  placeEntries.forEach((entry, at) => results.set(entry, { ...places[at]!, station: null }));
+  placeEntries.forEach((entry, at) => results.set(entry, { ...placeRows[at]!, station: null }));
   return results;
 }

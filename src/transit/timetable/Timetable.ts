@@ -1,14 +1,11 @@
 import type { Bounds, Position } from '../geo';
 import type { Mode } from '../modes';
 import type { Pacer } from '../Pacer';
-import type { SearchIndex } from '../search/SearchIndex';
-import type { Terrain } from '../walking';
 import type {
   Shape,
   Footpaths,
   Network,
   Pattern,
-  Place,
   Route,
   Station,
   NamedStop,
@@ -16,12 +13,11 @@ import type {
   TripName,
 } from './types';
 
-/** An open region package. Each read takes only its own part of the file. */
+/** A package's stops, lines and times. */
 export interface Timetable {
   readonly info: TimetableInfo;
   /** By route index, in the order that screens list them. */
   readonly routes: readonly Route[];
-  readonly terrain: Terrain;
 
   /** The stations that have a stop inside a box. */
   stationsWithin(bounds: Bounds): Promise<Station[]>;
@@ -33,7 +29,6 @@ export interface Timetable {
 
   /** These answer in the order asked. */
   namedStops(indexes: readonly number[]): Promise<NamedStop[]>;
-  places(indexes: readonly number[]): Promise<Place[]>;
   patterns(indexes: readonly number[]): Promise<Pattern[]>;
   shapes(indexes: readonly number[]): Promise<Shape[]>;
   tripNames(tripNumbers: readonly number[]): Promise<TripName[]>;
@@ -41,5 +36,4 @@ export interface Timetable {
   /** These read megabytes, a piece at a time. */
   readNetwork(pacer: Pacer): Promise<Network>;
   readFootpaths(pacer: Pacer): Promise<Footpaths>;
-  readSearchIndex(pacer: Pacer): Promise<SearchIndex>;
 }

@@ -4,7 +4,6 @@ import type { LiveSource } from '../region/liveSource';
 import type { Region } from '../region/region';
 import type { Day, Instant } from '../time/units';
 import type { TimeZone } from '../time/zone';
-import type { Barrier } from '../walking';
 
 /** Whole numbers from zero up, in the narrowest array that holds them. */
 export type Column = Uint8Array | Uint16Array | Uint32Array;
@@ -18,7 +17,6 @@ export interface TimetableInfo {
   calendar: Calendar;
   modes: Mode[];
   bounds: Bounds;
-  barriers: Barrier[];
   liveSources: LiveSource[];
   patternCount: number;
 }

@@ -1,6 +1,6 @@
 import { sum } from 'es-toolkit/math';
 import fc from 'fast-check';
-import { at, metres, tinyNetwork } from '../../../../__tests__/support/tinyNetwork';
+import { at, metres, tinyRegion } from '../../../../__tests__/support/tinyNetwork';
 import { neighbours } from '../../collections';
 import { Planner } from '../Planner';
 import { bruteForce } from './bruteForce';
@@ -117,7 +117,7 @@ async function plannerScores(planner, { from, to, minute, ...request }) {
 
 test('on random networks, each option is as good as brute force can find', async () => {
   const agrees = fc.asyncProperty(anyNetwork, some(anyRequest, 6), async (network, requests) => {
-    const planner = await Planner.load(await tinyNetwork(asTinyNetwork(network)), at('08:00'), 1.3);
+    const planner = await Planner.load(await tinyRegion(asTinyNetwork(network)), at('08:00'), 1.3);
     for (const request of requests) {
       expect(await plannerScores(planner, request)).toEqual(bruteForce(network, request));
     }

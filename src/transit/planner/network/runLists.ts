@@ -1,5 +1,5 @@
 import type { Instant } from '../../time/units';
-import { runsUnderWay, timesRow } from '../../timetable/runs';
+import { runsUnderWay, timesRow, type Run } from '../../timetable/runs';
 import type { Calendar, Column, Pattern } from '../../timetable/types';
 
 /** A pattern's runs in a period, in order. Run `r` leaves call `c` at `starts[r] + departures[rows[r] + c]`. */
@@ -14,10 +14,13 @@ export function listRuns(
   from: Instant,
   to: Instant,
 ): RunList {
-  const runs = runsUnderWay(calendar, pattern, from, to);
+  return toRunList(runsUnderWay(calendar, pattern, from, to));
+}
+
+export function toRunList(runs: readonly Run[]): RunList {
   const starts = new Float64Array(runs.length);
   const rows = new Uint32Array(runs.length);
-  runs.forEach(({ start, trip }, index) => {
+  runs.forEach(({ pattern, start, trip }, index) => {
     starts[index] = start;
     rows[index] = timesRow(pattern, trip);
   });

@@ -1,9 +1,8 @@
 import { firstIndexWhere, lastOf } from '../../collections';
-import { metresBetween } from '../../geo';
 import type { Pacer } from '../../Pacer';
 import { MINUTE } from '../../time/units';
 import type { Column, Footpaths, Network } from '../../timetable/types';
-import { walkMinutes } from '../../walking';
+import { ordinaryWalkMetres, walkMinutes } from '../../walking/rule';
 import { MIN_CHANGE_SECONDS } from '../limits';
 import { findChange, FORBIDDEN, type Changes } from './graph';
 import type { Mirrored } from './mirror';
@@ -36,7 +35,10 @@ async function layOutByStop(
   const { southEnds, northEnds, offsets } = footpaths;
   const minutesOf = (footpath: number): number =>
     walkMinutes(
-      metresBetween(stopPositions[southEnds[footpath]!]!, stopPositions[northEnds[footpath]!]!),
+      ordinaryWalkMetres(
+        stopPositions[southEnds[footpath]!]!,
+        stopPositions[northEnds[footpath]!]!,
+      ),
       speedMps,
     );
 

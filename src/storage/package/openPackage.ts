@@ -1,0 +1,33 @@
+import type { Database } from '../../services/Database';
+import type { RegionPackage } from '../../transit/RegionPackage';
+import type { Route, TimetableInfo } from '../../transit/timetable/types';
+import { openGround, type Barrier } from '../../transit/walking/openGround';
+import { openPlaces } from './openPlaces';
+import { openTimetable } from './openTimetable';
+import { selectRows } from './rows';
+
+interface Meta {
+  formatVersion: number;
+  info: TimetableInfo & { barriers: Barrier[] };
+  routes: Route[];
+}
+
+/** Opens a package of any released format, so that updating the app never costs a timetable. */
+export async function openPackage(database: Database): Promise<RegionPackage> {
+  const { formatVersion, info, routes } = await readMeta(database);
+  switch (formatVersion) {
+    case 1:
+      return {
+        timetable: openTimetable(database, info, routes),
+        places: openPlaces(database),
+        ground: openGround(info.barriers),
+      };
+    default:
+      throw new Error('The package is in a format that this version cannot read');
+  }
+}
+
+async function readMeta(database: Database): Promise<Meta> {
+  const rows = await selectRows<{ name: string; json: string }>(database, 'SELECT * FROM meta');
+  return Object.fromEntries(rows.map(({ name, json }) => [name, JSON.parse(json)])) as Meta;
+}

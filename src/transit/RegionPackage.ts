@@ -1,0 +1,10 @@
+import type { Places } from './search/Places';
+import type { Timetable } from './timetable/Timetable';
+import type { Ground } from './walking/Ground';
+
+/** The parts of an open package, whatever its format. Each reads only its own share of the file. */
+export interface RegionPackage {
+  timetable: Timetable;
+  places: Places;
+  ground: Ground;
+}
