@@ -4,7 +4,7 @@ import * as v from 'valibot';
 
 const ride = v.pipe(
   v.looseObject({ kind: v.literal('ride'), tripId: v.string() }),
-  v.transform(old => ({ ...old, runId: old.tripId })),
+  v.transform(old => ({ ...old, runId: old.tripId, staysAboard: false })),
 );
 
 const walk = v.looseObject({ kind: v.literal('walk') });

@@ -39,6 +39,7 @@ const ride = v.object({
   route,
   tripId: v.string(),
   runId: v.string(),
+  staysAboard: v.boolean(),
   headsign: v.string(),
   from: v.object(stopFields),
   to: v.object(stopFields),

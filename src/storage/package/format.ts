@@ -1,5 +1,5 @@
-/** Raised with each change that an older app could not read. docs/packages.md has the format. */
-export const PACKAGE_FORMAT_VERSION = 1;
+/** Raised with each change that an older app could not read. See docs/package-format.md. */
+export const PACKAGE_FORMAT_VERSION = 2;
 
 /** Trip ids are gzipped in blocks, so that naming one ride unpacks only a few of them. */
 export const TRIP_NAMES_PER_BLOCK = 32;

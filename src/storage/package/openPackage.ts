@@ -17,6 +17,7 @@ export async function openPackage(database: Database): Promise<RegionPackage> {
   const { formatVersion, info, routes } = await readMeta(database);
   switch (formatVersion) {
     case 1:
+    case 2:
       return {
         timetable: openTimetable(database, info, routes),
         places: openPlaces(database),

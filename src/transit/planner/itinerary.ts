@@ -65,6 +65,7 @@ async function rideLeg(
     route: timetable.routes[pattern.route]!,
     tripId: name!.id,
     runId: runIdOf(name!.id, run),
+    staysAboard: false,
     headsign: headsignAt(run, boardCall),
     from,
     to,

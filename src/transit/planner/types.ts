@@ -63,6 +63,8 @@ export interface RideLeg {
   route: Route;
   tripId: string;
   runId: RunId;
+  /** The vehicle of the leg before goes on as this trip, so the two legs are one ride. */
+  staysAboard: boolean;
   headsign: string;
   from: NamedStop;
   to: NamedStop;
