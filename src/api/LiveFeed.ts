@@ -1,4 +1,4 @@
-import type { LiveCall, ServiceAlert } from '../transit/live/types';
+import type { CanceledRun, LiveCall, ServiceAlert } from '../transit/live/types';
 import type { Route } from '../transit/timetable/types';
 
 /** `slow` is a timeout. `offline` covers unreachable, refusing, empty and garbled feeds. */
@@ -29,6 +29,8 @@ export interface LiveFeed {
   getDepartures(stopIds: readonly string[], options?: DepartureOptions): Promise<LiveDepartures>;
   /** What earlier requests have already brought in. Makes none itself. */
   cachedDepartures(stopIds: readonly string[]): Promise<LiveCall[]>;
+  /** Every run known to be canceled or deleted, as a plan's `avoid` takes them. Makes no request. */
+  canceledRuns(): Promise<CanceledRun[]>;
   getAlerts(routeIds: readonly string[]): Promise<LiveAlerts>;
   /** False where no feed covers a route or its key is missing, so that silence means nothing. */
   hasAlertsFor(route: Route): boolean;

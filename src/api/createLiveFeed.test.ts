@@ -74,6 +74,15 @@ describe('requests', () => {
     expect(await live.feed.cachedDepartures(['x:B'])).toMatchObject([{ status: 'canceled' }]);
   });
 
+  test('a canceled run is listed by its route and id', async () => {
+    const live = await liveNetwork({ trips });
+    live.publish(CANCELED_RED, LATE_RED);
+    await live.board('A');
+    expect(await live.feed.canceledRuns()).toEqual([
+      { routeId: 'x:Red', runId: expect.stringMatching(/^x:Red-08:30\n/) },
+    ]);
+  });
+
   test('reading what is cached makes no request', async () => {
     const live = await lateRed();
     await live.board('A');

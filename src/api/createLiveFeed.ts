@@ -44,6 +44,7 @@ export function createLiveFeed(timetable: Timetable, services: LiveServices): Li
   return {
     getDepartures: (stopIds, options) => departures.get(stopIds, options),
     cachedDepartures: stopIds => departures.cached(stopIds),
+    canceledRuns: () => departures.canceledRuns(),
     getAlerts: routeIds => gatherAlerts(alertFeeds, new Set(routeIds)),
     hasAlertsFor: route => alertFeeds.some(feed => feed.covers(route)),
   };

@@ -43,6 +43,10 @@ export class DepartureFeed {
     return matched;
   }
 
+  matchedCalls(): LiveCall[] {
+    return Array.from(this.cached?.calls.values() ?? []).flat();
+  }
+
   /** Operators' servers now and then hand out an empty file, or an older one than before. */
   private keep(snapshot: DepartureSnapshot, now: Instant): void {
     const isOlder = this.isLive(now) && snapshot.madeAt < (this.cached?.snapshot.madeAt ?? 0);

@@ -1,9 +1,11 @@
+import { uniqBy } from 'es-toolkit/array';
 import type { LimitFunction } from 'p-limit';
 import { groupBy } from '../../transit/collections';
 import { withoutPredictions } from '../../transit/departures/mergeLive';
 import type { StationFinder } from '../../transit/live/StationFinder';
-import type { LiveCall } from '../../transit/live/types';
+import type { CanceledRun, LiveCall } from '../../transit/live/types';
 import { MINUTE, type Instant } from '../../transit/time/units';
+import { runIdOf } from '../../transit/timetable/runId';
 import { departureAt, runsUnderWay } from '../../transit/timetable/runs';
 import type { Calendar } from '../../transit/timetable/types';
 import type { Visit } from '../../transit/timetable/visits';
@@ -66,6 +68,18 @@ export class DepartureService {
         calls.push(failing.includes(feed) ? withoutPredictions(cached) : cached);
       }
       return calls.flat().filter(call => asked.has(call.stopId));
+    });
+  }
+
+  canceledRuns(): Promise<CanceledRun[]> {
+    return this.queue(() => {
+      const calls = this.directory.all().flatMap(feed => feed.matchedCalls());
+      const runs = calls.flatMap(({ status, route, tripId, runCall }) =>
+        runCall && (status === 'canceled' || status === 'deleted')
+          ? { routeId: route.id, runId: runIdOf(tripId, runCall.run) }
+          : [],
+      );
+      return uniqBy(runs, run => run.runId);
     });
   }
 

@@ -28,6 +28,10 @@ export class FeedDirectory {
     private readonly queue: LimitFunction,
   ) {}
 
+  all(): DepartureFeed[] {
+    return Array.from(this.byUrl.values());
+  }
+
   async feedsOf(stations: readonly Station[]): Promise<StationFeed[]> {
     const feeds: StationFeed[] = [];
     for (const station of stations) {

@@ -53,7 +53,7 @@ interface DueRun {
   run: Run;
 }
 
-const CANCELLATIONS = ['TRIP_CANCELLED', 'STOP_CANCELLED', 'DEPARTURE_CANCELLED'];
+const SKIPPED_STOP = ['STOP_CANCELLED', 'DEPARTURE_CANCELLED'];
 
 export const efaDepartures: DepartureAdapter = {
   pathFor: ({ stop }) =>
@@ -128,13 +128,12 @@ async function callOf(
   lineVisits: readonly Visit[],
   madeAt: Instant,
 ): Promise<LiveCall | null> {
-  const isCanceled =
-    event.isCancelled || event.realtimeStatus.some(status => CANCELLATIONS.includes(status));
-  const leavesAt = isCanceled ? null : event.departureTimeEstimated;
+  const status = statusOf(event);
+  const leavesAt = status === 'live' ? event.departureTimeEstimated : null;
   const stopVisits = lineVisits.filter(visit => isStopOf(event, visit));
   const visit = due?.visit ?? stopVisits[0] ?? lineVisits[0];
   // An event with no estimate only repeats the timetable.
-  if (!visit || (isCanceled ? !due : leavesAt === null)) {
+  if (!visit || (status === 'live' ? leavesAt === null : !due)) {
     return null;
   }
   return {
@@ -144,7 +143,7 @@ async function callOf(
       ? itemAt(await timetable.tripNames([tripNumberOf(due.run)]), 0).id
       : `${visit.route.id} ${event.location.id} ${event.departureTimePlanned}`,
     runCall: due ? { run: due.run, call: visit.call } : null,
-    status: isCanceled ? 'canceled' : 'live',
+    status,
     arrivalAt: leavesAt,
     departureAt: leavesAt,
     direction: due ? visit.pattern.direction : sharedDirection(stopVisits),
@@ -153,6 +152,15 @@ async function callOf(
     liveUntil: madeAt + LIVE_SECONDS,
     replacesTimetable: false,
   };
+}
+
+function statusOf({ isCancelled, realtimeStatus }: StopEvent): LiveCall['status'] {
+  if (realtimeStatus.includes('TRIP_CANCELLED')) {
+    return 'canceled';
+  }
+  return isCancelled || realtimeStatus.some(status => SKIPPED_STOP.includes(status))
+    ? 'skipped'
+    : 'live';
 }
 
 function isLineOf({ transportation }: StopEvent, { route }: Visit): boolean {

@@ -48,7 +48,7 @@ export function withoutTwins(departures: readonly Departure[]): Departure[] {
 }
 
 function isWithdrawn({ status }: LiveCall): boolean {
-  return status === 'canceled' || status === 'deleted';
+  return status === 'skipped' || status === 'canceled' || status === 'deleted';
 }
 
 /** Feeds often list one train under several trips: same line, stop, time and last stop. */

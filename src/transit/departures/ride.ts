@@ -90,7 +90,7 @@ export function callsOfRun(
         stop,
         scheduledAt: run.pattern.canBoard[call] ? departureAt(run, call) : arrivalAt(run, call),
         estimatedAt: live ? liveTime(live) : null,
-        isCanceled: live?.status === 'canceled',
+        isCanceled: live?.status === 'canceled' || live?.status === 'skipped',
         platform: live?.platform ?? stop.platform,
       };
     });

@@ -70,7 +70,9 @@ function asTimetabled({ depart, arrive }: RideLeg): RideNews {
 
 /** Once the train has gone by a stop that it skipped, feeds drop that call like any other. */
 function isCanceledAt({ stopId, status }: LiveCall, known: RideNews): boolean {
-  return status === 'passed' ? known.canceledStopIds.includes(stopId) : status === 'canceled';
+  return status === 'passed'
+    ? known.canceledStopIds.includes(stopId)
+    : status === 'canceled' || status === 'skipped';
 }
 
 /** The first ride still ahead that will not run or can no longer be caught. */

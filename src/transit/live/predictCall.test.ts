@@ -138,8 +138,8 @@ describe.each([
     expect(await statusAt('08:08', [leaves('B', '08:20'), ...ONWARD])).toBe('passed');
   });
 
-  test('is canceled while its time is still ahead', async () => {
-    expect(await statusAt('08:00', [SKIP_B, ...ONWARD])).toBe('canceled');
+  test('is skipped while its time is still ahead', async () => {
+    expect(await statusAt('08:00', [SKIP_B, ...ONWARD])).toBe('skipped');
   });
 });
 

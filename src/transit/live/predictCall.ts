@@ -19,6 +19,7 @@ export type Prediction = Pick<LiveCall, 'status' | 'arrivalAt' | 'departureAt'>;
 
 export const CANCELED: Prediction = { status: 'canceled', arrivalAt: null, departureAt: null };
 export const DELETED: Prediction = { status: 'deleted', arrivalAt: null, departureAt: null };
+const SKIPPED: Prediction = { status: 'skipped', arrivalAt: null, departureAt: null };
 const PASSED: Prediction = { status: 'passed', arrivalAt: null, departureAt: null };
 
 /** A train can leave this much early and still be on time at its next stop. */
@@ -39,7 +40,7 @@ export function predictCall(tracked: TrackedRun, call: number, now: Instant): Pr
     return PASSED;
   }
   if (update ? update.relationship === 'skipped' : tracked.isWholeJourney) {
-    return CANCELED;
+    return SKIPPED;
   }
 
   const delays = delaysAt(tracked, call) ?? delaysCarriedTo(tracked, call);

@@ -1,5 +1,6 @@
 import type { RunCall } from '../departures/types';
 import type { Instant } from '../time/units';
+import type { RunId } from '../timetable/runId';
 import type { Route } from '../timetable/types';
 
 /** What an operator says about one vehicle at one stop. */
@@ -11,10 +12,12 @@ export interface LiveCall {
   /** Null for a train that the timetable lacks. */
   runCall: RunCall | null;
   /**
-   * `canceled` covers a skipped call too. A `deleted` trip does not run either, but riders must never
-   * be told that it is canceled. `passed` is a call that the vehicle has already left.
+   * - `passed`: the vehicle has already left this stop.
+   * - `skipped`: it runs, but does not call here.
+   * - `canceled`: the whole run is off.
+   * - `deleted`: the same, but GTFS-Realtime forbids telling riders that it is canceled.
    */
-  status: 'live' | 'canceled' | 'deleted' | 'passed';
+  status: 'live' | 'passed' | 'skipped' | 'canceled' | 'deleted';
   arrivalAt: Instant | null;
   /** Null where nobody can board, as at the last stop. */
   departureAt: Instant | null;
@@ -25,6 +28,12 @@ export interface LiveCall {
   liveUntil: Instant;
   /** The feed lists every coming train, so the line's timetable rows up to this one are void. */
   replacesTimetable: boolean;
+}
+
+/** A run of the timetable that will not run at all. */
+export interface CanceledRun {
+  routeId: string;
+  runId: RunId;
 }
 
 export interface ServiceAlert {
