@@ -1,17 +1,13 @@
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { program } from 'commander';
-import { systemClock } from '../src/lib/systemClock';
-import { DAY, type Day } from '../src/transit/time/units';
+import type { Day } from '../src/transit/time/units';
 import { dayOption } from './cli/dayOption';
 import { idOption } from './cli/idOption';
 import { terminalReporter } from './cli/Reporter';
 import { runCommand } from './cli/runCommand';
-import { buildPackage } from './package/buildPackage';
-import { feedsFromDefinition, feedsFromFiles } from './region/feedInputs';
-import { loadDefinition, REGIONS_FOLDER } from './region/loadDefinition';
+import { buildRegionPackage } from './region/buildRegionPackage';
+import { loadDefinition } from './region/loadDefinition';
 import { prepareFolder, savePackage } from './region/packageFolder';
-import { checkPlacesAreIn, readPlaces } from './region/readPlaces';
+import { downloadedSources, DOWNLOADS_FOLDER, givenSources } from './region/regionSources';
 
 program
   .name('npm run region:build --')
@@ -27,21 +23,15 @@ const options = program.opts<{ id: string; out: string; from?: Day; places?: str
 
 runCommand(async () => {
   const definition = await loadDefinition(options.id, terminalReporter);
-  const placesFile =
-    options.places ?? (definition.places && path.resolve(REGIONS_FOLDER, definition.places.file));
-  const places = placesFile ? await readPlaces(placesFile, terminalReporter) : [];
-  const firstDay = options.from ?? Math.floor((systemClock.now() + systemClock.utcOffset()) / DAY);
-
-  const byHand = path.join(REGIONS_FOLDER, 'downloads');
-  const feeds =
-    program.args.length > 0
-      ? feedsFromFiles(definition, program.args, terminalReporter)
-      : feedsFromDefinition(definition, { byHand, scratch: tmpdir() });
   await prepareFolder(options.out);
-  const built = await buildPackage({ definition, feeds, places, firstDay }, terminalReporter);
-  if (placesFile) {
-    checkPlacesAreIn(built.entry.bounds, places, placesFile);
-  }
+  const sources =
+    program.args.length > 0
+      ? givenSources(definition, { zips: program.args }, terminalReporter)
+      : await downloadedSources(definition, DOWNLOADS_FOLDER, terminalReporter);
+  const built = await buildRegionPackage(
+    { definition, sources, firstDay: options.from, placesFile: options.places },
+    terminalReporter,
+  );
   const file = await savePackage(options.out, built);
   const megabytes = (built.bytes.length / 1e6).toFixed(1);
   terminalReporter.progress(`Wrote ${file} (${megabytes} MB, valid to ${built.entry.lastDay})`);
