@@ -13,7 +13,9 @@ import { usePhoneEvents } from './hooks/app/usePhoneEvents';
 import { usePackageUpdates } from './hooks/region/usePackageUpdates';
 import { createQueryClient } from './lib/queryClient';
 import { RegionGate } from './navigation/RegionGate';
+import { DamageNotice, NeedsNewerApp } from './screens/recovery';
 import type { Services } from './services';
+import { NewerRecordError } from './storage/StoredRecord';
 import { openStores } from './storage/stores';
 import { useIsDark } from './theme';
 
@@ -41,17 +43,22 @@ export function App({ services }: { services: Services }): ReactElement {
 
 function WithStores(): ReactElement {
   const services = useServices();
-  const { data: stores } = useQuery({
+  const { data: stores, error } = useQuery({
     queryKey: ['stores'],
     queryFn: () => openStores(services),
-    throwOnError: true,
+    throwOnError: cause => !(cause instanceof NewerRecordError),
   });
+  const hasBeenInFront = useHasBeenInFront();
   usePackageUpdates();
 
+  if (error) {
+    return <NeedsNewerApp />;
+  }
   // The screens ask for the rider's location and call operators, so they wait for the rider.
-  return useHasBeenInFront() && stores ? (
+  return hasBeenInFront && stores ? (
     <StoresContext value={stores}>
       <RegionGate />
+      <DamageNotice />
     </StoresContext>
   ) : (
     <Screen />

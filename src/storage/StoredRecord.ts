@@ -1,43 +1,53 @@
 import pLimit from 'p-limit';
-import * as v from 'valibot';
 import type { KeyValueStore } from '../services/KeyValueStore';
 import { Observable, type Watchable } from './Observable';
+import { readRecordText, recordText, type RecordFormat } from './recordText';
 
-const envelopeSchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({ formatVersion: v.number(), value: v.unknown() }),
-);
-
-export interface StoredRecord<T> extends Watchable<T> {
-  /** Shows the change at once. If it cannot be written, it is taken back and this rejects. */
-  update(change: (current: T) => T): Promise<void>;
+export interface RecordDefinition<T> extends RecordFormat<T> {
+  /** Completes "Your ...", to tell the rider of damage. Left out if damage costs them nothing. */
+  title?: string;
+  /** A cache can be fetched again, so whatever cannot be read of it is dropped. */
+  isCache?: boolean;
 }
 
-/**
- * The schema has a fallback for whatever is missing or damaged. Each record has its own format
- * version: the first migration turns format 1 into 2, and so on.
- */
+export interface StoredRecord<T> extends Watchable<T> {
+  /** Whether some of it could not be read when it was loaded. */
+  wasDamaged: boolean;
+  /** Shows the change at once. If it cannot be written, it is taken back and this rejects. */
+  update(change: (current: T) => T): Promise<void>;
+  /** Shows the empty value at once and writes nothing. Resolves when earlier writes are over. */
+  reset(): Promise<void>;
+}
+
+/** Reading on would drop what this version does not understand, and then save over it. */
+export class NewerRecordError extends Error {}
+
 export async function loadRecord<T>(
   keyValues: KeyValueStore,
   name: string,
-  schema: v.GenericSchema<unknown, T>,
-  migrations: readonly v.GenericSchema[] = [],
+  definition: RecordDefinition<T>,
 ): Promise<StoredRecord<T>> {
-  const formatVersion = 1 + migrations.length;
+  const { empty, isCache } = definition;
   const key = `whistlestop.${name}`;
-  const envelope = v.safeParse(envelopeSchema, await keyValues.get(key));
-  if (envelope.success && envelope.output.formatVersion > formatVersion) {
-    // Reading on would drop what this version does not understand, and then save over it.
-    throw new Error(`${key} was stored by a newer version of the app`);
+  const text = await (isCache ? keyValues.get(key).catch(() => null) : keyValues.get(key));
+  const reading = readRecordText(text, definition);
+  if (reading.status === 'newer' && !isCache) {
+    throw new NewerRecordError(`${key} was stored by a newer version of the app`);
   }
-  let saved = v.parse(schema, envelope.success ? migrated(envelope.output, migrations) : undefined);
+
+  const wasDamaged = reading.status === 'damaged' && !isCache;
+  let textToKeep = wasDamaged ? text : null;
+  let saved = reading.status === 'newer' ? empty : reading.value;
   const shown = new Observable(saved);
   const inTurn = pLimit(1);
 
   const write = async (value: T): Promise<void> => {
     try {
-      await keyValues.set(key, JSON.stringify({ formatVersion, value }));
+      if (textToKeep !== null) {
+        await keepAside(keyValues, key, textToKeep);
+        textToKeep = null;
+      }
+      await keyValues.set(key, recordText(value, definition));
       saved = value;
     } catch (error) {
       if (shown.get() === value) {
@@ -48,6 +58,7 @@ export async function loadRecord<T>(
   };
 
   return {
+    wasDamaged,
     get: shown.get,
     subscribe: shown.subscribe,
     update: change => {
@@ -55,22 +66,19 @@ export async function loadRecord<T>(
       shown.set(value);
       return inTurn(() => write(value));
     },
+    reset: () => {
+      shown.set(empty);
+      return inTurn(() => {
+        saved = empty;
+        textToKeep = null;
+      });
+    },
   };
 }
 
-function migrated(
-  { formatVersion, value }: v.InferOutput<typeof envelopeSchema>,
-  migrations: readonly v.GenericSchema[],
-): unknown {
-  return migrations
-    .slice(formatVersion - 1)
-    .reduce((older, migration) => v.safeParse(migration, older).output, value);
-}
-
-/** A list in which a damaged item costs only itself. */
-export function listOf<T>(itemSchema: v.GenericSchema<unknown, T>): v.GenericSchema<unknown, T[]> {
-  return v.pipe(
-    v.fallback(v.array(v.fallback(v.nullable(itemSchema), null)), []),
-    v.transform(items => items.filter(item => item !== null)),
-  );
+/** Adds a line to the damaged texts of a record, so that saving over it destroys nothing. */
+async function keepAside(keyValues: KeyValueStore, key: string, text: string): Promise<void> {
+  const asideKey = `${key}.damaged`;
+  const earlier = await keyValues.get(asideKey);
+  await keyValues.set(asideKey, earlier === null ? text : `${earlier}\n${text}`);
 }

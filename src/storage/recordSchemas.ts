@@ -10,7 +10,8 @@ import {
   MIN_WALK_SPEED_MPS,
 } from '../transit/walking/rule';
 
-const settingsFields = v.object({
+/** Each field has a fallback, which is its default and stands in for an impossible value. */
+export const settingsSchema = v.object({
   hasSeenWelcome: v.fallback(v.boolean(), false),
   selectedRegionId: v.fallback(v.nullable(v.string()), null),
   walkSpeedMps: v.fallback(
@@ -21,8 +22,6 @@ const settingsFields = v.object({
   showStreetMap: v.fallback(v.boolean(), false),
   filterByRegion: v.fallback(v.record(v.string(), v.fallback(v.picklist(MODE_FILTERS), 'all')), {}),
 });
-
-export const settingsSchema = v.fallback(settingsFields, v.getFallbacks(settingsFields));
 export type Settings = v.InferOutput<typeof settingsSchema>;
 
 export const installedPackageSchema = v.object({

@@ -1,32 +1,17 @@
-import * as v from 'valibot';
 import type { Services } from '../services';
-import type { CachedAlerts } from '../transit/saved/cachedAlerts';
-import type { FollowedLine } from '../transit/saved/lines';
-import type { PinnedStop } from '../transit/saved/pins';
-import { followedTripFromFormat1 } from './followedTripMigration';
-import { followedTripSchema } from './followedTripSchema';
 import { PackageStore } from './PackageStore';
-import {
-  followedLineSchema,
-  cachedAlertsSchema,
-  installedPackageSchema,
-  pinSchema,
-  settingsSchema,
-  type InstalledPackage,
-  type Settings,
-} from './recordSchemas';
-import { listOf, loadRecord, type StoredRecord } from './StoredRecord';
+import { clearRecords, damagedTitles, loadRecords, repairRecords, type Records } from './records';
+import type { InstalledPackage } from './recordSchemas';
 import { TripFollower } from './TripFollower';
 
-/** Everything that the app keeps on the phone. */
-export interface Stores {
-  settings: StoredRecord<Settings>;
-  /** In the rider's order. */
-  pins: StoredRecord<PinnedStop[]>;
-  followedLines: StoredRecord<FollowedLine[]>;
-  alerts: StoredRecord<CachedAlerts[]>;
+/** Everything that the app keeps on the phone. Two records are changed only through their owners. */
+export interface Stores extends Omit<Records, 'packages' | 'followedTrip'> {
   packages: PackageStore;
   follower: TripFollower;
+  /** What could not be read at launch. It is found again at each launch until it is repaired. */
+  damage: { titles: string[]; repair: () => Promise<void> };
+  /** Leaves the phone as it was before the first run. */
+  clear: () => Promise<void>;
 }
 
 const opened = new WeakMap<Services, Stores>();
@@ -59,38 +44,19 @@ export async function removeRegion(
   await alerts.update(all => all.filter(cached => cached.regionId !== regionId));
 }
 
-export async function clearStores(stores: Stores, { keyValues }: Services): Promise<void> {
-  await stores.follower.stop();
-  await Promise.all([
-    stores.settings.update(() => v.parse(settingsSchema, undefined)),
-    stores.pins.update(() => []),
-    stores.followedLines.update(() => []),
-    stores.alerts.update(() => []),
-    stores.packages.removeAll(),
-  ]);
-  await keyValues.clear();
-}
-
 async function loadStores(services: Services): Promise<Stores> {
-  const { keyValues } = services;
-  // Alerts can be fetched again, so failing to read them must not keep the rider out.
-  const asCache = { ...keyValues, get: (key: string) => keyValues.get(key).catch(() => null) };
-  const [settings, pins, followedLines, alerts, packages, trip] = await Promise.all([
-    loadRecord(keyValues, 'settings', settingsSchema),
-    loadRecord(keyValues, 'pins', listOf(pinSchema)),
-    loadRecord(keyValues, 'followedLines', listOf(followedLineSchema)),
-    loadRecord(asCache, 'alerts', listOf(cachedAlertsSchema)),
-    loadRecord(keyValues, 'packages', listOf(installedPackageSchema)),
-    loadRecord(keyValues, 'followedTrip', v.fallback(v.nullable(followedTripSchema), null), [
-      followedTripFromFormat1,
-    ]),
-  ]);
+  const records = await loadRecords(services.keyValues);
+  const packages = new PackageStore(services, records.packages);
+  const follower = new TripFollower(services, records.followedTrip);
   return {
-    settings,
-    pins,
-    followedLines,
-    alerts,
-    packages: new PackageStore(services, packages),
-    follower: new TripFollower(services, trip),
+    ...records,
+    packages,
+    follower,
+    damage: { titles: damagedTitles(records), repair: () => repairRecords(records) },
+    clear: async () => {
+      await follower.stop();
+      await Promise.all([records.settings.reset(), packages.removeAll()]);
+      await clearRecords(records, services.keyValues);
+    },
   };
 }

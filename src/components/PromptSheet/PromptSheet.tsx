@@ -13,7 +13,8 @@ export interface PromptSheetProps {
   body: string;
   confirmLabel: string;
   isDestructive?: boolean;
-  onConfirm: () => void;
+  /** Without it the sheet only tells, and has no Cancel. */
+  onConfirm?: () => void;
   onClose: () => void;
 }
 
@@ -32,7 +33,7 @@ export function PromptSheet({
   const hasTile = useRoom() !== 'cramped';
   const confirm = (): void => {
     onClose();
-    onConfirm();
+    onConfirm?.();
   };
   return (
     <Modal
@@ -57,7 +58,7 @@ export function PromptSheet({
               look={isDestructive ? 'danger' : 'primary'}
               onPress={confirm}
             />
-            <Button label="Cancel" look="quiet" onPress={onClose} />
+            {onConfirm && <Button label="Cancel" look="quiet" onPress={onClose} />}
           </View>
         </View>
       </View>

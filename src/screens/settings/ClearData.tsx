@@ -1,20 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { PromptSheet } from '../../components/PromptSheet';
-import { useServices } from '../../context/ServicesContext';
 import { useStores } from '../../context/StoresContext';
 import { showToast } from '../../lib/toast';
-import { clearStores } from '../../storage/stores';
 
 export function ClearData(): ReactElement {
-  const services = useServices();
   const stores = useStores();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const clear = (): void => {
-    clearStores(stores, services).catch(() =>
-      showToast('Some data could not be cleared. Try again.'),
-    );
+    stores.clear().catch(() => showToast('Some data could not be cleared. Try again.'));
   };
   return (
     <>

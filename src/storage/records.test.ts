@@ -1,4 +1,4 @@
-import { openStores } from './stores';
+import { loadRecords } from './records';
 
 // Riders' phones hold records like these. Never edit them: a later release must still open them.
 
@@ -118,8 +118,7 @@ async function read(damage = {}) {
     const name = key.replace('whistlestop.', '');
     return damage[name] ?? JSON.stringify({ formatVersion: 1, value: FORMAT_1[name] });
   };
-  const { packages, follower, ...plain } = await openStores({ keyValues: { get } });
-  const records = { ...plain, packages: packages.installed, followedTrip: follower.trip };
+  const records = await loadRecords({ get });
   return Object.fromEntries(Object.entries(records).map(([name, record]) => [name, record.get()]));
 }
 

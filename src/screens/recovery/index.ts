@@ -1,0 +1,2 @@
+export { DamageNotice } from './DamageNotice';
+export { NeedsNewerApp } from './NeedsNewerApp';
