@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { ordinaryWalkMetres } from '../transit/walking/rule';
 
 // Format 1 knew a ride's trip but not its run, so the trip's id takes the place of the run's.
 
@@ -7,7 +8,12 @@ const ride = v.pipe(
   v.transform(old => ({ ...old, runId: old.tripId, staysAboard: false })),
 );
 
-const walk = v.looseObject({ kind: v.literal('walk') });
+const position = v.looseObject({ lat: v.number(), lon: v.number() });
+
+const walk = v.pipe(
+  v.looseObject({ kind: v.literal('walk'), from: position, to: position }),
+  v.transform(old => ({ ...old, metres: ordinaryWalkMetres(old.from, old.to), streets: [] })),
+);
 
 const avoidedRun = v.pipe(
   v.object({ route: v.object({ id: v.string() }), tripId: v.string() }),

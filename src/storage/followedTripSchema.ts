@@ -17,6 +17,8 @@ const legFields = { ...timeFields, shapeSlice: v.array(v.tuple([v.number(), v.nu
 const walk = v.object({
   ...legFields,
   kind: v.literal('walk'),
+  metres: v.number(),
+  streets: v.array(v.string()),
   from: v.object(placeFields),
   to: v.object(placeFields),
 });

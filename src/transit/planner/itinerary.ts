@@ -14,6 +14,7 @@ import {
 import { placeOf } from '../timetable/stations';
 import type { Timetable } from '../timetable/Timetable';
 import type { Place } from '../timetable/types';
+import { ordinaryWalkMetres } from '../walking/rule';
 import type { TimedRide, TripOutline } from './outline';
 import type { Itinerary, Leg, PlanRequest, RideLeg, TripLabel, WalkLeg } from './types';
 
@@ -116,6 +117,8 @@ function walkLeg(from: Place, to: Place, depart: Instant, seconds: number): Walk
     to: placeOf(to),
     depart,
     arrive: depart + seconds,
+    metres: ordinaryWalkMetres(from, to),
+    streets: [],
     shapeSlice: [toPoint(from), toPoint(to)],
   };
 }

@@ -55,6 +55,10 @@ export interface WalkLeg {
   to: Place;
   depart: Instant;
   arrive: Instant;
+  /** As walked, which is further than the straight line. */
+  metres: number;
+  /** The main streets along it, in order. */
+  streets: string[];
   shapeSlice: Point[];
 }
 
