@@ -11,23 +11,34 @@ import { downloadedSources, DOWNLOADS_FOLDER, givenSources } from './region/regi
 
 program
   .name('npm run region:build --')
-  .description("Turns a region's GTFS feeds into the package that the app downloads.")
+  .description("Turns a region's GTFS feeds and streets into the package that the app downloads.")
   .requiredOption('--id <id>', 'the region, as in regions/<id>.json', idOption)
   .requiredOption('--out <folder>', 'where the package and catalog.json go')
   .option('--from <date>', 'the first of its 35 days (default: today)', dayOption)
   .option('--places <file>', 'GeoJSON points with a "name", for search')
+  .option(
+    '--osm <file>',
+    "an .osm.pbf extract to use in place of the definition's; may be repeated",
+    (file, files: string[] = []) => [...files, file],
+  )
   .argument('[zip...]', "feeds to use in place of the definition's sources")
   .parse();
 
-const options = program.opts<{ id: string; out: string; from?: Day; places?: string }>();
+const options = program.opts<{
+  id: string;
+  out: string;
+  from?: Day;
+  places?: string;
+  osm?: string[];
+}>();
 
 runCommand(async () => {
   const definition = await loadDefinition(options.id, terminalReporter);
   await prepareFolder(options.out);
   const sources =
     program.args.length > 0
-      ? givenSources(definition, { zips: program.args }, terminalReporter)
-      : await downloadedSources(definition, DOWNLOADS_FOLDER, terminalReporter);
+      ? givenSources(definition, { zips: program.args, osm: options.osm }, terminalReporter)
+      : await downloadedSources(definition, DOWNLOADS_FOLDER, terminalReporter, options.osm);
   const built = await buildRegionPackage(
     { definition, sources, firstDay: options.from, placesFile: options.places },
     terminalReporter,

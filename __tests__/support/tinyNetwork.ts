@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import initSqlJs from 'sql.js';
+import { drawnExtract } from '../../dev/osm/drawnExtract';
 import { openPackage } from '../../src/storage/package/openPackage';
 import { longitudeScale, METRES_PER_DEGREE } from '../../src/transit/geo';
 import { parseDay } from '../../src/transit/time/units';
@@ -34,6 +35,8 @@ export const at = (time, day = '2027-01-08') => Date.parse(`${day}T${time}-05:00
  *   Stops that are not placed lie out of walking range of everything.
  * - `routes`: `{ Red: { route_type: 1 } }` sets a line's columns. Lines are buses otherwise.
  * - `tables`: further GTFS tables, as lists of rows.
+ * - `osm`: the features of an extract, placed in metres: `{ tags, at: [0, 50] }`,
+ *   `{ tags, line: [[0, 0], [90, 0]] }` or `{ tags, members: [{ role: 'outer', line }] }`.
  * - `definition`, `places` and `firstDay` go to the builder.
  */
 export async function tinyRegion(network) {
@@ -44,16 +47,32 @@ export async function tinyRegion(network) {
 /** The timetable alone of a `tinyRegion`. */
 export const tinyNetwork = async network => (await tinyRegion(network)).timetable;
 
-export function tinyPackage({ definition = {}, places = [], firstDay = '2027-01-04', ...network }) {
+export function tinyPackage({
+  definition = {},
+  places = [],
+  osm,
+  firstDay = '2027-01-04',
+  ...network
+}) {
   return buildPackage(
     {
       definition: parseDefinition('tiny.json', { ...defaultDefinition('tiny'), ...definition }),
       feeds: [{ name: 'x', open: async () => memorySource('x.zip', tinyGtfs(network)) }],
+      extracts: osm && [drawnExtract('tiny', osm.map(tinyFeature))],
       places,
       firstDay: parseDay(firstDay),
     },
     silentReporter,
   );
+}
+
+/** A feature that is placed in metres, as `drawnExtract` takes it. */
+export function tinyFeature({ tags, at: spot, line, members }) {
+  const placed = spots => spots.map(([east, north]) => metres(east, north));
+  if (members) {
+    return { tags, members: members.map(member => ({ ...member, line: placed(member.line) })) };
+  }
+  return line ? { tags, line: placed(line) } : { tags, at: metres(...spot) };
 }
 
 /** The CSV text of each table. */

@@ -1,4 +1,5 @@
 import type { RegionDefinition } from '../../tools/region/definition';
+import type { Feature } from '../osm/drawnExtract';
 
 export interface SamplePlace {
   name: string;
@@ -11,5 +12,7 @@ export interface SampleRegion {
   definition: RegionDefinition;
   /** CSV text by file name, such as `stops.txt`. */
   tables: () => Record<string, string>;
+  /** Streets, water and addresses, tagged as in OpenStreetMap. */
+  osm?: () => Feature[];
   places: SamplePlace[];
 }

@@ -64,6 +64,10 @@ export function widened({ south, west, north, east }: Bounds, metres: number): B
   return { south: low.south, west: low.west, north: high.north, east: high.east };
 }
 
+export function overlaps(a: Bounds, b: Bounds): boolean {
+  return a.south <= b.north && b.south <= a.north && a.west <= b.east && b.west <= a.east;
+}
+
 const COMPASS = [
   'north',
   'north-east',

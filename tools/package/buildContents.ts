@@ -17,6 +17,8 @@ import { openGround, type Barrier } from '../../src/transit/walking/openGround';
 import { InputError } from '../cli/InputError';
 import type { Reporter } from '../cli/Reporter';
 import type { DayRange, Feed, FeedTrip } from '../gtfs/types';
+import { readExtracts } from '../osm/readExtracts';
+import type { ExtractInput } from '../osm/types';
 import { regionOf, type RegionDefinition } from '../region/definition';
 import { buildTransferRules, buildFootpaths } from './footpaths';
 import { Numbering } from './Numbering';
@@ -38,6 +40,7 @@ interface ContentsContext {
   definition: RegionDefinition;
   days: DayRange;
   places: Place[];
+  extracts: readonly ExtractInput[];
   reporter: Reporter;
 }
 
@@ -71,6 +74,7 @@ export async function buildContents(
         services.indexOf(serviceDays.map(day => (trip.days.includes(day) ? '1' : '0')).join('')),
       ),
   });
+  const osm = await readExtracts(context.extracts, stops, context.reporter);
   const footpaths = await buildFootpaths(stops, openGround(barriers));
 
   return {
@@ -81,7 +85,7 @@ export async function buildContents(
     stations: buildStations(stopNumbering, transfers, built.patterns, countDailyCalls(trips)),
     transferRules: buildTransferRules(stops, footpaths, transfers),
     info: {
-      region: regionOf(definition),
+      region: regionOf(definition, { hasStreets: osm.extractBounds.length > 0 }),
       zone,
       firstDay: Math.max(days.first, Math.min(...running.map(feed => feed.firstDay))),
       lastDay: Math.min(days.last, Math.max(...feeds.map(feed => feed.lastDay))),

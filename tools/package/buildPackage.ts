@@ -9,6 +9,7 @@ import type { GtfsSource } from '../gtfs/GtfsSource';
 import { readFeed } from '../gtfs/readFeed';
 import { MAX_RUN_DAYS } from '../gtfs/Row';
 import type { Feed } from '../gtfs/types';
+import type { ExtractInput } from '../osm/types';
 import type { RegionDefinition } from '../region/definition';
 import { buildContents } from './buildContents';
 import { checksum } from './checksum';
@@ -25,6 +26,8 @@ export interface FeedInput {
 export interface PackageRecipe {
   definition: RegionDefinition;
   feeds: readonly FeedInput[];
+  /** A region with none has no streets. */
+  extracts?: readonly ExtractInput[];
   places: Place[];
   firstDay: Day;
 }
@@ -34,12 +37,12 @@ export interface BuiltPackage {
   bytes: Uint8Array;
 }
 
-/** GTFS in, package out. The same input always gives the same bytes. */
+/** GTFS and OpenStreetMap in, package out. The same input always gives the same bytes. */
 export async function buildPackage(
   recipe: PackageRecipe,
   reporter: Reporter,
 ): Promise<BuiltPackage> {
-  const { definition } = recipe;
+  const { definition, extracts = [] } = recipe;
   const places = recasedPlaces(recipe.places, definition);
   const days = { first: recipe.firstDay, last: recipe.firstDay + PACKAGE_DAYS - 1 };
   const daysToRead = { ...days, first: days.first - MAX_RUN_DAYS };
@@ -53,7 +56,7 @@ export async function buildPackage(
   }
 
   reporter.progress('Finding patterns, stations and footpaths');
-  const contents = await buildContents(feeds, { definition, days, places, reporter });
+  const contents = await buildContents(feeds, { definition, days, places, extracts, reporter });
   reporter.progress(
     `${contents.stations.length} stations, ${contents.tripNames.length} trips, ${places.length} places`,
   );

@@ -1,3 +1,5 @@
+import path from 'node:path';
+import { compact } from 'es-toolkit/array';
 import * as v from 'valibot';
 import { MODES } from '../../src/transit/modes';
 import { expressionSchema, liveSourceSchema } from '../../src/transit/region/liveSource';
@@ -11,6 +13,9 @@ import {
 } from '../../src/transit/region/region';
 import { InputError, quote } from '../cli/InputError';
 import { validate } from '../cli/validate';
+
+const OSM_CREDIT =
+  'Streets, addresses and the map: © OpenStreetMap contributors, under the Open Database License (openstreetmap.org/copyright).';
 
 const modeSchema = v.picklist(MODES);
 const encodingSchema = v.pipe(
@@ -54,6 +59,16 @@ const barrierSchema = v.strictObject({
   line: v.pipe(v.array(v.strictTuple([latitudeSchema, longitudeSchema])), v.minLength(2)),
 });
 
+const extractsSchema = v.pipe(
+  v.array(
+    v.pipe(v.string(), v.url(), v.endsWith('.pbf', 'Expected the address of an .osm.pbf file')),
+  ),
+  v.checkItems(
+    (url, index, urls) => urls.map(extractFileName).indexOf(extractFileName(url)) === index,
+    'Expected a file name that no other extract has',
+  ),
+);
+
 const namesInCapitalsSchema = v.strictObject({
   /** The feeds that write so, by their whole name. */
   feeds: v.optional(expressionSchema),
@@ -71,6 +86,8 @@ const definitionSchema = v.strictObject({
       'Expected a name that no other feed has',
     ),
   ),
+  /** The addresses of the OpenStreetMap extracts that cover the region between them. */
+  extracts: v.optional(extractsSchema),
   /** Calls outside this box are cut from every trip. */
   clip: v.optional(boundsSchema),
   places: v.optional(v.strictObject({ file: v.string(), credit: v.string() })),
@@ -105,11 +122,11 @@ export function checkFeedNames(
 }
 
 /** The part of a definition that riders' phones get to see. */
-export function regionOf(definition: RegionDefinition): Region {
+export function regionOf(definition: RegionDefinition, { hasStreets = false } = {}): Region {
   const { credits, places } = definition;
   return v.parse(regionSchema, {
     ...definition,
-    credits: places ? [...credits, places.credit] : credits,
+    credits: compact([...credits, places?.credit, hasStreets && OSM_CREDIT]),
   });
 }
 
@@ -131,6 +148,10 @@ export function defaultDefinition(id: string): RegionDefinition {
     credits: [],
     feeds: [],
   });
+}
+
+export function extractFileName(url: string): string {
+  return path.basename(url);
 }
 
 function isEncoding(name: string): boolean {

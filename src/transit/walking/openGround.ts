@@ -3,6 +3,7 @@ import { neighbours } from '../collections';
 import {
   boundsOf,
   metresBetween,
+  overlaps,
   toPoint,
   toPosition,
   widened,
@@ -48,10 +49,6 @@ function walksAmong(segments: readonly Segment[], doors: readonly Position[]): W
     },
     pathTo: end => ({ points: [bestDoor(end) ?? end, end].map(toPoint), streets: [] }),
   };
-}
-
-function overlaps(a: Bounds, b: Bounds): boolean {
-  return a.south <= b.north && b.south <= a.north && a.west <= b.east && b.west <= a.east;
 }
 
 function crosses(from: Position, to: Position, { start, end }: Segment): boolean {
