@@ -26,6 +26,7 @@ export async function readStops(
       id: tables.id(id),
       name,
       otherNames: translations.all('stop_name', id, name),
+      code: row.label('stop_code') || null,
       ...row.position('stop_lat', 'stop_lon'),
       platform: row.label('platform_code') || null,
       parentId: parent ? tables.id(parent) : null,

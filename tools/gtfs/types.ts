@@ -20,6 +20,8 @@ export interface FeedStop extends Position {
   id: string;
   name: string;
   otherNames: string[];
+  /** The `stop_code`, which is on the stop's sign. */
+  code: string | null;
   platform: string | null;
   parentId: string | null;
   /** Null also where the feed names a parent that it does not list. */

@@ -12,6 +12,8 @@ const NAMESAKE_METRES = 150;
 export interface BuiltStation extends Station {
   /** How many times on an average day riders can get on or off here. */
   dailyCalls: number;
+  /** The codes on its signs. */
+  codes: string[];
 }
 
 export function buildStations(
@@ -49,6 +51,7 @@ export function buildStations(
       routes: uniq(members.flatMap(callingAt).map(({ route }) => route)).sort((a, b) => a - b),
       stops: members.map(toStop),
       dailyCalls: sum(members.map(stop => dailyCalls.get(stop) ?? 0)),
+      codes: uniq([named, ...members].flatMap(stop => stop.code ?? [])),
     };
   });
 }
