@@ -16,6 +16,7 @@ const NATIVE_LIBRARIES = {
     'react-native-config',
     'react-native-fs',
     'react-native-geolocation-service',
+    'react-native-localize',
     'react-native-maps',
     'react-native-sqlite-storage',
   ],

@@ -17,13 +17,15 @@ if (typeof options === 'string') {
   const shift = options.time === undefined ? 0 : options.time - systemClock.now();
   const clock = clockFrom(() => toDate(systemClock.now() + shift));
   const services = createStandIns(await browserSurroundings(clock));
-  const { locator, connectivity, notifications } = services;
+  const { locator, connectivity, notifications, formats } = services;
 
   locator.position = options.location === 'nofix' ? null : (options.at ?? locator.position);
   locator.permission = options.location === 'denied' ? 'denied' : 'granted';
   notifications.permission = options.notifications === 'denied' ? 'denied' : 'granted';
   notifications.allowsExactAlarms = options.notifications !== 'inexact';
   connectivity.set(options.offline === undefined ? 'unmetered' : 'offline');
+  formats.hourCycle = options.clock === '12' ? 12 : 24;
+  formats.units = options.units;
 
   // A browser has no lock screen, so warnings come as toasts.
   setInterval(

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { latitudeSchema, longitudeSchema } from '../src/transit/region/region';
 import { parseInstant } from '../src/transit/time/units';
+import { UNITS } from '../src/wording/distances';
 
 const optionsSchema = v.object({
   at: v.optional(
@@ -22,6 +23,8 @@ const optionsSchema = v.object({
   offline: v.optional(v.string()),
   location: v.optional(v.picklist(['denied', 'nofix'])),
   notifications: v.optional(v.picklist(['denied', 'inexact'])),
+  clock: v.optional(v.picklist(['12', '24'])),
+  units: v.optional(v.picklist(UNITS), 'kilometres'),
 });
 
 /** What the preview's address sets, or a sentence on what is wrong with it. */

@@ -4,6 +4,9 @@ type Name = string | RegExp;
 
 const WEDNESDAY_MORNING = '2026-10-07T08:00+01:00';
 
+/** As slow as a thumb, since two quicker taps in one spot count as one. */
+const TAP_MILLISECONDS = 350;
+
 /** Uses the app by what a rider sees and hears. */
 export class Rider {
   constructor(private readonly page: Page) {}
@@ -43,7 +46,10 @@ export class Rider {
   }
 
   async tap(name: Name, role: 'button' | 'tab' | 'radio' | 'switch' = 'button') {
-    await this.page.getByRole(role, { name, exact: true }).first().click();
+    await this.page
+      .getByRole(role, { name, exact: true })
+      .first()
+      .click({ delay: TAP_MILLISECONDS });
   }
 
   async type(text: string) {

@@ -5,6 +5,7 @@ import { happen } from './app';
 // What a rider does and reads, by the roles and labels that a screen reader would use.
 
 const LIST_BATCH_MILLISECONDS = 50;
+const PAUSE_MILLISECONDS = 1000;
 const TALL_SCREEN = { x: 0, y: 0, width: 400, height: 100_000 };
 
 const press = element => happen(() => fireEvent.press(element));
@@ -24,6 +25,14 @@ export const tap = name => press(button(name));
 export const openTab = name => press(screen.getByRole('tab', { name }));
 export const choose = name => press(screen.getByRole('radio', { name }));
 export const toggle = name => press(screen.getByRole('switch', { name }));
+
+/** Two quick taps in one spot. The second lands on the button that is there by then. */
+export async function doubleTap(first, second = first) {
+  const touch = () => ({ timeStamp: Date.now(), nativeEvent: { pageX: 100, pageY: 100 } });
+  await happen(() => jest.advanceTimersByTimeAsync(PAUSE_MILLISECONDS));
+  await happen(() => fireEvent.press(button(first), touch()));
+  await happen(() => fireEvent.press(button(second), touch()));
+}
 
 export const type = (label, words) =>
   happen(() => fireEvent.changeText(screen.getByLabelText(label), words));

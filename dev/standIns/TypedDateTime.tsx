@@ -20,7 +20,7 @@ export function TypedDateTime({ value, onChange }: DateTimePickerProps): ReactEl
   return (
     <TextInput
       aria-label="Date and time"
-      defaultValue={`${isoDay(localDay(zone, value))} ${clockTime(zone, value)}`}
+      defaultValue={`${isoDay(localDay(zone, value))} ${clockTime({ ...zone, hourCycle: 24 }, value)}`}
       onChangeText={read}
       style={[textStyles.row, useStyles().field]}
     />

@@ -2,6 +2,7 @@ import { strFromU8 } from 'fflate';
 import type { SqlJsStatic } from 'sql.js';
 import { CATALOG_FILE, packageFileName, parseCatalog } from '../../src/api/catalog';
 import type { Services } from '../../src/services';
+import type { Formats } from '../../src/services/Formats';
 import { openPackage } from '../../src/storage/package/openPackage';
 import { getOrCreate, itemAt } from '../../src/transit/collections';
 import { sqlJsDatabase } from '../../tools/sqlite/sqlJsDatabase';
@@ -27,6 +28,8 @@ export interface StandIns extends Services {
   connectivity: FakeConnectivity;
   http: FakeInternet;
   notifications: FakeScheduler;
+  /** What the phone's own settings say. */
+  formats: Formats;
 }
 
 /** They replace the phone's hardware and the outside world, and none of the app's logic. */
@@ -60,6 +63,7 @@ export function createStandIns({
   const files = new FakeFileStore(disk, http, sha256);
   const locator = new FakeLocator();
   const notifications = new FakeScheduler();
+  const formats: Formats = { hourCycle: 24, units: 'kilometres' };
 
   return {
     config: { packageHostUrl: PACKAGE_HOST_URL, feedSettings: {} },
@@ -78,6 +82,8 @@ export function createStandIns({
       notifications.permission = 'granted';
       return Promise.resolve();
     },
+    formats,
+    readPhoneFormats: () => ({ ...formats }),
     DateTimePicker: TypedDateTime,
     StreetMap: GridStreetMap,
   };

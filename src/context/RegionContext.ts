@@ -8,6 +8,7 @@ export interface OpenRegion extends RegionPackage {
   /** Starts the key of every query that reads this package. */
   key: string;
   region: Region;
+  /** With the rider's 12 or 24 hours. */
   zone: TimeZone;
   liveFeed: LiveFeed;
 }

@@ -6,10 +6,11 @@ import { DateTimePicker } from './DateTimePicker';
 
 const START = parseInstant('2027-01-08T09:00:00+09:00');
 
-function show() {
+function show(hourCycle = 24) {
   const props = {
     value: START,
     timeZoneName: 'Asia/Tokyo',
+    hourCycle,
     onChange: jest.fn(),
     onClose: jest.fn(),
   };
@@ -27,6 +28,11 @@ describe('on iOS', () => {
       locale: 'en_GB',
       timeZoneName: 'Asia/Tokyo',
     });
+  });
+
+  test('the wheel has am and pm for a 12-hour clock', () => {
+    show(12);
+    expect(screen.root.props.locale).toBe('en_US_POSIX');
   });
 
   test('a turn of the wheel is reported', () => {
@@ -58,6 +64,12 @@ describe('on Android', () => {
       { mode: 'date', value: toDate(START), timeZoneName: 'Asia/Tokyo' },
       { mode: 'time', value: toDate(START + DAY), timeZoneName: 'Asia/Tokyo', is24Hour: true },
     ]);
+  });
+
+  test('the time dialog has am and pm for a 12-hour clock', () => {
+    show(12);
+    pick(START);
+    expect(dialog()).toMatchObject({ mode: 'time', is24Hour: false });
   });
 
   test('the two dialogs end in one report and a request to close', () => {

@@ -5,14 +5,19 @@ import type { DateTimePickerProps } from '../services/DateTimePicker';
 import { toDate, toInstant } from '../transit/time/units';
 
 /** iOS has no 24-hour switch: the wheel follows its locale. */
-const LOCALE_WITH_24_HOURS = 'en_GB';
+const WHEEL_LOCALES = { 12: 'en_US_POSIX', 24: 'en_GB' };
 
-function IosWheel({ value, timeZoneName, onChange }: DateTimePickerProps): ReactElement {
+function IosWheel({
+  value,
+  timeZoneName,
+  hourCycle = 24,
+  onChange,
+}: DateTimePickerProps): ReactElement {
   return (
     <NativePicker
       mode="datetime"
       display="spinner"
-      locale={LOCALE_WITH_24_HOURS}
+      locale={WHEEL_LOCALES[hourCycle]}
       timeZoneName={timeZoneName}
       value={toDate(value)}
       onValueChange={(_, date) => onChange(toInstant(date))}
@@ -21,7 +26,13 @@ function IosWheel({ value, timeZoneName, onChange }: DateTimePickerProps): React
 }
 
 /** Opened once, since reopening on each render would undo what the rider has picked so far. */
-function AndroidDialogs({ value, timeZoneName, onChange, onClose }: DateTimePickerProps): null {
+function AndroidDialogs({
+  value,
+  timeZoneName,
+  hourCycle = 24,
+  onChange,
+  onClose,
+}: DateTimePickerProps): null {
   const [firstValue] = useState(value);
   const report = useEffectEvent((date: Date) => onChange(toInstant(date)));
   const askToClose = useEffectEvent(onClose);
@@ -40,7 +51,7 @@ function AndroidDialogs({ value, timeZoneName, onChange, onClose }: DateTimePick
         mode,
         value: from,
         timeZoneName,
-        is24Hour: true,
+        is24Hour: hourCycle === 24,
         onValueChange: (_, date) => onPicked(date),
         onDismiss: close,
         onError: close,
@@ -59,7 +70,7 @@ function AndroidDialogs({ value, timeZoneName, onChange, onClose }: DateTimePick
       void DateTimePickerAndroid.dismiss('date');
       void DateTimePickerAndroid.dismiss('time');
     };
-  }, [firstValue, timeZoneName]);
+  }, [firstValue, timeZoneName, hourCycle]);
 
   return null;
 }

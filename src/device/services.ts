@@ -7,6 +7,7 @@ import { connectivity } from './connectivity';
 import { databases } from './databases';
 import { DateTimePicker } from './DateTimePicker';
 import { files } from './files';
+import { readPhoneFormats } from './formats';
 import { http } from './http';
 import { keyValues } from './keyValues';
 import { locator } from './locator';
@@ -25,6 +26,7 @@ export const deviceServices: Services = {
   notifications,
   backgroundTasks,
   openSystemSettings: () => Linking.openSettings(),
+  readPhoneFormats,
   DateTimePicker,
   StreetMap,
 };

@@ -1,9 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Screen } from '../components/Screen';
 import { PlanProvider } from '../context/PlanContext';
-import { RegionContext } from '../context/RegionContext';
+import { RegionContext, type OpenRegion } from '../context/RegionContext';
 import { SignStyleContext } from '../context/SignStyleContext';
 import { useStores } from '../context/StoresContext';
+import { UnitsContext } from '../context/UnitsContext';
+import { useRiderFormats } from '../hooks/app/useRiderFormats';
 import { useWatched } from '../hooks/app/useWatched';
 import { useTripWatcher } from '../hooks/following/useTripWatcher';
 import { useWarmUp } from '../hooks/planning/useWarmUp';
@@ -32,13 +34,24 @@ function InRegion(props: { installed: InstalledPackage; onRetry: () => void }): 
   if (opening.status !== 'open') {
     return opening.status === 'opening' ? <Screen /> : <UnreadablePackage {...props} />;
   }
+  return <RegionScreens opened={opening.value} />;
+}
+
+function RegionScreens({ opened }: { opened: OpenRegion }): ReactElement {
+  const { hourCycle, units } = useRiderFormats();
+  const region = useMemo(
+    () => ({ ...opened, zone: { ...opened.zone, hourCycle } }),
+    [opened, hourCycle],
+  );
   return (
-    <RegionContext value={opening.value}>
-      <SignStyleContext value={opening.value.region.signStyle}>
-        <PlanProvider>
-          <RootNavigator />
-        </PlanProvider>
-        <BehindTheScreens />
+    <RegionContext value={region}>
+      <SignStyleContext value={opened.region.signStyle}>
+        <UnitsContext value={units}>
+          <PlanProvider>
+            <RootNavigator />
+          </PlanProvider>
+          <BehindTheScreens />
+        </UnitsContext>
       </SignStyleContext>
     </RegionContext>
   );

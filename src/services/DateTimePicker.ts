@@ -1,4 +1,5 @@
 import type { Instant } from '../transit/time/units';
+import type { HourCycle } from '../transit/time/zone';
 
 /**
  * The phone's own picker, shown for as long as it is mounted. iOS draws a wheel in place and
@@ -8,6 +9,7 @@ import type { Instant } from '../transit/time/units';
 export interface DateTimePickerProps {
   value: Instant;
   timeZoneName: string;
+  hourCycle?: HourCycle;
   onChange: (value: Instant) => void;
   onClose: () => void;
 }

@@ -6,6 +6,7 @@ import type { Connectivity } from './Connectivity';
 import type { Databases } from './Database';
 import type { DateTimePickerProps } from './DateTimePicker';
 import type { FileStore } from './FileStore';
+import type { Formats } from './Formats';
 import type { Http } from './Http';
 import type { KeyValueStore } from './KeyValueStore';
 import type { Locator } from './Locator';
@@ -26,6 +27,8 @@ export interface Services {
   backgroundTasks: BackgroundTasks;
   /** Opens this app's page in the phone's settings. */
   openSystemSettings: () => Promise<void>;
+  /** As the phone's own settings have them now. */
+  readPhoneFormats: () => Formats;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Null in a build with no Maps key, where mounting Google's map would crash the app. */
   StreetMap: ComponentType<StreetMapProps> | null;

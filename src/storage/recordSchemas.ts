@@ -4,11 +4,13 @@ import { MODE_FILTERS } from '../transit/modes';
 import type { CachedAlerts } from '../transit/saved/cachedAlerts';
 import type { FollowedLine } from '../transit/saved/lines';
 import type { PinnedStop } from '../transit/saved/pins';
+import { HOUR_CYCLES } from '../transit/time/zone';
 import {
   DEFAULT_WALK_SPEED_MPS,
   MAX_WALK_SPEED_MPS,
   MIN_WALK_SPEED_MPS,
 } from '../transit/walking/rule';
+import { UNITS } from '../wording/distances';
 
 /** Each field has a fallback, which is its default and stands in for an impossible value. */
 export const settingsSchema = v.object({
@@ -21,6 +23,9 @@ export const settingsSchema = v.object({
   /** Off until the rider asks, because map tiles tell Google which area is on screen. */
   showStreetMap: v.fallback(v.boolean(), false),
   filterByRegion: v.fallback(v.record(v.string(), v.fallback(v.picklist(MODE_FILTERS), 'all')), {}),
+  /** These two follow the phone until the rider sets them. */
+  hourCycle: v.fallback(v.optional(v.picklist(HOUR_CYCLES)), undefined),
+  units: v.fallback(v.optional(v.picklist(UNITS)), undefined),
 });
 export type Settings = v.InferOutput<typeof settingsSchema>;
 
@@ -36,6 +41,7 @@ export const pinSchema: v.GenericSchema<PinnedStop> = v.object({
   ...placeFields,
   regionId: v.string(),
   stopId: v.string(),
+  lines: v.optional(v.array(v.string())),
   createdAt: v.number(),
 });
 

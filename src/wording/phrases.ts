@@ -2,14 +2,6 @@ export function counted(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-export function distanceText(metres: number): string {
-  const rounded = Math.round(metres / 10) * 10;
-  if (rounded < 1000) {
-    return `${rounded} m`;
-  }
-  return `${Number((metres / 1000).toFixed(metres < 10_000 ? 1 : 0))} km`;
-}
-
 export function sizeText(bytes: number): string {
   return `${Math.max(bytes / 1e6, 0.1).toFixed(1)} MB`;
 }

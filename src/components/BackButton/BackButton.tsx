@@ -4,5 +4,5 @@ import { IconButton } from '../IconButton';
 
 export function BackButton(): ReactElement {
   const navigation = useNavigation();
-  return <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />;
+  return <IconButton icon="arrow-left" label="Back" repeats onPress={() => navigation.goBack()} />;
 }

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { radius, themedStyles } from '../../theme';
 import { Icon, type IconName } from '../Icon';
-import { Tappable } from '../Tappable';
+import { Tappable, type TappableProps } from '../Tappable';
 
-export interface IconButtonProps {
+export interface IconButtonProps extends Pick<TappableProps, 'disabled' | 'repeats'> {
   icon: IconName;
   label: string;
   onPress: () => void;
   isActive?: boolean;
-  disabled?: boolean;
 }
 
 export function IconButton({

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRegion } from '../../context/RegionContext';
+import { useUnits } from '../../context/UnitsContext';
 import type { WalkTo } from '../../hooks/boards/useWalkTo';
 import { lineColor, useRoom } from '../../theme';
 import { itemAt } from '../../transit/collections';
 import type { Station } from '../../transit/timetable/types';
-import { counted, distanceText, clauses } from '../../wording/phrases';
+import { distanceText, type Units } from '../../wording/distances';
+import { counted, clauses } from '../../wording/phrases';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Row } from '../Row';
@@ -22,6 +24,7 @@ export function StationHeader({
   walk: { metres, minutes },
 }: StationHeaderProps): ReactElement {
   const mainLine = itemAt(useRegion().timetable.routes, itemAt(station.routes, 0));
+  const units = useUnits();
   const isCramped = useRoom() === 'cramped';
   return (
     <Row wraps={isCramped} gap={10}>
@@ -36,7 +39,7 @@ export function StationHeader({
         <Row gap={1}>
           {minutes !== null && <Icon name="walk" size={18} color="accentText" />}
           <AppText variant="control" color="accentText">
-            {minutes === null ? distanceText(metres) : `${minutes} min`}
+            {minutes === null ? distanceText(metres, units) : `${minutes} min`}
           </AppText>
         </Row>
       )}
@@ -44,8 +47,12 @@ export function StationHeader({
   );
 }
 
-export function spokenStation({ name, otherNames }: Station, { metres, minutes }: WalkTo): string {
-  const distance = metres !== null && `${distanceText(metres)} away`;
+export function spokenStation(
+  { name, otherNames }: Station,
+  { metres, minutes }: WalkTo,
+  units: Units,
+): string {
+  const distance = metres !== null && `${distanceText(metres, units)} away`;
   return clauses(
     name,
     otherNames[0],

@@ -2,14 +2,19 @@ import type { ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { TOUCH_TARGET } from '../../theme';
+import { isSecondTap } from './doubleTap';
 
 export interface TappableProps extends PressableProps {
   style?: StyleProp<ViewStyle>;
+  onPress?: () => void;
+  /** Takes every tap of a quick run, as a stepper must. Other controls take a double tap as one. */
+  repeats?: boolean;
 }
 
 /** The base of every control: large enough for a thumb, and dimmed while pressed. */
@@ -17,12 +22,21 @@ export function Tappable({
   role = 'button',
   style,
   disabled,
+  repeats = false,
+  onPress,
   ...rest
 }: TappableProps): ReactElement {
+  const press = (event?: GestureResponderEvent): void => {
+    const isSecond = event !== undefined && isSecondTap(event);
+    if (repeats || !isSecond) {
+      onPress?.();
+    }
+  };
   return (
     <Pressable
       role={role}
       disabled={disabled}
+      onPress={press}
       style={({ pressed }) => [
         styles.target,
         style,

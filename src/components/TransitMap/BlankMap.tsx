@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Circle, G, Path, Polyline, Text } from 'react-native-svg';
+import { useUnits } from '../../context/UnitsContext';
 import {
   MAP_DASHED_PATH_WIDTH,
   MAP_PATH_WIDTH,
@@ -10,7 +11,7 @@ import {
 import { textStyles, useColors } from '../../theme';
 import { toPosition } from '../../transit/geo';
 import type { Place } from '../../transit/timetable/types';
-import { distanceText } from '../../wording/phrases';
+import { distanceText } from '../../wording/distances';
 import { MapName } from './MapName';
 import { NAME_HEADROOM, placeNames } from './placeNames';
 import { fitInto, withoutHiddenBends, type Frame } from './projection';
@@ -39,6 +40,7 @@ export const BlankMap = memo(function Drawing({
 }: BlankMapProps): ReactElement {
   const colors = useColors();
   const { place, pointsPerMetre } = fitInto(frame, padding, scene.bounds);
+  const units = useUnits();
   const scaleMetres = SCALE_METRES.find(metres => metres * pointsPerMetre <= MAX_SCALE_WIDTH) ?? 10;
   const scaleWidth = scaleMetres * pointsPerMetre;
   const paths = scene.paths.map(path => ({
@@ -96,7 +98,7 @@ export const BlankMap = memo(function Drawing({
             fill={colors.secondary}
             fontFamily={textStyles.fact.fontFamily}
             fontSize={10}>
-            {distanceText(scaleMetres)}
+            {distanceText(scaleMetres, units)}
           </Text>
         </G>
       </Svg>

@@ -5,6 +5,7 @@ import { Icon, MODE_ICONS } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Message } from '../../components/Message';
 import { useRegion } from '../../context/RegionContext';
+import { useUnits } from '../../context/UnitsContext';
 import { useModeFilter } from '../../hooks/boards/useModeFilter';
 import { useNextDepartureText } from '../../hooks/boards/useNextDepartureText';
 import { usePackageQuery } from '../../hooks/region/usePackageQuery';
@@ -15,8 +16,9 @@ import type { Position } from '../../transit/geo';
 import { passesFilter, type ModeFilter } from '../../transit/modes';
 import type { Instant } from '../../transit/time/units';
 import { anyStopIdOf } from '../../transit/timetable/stations';
+import { distanceText } from '../../wording/distances';
 import { departuresNoun, MODE_NAMES } from '../../wording/lines';
-import { distanceText, facts } from '../../wording/phrases';
+import { facts } from '../../wording/phrases';
 
 export interface EmptyFilterProps {
   boards: StationBoard[];
@@ -28,6 +30,7 @@ export interface EmptyFilterProps {
 /** A chip with nothing under it always says why, and where to go from here. */
 export function EmptyFilter({ boards, now, filter, position }: EmptyFilterProps): ReactElement {
   const { region, timetable } = useRegion();
+  const units = useUnits();
   const [, chooseFilter] = useModeFilter();
   const schedules = useMemo(() => boards.map(board => board.schedule), [boards]);
   const next = useNextDepartureText(schedules, filter, now);
@@ -56,7 +59,7 @@ export function EmptyFilter({ boards, now, filter, position }: EmptyFilterProps)
     );
   }
   return (
-    <Message icon={icon} title={`No ${what} within ${distanceText(NEARBY_METRES)}`}>
+    <Message icon={icon} title={`No ${what} within ${distanceText(NEARBY_METRES, units)}`}>
       <NearestStation filter={filter} position={position} />
       {showAll}
     </Message>
@@ -68,6 +71,7 @@ function NearestStation({
   position,
 }: Pick<EmptyFilterProps, 'filter' | 'position'>): ReactElement | null {
   const navigation = useAppNavigation();
+  const units = useUnits();
   const station = usePackageQuery(['nearest', position, filter], ({ timetable }) =>
     timetable.nearestStation(position, filter),
   );
@@ -76,7 +80,10 @@ function NearestStation({
       <ListRow
         icon="map-marker-outline"
         title={station.name}
-        caption={facts('Nearest', `${distanceText(metresToStation(position, station))} away`)}
+        caption={facts(
+          'Nearest',
+          `${distanceText(metresToStation(position, station), units)} away`,
+        )}
         trailing={<Icon name="chevron-right" />}
         onPress={() => navigation.navigate('Stop', { stopId: anyStopIdOf(station) })}
       />

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OfflineNotice, TimetableNotice } from '../../components/BoardNotices';
 import { Notice } from '../../components/Notice';
+import { useUnits } from '../../context/UnitsContext';
 import type { LocationReading } from '../../services/Locator';
-import { distanceText } from '../../wording/phrases';
+import { distanceText } from '../../wording/distances';
 import { FollowedTripCard } from './FollowedTripCard';
 
 export interface NearbyNoticesProps {
@@ -15,6 +16,7 @@ export interface NearbyNoticesProps {
 const ROUGH_FIX_METRES = 300;
 
 export function NearbyNotices({ isOffline, reading }: NearbyNoticesProps): ReactElement {
+  const units = useUnits();
   return (
     <View style={styles.stack}>
       <FollowedTripCard />
@@ -23,7 +25,7 @@ export function NearbyNotices({ isOffline, reading }: NearbyNoticesProps): React
       {reading?.status === 'found' && reading.accuracyMetres > ROUGH_FIX_METRES && (
         <Notice
           icon="crosshairs-question"
-          text={`Your location may be off by ${distanceText(reading.accuracyMetres)}`}
+          text={`Your location may be off by ${distanceText(reading.accuracyMetres, units)}`}
         />
       )}
       {/* Keeps a gap under the last notice, and takes no room when there is none. */}

@@ -5,6 +5,7 @@ import { Divider } from '../../components/Divider';
 import { EmptyBoardNote } from '../../components/EmptyBoardNote';
 import { spokenStation, StationHeader } from '../../components/StationHeader';
 import { Tappable } from '../../components/Tappable';
+import { useUnits } from '../../context/UnitsContext';
 import { useBoard } from '../../hooks/boards/useBoard';
 import { useWalkTo } from '../../hooks/boards/useWalkTo';
 import type { LiveCalls } from '../../hooks/live/useLiveCalls';
@@ -40,7 +41,7 @@ export const StationCard = memo(function Station({
   return (
     <Tappable accessible={false} focusable={false} role="none" onPress={open}>
       <Card style={styles.card}>
-        <Tappable onPress={open} aria-label={spokenStation(station, walk)}>
+        <Tappable onPress={open} aria-label={spokenStation(station, walk, useUnits())}>
           <StationHeader station={station} walk={walk} />
         </Tappable>
         {lines.slice(0, maxLines).map((line, index) => (

@@ -49,6 +49,7 @@ export function WhenPicker(): ReactElement {
         <DateTimePicker
           value={when.time}
           timeZoneName={zone.name}
+          hourCycle={zone.hourCycle}
           onChange={time => change({ when: { ...when, time } })}
           onClose={() => setIsPicking(false)}
         />

@@ -6,11 +6,13 @@ import { MODE_ICONS } from '../../components/Icon';
 import { LineBadges } from '../../components/LineBadge';
 import { ListRow } from '../../components/ListRow';
 import { useRegion } from '../../context/RegionContext';
+import { useUnits } from '../../context/UnitsContext';
 import { metresBetween, type Position } from '../../transit/geo';
 import type { SearchResult } from '../../transit/search/searchNames';
 import { routesAt } from '../../transit/timetable/stations';
+import { distanceText } from '../../wording/distances';
 import { MODE_NAMES } from '../../wording/lines';
-import { distanceText, facts } from '../../wording/phrases';
+import { facts } from '../../wording/phrases';
 
 export interface ResultListProps {
   results: SearchResult[];
@@ -20,6 +22,7 @@ export interface ResultListProps {
 
 export function ResultList({ results, position, onChoose }: ResultListProps): ReactElement {
   const { timetable } = useRegion();
+  const units = useUnits();
   return (
     <Card>
       {results.map((result, index) => {
@@ -35,7 +38,7 @@ export function ResultList({ results, position, onChoose }: ResultListProps): Re
               caption={facts(
                 result.station?.otherNames[0],
                 kind,
-                position && distanceText(metresBetween(position, result)),
+                position && distanceText(metresBetween(position, result), units),
               )}
               onPress={() => onChoose(result)}>
               {routes.length > 0 && <LineBadges routes={routes} />}

@@ -12,6 +12,7 @@ import { useWatched } from '../../hooks/app/useWatched';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { MAX_PINS } from '../../transit/saved/pins';
 import { ClearData } from './ClearData';
+import { ClockAndUnits } from './ClockAndUnits';
 import { DownloadedRegion } from './DownloadedRegion';
 import { StreetMapSwitch } from './StreetMapSwitch';
 import { WalkingSpeed } from './WalkingSpeed';
@@ -38,6 +39,7 @@ export function SettingsScreen(): ReactElement {
 
         <GroupLabel label="Getting around" />
         <WalkingSpeed />
+        <ClockAndUnits />
         <StreetMapSwitch />
         <Card>
           <ListRow

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Row';
+import { useUnits } from '../../context/UnitsContext';
 import { useSetting } from '../../hooks/saved/useSetting';
-import { MINUTE } from '../../transit/time/units';
 import { MAX_WALK_SPEED_MPS, MIN_WALK_SPEED_MPS } from '../../transit/walking/rule';
+import { paceName, paceText } from '../../wording/distances';
 
 const STEP_MPS = 0.1;
 
@@ -16,24 +17,29 @@ export function WalkingSpeed(): ReactElement {
   const changeBy = (step: number): void => setSpeed(Number((speed + step).toFixed(1)));
   return (
     <Card>
-      <ListRow
-        icon="walk"
-        title="Walking speed"
-        caption={`A kilometre in ${Math.round(1000 / speed / MINUTE)} minutes`}
-      />
+      <ListRow icon="walk" title="Walking speed" caption={paceText(speed, useUnits())} />
       <Row style={styles.stepper}>
         <IconButton
           icon="minus"
           label="Walk slower"
+          repeats
           disabled={speed <= MIN_WALK_SPEED_MPS}
           onPress={() => changeBy(-STEP_MPS)}
         />
-        <AppText variant="smallFigure" aria-live="polite" aria-label={`${speed} metres a second`}>
-          {speed.toFixed(1)} m/s
-        </AppText>
+        <View
+          accessible
+          aria-live="polite"
+          aria-label={`${paceName(speed)}, ${speed} metres a second`}
+          style={styles.value}>
+          <AppText variant="smallFigure">{paceName(speed)}</AppText>
+          <AppText variant="fact" color="caption">
+            {speed.toFixed(1)} m/s
+          </AppText>
+        </View>
         <IconButton
           icon="plus"
           label="Walk faster"
+          repeats
           disabled={speed >= MAX_WALK_SPEED_MPS}
           onPress={() => changeBy(STEP_MPS)}
         />
@@ -42,4 +48,7 @@ export function WalkingSpeed(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ stepper: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({
+  stepper: { justifyContent: 'space-between' },
+  value: { alignItems: 'center' },
+});

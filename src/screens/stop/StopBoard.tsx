@@ -12,6 +12,7 @@ import { ModeChips } from '../../components/ModeChips';
 import { useListSpacing } from '../../components/Screen';
 import { spokenStation, StationHeader } from '../../components/StationHeader';
 import { useRegion } from '../../context/RegionContext';
+import { useUnits } from '../../context/UnitsContext';
 import { useIsFirstPass } from '../../hooks/app/useIsFirstPass';
 import { useBoard } from '../../hooks/boards/useBoard';
 import { useModeFilter } from '../../hooks/boards/useModeFilter';
@@ -54,7 +55,7 @@ export const StopBoard = memo(function Board({
 
   const header = (
     <View style={styles.header}>
-      <View accessible role="heading" aria-label={spokenStation(station, walk)}>
+      <View accessible role="heading" aria-label={spokenStation(station, walk, useUnits())}>
         <StationHeader station={station} walk={walk} />
       </View>
       <AppText variant="fact" color="caption">

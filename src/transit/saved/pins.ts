@@ -15,6 +15,8 @@ const SAME_STATION_METRES = 200;
 export interface PinnedStop extends Place {
   regionId: string;
   stopId: string;
+  /** The names of the lines that the rider has narrowed it to. With none, all are shown. */
+  lines?: string[];
   createdAt: Instant;
 }
 

@@ -13,6 +13,15 @@ test.each(['05:30', '06:30'])('%s UTC reads 01:30 on the night that the clocks g
   expect(clockTime(NEW_YORK, parseInstant(`2027-11-07T${utc}:00Z`))).toBe('01:30');
 });
 
+test.each([
+  ['00:05', '12:05\u00a0am'],
+  ['08:05', '8:05\u00a0am'],
+  ['12:00', '12:00\u00a0pm'],
+  ['23:59', '11:59\u00a0pm'],
+])('on a 12-hour clock, %s reads %s', (time, text) => {
+  expect(clockTime({ ...NEW_YORK, hourCycle: 12 }, at(time))).toBe(text);
+});
+
 test.each(['14:19:20', '14:19:50'])('%s reads 14:19', time => {
   expect(clockTime(NEW_YORK, at(time))).toBe('14:19');
 });

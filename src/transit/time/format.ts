@@ -1,5 +1,5 @@
 import { itemAt } from '../collections';
-import { DAY, MINUTE, toDate, weekdayOf, type Day, type Instant } from './units';
+import { DAY, HOUR, MINUTE, toDate, weekdayOf, type Day, type Instant } from './units';
 import { clockSeconds, localDay, type TimeZone } from './zone';
 
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
@@ -10,10 +10,19 @@ const NEAR_DAYS = new Map([
   [1, 'Tomorrow'],
 ]);
 
-/** "08:05". Seconds are dropped, never rounded, so an arrival cannot read later than its departure. */
+/** "08:05", or "8:05 am" with a space that does not break. */
 export function clockTime(zone: TimeZone, instant: Instant): string {
-  const minutes = Math.floor(clockSeconds(zone, instant) / MINUTE);
-  return `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
+  const halfOfDay = clockSeconds(zone, instant) < 12 * HOUR ? 'am' : 'pm';
+  const digits = clockDigits(zone, instant);
+  return zone.hourCycle === 12 ? `${digits}\u00a0${halfOfDay}` : digits;
+}
+
+/** "08:05" or "8:05". Seconds are dropped, so an arrival cannot read later than its departure. */
+export function clockDigits(zone: TimeZone, instant: Instant): string {
+  const seconds = clockSeconds(zone, instant);
+  const hour = Math.floor(seconds / HOUR);
+  const shownHour = zone.hourCycle === 12 ? hour % 12 || 12 : twoDigits(hour);
+  return `${shownHour}:${twoDigits(Math.floor((seconds % HOUR) / MINUTE))}`;
 }
 
 /** "12 Dec" */

@@ -1,5 +1,8 @@
 import { DAY, HOUR, type Day, type Instant } from './units';
 
+export const HOUR_CYCLES = [12, 24] as const;
+export type HourCycle = (typeof HOUR_CYCLES)[number];
+
 /** A zone with its offset changes written out, because `Intl` cannot be trusted on phones. */
 export interface TimeZone {
   name: string;
@@ -7,6 +10,8 @@ export interface TimeZone {
   offset: number;
   /** In time order. */
   changes: { at: Instant; offset: number }[];
+  /** How its times are written for the rider. A package's own zone has none, which means 24. */
+  hourCycle?: HourCycle;
 }
 
 export function offsetAt(zone: TimeZone, instant: Instant): number {
