@@ -1,6 +1,9 @@
 import type { NotificationScheduler } from '../src/services/NotificationScheduler';
 import type { Permission } from '../src/services/Permission';
-import type { Instant } from '../src/transit/time/units';
+import { HOUR, type Instant } from '../src/transit/time/units';
+
+/** The most that Android allows itself for an alarm that is not exact. */
+const INEXACT_LATENESS_SECONDS = HOUR;
 
 export interface FakeNotification {
   id: string;
@@ -18,17 +21,21 @@ export class FakeScheduler implements NotificationScheduler {
 
   async schedule(id: string, fireAt: Instant, title: string, body: string): Promise<void> {
     await this.cancel(id);
-    // Like Android, it drops the alarm without a word when it is not allowed.
-    if (this.permission === 'granted' && this.allowsExactAlarms) {
-      this.pending = [...this.pending, { id, fireAt, title, body }].sort(
-        (a, b) => a.fireAt - b.fireAt,
-      );
+    // Like Android, it raises no error when it is not allowed to notify, or to be on time.
+    if (this.permission === 'granted') {
+      const lateness = this.allowsExactAlarms ? 0 : INEXACT_LATENESS_SECONDS;
+      const notification = { id, fireAt: fireAt + lateness, title, body };
+      this.pending = [...this.pending, notification].sort((a, b) => a.fireAt - b.fireAt);
     }
   }
 
   cancel(id: string): Promise<void> {
     this.pending = this.pending.filter(notification => notification.id !== id);
     return Promise.resolve();
+  }
+
+  async cancelAll(): Promise<void> {
+    await Promise.all(this.pending.map(({ id }) => this.cancel(id)));
   }
 
   requestPermission(): Promise<Permission> {

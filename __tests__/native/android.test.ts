@@ -56,10 +56,6 @@ test('the location and maps libraries compile against the same Play services', (
   expect(rootBuild).toContain(' googlePlayServicesLocationVersion = "21.3.0"');
 });
 
-test("notifee's core is found in its npm package", () => {
-  expect(rootBuild).toContain('node_modules/@notifee/react-native/android/libs');
-});
-
 test('the SQLite library is patched not to call jcenter(), which Gradle 9 lacks', () => {
   const build = textOf('node_modules/react-native-sqlite-storage/platforms/android/build.gradle');
   expect(build).not.toContain('jcenter');

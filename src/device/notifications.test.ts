@@ -11,7 +11,7 @@ function setUp(platform, { authorizationStatus = 1, alarm = 1, isChannelBlocked 
 
   startPhone(platform, {
     NotifeeApiModule: {
-      ANDROID_API_LEVEL: 34,
+      getConstants: () => ({ ANDROID_API_LEVEL: 34 }),
       requestPermission: settings,
       getNotificationSettings: settings,
       isChannelBlocked: async () => isChannelBlocked,
@@ -19,6 +19,8 @@ function setUp(platform, { authorizationStatus = 1, alarm = 1, isChannelBlocked 
       displayNotification: async content => showing.set(content.id, content),
       createTriggerNotification: async (content, trigger) =>
         pending.set(content.id, { ...content, trigger }),
+      getTriggerNotificationIds: async () => [...pending.keys()],
+      getDisplayedNotifications: async () => [...showing.keys()].map(id => ({ id })),
       cancelAllNotificationsWithIds: async ([id], type) =>
         storesByType[type].forEach(store => store.delete(id)),
     },
@@ -26,7 +28,7 @@ function setUp(platform, { authorizationStatus = 1, alarm = 1, isChannelBlocked 
   const { notifications } = jest.requireActual('./notifications');
   const warnIn = (seconds, body = 'Change to the 7.') =>
     notifications.schedule('change', NOW + seconds, 'Harbour is next', body);
-  const library = jest.requireActual('@notifee/react-native');
+  const library = jest.requireActual('react-native-notify-kit');
   return { notifications, warnIn, channels, pending, showing, library };
 }
 
@@ -96,6 +98,14 @@ test('cancelling removes a warning, pending or showing', async () => {
   await warnIn(0);
   await warnIn(300);
   await notifications.cancel('change');
+  expect([...pending, ...showing]).toEqual([]);
+});
+
+test('cancelling all removes every warning, pending or showing', async () => {
+  const { notifications, warnIn, pending, showing } = setUp('android');
+  await warnIn(0);
+  await notifications.schedule('end', NOW + 600, 'Get off at Hill', '');
+  await notifications.cancelAll();
   expect([...pending, ...showing]).toEqual([]);
 });
 

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import notifee, {
   AlarmType,
   AndroidImportance,
@@ -9,8 +10,7 @@ import notifee, {
   type AndroidChannel,
   type Notification,
   type NotificationSettings,
-} from '@notifee/react-native';
-import { Platform } from 'react-native';
+} from 'react-native-notify-kit';
 import { systemClock } from '../lib/systemClock';
 import type { NotificationScheduler } from '../services/NotificationScheduler';
 import type { Permission } from '../services/Permission';
@@ -80,6 +80,13 @@ export const notifications: NotificationScheduler = {
   },
 
   cancel: id => notifee.cancelNotification(id),
+
+  // By id: on iOS the library's own "cancel all" resolves early, and could take a newer warning.
+  async cancelAll() {
+    const pending = await notifee.getTriggerNotificationIds();
+    const showing = (await notifee.getDisplayedNotifications()).flatMap(({ id }) => id ?? []);
+    await Promise.all([...pending, ...showing].map(id => notifee.cancelNotification(id)));
+  },
 
   requestPermission: async () => permissionFrom(await notifee.requestPermission()),
 
