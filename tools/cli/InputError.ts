@@ -5,6 +5,11 @@ export class InputError extends Error {
   }
 }
 
+/** Anything else is a bug of ours. */
+export function isInputOrSystemFault(error: unknown): error is Error {
+  return error instanceof InputError || (error instanceof Error && 'syscall' in error);
+}
+
 export function messageOf(error: unknown): string {
   return String(error).replace(/^\w*Error.*?: /, '');
 }

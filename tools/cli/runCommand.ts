@@ -1,10 +1,9 @@
-import { InputError } from './InputError';
+import { isInputOrSystemFault } from './InputError';
 
 /** Runs a command's work. Bad input and file faults end it with one line; bugs keep their trace. */
 export function runCommand(work: () => Promise<void>): void {
   work().catch((error: unknown) => {
-    const isSystemFault = error instanceof Error && 'syscall' in error;
-    if (!(error instanceof InputError || isSystemFault)) {
+    if (!isInputOrSystemFault(error)) {
       throw error;
     }
     process.stderr.write(`Error: ${error.message}\n`);

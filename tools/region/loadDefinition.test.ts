@@ -1,12 +1,8 @@
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
 import { recordingReporter } from '../__tests__/support';
 import { silentReporter } from '../cli/Reporter';
-import { loadDefinition, REGIONS_FOLDER } from './loadDefinition';
+import { definedRegionIds, loadDefinition } from './loadDefinition';
 
-const IDS = readdirSync(REGIONS_FOLDER)
-  .filter(file => file.endsWith('.json'))
-  .map(file => path.parse(file).name);
+const IDS = definedRegionIds();
 
 const load = id => loadDefinition(id, silentReporter);
 

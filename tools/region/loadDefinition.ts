@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { InputError } from '../cli/InputError';
 import { readJson } from '../cli/readJson';
@@ -11,6 +11,11 @@ import {
 } from './definition';
 
 export const REGIONS_FOLDER = path.relative('.', path.join(__dirname, '../../regions'));
+
+export function definedRegionIds(): string[] {
+  const files = readdirSync(REGIONS_FOLDER).filter(file => file.endsWith('.json'));
+  return files.map(file => path.parse(file).name).sort();
+}
 
 export async function loadDefinition(id: string, reporter: Reporter): Promise<RegionDefinition> {
   const file = path.join(REGIONS_FOLDER, `${id}.json`);

@@ -33,6 +33,35 @@ test('saving the same version again keeps its file', async () => {
   expect(readdirSync(folder.path())).toContain(packageFileName(entry));
 });
 
+describe('with the last file kept for downloads under way', () => {
+  async function publish(...recipe) {
+    const built = await build(...recipe);
+    await savePackage(folder.path(), built, { keepLastFile: true });
+    return packageFileName(built.entry);
+  }
+  const packageFiles = () => readdirSync(folder.path()).filter(file => file !== 'catalog.json');
+
+  test('a file stays for one more version, then goes', async () => {
+    await publish('oslo', '07:00');
+    const newest = [await publish('oslo', '08:00'), await publish('oslo', '09:00')];
+    expect(packageFiles()).toEqual(newest.sort());
+  });
+
+  test('saving the same version again does not use up that turn', async () => {
+    const first = await publish('oslo', '07:00');
+    await publish('oslo', '08:00');
+    await publish('oslo', '08:00');
+    expect(packageFiles()).toContain(first);
+  });
+
+  test("a region whose id begins with another's keeps its file", async () => {
+    const neighbour = await publish('oslo-east');
+    await publish('oslo', '07:00');
+    await publish('oslo', '08:00');
+    expect(packageFiles()).toContain(neighbour);
+  });
+});
+
 test('other regions stay in the catalogue, even those of a newer format', async () => {
   const newer = { id: 'berlin', formatVersion: 99, parts: ['a', 'b'] };
   folder.write('catalog.json', JSON.stringify({ regions: [newer] }));

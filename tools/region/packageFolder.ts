@@ -1,5 +1,14 @@
 import { existsSync } from 'node:fs';
-import { access, constants, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import {
+  access,
+  constants,
+  mkdir,
+  readdir,
+  readFile,
+  rename,
+  rm,
+  writeFile,
+} from 'node:fs/promises';
 import path from 'node:path';
 import {
   CATALOG_FILE,
@@ -14,6 +23,8 @@ import { validate } from '../cli/validate';
 import type { BuiltPackage } from '../package/buildPackage';
 import { checksum } from '../package/checksum';
 
+const PACKAGE_FILE = /^(?<regionId>.+)-\d{4}-\d\d-\d\d-[0-9a-f]{8}\.sqlite$/;
+
 /** Makes the folder, and finds out before a long build whether it can take a package. */
 export async function prepareFolder(folder: string): Promise<void> {
   try {
@@ -25,8 +36,15 @@ export async function prepareFolder(folder: string): Promise<void> {
   await readCatalog(folder);
 }
 
-/** Puts a package in a folder in place of the region's last one. The folder is whole at each step. */
-export async function savePackage(folder: string, { entry, bytes }: BuiltPackage): Promise<string> {
+/**
+ * Puts a package in a folder in place of the region's last one. The folder is whole at each step.
+ * `keepLastFile` leaves that one's file until the next change, for downloads that are under way.
+ */
+export async function savePackage(
+  folder: string,
+  { entry, bytes }: BuiltPackage,
+  { keepLastFile = false }: { keepLastFile?: boolean } = {},
+): Promise<string> {
   const catalog = await readCatalog(folder);
   const previous = parseCatalog(catalog).find(({ id }) => id === entry.id);
   const regions = [...catalog.regions.filter(({ id }) => id !== entry.id), entry].sort((a, b) =>
@@ -38,13 +56,13 @@ export async function savePackage(folder: string, { entry, bytes }: BuiltPackage
   await replaceFile(file, bytes);
   await replaceFile(path.join(folder, CATALOG_FILE), `${JSON.stringify({ regions }, null, 2)}\n`);
   if (previous && previous.packageVersion !== entry.packageVersion) {
-    await rm(path.join(folder, packageFileName(previous)), { force: true });
+    await removeOtherVersions(folder, entry.id, keepLastFile ? [entry, previous] : [entry]);
   }
   return file;
 }
 
 export async function loadPackage(folder: string, regionId: string): Promise<BuiltPackage> {
-  const entry = (await listPackages(folder)).find(({ id }) => id === regionId);
+  const entry = await findEntry(folder, regionId);
   if (!entry) {
     throw new InputError(folder, `has no package for "${regionId}"; build one with region:build`);
   }
@@ -56,6 +74,13 @@ export async function loadPackage(folder: string, regionId: string): Promise<Bui
   return { entry, bytes };
 }
 
+export async function findEntry(
+  folder: string,
+  regionId: string,
+): Promise<CatalogEntry | undefined> {
+  return (await listPackages(folder)).find(({ id }) => id === regionId);
+}
+
 export async function listPackages(folder: string): Promise<CatalogEntry[]> {
   return parseCatalog(await readCatalog(folder));
 }
@@ -63,6 +88,19 @@ export async function listPackages(folder: string): Promise<CatalogEntry[]> {
 async function readCatalog(folder: string): Promise<{ regions: { id: string }[] }> {
   const file = path.join(folder, CATALOG_FILE);
   return existsSync(file) ? validate(file, catalogSchema, await readJson(file)) : { regions: [] };
+}
+
+async function removeOtherVersions(
+  folder: string,
+  regionId: string,
+  kept: readonly CatalogEntry[],
+): Promise<void> {
+  const keptFiles = kept.map(packageFileName);
+  for (const file of await readdir(folder)) {
+    if (PACKAGE_FILE.exec(file)?.groups?.regionId === regionId && !keptFiles.includes(file)) {
+      await rm(path.join(folder, file));
+    }
+  }
 }
 
 async function replaceFile(file: string, contents: string | Uint8Array): Promise<void> {
