@@ -42,9 +42,12 @@ test('a package of a newer format is still listed, so that the app can say why i
   expect(parseWith({ formatVersion: 99 })).toHaveLength(1);
 });
 
-test('an entry that cannot be understood does not hide the others', () => {
-  expect(parseCatalog({ regions: [{ id: 'mars', parts: [] }, ENTRY] })).toEqual([ENTRY]);
-});
+test.each([{ id: 'mars', parts: [] }, { id: 7 }, 'oslo', null])(
+  'the entry %j does not hide the others',
+  other => {
+    expect(parseCatalog({ regions: [other, ENTRY] })).toEqual([ENTRY]);
+  },
+);
 
 test.each([
   { id: '../settings' },

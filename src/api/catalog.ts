@@ -11,6 +11,15 @@ const CATALOG_TIMEOUT_SECONDS = 15;
 
 const isoDaySchema = v.pipe(v.string(), v.isoDate());
 
+const operatorDaysSchema = v.object({
+  name: v.string(),
+  firstDay: isoDaySchema,
+  lastDay: isoDaySchema,
+});
+
+/** The days of a package that all of one operator's feeds cover. */
+export type OperatorDays = v.InferOutput<typeof operatorDaysSchema>;
+
 export const catalogEntrySchema = v.object({
   ...regionSchema.entries,
   bounds: boundsSchema,
@@ -22,6 +31,8 @@ export const catalogEntrySchema = v.object({
   lastDay: isoDaySchema,
   /** When `firstDay` begins in the region. */
   startsAt: v.pipe(v.string(), v.isoTimestamp()),
+  /** Missing from the entries of format 1 packages. */
+  operators: v.optional(v.array(operatorDaysSchema)),
 });
 
 /** A region and the package that the file host has for it. */
@@ -36,7 +47,8 @@ export function packageFileName({ id, packageVersion }: CatalogEntry): string {
 
 /** Entries that this version of the app cannot understand are passed over. */
 export function parseCatalog(json: unknown): CatalogEntry[] {
-  return v.parse(catalogSchema, json).regions.flatMap(region => {
+  const { regions } = v.parse(v.object({ regions: v.array(v.unknown()) }), json);
+  return regions.flatMap(region => {
     const entry = v.safeParse(catalogEntrySchema, region);
     return entry.success ? [entry.output] : [];
   });
