@@ -1,0 +1,66 @@
+import type { Database } from '../../services/Database';
+import { itemAt, lastOf } from '../../transit/collections';
+import { Pacer } from '../../transit/Pacer';
+import type { RegionPackage } from '../../transit/RegionPackage';
+import { tripNumbersOf } from '../../transit/timetable/runs';
+import type { Timetable } from '../../transit/timetable/Timetable';
+import type { Pattern, Station } from '../../transit/timetable/types';
+import { openPackage } from './openPackage';
+
+/** Android stops timers while the app is in the background, and each query is a pause already. */
+class NoPauses extends Pacer {
+  override yieldIfDue(): Promise<void> {
+    return Promise.resolve();
+  }
+}
+
+/**
+ * Opens a package and reads from each of its parts, or rejects with what is wrong. A checksum
+ * shows only that a file is the one that was published.
+ */
+export async function checkPackage(database: Database): Promise<RegionPackage> {
+  await checkPages(database);
+  const parts = await openPackage(database);
+  const pacer = new NoPauses();
+  await checkTimetable(parts.timetable, pacer);
+  await parts.places.readSearchIndex(pacer);
+  return parts;
+}
+
+async function checkPages(database: Database): Promise<void> {
+  const [verdict] = Object.values(itemAt(await database.select('PRAGMA quick_check(1)'), 0));
+  if (verdict !== 'ok') {
+    throw new Error(`SQLite finds the package damaged: ${String(verdict)}`);
+  }
+}
+
+async function checkTimetable(timetable: Timetable, pacer: Pacer): Promise<void> {
+  const { patterns } = await timetable.readNetwork(pacer);
+  requireAll('patterns', patterns);
+  // A table that was cut short lacks the rows of the last pattern.
+  await checkPattern(timetable, lastOf(patterns));
+  await anyStation(timetable);
+  await timetable.readFootpaths(pacer);
+}
+
+async function checkPattern(timetable: Timetable, pattern: Pattern): Promise<void> {
+  requireAll('routes', [timetable.routes[pattern.route]]);
+  requireAll('stops', await timetable.namedStops(Array.from(pattern.stops)));
+  requireAll('trip names', await timetable.tripNames(tripNumbersOf(pattern)));
+  requireAll('shapes', await timetable.shapes(pattern.variants.map(({ shape }) => shape)));
+}
+
+async function anyStation(timetable: Timetable): Promise<Station> {
+  const { north, east } = timetable.info.bounds;
+  const station = await timetable.nearestStation({ lat: north, lon: east }, 'all');
+  if (!station) {
+    throw new Error('The package has no station with departures');
+  }
+  return station;
+}
+
+function requireAll(what: string, rows: readonly unknown[]): void {
+  if (rows.length === 0 || rows.includes(undefined)) {
+    throw new Error(`The package lacks some of its ${what}`);
+  }
+}
