@@ -40,7 +40,8 @@ test.each([
 });
 
 test.each([
-  ['a stated level', 'info', { severityLevel: 2, effect: 1 }],
+  ['a stated level', 'info', { severityLevel: 2, effect: 4 }],
+  ['a suspension that is stated as information', 'warning', { severityLevel: 2, effect: 1 }],
   ['no service', 'severe', { severityLevel: 1, effect: 1 }],
   ['a detour', 'warning', { effect: 4 }],
   ['no clue', 'info', {}],
@@ -49,7 +50,10 @@ test.each([
 });
 
 test.each([
-  [20, 'info'],
+  [8, 'info'],
+  [16, 'warning'],
+  [20, 'severe'],
+  [21, 'severe'],
   [26, 'warning'],
   [35, 'severe'],
 ])("the MTA's rank %d is %s", async (rank, severity) => {

@@ -17,18 +17,21 @@ const NO_SERVICE = 1;
 /** Reduced service, significant delays, a detour, modified service and a moved stop. */
 const DISRUPTIVE_EFFECTS = [2, 3, 4, 6, 9];
 
-const MTA_LAST_PLANNED_WORK_RANK = 21;
-const MTA_SEVERE_DELAYS_RANK = 30;
+/** The MTA's ranks below "expect delays" are notices, such as a holiday timetable. */
+const MTA_FIRST_DISRUPTIVE_RANK = 12;
+/** Substitute buses and suspensions, planned (19 to 21) or not (33 to 35), and severe delays. */
+const MTA_SEVERE_RANKS = [19, 20, 21, 30, 33, 34, 35];
 
+/** The feed's own word wins, except that a suspension is never mere information. */
 export function severityOf({ level, effect, mtaRank }: SeverityClues): Notice['severity'] {
   const stated = LEVELS[level];
   if (stated) {
-    return stated;
+    return stated === 'info' && effect === NO_SERVICE ? 'warning' : stated;
   }
-  if (effect === NO_SERVICE || mtaRank >= MTA_SEVERE_DELAYS_RANK) {
+  if (effect === NO_SERVICE || MTA_SEVERE_RANKS.includes(mtaRank)) {
     return 'severe';
   }
-  return DISRUPTIVE_EFFECTS.includes(effect) || mtaRank > MTA_LAST_PLANNED_WORK_RANK
+  return DISRUPTIVE_EFFECTS.includes(effect) || mtaRank >= MTA_FIRST_DISRUPTIVE_RANK
     ? 'warning'
     : 'info';
 }
