@@ -21,6 +21,10 @@ test('location is asked for only while the app is in use, with a reason', () => 
   expect(info).not.toContain('NSLocationAlways');
 });
 
+test('no answer is kept in the URL cache', () => {
+  expect(textOf(`${APP}/AppDelegate.swift`)).toContain('memoryCapacity: 0, diskCapacity: 0');
+});
+
 test('background fetch is the one thing allowed in the background', () => {
   expect(infoList('UIBackgroundModes')).toEqual(['fetch']);
   expect(infoList('BGTaskSchedulerPermittedIdentifiers')).toEqual(['com.transistorsoft.fetch']);

@@ -33,7 +33,8 @@ const SOURCE = {
  * - `source` or `sources`: what differs from a plain feed of trip updates.
  * - `live.answer`: bytes, an object to send as JSON, the name of an HTTP failure, or a function of the
  *   request that gives one of those.
- * - `live.now` is the clock, at 08:00 to begin with. `live.requests` is what was asked.
+ * - `live.now` is the clock, at 08:00 to begin with. `live.requests` is what was asked, and
+ *   `live.downloads` counts the answers that had a body.
  */
 export async function liveNetwork({ source = {}, sources = [source], definition, ...network }) {
   const timetable = await tinyNetwork({
@@ -45,17 +46,27 @@ export async function liveNetwork({ source = {}, sources = [source], definition,
       ...definition,
     },
   });
-  const live = { timetable, now: at('08:00'), answer: 'unreachable', requests: [] };
+  const live = { timetable, now: at('08:00'), answer: 'unreachable', requests: [], downloads: 0 };
 
-  async function get(request) {
+  async function getIfChanged(request, last) {
     live.requests.push(request);
     const answer = typeof live.answer === 'function' ? live.answer(request) : live.answer;
     if (typeof answer === 'string') {
       throw new HttpError(answer);
     }
-    return ArrayBuffer.isView(answer) ? answer : strToU8(JSON.stringify(answer));
+    const body = ArrayBuffer.isView(answer) ? answer : strToU8(JSON.stringify(answer));
+    const etag = body.join();
+    if (etag === last.etag) {
+      return null;
+    }
+    live.downloads += 1;
+    return { body, validators: { etag } };
   }
-  const services = { http: { get }, clock: { now: () => live.now }, config: { feedSettings: {} } };
+  const services = {
+    http: { getIfChanged },
+    clock: { now: () => live.now },
+    config: { feedSettings: {} },
+  };
   const feed = createLiveFeed(timetable, services);
 
   async function departures(stopId) {

@@ -1,5 +1,5 @@
 import type { Connectivity } from '../../src/services/Connectivity';
-import { HttpError, type Http, type HttpRequest } from '../../src/services/Http';
+import { HttpError, type Http, type HttpAnswer, type HttpRequest } from '../../src/services/Http';
 import { operatorRequest } from '../live/addresses';
 import type { FakeOperator } from '../live/fakeOperator';
 
@@ -21,6 +21,11 @@ export class FakeInternet implements Http {
 
   get({ url }: HttpRequest): Promise<Uint8Array> {
     return this.read(url);
+  }
+
+  /** The operators stamp each file with the time, so it has always changed. */
+  async getIfChanged(request: HttpRequest): Promise<HttpAnswer> {
+    return { body: await this.get(request), validators: {} };
   }
 
   async read(url: string, onProgress?: (bytes: number) => void): Promise<Uint8Array> {

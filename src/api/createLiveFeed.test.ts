@@ -66,6 +66,21 @@ describe('requests', () => {
     expect(live.requests).toHaveLength(count);
   });
 
+  test('an unchanged file is not downloaded again, and stays live', async () => {
+    const live = await lateRed();
+    await live.board('A');
+    live.now += 30;
+    expect(await live.board('A')).toContain('08:12 live');
+    expect([live.requests.length, live.downloads]).toEqual([2, 1]);
+  });
+
+  test('a garbled file is still trouble when it is unchanged', async () => {
+    const live = await liveNetwork({ trips });
+    Object.assign(live, { now: at('03:00'), answer: strToU8('<html>') });
+    await live.board('A');
+    expect(await troubleAt(live, 'x:A')).toBe('offline');
+  });
+
   test('a cancellation that one board learned is cached for other stops', async () => {
     const live = await liveNetwork({ trips });
     live.publish(CANCELED_RED);

@@ -3,13 +3,24 @@ import { startPhone } from '../../__tests__/native/startPhone';
 const REQUEST = { url: 'https://feeds.example/trips?key=secret', timeoutSeconds: 8, maxBytes: 4 };
 const REQUEST_ID = 1;
 
-/** React Native's real XMLHttpRequest, over a network whose events the test sends. */
+/** React Native's real XMLHttpRequest and FileReader, over a network whose events the test sends. */
 function setUp() {
   const network = {
     sendRequest: jest.fn((_, onCreated) => onCreated(REQUEST_ID)),
     abortRequest: jest.fn(),
   };
-  const { DeviceEventEmitter } = startPhone('ios', { Networking: network });
+  const blobs = { body: Buffer.of(), readSizes: [], release: jest.fn() };
+  const { DeviceEventEmitter } = startPhone('ios', {
+    Networking: network,
+    BlobModule: { addNetworkingHandler() {}, release: blobs.release },
+    FileReaderModule: {
+      async readAsDataURL({ offset, size }) {
+        blobs.readSizes.push(size);
+        return `data:text/plain;base64,${blobs.body.toString('base64', offset, offset + size)}`;
+      },
+    },
+  });
+  global.FileReader = jest.requireActual('react-native/Libraries/Blob/FileReader').default;
   global.XMLHttpRequest = jest.requireActual(
     'react-native/Libraries/Network/XMLHttpRequest',
   ).default;
@@ -18,9 +29,11 @@ function setUp() {
   return {
     http: jest.requireActual('./http').http,
     network,
+    blobs,
     sendHeaders: (status, headers = {}) => emit('didReceiveNetworkResponse', status, headers),
     sendBody(bytes) {
-      emit('didReceiveNetworkData', Buffer.from(bytes).toString('base64'));
+      blobs.body = Buffer.from(bytes);
+      emit('didReceiveNetworkData', { blobId: 'body', offset: 0, size: bytes.length });
       emit('didCompleteNetworkResponse', null, false);
     },
     breakOff: ({ timedOut }) => emit('didCompleteNetworkResponse', REQUEST.url, timedOut),
@@ -44,7 +57,46 @@ test('a 200 gives its bytes, up to the limit', async () => {
   expect([...(await body)]).toEqual([0, 127, 128, 255]);
 });
 
-test.each([204, 404, 500])('status %i is a refusal', async status => {
+test('a large body is decoded in pieces', async () => {
+  const { http, blobs, sendHeaders, sendBody } = setUp();
+  const bytes = Buffer.alloc(300_000, 'seven b');
+  const body = http.get({ ...REQUEST, maxBytes: bytes.length });
+  sendHeaders(200);
+  sendBody(bytes);
+  expect(bytes.equals(await body)).toBe(true);
+  expect(blobs.readSizes).toEqual([131_072, 131_072, 37_856]);
+});
+
+test("a body's native memory is freed", async () => {
+  const { http, blobs, sendHeaders, sendBody } = setUp();
+  const body = http.get(REQUEST);
+  sendHeaders(200);
+  sendBody([1]);
+  await body;
+  expect(blobs.release).toHaveBeenCalledWith('body');
+});
+
+test("a conditional request sends back the last answer's validators", async () => {
+  const { http, network, sendHeaders, sendBody } = setUp();
+  const first = http.getIfChanged(REQUEST, {});
+  sendHeaders(200, { ETag: '"7"', 'Last-Modified': 'Fri, 08 Jan 2027 13:00:00 GMT' });
+  sendBody([1]);
+  http.getIfChanged(REQUEST, (await first).validators);
+  expect(network.sendRequest.mock.lastCall[0].headers).toMatchObject({
+    'if-none-match': '"7"',
+    'if-modified-since': 'Fri, 08 Jan 2027 13:00:00 GMT',
+  });
+});
+
+test('a 304 to a conditional request means that the file is unchanged', async () => {
+  const { http, sendHeaders, sendBody } = setUp();
+  const answer = http.getIfChanged(REQUEST, { etag: '"7"' });
+  sendHeaders(304);
+  sendBody([]);
+  expect(await answer).toBeNull();
+});
+
+test.each([204, 304, 404, 500])('status %i is a refusal', async status => {
   const { http, sendHeaders } = setUp();
   const body = http.get(REQUEST);
   sendHeaders(status);
@@ -102,7 +154,7 @@ test('cookies are switched off', () => {
 test("the caller's headers join the app's own", () => {
   expect(sentFor({ ...REQUEST, headers: { 'X-Key': 'k' } }).headers).toEqual({
     'user-agent': expect.stringContaining('Whistlestop'),
-    'cache-control': 'no-cache, no-store',
+    'cache-control': 'max-age=0, no-store',
     'x-key': 'k',
   });
 });

@@ -79,7 +79,7 @@ async function readRecording(
   const body = await readFile(file).catch((error: unknown) => {
     throw new InputError(file, `cannot be read (${messageOf(error)})`);
   });
-  return { feed, provides: 'departures', body };
+  return { feed, provides: 'departures', read: () => Promise.resolve(body) };
 }
 
 function describeAll(timetable: Timetable, departures: readonly Departure[]): Promise<object[]> {

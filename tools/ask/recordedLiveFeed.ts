@@ -9,7 +9,7 @@ import type { Timetable } from '../../src/transit/timetable/Timetable';
 export interface Recording {
   feed: string;
   provides: LiveSource['provides'];
-  body: Uint8Array;
+  read: () => Promise<Uint8Array>;
 }
 
 /** The app's own LiveFeed, answered from recordings in place of the network. */
@@ -28,7 +28,12 @@ export function recordedLiveFeed(
   return createLiveFeed(
     { ...timetable, info: { ...info, region, liveSources } },
     {
-      http: { get: ({ url }) => Promise.resolve(itemAt(recordings, urls.indexOf(url)).body) },
+      http: {
+        getIfChanged: async ({ url }) => ({
+          body: await itemAt(recordings, urls.indexOf(url)).read(),
+          validators: {},
+        }),
+      },
       clock: { now },
       config: { feedSettings: {} },
     },

@@ -21,7 +21,6 @@ type Reach = Pick<ServiceAlert, 'routeIds' | 'stopIds'>;
 export class AlertFeed {
   private readonly endpoint: Endpoint;
   private notices: Notice[] = [];
-  private fetchedAt: Instant = 0;
   private wordings = new Map<Notice, Wording>();
   /** By id. An alert with no start of its own would otherwise be the newest at every refresh. */
   private firstSeen = new Map<string, Instant>();
@@ -61,7 +60,6 @@ export class AlertFeed {
 
   private async receive(body: Uint8Array, fetchedAt: Instant): Promise<void> {
     this.notices = await ALERT_READERS[this.context.source.format](body, this.context, fetchedAt);
-    this.fetchedAt = fetchedAt;
     this.wordings = new Map();
     this.firstSeen = new Map(
       this.notices.map(({ id }) => [id, this.firstSeen.get(id) ?? fetchedAt]),
@@ -90,7 +88,7 @@ export class AlertFeed {
           severity: notice.severity,
           activeFrom: period.from ?? this.firstSeen.get(notice.id) ?? now,
           activeTo: period.to,
-          fetchedAt: this.fetchedAt,
+          fetchedAt: this.endpoint.heardAt,
         });
       }
       await pacer.yieldIfDue();

@@ -1,11 +1,11 @@
 import type { AppConfig } from '../../services/AppConfig';
 import type { Clock } from '../../services/Clock';
-import { HttpError, type Http, type HttpRequest } from '../../services/Http';
+import { HttpError, type Http, type HttpRequest, type Validators } from '../../services/Http';
 import type { Instant } from '../../transit/time/units';
 import type { FeedTrouble } from '../LiveFeed';
 
 export interface LiveServices {
-  http: Http;
+  http: Pick<Http, 'getIfChanged'>;
   clock: Pick<Clock, 'now'>;
   config: Pick<AppConfig, 'feedSettings'>;
 }
@@ -15,6 +15,9 @@ const REUSE_SECONDS = 5;
 
 /** One address, asked no more often than its operator allows and never twice at once. */
 export class Endpoint {
+  /** When it last sent a sound file, or said that the file is unchanged. */
+  heardAt: Instant = 0;
+  private validators: Validators = {};
   private inFlight: Promise<FeedTrouble | null> | null = null;
   private last: { askedAt: Instant; trouble: FeedTrouble | null } | null = null;
 
@@ -41,7 +44,13 @@ export class Endpoint {
   private async ask(askedAt: Instant): Promise<FeedTrouble | null> {
     const { http, clock } = this.services;
     try {
-      await this.receive(await http.get(this.request), clock.now());
+      const answer = await http.getIfChanged(this.request, this.validators);
+      const heardAt = clock.now();
+      if (answer) {
+        await this.receive(answer.body, heardAt);
+        this.validators = answer.validators;
+      }
+      this.heardAt = heardAt;
       this.last = { askedAt, trouble: null };
       return null;
     } catch (error) {
