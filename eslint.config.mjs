@@ -89,7 +89,7 @@ export default defineConfig(
         {
           patterns: [
             OUTSIDE_THE_APP,
-            { regex: '^(?!\\.|valibot$|es-toolkit/)', message: 'transit/ is plain TypeScript.' },
+            { regex: '^(?!\\.|valibot$|flatqueue$|es-toolkit/)', message: 'transit/ is plain TypeScript.' },
           ],
         },
       ],
@@ -115,9 +115,9 @@ export default defineConfig(
     // These loops index typed arrays by positions that the builder guarantees. Hermes has no JIT,
     // so a check on every read would cost riders real time.
     files: [
-      'src/transit/{planner,search,timetable}/**',
+      'src/transit/{planner,search,timetable,walking}/**',
       'src/storage/package/**',
-      'tools/package/**',
+      'tools/{osm,package,streets}/**',
     ],
     rules: {
       '@typescript-eslint/no-non-null-assertion': 'off',

@@ -11,6 +11,6 @@ module.exports = {
   // The first test of a file that renders the app also pays for compiling React Native.
   testTimeout: 60_000,
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|@gorhom|@mapbox/(vector-tile|point-geometry)|@maplibre|geojson-vt|lineclip|polylabel|tinyqueue|pbf|p-limit|yocto-queue|quick-lru))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@gorhom|@mapbox/(vector-tile|point-geometry)|@maplibre|geojson-vt|lineclip|polylabel|tinyqueue|flatbush|flatqueue|pbf|p-limit|yocto-queue|quick-lru))',
   ],
 };
