@@ -9,6 +9,7 @@ import { PLACES } from './places';
 import { RAIL_LINES } from './railLines';
 import { STATIONS } from './stations';
 import { SUBWAY_LINES } from './subwayLines';
+import { drawTown } from './town/drawTown';
 
 export const sampleCity: SampleRegion = {
   definition: {
@@ -31,6 +32,7 @@ export const sampleCity: SampleRegion = {
     liveSources: sampleLiveSources('alderport'),
   },
   places: PLACES,
+  osm: drawTown,
   tables: () =>
     writeGtfs({
       operator: 'Alderport Transit',

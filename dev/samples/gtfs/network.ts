@@ -85,3 +85,7 @@ export function coursesOf<Id extends string>({ lines, stations }: Network<Id>): 
 export function isLoop({ stations }: Line): boolean {
   return stations[0] === lastOf(stations);
 }
+
+export function runsOnRoads({ mode }: Line): boolean {
+  return mode === 'bus' || mode === 'tram';
+}

@@ -1,13 +1,15 @@
 import { range } from 'es-toolkit/math';
 import { lastOf, neighbours } from '../../../src/transit/collections';
 import type { Position } from '../../../src/transit/geo';
-import type { Course, Row } from './network';
+import { runsOnRoads, type Course, type Row } from './network';
 import { rounded } from './positions';
 
 const POINTS_PER_HOP = 8;
 
-export function shapeRows({ id, calls }: Course): Row[] {
-  return curveThrough(calls.map(call => call.station))
+/** Roads run straight from one station to the next, and tracks curve. */
+export function shapeRows({ id, line, calls }: Course): Row[] {
+  const stations = calls.map(call => call.station);
+  return (runsOnRoads(line) ? stations : curveThrough(stations))
     .map(rounded)
     .map(({ lat, lon }, index) => ({
       shape_id: id,
