@@ -1,3 +1,4 @@
+import type { BaseMap } from './map/BaseMap';
 import type { Places } from './search/Places';
 import type { Timetable } from './timetable/Timetable';
 import type { Ground } from './walking/Ground';
@@ -7,4 +8,6 @@ export interface RegionPackage {
   timetable: Timetable;
   places: Places;
   ground: Ground;
+  /** Null in format 1, and in a region that was built with no extract. */
+  baseMap: BaseMap | null;
 }

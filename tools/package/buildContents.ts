@@ -17,6 +17,7 @@ import { openGround, type Barrier } from '../../src/transit/walking/openGround';
 import { InputError } from '../cli/InputError';
 import type { Reporter } from '../cli/Reporter';
 import type { DayRange, Feed, FeedTrip } from '../gtfs/types';
+import { buildBaseMap, type BuiltMap } from '../map/buildBaseMap';
 import { readExtracts } from '../osm/readExtracts';
 import type { ExtractInput } from '../osm/types';
 import { regionOf, type RegionDefinition } from '../region/definition';
@@ -34,6 +35,7 @@ export interface PackageContents extends BuiltPatterns {
   places: Place[];
   footpaths: Footpaths;
   transferRules: TransferRule[];
+  baseMap: BuiltMap | null;
 }
 
 interface ContentsContext {
@@ -82,6 +84,7 @@ export async function buildContents(
     routes,
     places,
     footpaths,
+    baseMap: buildBaseMap(osm, context.reporter),
     stations: buildStations(stopNumbering, transfers, built.patterns, countDailyCalls(trips)),
     transferRules: buildTransferRules(stops, footpaths, transfers),
     info: {

@@ -20,6 +20,9 @@ export const PACKAGE_SCHEMA = `
   CREATE TABLE courses (idx INTEGER PRIMARY KEY, data TEXT NOT NULL);
   CREATE TABLE change_rules (from_stop INTEGER NOT NULL, to_stop INTEGER NOT NULL, min_seconds INTEGER);
   CREATE TABLE search_words (idx INTEGER PRIMARY KEY, words TEXT NOT NULL);
+  CREATE TABLE map_tiles (
+    idx INTEGER PRIMARY KEY, x INTEGER NOT NULL, y INTEGER NOT NULL, data BLOB NOT NULL
+  );
   CREATE TABLE blobs (
     name TEXT NOT NULL, start INTEGER NOT NULL, data BLOB NOT NULL, PRIMARY KEY (name, start)
   );

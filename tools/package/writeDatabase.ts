@@ -42,6 +42,7 @@ function rowsOf(contents: PackageContents): Record<string, SqlValue[][]> {
       ['formatVersion', json(PACKAGE_FORMAT_VERSION)],
       ['info', json(info)],
       ['routes', json(routes)],
+      ['mapBounds', json(contents.baseMap?.bounds ?? null)],
     ],
     stations: stations.map(station => [
       station.index,
@@ -82,6 +83,12 @@ function rowsOf(contents: PackageContents): Record<string, SqlValue[][]> {
     courses: shapes.map((shape, index) => [index, encodeShape(shape)]),
     change_rules: contents.transferRules.map(({ from, to, minSeconds }) => [from, to, minSeconds]),
     search_words: chunk(search.words, WORDS_PER_PART).map((words, part) => [part, json(words)]),
+    map_tiles: (contents.baseMap?.tiles ?? []).map(({ index, column, row, data }) => [
+      index,
+      column,
+      row,
+      data,
+    ]),
     blobs: [
       ...blobParts('footpaths', packColumns(FOOTPATH_COLUMNS, contents.footpaths)),
       ...blobParts('search', packColumns(SEARCH_COLUMNS, search)),

@@ -1,7 +1,9 @@
 import type { Database } from '../../services/Database';
+import type { Bounds } from '../../transit/geo';
 import type { RegionPackage } from '../../transit/RegionPackage';
 import type { Route, TimetableInfo } from '../../transit/timetable/types';
 import { openGround, type Barrier } from '../../transit/walking/openGround';
+import { openBaseMap } from './openBaseMap';
 import { openPlaces } from './openPlaces';
 import { openTimetable } from './openTimetable';
 import { selectRows } from './rows';
@@ -10,11 +12,12 @@ interface Meta {
   formatVersion: number;
   info: TimetableInfo & { barriers: Barrier[] };
   routes: Route[];
+  mapBounds?: Bounds | null;
 }
 
 /** Opens a package of any released format, so that updating the app never costs a timetable. */
 export async function openPackage(database: Database): Promise<RegionPackage> {
-  const { formatVersion, info, routes } = await readMeta(database);
+  const { formatVersion, info, routes, mapBounds } = await readMeta(database);
   switch (formatVersion) {
     case 1:
     case 2:
@@ -22,6 +25,7 @@ export async function openPackage(database: Database): Promise<RegionPackage> {
         timetable: openTimetable(database, info, routes),
         places: openPlaces(database),
         ground: openGround(info.barriers),
+        baseMap: mapBounds ? openBaseMap(database, mapBounds) : null,
       };
     default:
       throw new Error('The package is in a format that this version cannot read');
