@@ -5,7 +5,7 @@ import { registerHeadlessTask } from './src/device/backgroundTasks';
 import { disableReachabilityProbe } from './src/device/connectivity';
 import { ignoreBackgroundNotificationEvents } from './src/device/notifications';
 import { deviceServices } from './src/device/services';
-import { updatePackages } from './src/storage/updatePackages';
+import { updatePackages } from './src/storage/regions/updatePackages';
 
 // These stay outside the app's components, because Android also runs this file with no screen.
 disableReachabilityProbe();

@@ -66,6 +66,12 @@ describe('a package that is damaged on the phone', () => {
     expect(stations()[0]).toMatch('Market');
   });
 
+  test('offers the other city on the phone', async () => {
+    await launchDamaged([london]);
+    await tap('Switch to London (sample)');
+    expect(heading('Nearby')).toBeOnTheScreen();
+  });
+
   test('does not get the next city blamed while that one opens', async () => {
     const phone = await launchDamaged([london]);
     holdNext(phone.databases, 'open');

@@ -1,4 +1,5 @@
 import { launch, pass, restart } from '../support/app';
+import { london, town } from '../support/cities';
 import { heading, openStation, stations, tap, text } from '../support/rider';
 
 const PINS = 'whistlestop.pins';
@@ -59,4 +60,12 @@ test('alerts that a newer version stored do not keep the rider out', async () =>
   records.set('whistlestop.alerts', NEWER);
   await restart();
   expect(stations()[0]).toMatch('Market');
+});
+
+test('packages are found again, offline, when their list has lost its end', async () => {
+  const { records, disk } = await launch(town, { others: [london], connection: 'offline' });
+  records.set('whistlestop.packages', records.get('whistlestop.packages').slice(0, -5));
+  await restart();
+  expect(stations()[0]).toMatch('Market');
+  expect(disk.size).toBe(2);
 });

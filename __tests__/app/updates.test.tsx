@@ -88,6 +88,14 @@ test('a package that has not started yet does not erase today', async () => {
   expect(departures('Red')).toHaveLength(2);
 });
 
+test('an older package on the host does not replace the one on the phone', async () => {
+  await launchBeforeUpdate(townWith({ firstDay: '2026-12-28' }));
+  await openTab('Settings');
+  await tap('Update Tinytown');
+  expect(text('There is no newer timetable yet.')).toBeOnTheScreen();
+  expect(text(/Valid to 7 Feb/)).toBeOnTheScreen();
+});
+
 test('a failed update keeps the old timetable and offers a retry', async () => {
   const { files } = await launchBeforeUpdate(nextWeek, { now: morningOf('2027-01-12') });
   jest.spyOn(files, 'download').mockRejectedValueOnce(new Error('Connection lost'));

@@ -24,10 +24,26 @@ export class FakeFileStore implements FileStore {
     return bytes;
   }
 
-  async download(url: string, path: string, onProgress: (bytes: number) => void): Promise<void> {
-    // As on Android, a download that fails leaves its partial file behind.
-    await this.disk.set(path, new Uint8Array(0));
-    await this.disk.set(path, await this.internet.read(url, onProgress));
+  async download(
+    url: string,
+    path: string,
+    onProgress: (bytes: number) => void,
+    signal: AbortSignal,
+  ): Promise<void> {
+    signal.throwIfAborted();
+    const canceled = new Promise<never>((_, reject) =>
+      signal.addEventListener('abort', () => reject(new Error('Canceled'))),
+    );
+    const receive = async (): Promise<Uint8Array> => {
+      // As on Android, a download that fails leaves its partial file behind.
+      await this.disk.set(path, new Uint8Array(0));
+      return this.internet.read(url, onProgress);
+    };
+    await this.disk.set(path, await Promise.race([receive(), canceled]));
+  }
+
+  async size(path: string): Promise<number> {
+    return (await this.read(path)).length;
   }
 
   async sha256(path: string): Promise<string> {

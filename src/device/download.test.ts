@@ -6,11 +6,21 @@ function startDownload() {
   const stopDownload = jest.fn();
   const downloadFile = options =>
     new Promise((finish, fail) => Object.assign(job, { options, finish, fail }));
-  const { DeviceEventEmitter } = startPhone('ios', { RNFSManager: { downloadFile, stopDownload } });
+  const completeHandlerIOS = jest.fn();
+  const { AppState, DeviceEventEmitter } = startPhone('ios', {
+    RNFSManager: { downloadFile, stopDownload, completeHandlerIOS },
+  });
+  AppState.currentState = 'active';
+  const controller = new AbortController();
 
   const progress = [];
   const { downloadTo } = jest.requireActual('./download');
-  const result = downloadTo('https://host.example/a', '/a', bytes => progress.push(bytes));
+  const result = downloadTo(
+    'https://host.example/a',
+    '/a',
+    bytes => progress.push(bytes),
+    controller.signal,
+  );
   const emit = (event, body) =>
     DeviceEventEmitter.emit(event, { jobId: job.options.jobId, ...body });
 
@@ -20,7 +30,26 @@ function startDownload() {
     }
   }
 
-  return { result, progress, job, stopDownload, emit, receive };
+  function changeAppState(state) {
+    AppState.currentState = state;
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
+    // Only a background session outlives the app's suspension.
+    if (state === 'background' && !job.options.background) {
+      job.fail(new Error('The network connection was lost.'));
+    }
+  }
+
+  return {
+    result,
+    progress,
+    job,
+    stopDownload,
+    completeHandlerIOS,
+    controller,
+    emit,
+    receive,
+    changeAppState,
+  };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -75,4 +104,37 @@ test('no progress is reported after a failure', async () => {
   await Promise.allSettled([result]);
   receive(40);
   expect(progress).toEqual([]);
+});
+
+test('a download outlasts five minutes of a locked phone', async () => {
+  const { result, job, changeAppState } = startDownload();
+  changeAppState('background');
+  jest.advanceTimersByTime(300_000);
+  changeAppState('active');
+  job.finish({ statusCode: 200, bytesWritten: 100 });
+  await expect(result).resolves.toBeUndefined();
+});
+
+test('silence counts again once the app is back in front', async () => {
+  const { result, changeAppState } = startDownload();
+  changeAppState('background');
+  changeAppState('active');
+  jest.advanceTimersByTime(30_000);
+  await expect(result).rejects.toThrow('stalled');
+});
+
+test('iOS is told that it may suspend the app, after time to check the file', async () => {
+  const { result, job, completeHandlerIOS } = startDownload();
+  job.finish({ statusCode: 200, bytesWritten: 100 });
+  await result;
+  expect(completeHandlerIOS).not.toHaveBeenCalled();
+  jest.advanceTimersByTime(20_000);
+  expect(completeHandlerIOS).toHaveBeenCalledWith(job.options.jobId);
+});
+
+test('a canceled download is stopped and fails, although iOS never settles it', async () => {
+  const { result, job, stopDownload, controller } = startDownload();
+  controller.abort();
+  await expect(result).rejects.toThrow('canceled');
+  expect(stopDownload).toHaveBeenCalledWith(job.options.jobId);
 });

@@ -14,6 +14,7 @@ function nativeFileSystem() {
     RNFSDocumentDirectoryPath: documents,
     RNFSFileTypeRegular: 'file',
     exists: async path => fs.existsSync(path),
+    stat: async path => ({ size: fs.statSync(path).size }),
     unlink: async path => fs.unlinkSync(path),
     hash: async (path, kind) => createHash(kind).update(fs.readFileSync(path)).digest('hex'),
     readDir: async path =>
@@ -37,10 +38,11 @@ function nativeFileSystem() {
   };
 }
 
-const save = (path, text) => files.download(text, path, () => {});
+const save = (path, text) => files.download(text, path, () => {}, new AbortController().signal);
 const read = path => fs.readFileSync(join(documents, path), 'utf8');
 
 beforeEach(() => {
+  jest.useFakeTimers();
   documents = fs.mkdtempSync(join(tmpdir(), 'whistlestop-'));
   keptOutOfBackup = [];
   startPhone('ios', { RNFSManager: nativeFileSystem() });
@@ -57,6 +59,11 @@ test('a download creates its folder', async () => {
 test("a download's folder stays out of iCloud", async () => {
   await save('packages/a', 'abc');
   expect(keptOutOfBackup).toEqual([`${documents}/packages`]);
+});
+
+test("a file's size is in bytes", async () => {
+  await save('packages/a', 'abc');
+  expect(await files.size('packages/a')).toBe(3);
 });
 
 test('the checksum is SHA-256', async () => {

@@ -5,6 +5,7 @@ import {
   mkdir,
   moveFile,
   readDir,
+  stat,
   unlink,
 } from 'react-native-fs';
 import type { FileStore } from '../services/FileStore';
@@ -25,10 +26,12 @@ function createFolderFor(path: string): Promise<void> {
 }
 
 export const files: FileStore = {
-  async download(url, path, onProgress) {
+  async download(url, path, onProgress, signal) {
     await createFolderFor(path);
-    await downloadTo(url, absolute(path), onProgress);
+    await downloadTo(url, absolute(path), onProgress, signal);
   },
+
+  size: async path => (await stat(absolute(path))).size,
 
   sha256: path => hash(absolute(path), 'sha256'),
 

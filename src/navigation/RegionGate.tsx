@@ -3,24 +3,20 @@ import { Screen } from '../components/Screen';
 import { PlanProvider } from '../context/PlanContext';
 import { RegionContext, type OpenRegion } from '../context/RegionContext';
 import { SignStyleContext } from '../context/SignStyleContext';
-import { useStores } from '../context/StoresContext';
 import { UnitsContext } from '../context/UnitsContext';
 import { useRiderFormats } from '../hooks/app/useRiderFormats';
-import { useWatched } from '../hooks/app/useWatched';
 import { useTripWatcher } from '../hooks/following/useTripWatcher';
 import { useWarmUp } from '../hooks/planning/useWarmUp';
 import { useOpenRegion } from '../hooks/region/useOpenRegion';
-import { useSetting } from '../hooks/saved/useSetting';
-import { FirstRun, UnreadablePackage } from '../screens/onboarding';
+import { usePackageInUse } from '../hooks/region/usePackageInUse';
+import { FirstRun } from '../screens/onboarding';
+import { UnreadablePackage } from '../screens/recovery';
 import type { InstalledPackage } from '../storage/recordSchemas';
-import { packageInUse } from '../storage/stores';
 import { RootNavigator } from './RootNavigator';
 
 /** Onboarding until there is a region on the phone, and then the app on that region. */
 export function RegionGate(): ReactElement {
-  const installed = useWatched(useStores().packages.installed);
-  const [selectedId] = useSetting('selectedRegionId');
-  const selected = packageInUse(installed, selectedId);
+  const selected = usePackageInUse();
   const [attempt, setAttempt] = useState(0);
   return selected ? (
     <InRegion key={attempt} installed={selected} onRetry={() => setAttempt(attempt + 1)} />

@@ -1,7 +1,7 @@
 import type { Services } from '../services';
-import { PackageStore } from './PackageStore';
 import { clearRecords, damagedTitles, loadRecords, repairRecords, type Records } from './records';
 import type { InstalledPackage } from './recordSchemas';
+import { PackageStore } from './regions/PackageStore';
 import { TripFollower } from './TripFollower';
 
 /** Everything that the app keeps on the phone. Two records are changed only through their owners. */
@@ -37,16 +37,17 @@ export async function removeRegion(
   { follower, packages, alerts }: Stores,
   regionId: string,
 ): Promise<void> {
+  // The file goes first, because on a full disk nothing can be saved until it has.
+  await packages.remove(regionId);
   if (follower.trip.get()?.regionId === regionId) {
     await follower.stop();
   }
-  await packages.remove(regionId);
   await alerts.update(all => all.filter(cached => cached.regionId !== regionId));
 }
 
 async function loadStores(services: Services): Promise<Stores> {
   const records = await loadRecords(services.keyValues);
-  const packages = new PackageStore(services, records.packages);
+  const packages = await PackageStore.load(services, records.packages);
   const follower = new TripFollower(services, records.followedTrip);
   return {
     ...records,
@@ -54,8 +55,9 @@ async function loadStores(services: Services): Promise<Stores> {
     follower,
     damage: { titles: damagedTitles(records), repair: () => repairRecords(records) },
     clear: async () => {
-      await follower.stop();
+      // The files go first, for a full disk. The settings go with them, so that Welcome shows next.
       await Promise.all([records.settings.reset(), packages.removeAll()]);
+      await follower.stop();
       await clearRecords(records, services.keyValues);
     },
   };

@@ -1,8 +1,8 @@
 import type { CatalogEntry } from '../../src/api/catalog';
+import { describePackage } from '../../src/storage/package/describePackage';
 import { PACKAGE_FORMAT_VERSION } from '../../src/storage/package/format';
 import { MODE_FILTERS, passesFilter } from '../../src/transit/modes';
-import { isoDay, isoInstant, type Day } from '../../src/transit/time/units';
-import { instantAt } from '../../src/transit/time/zone';
+import type { Day } from '../../src/transit/time/units';
 import type { Place, Route } from '../../src/transit/timetable/types';
 import type { Reporter } from '../cli/Reporter';
 import type { GtfsSource } from '../gtfs/GtfsSource';
@@ -64,20 +64,16 @@ export async function buildPackage(
 
   const bytes = await writeDatabase(contents);
   const sha256 = checksum(bytes);
-  const { region, bounds, zone, firstDay, lastDay } = contents.info;
-  const packageVersion = `${isoDay(firstDay)}-${sha256.slice(0, 8)}`;
+  const description = describePackage(contents.info);
+  const packageVersion = `${description.firstDay}-${sha256.slice(0, 8)}`;
   return {
     bytes,
     entry: {
-      ...region,
-      bounds,
+      ...description,
       formatVersion: PACKAGE_FORMAT_VERSION,
       packageVersion,
       packageSizeBytes: bytes.length,
       sha256,
-      firstDay: isoDay(firstDay),
-      lastDay: isoDay(lastDay),
-      startsAt: isoInstant(instantAt(zone, firstDay, 0)),
     },
   };
 }

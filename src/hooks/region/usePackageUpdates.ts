@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useServices } from '../../context/ServicesContext';
-import { updatePackages } from '../../storage/updatePackages';
+import { updatePackages } from '../../storage/regions/updatePackages';
 import { HOUR } from '../../transit/time/units';
 
 /** Checks for the weekly update in the background, at launch, and on returns an hour apart. */

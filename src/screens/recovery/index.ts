@@ -1,2 +1,3 @@
 export { DamageNotice } from './DamageNotice';
 export { NeedsNewerApp } from './NeedsNewerApp';
+export { UnreadablePackage } from './UnreadablePackage';

@@ -1,5 +1,5 @@
 import { uniqBy } from 'es-toolkit/array';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import type { CatalogEntry } from '../../api/catalog';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -18,7 +18,7 @@ import { useCatalog } from './useCatalog';
 
 export interface RegionListProps {
   currentId?: string;
-  /** Called once the region is on the phone, which can be long after the tap. */
+  /** Called once the last region tapped is on the phone, which can be long after the tap. */
   onChosen: (regionId: string) => void;
 }
 
@@ -28,6 +28,7 @@ export function RegionList({ currentId, onChosen }: RegionListProps): ReactEleme
   const installed = useWatched(packages.installed);
   const catalog = useCatalog();
   const { position } = useLocation(true);
+  const lastChoice = useRef<string>(null);
 
   const isDownloaded = ({ id }: CatalogEntry): boolean => installed.some(other => other.id === id);
   const isHere = ({ bounds }: CatalogEntry): boolean =>
@@ -37,7 +38,13 @@ export function RegionList({ currentId, onChosen }: RegionListProps): ReactEleme
   );
 
   const choose = async (entry: CatalogEntry): Promise<void> => {
-    if (isDownloaded(entry) || (await packages.download(entry))) {
+    // The app opens on the first city to arrive, so at first run only the last choice may arrive.
+    if (installed.length === 0 && lastChoice.current && lastChoice.current !== entry.id) {
+      packages.downloads.cancel(lastChoice.current);
+    }
+    lastChoice.current = entry.id;
+    const isOnPhone = isDownloaded(entry) || (await packages.add(entry));
+    if (isOnPhone && lastChoice.current === entry.id) {
       onChosen(entry.id);
     }
   };

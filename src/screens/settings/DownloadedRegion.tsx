@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DownloadStatus } from '../../components/DownloadStatus';
@@ -8,15 +9,16 @@ import { PromptSheet } from '../../components/PromptSheet';
 import { Row } from '../../components/Row';
 import { useRegion } from '../../context/RegionContext';
 import { useStores } from '../../context/StoresContext';
+import { useNow } from '../../hooks/app/useClock';
 import { useWatched } from '../../hooks/app/useWatched';
 import { useUpdateRegion } from '../../hooks/region/useUpdateRegion';
 import { useSetting } from '../../hooks/saved/useSetting';
 import { reportFailedSave } from '../../lib/toast';
 import type { InstalledPackage } from '../../storage/recordSchemas';
 import { removeRegion } from '../../storage/stores';
-import { dateText } from '../../transit/time/format';
-import { parseDay } from '../../transit/time/units';
+import { HOUR } from '../../transit/time/units';
 import { facts, sizeText } from '../../wording/phrases';
+import { validityOf } from './validity';
 
 export function DownloadedRegion({ installed }: { installed: InstalledPackage }): ReactElement {
   const { id, name, packageSizeBytes, packageVersion } = installed;
@@ -26,7 +28,7 @@ export function DownloadedRegion({ installed }: { installed: InstalledPackage })
   const { update, isUpdating } = useUpdateRegion(id);
   const isBusy = useWatched(stores.packages.downloads)[id]?.status === 'running' || isUpdating;
   const [isConfirming, setIsConfirming] = useState(false);
-  const lastDay = parseDay(installed.lastDay);
+  const { summary, earlyEnds, hasEnded } = validityOf(installed, useNow(HOUR));
 
   const small = { size: 'small', style: styles.button } as const;
   return (
@@ -35,8 +37,13 @@ export function DownloadedRegion({ installed }: { installed: InstalledPackage })
         icon={isInUse ? 'check' : 'city-variant-outline'}
         tone={isInUse ? 'accent' : 'neutral'}
         title={name}
-        caption={`${facts(sizeText(packageSizeBytes), lastDay !== null && `Valid to ${dateText(lastDay)}`)}\nVersion ${packageVersion}`}
-      />
+        caption={`${facts(sizeText(packageSizeBytes), summary)}\nVersion ${packageVersion}`}>
+        {earlyEnds.map(sentence => (
+          <AppText key={sentence} variant="small" color={hasEnded ? 'warning' : 'secondary'}>
+            {sentence}
+          </AppText>
+        ))}
+      </ListRow>
       <DownloadStatus regionId={id} onRetry={update} />
       <Row wraps>
         {!isInUse && (

@@ -11,9 +11,9 @@ import { useStores } from '../../context/StoresContext';
 import { useWatched } from '../../hooks/app/useWatched';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { MAX_PINS } from '../../transit/saved/pins';
+import { Cities } from './Cities';
 import { ClearData } from './ClearData';
 import { ClockAndUnits } from './ClockAndUnits';
-import { DownloadedRegion } from './DownloadedRegion';
 import { StreetMapSwitch } from './StreetMapSwitch';
 import { WalkingSpeed } from './WalkingSpeed';
 
@@ -29,13 +29,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen header={<Heading title="Settings" caption="No account. Kept on this phone only" />}>
       <ScreenScroll>
-        <GroupLabel
-          label="Downloaded cities"
-          action={{ label: 'Add a city', onPress: () => navigation.navigate('Regions') }}
-        />
-        {installed.map(region => (
-          <DownloadedRegion key={region.id} installed={region} />
-        ))}
+        <Cities />
 
         <GroupLabel label="Getting around" />
         <WalkingSpeed />

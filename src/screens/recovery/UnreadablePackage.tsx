@@ -3,6 +3,8 @@ import { Button } from '../../components/Button';
 import { Message } from '../../components/Message';
 import { Screen, ScreenScroll } from '../../components/Screen';
 import { useStores } from '../../context/StoresContext';
+import { useWatched } from '../../hooks/app/useWatched';
+import { useSetting } from '../../hooks/saved/useSetting';
 import { reportFailedSave } from '../../lib/toast';
 import type { InstalledPackage } from '../../storage/recordSchemas';
 import { removeRegion } from '../../storage/stores';
@@ -14,6 +16,8 @@ export interface UnreadablePackageProps {
 
 export function UnreadablePackage({ installed, onRetry }: UnreadablePackageProps): ReactElement {
   const stores = useStores();
+  const [, select] = useSetting('selectedRegionId');
+  const others = useWatched(stores.packages.installed).filter(({ id }) => id !== installed.id);
   return (
     <Screen>
       <ScreenScroll>
@@ -23,6 +27,9 @@ export function UnreadablePackage({ installed, onRetry }: UnreadablePackageProps
           title={`The ${installed.name} timetable cannot be opened`}
           body="If this keeps happening, remove it and download it again. Your pins and followed lines are kept.">
           <Button label="Try again" onPress={onRetry} />
+          {others.map(({ id, name }) => (
+            <Button key={id} label={`Switch to ${name}`} look="card" onPress={() => select(id)} />
+          ))}
           <Button
             label="Remove it"
             look="card"
