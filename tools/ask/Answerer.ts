@@ -1,8 +1,6 @@
-import { Pacer } from '../../src/transit/Pacer';
 import { Planner } from '../../src/transit/planner/Planner';
 import type { RegionPackage } from '../../src/transit/RegionPackage';
-import type { SearchIndex } from '../../src/transit/search/SearchIndex';
-import { searchNames } from '../../src/transit/search/searchNames';
+import { Searcher } from '../../src/transit/search/Searcher';
 import { answerDepartures, answerNearby } from './answerBoards';
 import { answerPlan } from './answerPlan';
 import type { AskRequest } from './requests';
@@ -10,7 +8,7 @@ import type { AskRequest } from './requests';
 /** Answers requests with the code that the screens use. */
 export class Answerer {
   private planner: Planner | undefined;
-  private searchIndex: SearchIndex | undefined;
+  private searcher: Searcher | undefined;
 
   constructor(private readonly parts: RegionPackage) {}
 
@@ -27,9 +25,9 @@ export class Answerer {
       case 'nearby':
         return answerNearby(this.parts, request);
       case 'search': {
-        this.searchIndex ??= await this.parts.places.readSearchIndex(new Pacer());
-        const results = await searchNames(this.parts, this.searchIndex, request.text);
-        return { results: results.map(({ name, lat, lon }) => ({ name, lat, lon })) };
+        this.searcher ??= await Searcher.load(this.parts);
+        const results = await this.searcher.search(request.text);
+        return { results: results.map(result => ({ ...result, station: undefined })) };
       }
     }
   }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { MODE_FILTERS, MODES } from '../../src/transit/modes';
 import { latitudeSchema, longitudeSchema } from '../../src/transit/region/region';
-import { MAX_SEARCH_LENGTH } from '../../src/transit/search/searchNames';
+import { MAX_SEARCH_LENGTH } from '../../src/transit/search/Searcher';
 import { parseDay, parseInstant } from '../../src/transit/time/units';
 import {
   DEFAULT_WALK_SPEED_MPS,

@@ -148,6 +148,6 @@ function withMembers({ id, tags, members }: RawRelation, kept: Kept): OsmRelatio
   return relation;
 }
 
-function outlineOf({ ways, nodes }: OsmRelation): Position[] {
+export function outlineOf({ ways, nodes }: OsmRelation): Position[] {
   return [...ways.flatMap(({ way }) => way.nodes()), ...nodes.map(({ node }) => node)];
 }

@@ -9,7 +9,6 @@ import { lineName } from '../../src/transit/timetable/lineName';
 import type {
   TransferRule,
   Footpaths,
-  Place,
   Route,
   TimetableInfo,
 } from '../../src/transit/timetable/types';
@@ -21,6 +20,8 @@ import { buildBaseMap, type BuiltMap } from '../map/buildBaseMap';
 import { readExtracts } from '../osm/readExtracts';
 import type { ExtractInput } from '../osm/types';
 import { regionOf, type RegionDefinition } from '../region/definition';
+import { buildSearch, type SearchContents } from '../search/buildSearch';
+import type { ListedPlace } from '../search/collectPlaces';
 import { buildTransferRules, buildFootpaths } from './footpaths';
 import { Numbering } from './Numbering';
 import { buildPatterns, type BuiltPatterns } from './patterns';
@@ -32,7 +33,7 @@ export interface PackageContents extends BuiltPatterns {
   info: TimetableInfo & { barriers: Barrier[] };
   routes: Route[];
   stations: BuiltStation[];
-  places: Place[];
+  search: SearchContents;
   footpaths: Footpaths;
   transferRules: TransferRule[];
   baseMap: BuiltMap | null;
@@ -41,7 +42,7 @@ export interface PackageContents extends BuiltPatterns {
 interface ContentsContext {
   definition: RegionDefinition;
   days: DayRange;
-  places: Place[];
+  places: ListedPlace[];
   extracts: readonly ExtractInput[];
   reporter: Reporter;
 }
@@ -76,16 +77,17 @@ export async function buildContents(
         services.indexOf(serviceDays.map(day => (trip.days.includes(day) ? '1' : '0')).join('')),
       ),
   });
+  const stations = buildStations(stopNumbering, transfers, built.patterns, countDailyCalls(trips));
   const osm = await readExtracts(context.extracts, stops, context.reporter);
   const footpaths = await buildFootpaths(stops, openGround(barriers));
 
   return {
     ...built,
     routes,
-    places,
+    search: buildSearch({ stations, routes, osm, places }),
     footpaths,
     baseMap: buildBaseMap(osm, context.reporter),
-    stations: buildStations(stopNumbering, transfers, built.patterns, countDailyCalls(trips)),
+    stations,
     transferRules: buildTransferRules(stops, footpaths, transfers),
     info: {
       region: regionOf(definition, { hasStreets: osm.extractBounds.length > 0 }),

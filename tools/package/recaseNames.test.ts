@@ -1,4 +1,5 @@
 import { metres, stationOf, tinyRegion } from '../../__tests__/support/tinyNetwork';
+import { Searcher } from '../../src/transit/search/Searcher';
 import { buildFeeds, definitionWith, readTiny } from '../__tests__/support';
 import { recaseFeed } from './recaseNames';
 
@@ -49,5 +50,6 @@ test.each([
     places: [{ name: 'CITY HALL', ...metres(0) }],
     definition: { namesInCapitals: { places } },
   });
-  expect(await region.places.byIndex([0])).toMatchObject([{ name }]);
+  const searcher = await Searcher.load(region);
+  expect(await searcher.search('city hall')).toMatchObject([{ name }]);
 });

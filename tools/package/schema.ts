@@ -11,7 +11,6 @@ export const PACKAGE_SCHEMA = `
   );
   CREATE INDEX stops_by_station ON stops (station);
   CREATE INDEX stops_by_lat ON stops (lat);
-  CREATE TABLE places (idx INTEGER PRIMARY KEY, name TEXT NOT NULL, lat REAL NOT NULL, lon REAL NOT NULL);
   CREATE TABLE patterns (
     idx INTEGER PRIMARY KEY, route INTEGER NOT NULL, direction INTEGER, first_trip INTEGER NOT NULL,
     longest_seconds INTEGER NOT NULL, variants TEXT NOT NULL, data BLOB NOT NULL
@@ -19,7 +18,6 @@ export const PACKAGE_SCHEMA = `
   CREATE TABLE trip_names (idx INTEGER PRIMARY KEY, data BLOB NOT NULL);
   CREATE TABLE courses (idx INTEGER PRIMARY KEY, data TEXT NOT NULL);
   CREATE TABLE change_rules (from_stop INTEGER NOT NULL, to_stop INTEGER NOT NULL, min_seconds INTEGER);
-  CREATE TABLE search_words (idx INTEGER PRIMARY KEY, words TEXT NOT NULL);
   CREATE TABLE map_tiles (
     idx INTEGER PRIMARY KEY, x INTEGER NOT NULL, y INTEGER NOT NULL, data BLOB NOT NULL
   );

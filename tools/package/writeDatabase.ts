@@ -4,25 +4,24 @@ import initSqlJs, { type Database, type SqlValue } from 'sql.js';
 import {
   FOOTPATH_COLUMNS,
   PACKAGE_FORMAT_VERSION,
-  SEARCH_COLUMNS,
   TRIP_NAMES_PER_BLOCK,
 } from '../../src/storage/package/format';
+import { ENTRY_COLUMNS } from '../../src/storage/package/search/format';
 import { itemAt } from '../../src/transit/collections';
 import { modesOf } from '../../src/transit/modes';
 import type { Station } from '../../src/transit/timetable/types';
+import { SEARCH_SCHEMA, searchRows } from '../search/searchRows';
 import type { PackageContents } from './buildContents';
 import { encodeShape, encodePatternColumns, encodeTripNames, packColumns } from './encode';
 import { PACKAGE_SCHEMA } from './schema';
-import { buildSearchIndex } from './searchIndex';
 
 /** Small enough for Android's cursor, and for the app to decode one between two frames. */
 const BLOB_PART_BYTES = 192 * 1024;
-const WORDS_PER_PART = 5000;
 
 export async function writeDatabase(contents: PackageContents): Promise<Uint8Array> {
   const database = new (await initSqlJs()).Database();
   try {
-    database.run(PACKAGE_SCHEMA);
+    database.run(PACKAGE_SCHEMA + SEARCH_SCHEMA);
     database.run('BEGIN');
     Object.entries(rowsOf(contents)).forEach(([table, rows]) => insert(database, table, rows));
     database.run('COMMIT; VACUUM');
@@ -34,8 +33,7 @@ export async function writeDatabase(contents: PackageContents): Promise<Uint8Arr
 
 /** Each table's rows, with their cells in the order of `PACKAGE_SCHEMA`. */
 function rowsOf(contents: PackageContents): Record<string, SqlValue[][]> {
-  const { info, routes, stations, places, patterns, tripNames, shapes } = contents;
-  const search = buildSearchIndex(stations, places, routes);
+  const { info, routes, stations, search, patterns, tripNames, shapes } = contents;
   const json = JSON.stringify;
   return {
     meta: [
@@ -66,7 +64,6 @@ function rowsOf(contents: PackageContents): Record<string, SqlValue[][]> {
         json(stop.patterns),
       ]),
     ),
-    places: places.map(({ name, lat, lon }, index) => [index, name, lat, lon]),
     patterns: patterns.map(pattern => [
       pattern.index,
       pattern.route,
@@ -82,7 +79,7 @@ function rowsOf(contents: PackageContents): Record<string, SqlValue[][]> {
     ]),
     courses: shapes.map((shape, index) => [index, encodeShape(shape)]),
     change_rules: contents.transferRules.map(({ from, to, minSeconds }) => [from, to, minSeconds]),
-    search_words: chunk(search.words, WORDS_PER_PART).map((words, part) => [part, json(words)]),
+    ...searchRows(search),
     map_tiles: (contents.baseMap?.tiles ?? []).map(({ index, column, row, data }) => [
       index,
       column,
@@ -91,7 +88,7 @@ function rowsOf(contents: PackageContents): Record<string, SqlValue[][]> {
     ]),
     blobs: [
       ...blobParts('footpaths', packColumns(FOOTPATH_COLUMNS, contents.footpaths)),
-      ...blobParts('search', packColumns(SEARCH_COLUMNS, search)),
+      ...blobParts('search', packColumns(ENTRY_COLUMNS, search.entries)),
     ],
   };
 }

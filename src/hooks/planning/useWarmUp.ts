@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useRegion } from '../../context/RegionContext';
 import { usePlanner } from './usePlanner';
-import { useSearchIndex } from './useSearch';
+import { useSearcher } from './useSearch';
 
 /** Long enough for Nearby to have drawn. */
 const DELAY_MILLISECONDS = 2000;
@@ -16,6 +16,6 @@ export function useWarmUp(): void {
   }, [key]);
 
   const options = { enabled: settledKey === key, isAhead: true };
-  useSearchIndex(options);
+  useSearcher(options);
   usePlanner(options);
 }

@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { useRegion } from '../../context/RegionContext';
 import { useUnits } from '../../context/UnitsContext';
 import { metresBetween, type Position } from '../../transit/geo';
-import type { SearchResult } from '../../transit/search/searchNames';
+import type { SearchResult } from '../../transit/search/SearchResult';
 import { routesAt } from '../../transit/timetable/stations';
 import { distanceText } from '../../wording/distances';
 import { MODE_NAMES } from '../../wording/lines';

@@ -5,7 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { Message } from '../../components/Message';
 import { usePinnedStations } from '../../hooks/saved/usePins';
 import type { Position } from '../../transit/geo';
-import { resultFor, type SearchResult } from '../../transit/search/searchNames';
+import { resultFor, type SearchResult } from '../../transit/search/SearchResult';
 import { ResultList } from './ResultList';
 
 export interface SuggestionsProps {

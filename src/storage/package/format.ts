@@ -17,5 +17,3 @@ export const PATTERN_COLUMNS = [
 ] as const;
 
 export const FOOTPATH_COLUMNS = ['southEnds', 'northEnds', 'offsets'] as const;
-
-export const SEARCH_COLUMNS = ['offsets', 'entries', 'importance', 'wordCounts'] as const;

@@ -3,10 +3,11 @@ import type { Bounds } from '../../transit/geo';
 import type { RegionPackage } from '../../transit/RegionPackage';
 import type { Route, TimetableInfo } from '../../transit/timetable/types';
 import { openGround, type Barrier } from '../../transit/walking/openGround';
+import { openFormat1Places } from './format1/openPlaces';
 import { openBaseMap } from './openBaseMap';
-import { openPlaces } from './openPlaces';
 import { openTimetable } from './openTimetable';
 import { selectRows } from './rows';
+import { openPlaces } from './search/openPlaces';
 
 interface Meta {
   formatVersion: number;
@@ -23,7 +24,7 @@ export async function openPackage(database: Database): Promise<RegionPackage> {
     case 2:
       return {
         timetable: openTimetable(database, info, routes),
-        places: openPlaces(database),
+        places: formatVersion === 1 ? openFormat1Places(database) : openPlaces(database),
         ground: openGround(info.barriers),
         baseMap: mapBounds ? openBaseMap(database, mapBounds) : null,
       };

@@ -38,3 +38,28 @@ export function searchWords(text: string): string[] {
 export function leadKey(word: string): string {
   return `^${word.slice(0, 3)}`;
 }
+
+/** The index word for the code on a stop's sign. It is kept apart from the numbers in names. */
+export function codeKey(code: string): string {
+  return `#${code}`;
+}
+
+/** Chinese and Japanese put no spaces between words, and say as much in two characters. */
+export function isUnspacedScript(word: string): boolean {
+  return /[\u3005-\u9fff]/.test(word);
+}
+
+/** Words that start alike share a page on disk, along with their lead and code keys. */
+export function pageKey(indexWord: string): string {
+  const word = indexWord.replace(/^[#^]/, '');
+  return word.slice(0, pageKeyLength(word));
+}
+
+/** The words that start with so few letters are spread over too many pages to read. */
+export function isShorterThanPageKey(word: string): boolean {
+  return word.length < pageKeyLength(word);
+}
+
+function pageKeyLength(word: string): number {
+  return isUnspacedScript(word.charAt(0)) ? 2 : 3;
+}

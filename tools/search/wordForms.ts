@@ -1,9 +1,10 @@
 import { range } from 'es-toolkit/math';
+import { isUnspacedScript, searchWords } from '../../src/transit/search/words';
 
 /** Words that people use for each other. `st` is in several rows, so it finds all of them. */
 const SYNONYMS = [
   'st street',
-  'st saint',
+  'st saint sankt',
   'str strasse',
   'av ave avenue',
   'av avenida',
@@ -39,6 +40,7 @@ const SYNONYMS = [
   'theater theatre',
   'jfk kennedy',
   'lga laguardia',
+  'gt gate',
   'hbf hauptbahnhof',
   'bf bhf bahnhof',
   'n north',
@@ -46,6 +48,7 @@ const SYNONYMS = [
   'e east',
   'w west',
   '1 first',
+  '1 one',
   '2 second',
   '3 third',
   '4 fourth',
@@ -88,11 +91,11 @@ const CUT_SHORT = new Map(
   }).flatMap(([full, cuts]) => cuts.split(' ').map(cut => [cut, full.split(' ')])),
 );
 
-const UNSPACED_SCRIPT = /[\u3005-\u9fff]/;
+const ORDINAL = /^(\d+)(st|nd|rd|th)$/;
 
 /** Every spelling that should find a word. They are indexed, so a search has none to work out. */
 export function wordForms(written: string): string[] {
-  const word = written.replace(/^(\d+)(st|nd|rd|th)$/, '$1');
+  const word = written.replace(ORDINAL, '$1');
   const synonyms = [word, ...SYNONYMS.filter(row => row.includes(word)).flat()];
   return [
     ...synonyms,
@@ -103,9 +106,22 @@ export function wordForms(written: string): string[] {
   ];
 }
 
+/** Is the same for "W 33 St" and "West 33rd Street", or for "Mc Guinness" and "McGuinness". */
+export function spellingKey(name: string): string {
+  return searchWords(name)
+    .map(word => word.replace(ORDINAL, '$1'))
+    .map(word => SYNONYMS.find(row => row.includes(word))?.[0] ?? word)
+    .join('');
+}
+
+/** Locals say "42nd Street" for West 42nd Street, but West Street needs its first word. */
+export function withoutDirection(street: string): string[] {
+  return /^(?:North|South|East|West) (\S+ .+)/.exec(street)?.slice(1) ?? [];
+}
+
 /** Chinese and Japanese put no spaces between words, so one may start at any character. */
 export function wordsWithin(word: string): string[] {
-  return UNSPACED_SCRIPT.test(word) ? range(word.length).map(start => word.slice(start)) : [];
+  return isUnspacedScript(word) ? range(word.length).map(start => word.slice(start)) : [];
 }
 
 const ORDINAL_RULES = new Intl.PluralRules('en', { type: 'ordinal' });

@@ -1,0 +1,63 @@
+import { minBy, partition } from 'es-toolkit/array';
+import { firstIndexWhere, getOrCreate } from '../collections';
+import { boundsAround, metresBetween, METRES_PER_DEGREE, type Position } from '../geo';
+
+/** A neighbourhood, town, state or postcode, taken to be round. */
+export interface Area extends Position {
+  radiusMetres: number;
+  /** Each way to type it, as search words joined by spaces. */
+  keys: string[];
+  /** What results in it say. Postcodes and the like have none. */
+  name?: string;
+}
+
+/** Anything larger is a town. */
+const MAX_NEIGHBOURHOOD_METRES = 2000;
+
+export function isInArea(position: Position, area: Area): boolean {
+  return metresBetween(position, area) <= area.radiusMetres;
+}
+
+export class Areas {
+  private readonly byKey = new Map<string, Area[]>();
+  private readonly neighbourhoods: Area[];
+  private readonly towns: Area[];
+
+  constructor(southToNorth: readonly Area[]) {
+    for (const area of southToNorth) {
+      area.keys.forEach(key => getOrCreate(this.byKey, key, (): Area[] => []).push(area));
+    }
+    [this.neighbourhoods, this.towns] = partition(
+      southToNorth.filter(area => area.name !== undefined),
+      area => area.radiusMetres <= MAX_NEIGHBOURHOOD_METRES,
+    );
+  }
+
+  called(words: readonly string[]): Area[] {
+    return this.byKey.get(words.join(' ')) ?? [];
+  }
+
+  /** The neighbourhood whose centre is nearest, or else the town. */
+  nameAt(position: Position): string | undefined {
+    const { neighbourhoods } = this;
+    const { south, north, west, east } = boundsAround(position, MAX_NEIGHBOURHOOD_METRES);
+    const firstFrom = (lat: number): number =>
+      firstIndexWhere(neighbourhoods.length, at => neighbourhoods[at]!.lat >= lat);
+    const around = neighbourhoods
+      .slice(firstFrom(south), firstFrom(north))
+      .filter(({ lon }) => lon >= west && lon <= east);
+    return nearestAround(position, around)?.name ?? this.townAt(position);
+  }
+
+  townAt(position: Position): string | undefined {
+    const mayReach = ({ lat, radiusMetres }: Area): boolean =>
+      Math.abs(lat - position.lat) * METRES_PER_DEGREE <= radiusMetres;
+    return nearestAround(position, this.towns.filter(mayReach))?.name;
+  }
+}
+
+function nearestAround(position: Position, areas: readonly Area[]): Area | undefined {
+  const measured = areas.map(area => ({ area, metres: metresBetween(position, area) }));
+  const around = measured.filter(({ area, metres }) => metres <= area.radiusMetres);
+  return minBy(around, ({ metres }) => metres)?.area;
+}

@@ -1,0 +1,81 @@
+import { minBy } from 'es-toolkit/array';
+import { itemAt } from '../collections';
+import { houseNumberText, type HouseNumber } from './houseNumber';
+import type { Lookup, LookupOptions } from './Lookup';
+import type { Match } from './Matcher';
+import type { House } from './SearchIndex';
+import type { ScoredResult, SearchResult } from './SearchResult';
+import type { Token } from './tokens';
+import { addressesIn, type TypedAddress } from './typedAddress';
+
+/** Added to the street's score. The street that was typed in full beats any other that has the number. */
+const POINTS = {
+  wholeName: { known: 30, missing: 8 },
+  partOfName: { known: 4, missing: -8 },
+};
+
+export async function findAddresses(
+  lookup: Lookup,
+  subject: readonly Token[],
+  options: LookupOptions,
+): Promise<ScoredResult[]> {
+  let nearMisses: ScoredResult[] = [];
+  for (const address of addressesIn(subject)) {
+    const found = await findAddress(lookup, address, options);
+    if (found.some(({ result }) => result.missingNumber === undefined)) {
+      return found;
+    }
+    nearMisses = nearMisses.length > 0 ? nearMisses : found;
+  }
+  return nearMisses;
+}
+
+async function findAddress(
+  lookup: Lookup,
+  address: TypedAddress,
+  options: LookupOptions,
+): Promise<ScoredResult[]> {
+  const matches = await lookup.byName(address.streetWords, { ...options, kind: 'street' });
+  if (matches.length === 0) {
+    return [];
+  }
+  const entries = matches.map(({ entry }) => entry);
+  const [streets, houses] = await Promise.all([
+    lookup.resultsFor(matches),
+    lookup.index.readHouses(entries, address.number.value),
+  ]);
+  return matches.flatMap((match, at) =>
+    resultsOn(itemAt(streets, at), houses.get(match.entry) ?? [], address).map(result => ({
+      result,
+      score: scoreOf(match, result),
+    })),
+  );
+}
+
+/** A street that runs through several towns may have a number more than once. */
+function resultsOn(street: SearchResult, houses: House[], address: TypedAddress): SearchResult[] {
+  const { number, isNumberFirst } = address;
+  const resultAt = (house: House): SearchResult => {
+    const text = houseNumberText(house);
+    const name = isNumberFirst ? `${text} ${street.name}` : `${street.name} ${text}`;
+    return { name, kind: 'address', lat: house.lat, lon: house.lon };
+  };
+
+  // People leave the hyphen out of "22-18", but never put one into 2218.
+  const possible = houses.filter(house => house.isHyphenated || !number.isHyphenated);
+  const exact = possible.filter(house => isSame(house, number));
+  if (exact.length > 0) {
+    return exact.map(resultAt);
+  }
+  const nearest = minBy(possible, house => Math.abs(house.value - number.value));
+  return [{ ...(nearest ? resultAt(nearest) : street), missingNumber: houseNumberText(number) }];
+}
+
+function isSame(a: HouseNumber, b: HouseNumber): boolean {
+  return a.value === b.value && a.suffix === b.suffix;
+}
+
+function scoreOf({ score, isWholeName }: Match, { missingNumber }: SearchResult): number {
+  const { known, missing } = isWholeName ? POINTS.wholeName : POINTS.partOfName;
+  return score + (missingNumber === undefined ? known : missing);
+}

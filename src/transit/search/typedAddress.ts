@@ -1,0 +1,41 @@
+import { parseHouseNumber, parseRange, plainNumber, type HouseNumber } from './houseNumber';
+import { essentialWords } from './spacings';
+import { wordsOf, type Token } from './tokens';
+
+export interface TypedAddress {
+  number: HouseNumber;
+  streetWords: string[];
+  isNumberFirst: boolean;
+}
+
+/** These name no street by themselves: "34 St" is a station, and not house 34 of every street. */
+const STREET_TYPES = ['street', 'avenue', 'road', 'rd'];
+const DIRECTIONS = ['north', 'south', 'east', 'west'];
+
+/** The ways to read text as a number and a street, likeliest first. */
+export function addressesIn(tokens: readonly Token[]): TypedAddress[] {
+  // A number of one token comes first, since "9 e 86th st" is seldom house 9E.
+  const splits = [1, 2].flatMap(count => [
+    { numberTokens: tokens.slice(0, count), street: tokens.slice(count), isNumberFirst: true },
+    { numberTokens: tokens.slice(-count), street: tokens.slice(0, -count), isNumberFirst: false },
+  ]);
+  return splits.flatMap(({ numberTokens, street, isNumberFirst }) =>
+    numbersIn(numberTokens.map(({ text }) => text).join(' '))
+      .map(number => ({ number, streetWords: wordsOf(street), isNumberFirst }))
+      .filter(({ streetWords }) => namesAStreet(streetWords)),
+  );
+}
+
+/** "10-18" is one house in Queens, and elsewhere a building that starts at number 10. */
+function numbersIn(text: string): HouseNumber[] {
+  const range = parseRange(text);
+  return [parseHouseNumber(text), range && plainNumber(range.first)].filter(
+    number => number !== null,
+  );
+}
+
+function namesAStreet(words: readonly string[]): boolean {
+  const [first = '', ...others] = words;
+  const isCommon = [...STREET_TYPES, ...DIRECTIONS].some(word => word.startsWith(first));
+  return !isCommon || essentialWords(others).length > 0;
+}

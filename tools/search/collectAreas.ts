@@ -1,0 +1,71 @@
+import { round } from 'es-toolkit/math';
+import { getOrCreate } from '../../src/transit/collections';
+import type { Position } from '../../src/transit/geo';
+import type { Area } from '../../src/transit/search/Areas';
+import { circleAround, nameKey, namesIn, type Circle, type Feature } from './features';
+
+/** A `place` is mostly mapped as a point, so its kind has to tell how far it reaches. */
+const METRES_BY_PLACE = new Map(
+  Object.entries({
+    neighbourhood: 1500,
+    quarter: 1500,
+    hamlet: 1500,
+    suburb: 4000,
+    village: 3000,
+    town: 6000,
+    borough: 10_000,
+    city: 25_000,
+  }),
+);
+
+const POSTAL_TAGS = ['addr:postcode', 'addr:city', 'addr:suburb', 'addr:state', 'addr:province'];
+
+/** Some countries give each street a postcode of its own, and all areas are held in memory. */
+const MAX_POSTAL_AREAS = 1500;
+
+/** Not every house is tagged with its postcode or city. */
+const POSTAL_MARGIN_METRES = 300;
+
+/** Neighbourhoods and towns, and whatever else people write after an address. South to north. */
+export function collectAreas(features: Iterable<Feature>): Area[] {
+  const areas: Area[] = [];
+  const postal = new Map<string, Position[]>();
+  for (const { tags, outline } of features) {
+    const radiusMetres = METRES_BY_PLACE.get(tags.place ?? '');
+    if (radiusMetres !== undefined) {
+      const names = namesIn(tags);
+      areas.push({
+        name: names[0],
+        ...toArea(names, { ...circleAround(outline()), radiusMetres }),
+      });
+    }
+    if (tags.boundary === 'administrative') {
+      areas.push(toArea(namesIn(tags), circleAround(outline())));
+    }
+    const values = POSTAL_TAGS.flatMap(key => tags[key] ?? []);
+    const spot = values.length > 0 ? outline().slice(0, 1) : [];
+    values.forEach(value => getOrCreate(postal, value, (): Position[] => []).push(...spot));
+  }
+  return [...areas, ...postalAreas(postal)]
+    .filter(({ keys }) => keys.length > 0)
+    .sort((a, b) => a.lat - b.lat);
+}
+
+function postalAreas(housesByValue: Map<string, Position[]>): Area[] {
+  return [...housesByValue]
+    .sort(([, a], [, b]) => b.length - a.length)
+    .slice(0, MAX_POSTAL_AREAS)
+    .map(([value, houses]) => {
+      const { radiusMetres, ...centre } = circleAround(houses);
+      return toArea([value], { ...centre, radiusMetres: radiusMetres + POSTAL_MARGIN_METRES });
+    });
+}
+
+function toArea(names: readonly string[], { lat, lon, radiusMetres }: Circle): Area {
+  return {
+    keys: names.map(nameKey).filter(key => key !== ''),
+    lat: round(lat, 4),
+    lon: round(lon, 4),
+    radiusMetres: Math.ceil(radiusMetres),
+  };
+}
