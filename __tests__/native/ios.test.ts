@@ -45,6 +45,26 @@ test('the app has the scene that the iOS 27 SDK requires', () => {
   expect(project).toContain('/* SceneDelegate.swift in Sources */,');
 });
 
+test('React Native is told the theme each time that the app comes to the front', () => {
+  expect(textOf(`${APP}/SceneDelegate.swift`)).toMatch(
+    /sceneDidBecomeActive.*\.RCTUserInterfaceStyleDidChange,/,
+  );
+  expect(textOf('node_modules/react-native/React/CoreModules/RCTAppearance.mm')).toContain(
+    'name:RCTUserInterfaceStyleDidChangeNotification',
+  );
+});
+
+test('a download that ends in the background is handed to the library', () => {
+  expect(textOf(`${APP}/AppDelegate.swift`)).toMatch(
+    /handleEventsForBackgroundURLSession.*RNFSManager\.setCompletionHandler/,
+  );
+  expect(textOf(`${APP}/Whistlestop-Bridging-Header.h`)).toContain('RNFSManager.h');
+});
+
+test("the app's own native module is compiled", () => {
+  expect(project).toContain('/* IosStatus.m in Sources */,');
+});
+
 test('the privacy manifest is part of the app', () => {
   expect(project).toContain('/* PrivacyInfo.xcprivacy in Resources */,');
 });

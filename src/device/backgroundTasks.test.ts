@@ -4,7 +4,7 @@ const DENIED = 1;
 const AVAILABLE = 2;
 const UNMETERED = 2;
 
-function setUp(status = AVAILABLE) {
+function setUp({ status = AVAILABLE, platform = 'android' } = {}) {
   const native = {
     status: async () => status,
     configure: jest.fn(() =>
@@ -12,7 +12,7 @@ function setUp(status = AVAILABLE) {
     ),
     finish: jest.fn(),
   };
-  const { AppRegistry, DeviceEventEmitter } = startPhone('android', { RNBackgroundFetch: native });
+  const { AppRegistry, DeviceEventEmitter } = startPhone(platform, { RNBackgroundFetch: native });
   const headless = jest.spyOn(AppRegistry, 'registerHeadlessTask');
   return {
     ...jest.requireActual('./backgroundTasks'),
@@ -37,6 +37,12 @@ test('runs are asked for on Wi-Fi, also after the app is closed or the phone res
     startOnBoot: true,
     enableHeadless: true,
   });
+});
+
+test('on iOS, where each launch restarts the wait, a run fits between launches two hours apart', async () => {
+  const { backgroundTasks, native } = setUp({ platform: 'ios' });
+  await backgroundTasks.register(jest.fn());
+  expect(native.configure.mock.calls[0][0].minimumFetchInterval).toBeLessThan(120);
 });
 
 test('a run is finished only when its task has ended', async () => {
@@ -66,7 +72,9 @@ test('a run is finished when its time is up', async () => {
 });
 
 test('it is no error that the rider has switched background refresh off', async () => {
-  await expect(setUp(DENIED).backgroundTasks.register(jest.fn())).resolves.toBeUndefined();
+  await expect(
+    setUp({ status: DENIED }).backgroundTasks.register(jest.fn()),
+  ).resolves.toBeUndefined();
 });
 
 test('the headless task runs and is finished', async () => {

@@ -1,10 +1,14 @@
+import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import type { BackgroundTasks } from '../services/BackgroundTasks';
 
 type Task = () => Promise<void>;
 
-/** Phones skip many runs, so ask often and let the task decide whether anything is due. */
-const INTERVAL_MINUTES = 12 * 60;
+/**
+ * Phones skip many runs, so ask often and let the task decide whether anything is due. Android runs
+ * once within each interval. iOS waits at least this long, and counts again from each launch.
+ */
+const INTERVAL_MINUTES = Platform.OS === 'ios' ? 60 : 12 * 60;
 
 /** The phone gives fewer runs to an app that does not say when it has finished. */
 async function runAndFinish(task: Task, taskId: string): Promise<void> {

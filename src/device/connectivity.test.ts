@@ -1,8 +1,9 @@
 import { startPhone } from '../../__tests__/native/startPhone';
 
 const WIFI = { type: 'wifi', isConnected: true, details: { isConnectionExpensive: false } };
-const HOTSPOT = { ...WIFI, details: { isConnectionExpensive: true } };
-const MOBILE = { ...HOTSPOT, type: 'cellular' };
+/** On iOS, NetInfo calls only mobile data expensive. */
+const HOTSPOT = { ...WIFI, isCostly: true };
+const MOBILE = { ...WIFI, type: 'cellular', details: { isConnectionExpensive: true } };
 const NONE = { type: 'none', isConnected: false, details: null };
 const UNKNOWN = { ...NONE, type: 'unknown' };
 
@@ -10,6 +11,7 @@ function startOn(state) {
   const phone = { state };
   const { DeviceEventEmitter } = startPhone('ios', {
     RNCNetInfo: { configure() {}, getCurrentState: async () => phone.state },
+    IosStatus: { isNetworkCostly: async () => phone.state.isCostly === true },
   });
   const { connectivity, disableReachabilityProbe } = jest.requireActual('./connectivity');
   disableReachabilityProbe();
@@ -22,7 +24,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test.each([
   ['Wi-Fi', 'unmetered', WIFI],
-  ['a hotspot', 'metered', HOTSPOT],
+  ['a hotspot or Low Data Mode', 'metered', HOTSPOT],
   ['mobile data', 'metered', MOBILE],
   ['an unknown network', 'metered', UNKNOWN],
   ['no network', 'offline', NONE],
@@ -42,12 +44,14 @@ test('a change made while the app was suspended is seen', async () => {
   expect(await connectivity.current()).toBe('metered');
 });
 
-test('a listener hears each change once', () => {
+test('a listener hears each change once, in order', async () => {
   const { connectivity, announce } = startOn(WIFI);
+  await connectivity.current();
   const heard = [];
   connectivity.subscribe(connection => heard.push(connection));
-  [NONE, MOBILE, HOTSPOT, WIFI].forEach(announce);
-  expect(heard).toEqual(['offline', 'metered', 'unmetered']);
+  [MOBILE, MOBILE, WIFI, NONE].forEach(announce);
+  await new Promise(setImmediate);
+  expect(heard).toEqual(['unmetered', 'metered', 'unmetered', 'offline']);
 });
 
 test('a listener that has stopped hears no more', async () => {

@@ -1,17 +1,22 @@
 import NetInfo, { NetInfoStateType, type NetInfoState } from '@react-native-community/netinfo';
+import pLimit from 'p-limit';
 import type { Connection, Connectivity } from '../services/Connectivity';
+import { iosStatus } from './iosStatus';
 
 /** By default NetInfo polls a Google address. Call this first: it drops earlier listeners. */
 export function disableReachabilityProbe(): void {
   NetInfo.configure({ reachabilityShouldRun: () => false });
 }
 
-function toConnection(state: NetInfoState): Connection {
+async function toConnection(state: NetInfoState): Promise<Connection> {
   if (state.type === NetInfoStateType.none) {
     return 'offline';
   }
   // An unknown network is worth a feed request, but not a package download.
-  const mayCost = state.type === NetInfoStateType.unknown || state.details.isConnectionExpensive;
+  const mayCost =
+    state.type === NetInfoStateType.unknown ||
+    state.details.isConnectionExpensive ||
+    (await iosStatus?.isNetworkCostly());
   return mayCost ? 'metered' : 'unmetered';
 }
 
@@ -22,12 +27,14 @@ export const connectivity: Connectivity = {
   subscribe(listener) {
     // NetInfo also reports changes of signal strength and address.
     let reported: Connection | null = null;
-    return NetInfo.addEventListener(state => {
-      const connection = toConnection(state);
+    const inOrder = pLimit(1);
+    const report = async (state: NetInfoState): Promise<void> => {
+      const connection = await toConnection(state);
       if (connection !== reported) {
         reported = connection;
         listener(connection);
       }
-    });
+    };
+    return NetInfo.addEventListener(state => void inOrder(report, state));
   },
 };

@@ -2,7 +2,12 @@ import { startPhone } from '../../__tests__/native/startPhone';
 
 const OPTIONS = { maxAgeSeconds: 60, timeoutSeconds: 10 };
 
-function setUp({ platform = 'ios', answers = {}, getCurrentPosition = () => {} }) {
+function setUp({
+  platform = 'ios',
+  answers = {},
+  isUndecided = false,
+  getCurrentPosition = () => {},
+}) {
   const native = {
     getCurrentPosition: jest.fn(getCurrentPosition),
     requestAuthorization: jest.fn(async level => answers[level]),
@@ -11,6 +16,7 @@ function setUp({ platform = 'ios', answers = {}, getCurrentPosition = () => {} }
     Object.fromEntries(names.map(name => [name, answers[name.split('.').pop()]]));
   startPhone(platform, {
     RNFusedLocation: native,
+    ...(platform === 'ios' && { IosStatus: { isLocationUndecided: async () => isUndecided } }),
     PermissionsAndroid: { requestMultiplePermissions },
   });
   return { native, locator: jest.requireActual('./locator').locator };
@@ -21,18 +27,28 @@ afterEach(() => jest.useRealTimers());
 
 test.each([
   ['granted', 'granted'],
-  ['denied', 'denied'],
-  ['disabled', 'denied'],
-  ['restricted', 'denied'],
-])('on iOS, "%s" means %s', async (whenInUse, permission) => {
+  ['denied', 'blocked'],
+  ['disabled', 'blocked'],
+  ['restricted', 'blocked'],
+])('on iOS, "%s" without a question means %s', async (whenInUse, permission) => {
   const { locator } = setUp({ answers: { whenInUse } });
   expect(await locator.requestPermission()).toBe(permission);
+});
+
+test('on iOS, a rider who is asked and refuses has denied', async () => {
+  const { locator } = setUp({ isUndecided: true, answers: { whenInUse: 'denied' } });
+  expect(await locator.requestPermission()).toBe('denied');
+});
+
+test('on iOS, a rider who has not been asked reads as denied, with no wait', async () => {
+  expect(await setUp({ isUndecided: true }).locator.locate(OPTIONS)).toEqual({ status: 'denied' });
 });
 
 test.each([
   ['granted', 'granted', 'granted'],
   ['denied', 'granted', 'granted'],
-  ['never_ask_again', 'never_ask_again', 'denied'],
+  ['denied', 'denied', 'denied'],
+  ['never_ask_again', 'never_ask_again', 'blocked'],
 ])('on Android, precise "%s" with approximate "%s" means %s', async (fine, coarse, permission) => {
   const answers = { ACCESS_FINE_LOCATION: fine, ACCESS_COARSE_LOCATION: coarse };
   const { locator } = setUp({ platform: 'android', answers });
@@ -62,20 +78,22 @@ test.each([
 
 test('a phone that never answers gives no fix at the timeout', async () => {
   const reading = setUp({}).locator.locate(OPTIONS);
-  jest.advanceTimersByTime(10_000);
+  await jest.advanceTimersByTimeAsync(10_000);
   expect(await reading).toEqual({ status: 'noFix' });
 });
 
-test('both limits reach the phone in milliseconds', () => {
+test('both limits reach the phone in milliseconds', async () => {
   const { locator, native } = setUp({});
   locator.locate(OPTIONS);
+  await jest.runAllTimersAsync();
   const [options] = native.getCurrentPosition.mock.calls[0];
   expect(options).toMatchObject({ maximumAge: 60_000, timeout: 10_000 });
 });
 
-test('locating asks the rider nothing', () => {
+test('locating asks the rider nothing', async () => {
   const { locator, native } = setUp({});
   locator.locate(OPTIONS);
+  await jest.runAllTimersAsync();
   const [options] = native.getCurrentPosition.mock.calls[0];
   expect(options).toMatchObject({ showLocationDialog: false, forceRequestLocation: true });
   expect(native.requestAuthorization).not.toHaveBeenCalled();

@@ -1,24 +1,40 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import Geolocation, { PositionError } from 'react-native-geolocation-service';
-import type { LocateOptions, LocationReading, Locator } from '../services/Locator';
-import type { Permission } from '../services/Permission';
+import type {
+  LocateOptions,
+  LocationPermission,
+  LocationReading,
+  Locator,
+} from '../services/Locator';
+import { iosStatus } from './iosStatus';
 
-async function askAndroid(): Promise<Permission> {
+async function askAndroid(): Promise<LocationPermission> {
   const { ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION } = PermissionsAndroid.PERMISSIONS;
   // Android wants both in one request, and the rider may grant only the approximate one.
   const answers = await PermissionsAndroid.requestMultiple([
     ACCESS_FINE_LOCATION,
     ACCESS_COARSE_LOCATION,
   ]);
-  return Object.values(answers).includes('granted') ? 'granted' : 'denied';
+  if (Object.values(answers).includes('granted')) {
+    return 'granted';
+  }
+  return Object.values(answers).includes('never_ask_again') ? 'blocked' : 'denied';
 }
 
-async function askIos(): Promise<Permission> {
-  const answer = await Geolocation.requestAuthorization('whenInUse');
-  return answer === 'granted' ? 'granted' : 'denied';
+async function askIos(): Promise<LocationPermission> {
+  const willAsk = await iosStatus?.isLocationUndecided();
+  if ((await Geolocation.requestAuthorization('whenInUse')) === 'granted') {
+    return 'granted';
+  }
+  return willAsk ? 'denied' : 'blocked';
 }
 
-function locate({ maxAgeSeconds, timeoutSeconds }: LocateOptions): Promise<LocationReading> {
+async function locate(options: LocateOptions): Promise<LocationReading> {
+  // Until the rider has been asked, iOS neither gives a position nor refuses one.
+  return (await iosStatus?.isLocationUndecided()) ? { status: 'denied' } : readPosition(options);
+}
+
+function readPosition({ maxAgeSeconds, timeoutSeconds }: LocateOptions): Promise<LocationReading> {
   return new Promise(resolve => {
     // Android starts the library's own timeout only after a settings check, which has no limit.
     const timer = setTimeout(() => resolve({ status: 'noFix' }), timeoutSeconds * 1000);

@@ -15,6 +15,9 @@ import type { RootRoutes } from './types';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
+/** From iOS 26 a swipe from anywhere goes back, which would take over drags of the map. */
+const WITH_MAP = { fullScreenGestureEnabled: false };
+
 /** Detail screens lie over the tabs, so the floating bar never covers a sheet or a footer. */
 export const RootNavigator = memo(function Navigator(): ReactElement {
   const colors = { ...DefaultTheme.colors, background: useColors().page };
@@ -22,12 +25,12 @@ export const RootNavigator = memo(function Navigator(): ReactElement {
     <NavigationContainer theme={{ ...DefaultTheme, dark: useIsDark(), colors }}>
       <Stack.Navigator screenLayout={guardedLayout} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={MainTabs} />
-        <Stack.Screen name="Stop" component={StopScreen} />
+        <Stack.Screen name="Stop" component={StopScreen} options={WITH_MAP} />
         <Stack.Screen name="Ride" component={RideScreen} />
         <Stack.Screen name="Pins" component={PinsScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="Results" component={ResultsScreen} />
-        <Stack.Screen name="Trip" component={TripScreen} />
+        <Stack.Screen name="Trip" component={TripScreen} options={WITH_MAP} />
         <Stack.Screen name="Regions" component={RegionsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,4 +1,4 @@
-/** `unmetered` is Wi-Fi or a cable; `metered` is mobile data or a hotspot. */
+/** `unmetered` is Wi-Fi or a cable; `metered` is mobile data, a hotspot or Low Data Mode. */
 export type Connection = 'offline' | 'metered' | 'unmetered';
 
 export interface Connectivity {
