@@ -19,6 +19,8 @@ const entries = {
   modes: v.optional(v.array(v.picklist(MODES))),
   /** By the operator's own code for a line: its whole `route_id`, short name or long name. */
   lines: v.optional(v.record(v.string(), expressionSchema)),
+  /** The operator's own code for a station, by the code in its stops' ids, where the two differ. */
+  stationCodes: v.optional(v.record(v.string(), v.string())),
 
   /** How GTFS-Realtime trips are found in the timetable. `tripId` when left out. */
   match: v.optional(
@@ -32,7 +34,10 @@ const entries = {
       'nearestTime',
     ]),
   ),
+  /** A timetabled train that it leaves out is not coming, and a trip lists all of its coming stops. */
   listsEveryTrain: v.optional(v.boolean()),
+  /** How far ahead that holds even where it lists no train at all. */
+  promisedMinutes: v.optional(v.pipe(v.number(), v.minValue(1), v.maxValue(90))),
 
   /** The least time between two requests. */
   refreshSeconds: v.optional(v.pipe(v.number(), v.minValue(10), v.maxValue(600))),
