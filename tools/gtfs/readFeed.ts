@@ -1,5 +1,6 @@
 import type { Reporter } from '../cli/Reporter';
 import type { RegionDefinition } from '../region/definition';
+import { withSoundDirections } from './directions';
 import { FeedTables } from './FeedTables';
 import type { GtfsSource } from './GtfsSource';
 import { readAgency } from './readAgency';
@@ -10,6 +11,7 @@ import { readTransfers } from './readTransfers';
 import { readTranslations } from './readTranslations';
 import { readTripRows } from './readTripRows';
 import { readTrips } from './readTrips';
+import { withReplacementBuses } from './replacementBuses';
 import type { DayRange, Feed } from './types';
 
 interface ReadOptions {
@@ -37,6 +39,7 @@ export async function readFeed(
   const services = await readServices(tables, days);
   const tripRows = await readTripRows(tables, lines, services, translations);
   const stops = await readStops(tables, translations);
+  const trips = await readTrips(tables, tripRows, { stops, translations, clip: definition.clip });
 
   return {
     name,
@@ -46,7 +49,8 @@ export async function readFeed(
     // A feed that plans no trip starts at Infinity, which JSON cannot hold.
     firstDay: Math.min(tripRows.firstDay, tripRows.lastDay),
     lastDay: tripRows.lastDay,
-    trips: await readTrips(tables, tripRows, { stops, translations, clip: definition.clip }),
+    stops: [...stops.values()],
+    trips: withSoundDirections(withReplacementBuses(trips)),
     transfers: await readTransfers(tables, stops),
   };
 }

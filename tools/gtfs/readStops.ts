@@ -6,6 +6,9 @@ import type { FeedStop } from './types';
 const LOCATION_TYPES = [0, 1, 2, 3, 4];
 const LOCATION_TYPE_STATION = 1;
 
+/** `vehicle_type` is an extension of stops.txt, with the values of `route_type`. */
+const BUS_VEHICLE_TYPE = /^(3|[27]\d\d)$/;
+
 /** Stops and stations by their GTFS id. Entrances and pathway nodes are of no use to us. */
 export async function readStops(
   tables: FeedTables,
@@ -29,6 +32,7 @@ export async function readStops(
       code: row.label('stop_code') || null,
       ...row.position('stop_lat', 'stop_lon'),
       platform: row.label('platform_code') || null,
+      isBusStop: BUS_VEHICLE_TYPE.test(row.text('vehicle_type')),
       parentId: parent ? tables.id(parent) : null,
       parent: null,
     };

@@ -7,6 +7,8 @@ export interface Feed extends FeedInfo {
   /** What messages call it. */
   label: string;
   timeZoneName: string;
+  /** Also those that no trip calls at. */
+  stops: FeedStop[];
   trips: FeedTrip[];
   transfers: FeedTransfer[];
 }
@@ -23,6 +25,8 @@ export interface FeedStop extends Position {
   /** The `stop_code`, which is on the stop's sign. */
   code: string | null;
   platform: string | null;
+  /** False where the feed does not say. */
+  isBusStop: boolean;
   parentId: string | null;
   /** Null also where the feed names a parent that it does not list. */
   parent: FeedStop | null;

@@ -13,7 +13,7 @@ import type {
 import { readFootpaths, readNetwork } from './bulkReads';
 import { decodeShape, decodePatternColumns, decodeTripNames } from './decode';
 import { TRIP_NAMES_PER_BLOCK } from './format';
-import { rowReader } from './rows';
+import { rowReader, selectRows } from './rows';
 import { stationQueries } from './stationQueries';
 
 interface DataRow {
@@ -58,6 +58,10 @@ export function openTimetable(database: Database, info: TimetableInfo, routes: R
     info,
     routes,
     ...stationQueries(database),
+    patternsOfRoutes: async indexes => {
+      const sql = `SELECT idx FROM patterns WHERE route IN (${indexes.join()})`;
+      return (await selectRows<{ idx: number }>(database, sql)).map(row => row.idx);
+    },
     namedStops: rowReader(database, NAMED_STOPS, toNamedStop, ROWS_TO_KEEP.stops),
     patterns: rowReader(database, 'patterns', toPattern, ROWS_TO_KEEP.patterns),
     shapes: rowReader(database, 'courses', toShape, ROWS_TO_KEEP.shapes),

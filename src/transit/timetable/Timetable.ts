@@ -26,6 +26,8 @@ export interface Timetable {
   stationsByStopId(stopIds: readonly string[]): Promise<Station[]>;
   /** The nearest station where a mode can be boarded, at any distance. */
   nearestStation(position: Position, mode: Mode | 'all'): Promise<Station | null>;
+  /** The indexes of the patterns of some routes, given by index. */
+  patternsOfRoutes(routes: readonly number[]): Promise<number[]>;
 
   /** These answer in the order asked. */
   namedStops(indexes: readonly number[]): Promise<NamedStop[]>;

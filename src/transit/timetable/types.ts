@@ -18,8 +18,16 @@ export interface TimetableInfo {
   modes: Mode[];
   bounds: Bounds;
   liveSources: LiveSource[];
+  /** Format 1 has none. */
+  sparePlatforms?: SparePlatforms;
   patternCount: number;
 }
+
+/**
+ * Platforms that no trip uses, but that live data can move a train to: by the id of a parent station,
+ * each one's stop id and platform code.
+ */
+export type SparePlatforms = Record<string, Record<string, string>>;
 
 export interface FeedInfo {
   name: string;
@@ -89,7 +97,7 @@ export interface Place extends Position {
 export interface Pattern {
   index: number;
   route: number;
-  /** The feed's `direction_id`. */
+  /** The feed's `direction_id`, corrected by the builder. Null only in format 1. */
   direction: number | null;
   variants: TripVariant[];
   /** The number of this pattern's first trip among all trips of the package. */
