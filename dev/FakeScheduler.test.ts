@@ -29,6 +29,13 @@ test('a canceled notification never fires', async () => {
   expect(ids(scheduler.advanceTo(20))).toEqual(['end']);
 });
 
+test('an id that is set again straight after its cancel is lost to that cancel', async () => {
+  const scheduler = await schedulerWith({ change: 10 });
+  await scheduler.cancel('change');
+  await scheduler.schedule('change', 30, 'Title', 'Body');
+  expect(scheduler.advanceTo(30)).toEqual([]);
+});
+
 test('with permission denied nothing fires, and no error is raised', async () => {
   const scheduler = await schedulerWith({ change: 10 }, { permission: 'denied' });
   expect(scheduler.advanceTo(10)).toEqual([]);

@@ -18,19 +18,23 @@ export class FakeScheduler implements NotificationScheduler {
   allowsExactAlarms = true;
   pending: FakeNotification[] = [];
   readonly fired: FakeNotification[] = [];
+  private readonly lateCancels: string[] = [];
 
-  async schedule(id: string, fireAt: Instant, title: string, body: string): Promise<void> {
-    await this.cancel(id);
+  schedule(id: string, fireAt: Instant, title: string, body: string): Promise<void> {
+    this.remove(id);
     // Like Android, it raises no error when it is not allowed to notify, or to be on time.
     if (this.permission === 'granted') {
       const lateness = this.allowsExactAlarms ? 0 : INEXACT_LATENESS_SECONDS;
       const notification = { id, fireAt: fireAt + lateness, title, body };
       this.pending = [...this.pending, notification].sort((a, b) => a.fireAt - b.fireAt);
     }
+    return Promise.resolve();
   }
 
+  /** Like a phone, it goes on canceling after it has answered: until the clock next moves. */
   cancel(id: string): Promise<void> {
-    this.pending = this.pending.filter(notification => notification.id !== id);
+    this.remove(id);
+    this.lateCancels.push(id);
     return Promise.resolve();
   }
 
@@ -58,9 +62,14 @@ export class FakeScheduler implements NotificationScheduler {
 
   /** Fires whatever is due by a time, and returns it. */
   advanceTo(now: Instant): FakeNotification[] {
+    this.lateCancels.splice(0).forEach(id => this.remove(id));
     const due = this.pending.filter(({ fireAt }) => fireAt <= now);
     this.pending = this.pending.filter(({ fireAt }) => fireAt > now);
     this.fired.push(...due);
     return due;
+  }
+
+  private remove(id: string): void {
+    this.pending = this.pending.filter(notification => notification.id !== id);
   }
 }

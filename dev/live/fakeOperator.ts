@@ -16,7 +16,9 @@ import type { Timetable } from '../../src/transit/timetable/Timetable';
 import { encodeFeed } from './encodeFeed';
 import { sampleAlerts } from './sampleAlerts';
 
-export type TripFate = { delaySeconds: number } | 'canceled' | 'deleted' | 'omitted';
+/** `skips` names the stops that a train runs through. */
+export type TripFate =
+  { delaySeconds: number; skips?: string[] } | 'canceled' | 'deleted' | 'omitted';
 
 /** An operator's server for a sample region. It publishes real GTFS-Realtime, at any clock time. */
 export interface FakeOperator {
@@ -36,6 +38,8 @@ const PATCHY_REGION = 'sample-san-diego';
 
 /** By number, because the bindings are too old to name a deleted trip. */
 const RELATIONSHIPS = { canceled: 3, deleted: 7 };
+
+const CALL = realtime.TripUpdate.StopTimeUpdate.ScheduleRelationship;
 
 const LATEST_TRAIN_SECONDS = 2 * HOUR;
 const PREDICTED_AHEAD_SECONDS = 90 * MINUTE;
@@ -111,6 +115,7 @@ async function updateFor(
   const stopTimeUpdate = (await timetable.namedStops([...run.pattern.stops]))
     .map((stop, call) => ({
       stopId: gtfsIdOf(stop.id),
+      scheduleRelationship: fate.skips?.includes(stop.name) ? CALL.SKIPPED : CALL.SCHEDULED,
       arrival: { time: arrivalAt(run, call) + fate.delaySeconds },
       departure: { time: departureAt(run, call) + fate.delaySeconds },
     }))

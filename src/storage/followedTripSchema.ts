@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { ActiveTrip } from '../transit/following/trip';
+import type { FollowedTrip } from '../transit/following/trip';
 import { MODES } from '../transit/modes';
 import { TRIP_LABELS } from '../transit/planner/types';
 import { placeFields } from './recordSchemas';
@@ -49,12 +49,23 @@ const ride = v.object({
   intermediateStops: v.array(v.object({ ...stopFields, arrive: v.number() })),
 });
 
+const runReport = v.object({
+  status: v.picklist(['running', 'canceled', 'deleted']),
+  departDelay: v.number(),
+  arriveDelay: v.number(),
+  hasDeparted: v.boolean(),
+  hasArrived: v.boolean(),
+  skipsFrom: v.boolean(),
+  skipsTo: v.boolean(),
+  divertedLeg: v.nullable(ride),
+});
+
 const tripEnd = v.object({
   ...placeFields,
   stops: v.optional(v.array(v.object({ lat: v.number(), lon: v.number() }))),
 });
 
-export const followedTripSchema: v.GenericSchema<ActiveTrip> = v.object({
+export const followedTripSchema: v.GenericSchema<FollowedTrip> = v.object({
   regionId: v.string(),
   request: v.object({
     origin: tripEnd,
@@ -75,13 +86,7 @@ export const followedTripSchema: v.GenericSchema<ActiveTrip> = v.object({
     walkSeconds: v.number(),
     legs: v.pipe(v.array(v.variant('kind', [walk, ride])), v.nonEmpty()),
   }),
-  news: v.array(
-    v.object({
-      ...timeFields,
-      isCanceled: v.boolean(),
-      canceledStopIds: v.array(v.string()),
-      isDeleted: v.boolean(),
-    }),
-  ),
+  reports: v.record(v.string(), runReport),
+  idPrefix: v.string(),
   scheduled: v.record(v.string(), v.number()),
 });

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit/object';
 import { loadRecords } from './records';
 
 // Riders' phones hold records like these. Never edit them: a later release must still open them.
@@ -113,6 +114,14 @@ const FORMAT_1 = {
   },
 };
 
+const OPENED = {
+  ...FORMAT_1,
+  followedTrip: {
+    ...omit(FORMAT_1.followedTrip, ['news']),
+    reports: { 'x:t': { arriveDelay: 60 } },
+  },
+};
+
 async function read(damage = {}) {
   const get = async key => {
     const name = key.replace('whistlestop.', '');
@@ -123,11 +132,11 @@ async function read(damage = {}) {
 }
 
 test.each(Object.keys(FORMAT_1))('the %s record of format 1 still opens', async name => {
-  expect((await read())[name]).toMatchObject(FORMAT_1[name]);
+  expect((await read())[name]).toMatchObject(OPENED[name]);
 });
 
 test('one damaged record does not cost the others', async () => {
-  expect(await read({ pins: '{"formatVer' })).toMatchObject({ ...FORMAT_1, pins: [] });
+  expect(await read({ pins: '{"formatVer' })).toMatchObject({ ...OPENED, pins: [] });
 });
 
 test('one impossible setting goes back to its default, and the others stay', async () => {

@@ -1,5 +1,4 @@
 import { MAX_COUNTDOWN_MINUTES } from '../transit/departures/countdown';
-import type { TripProblem } from '../transit/following/rideNews';
 import { compassPoint } from '../transit/geo';
 import type { SteppedRequest } from '../transit/planner/followUps';
 import { ridesOf } from '../transit/planner/ridesOf';
@@ -81,18 +80,6 @@ function timeCost(trip: Itinerary, fastest: Itinerary, mode: PlanRequest['mode']
   }
   const later = minutesBetween(fastest.arriveAt, trip.arriveAt);
   return later === 0 ? 'Same arrival' : `${durationText(later)} later`;
-}
-
-export function problemText({ kind, ride }: TripProblem): string {
-  const line = lineName(ride.route);
-  switch (kind) {
-    case 'canceled':
-      return `The ${line} from ${ride.from.name} is canceled`;
-    case 'deleted':
-      return `The ${line} from ${ride.from.name} is no longer in the timetable`;
-    case 'missedChange':
-      return `A delay leaves too little time for the ${line} at ${ride.from.name}`;
-  }
 }
 
 /** "1 change · 9 min walk" */

@@ -1,1 +1,1 @@
-export { Tag } from './Tag';
+export { Tag, type TagProps } from './Tag';

@@ -2,12 +2,15 @@ import { useQuery } from '@tanstack/react-query';
 import { useRegion } from '../../context/RegionContext';
 import { useStores } from '../../context/StoresContext';
 import { showToast } from '../../lib/toast';
-import { isFinished, stopsToWatch } from '../../transit/following/trip';
-import type { LiveCall } from '../../transit/live/types';
+import { readReports } from '../../transit/following/readReports';
+import type { RunReports } from '../../transit/following/runReport';
+import { stopsToWatch, type FollowedTrip } from '../../transit/following/trip';
+import { tripState } from '../../transit/following/tripState';
 import { useClockValue } from '../app/useClock';
 import { useIsOffline } from '../app/useIsOffline';
 import { useWatched } from '../app/useWatched';
 import { LIVE_REFRESH_MILLISECONDS } from '../live/useLiveCalls';
+import { useLiveView } from './useLiveView';
 
 /** Keeps the followed trip's warnings in step with live times, on whichever screen the rider is. */
 export function useTripWatcher(): void {
@@ -15,20 +18,21 @@ export function useTripWatcher(): void {
   const { key, region, liveFeed } = useRegion();
   const trip = useWatched(follower.trip);
   const isOffline = useIsOffline();
-  const seemsOver = useClockValue(now => trip !== null && isFinished(trip, now));
+  const liveView = useLiveView();
+  const seemsOver = useClockValue(now => trip !== null && now >= tripState(trip, now).endsAt);
 
-  const fetchCalls = async (): Promise<LiveCall[]> => {
-    if (trip?.regionId !== region.id) {
-      return [];
+  const askOperators = async (): Promise<void> => {
+    if (trip?.regionId === region.id && !isOffline) {
+      const { stopIds, undisclosed } = stopsToWatch(trip.itinerary);
+      await liveFeed.getDepartures(stopIds, { undisclosed });
     }
-    const { stopIds, undisclosed } = stopsToWatch(trip.itinerary);
-    return isOffline
-      ? liveFeed.cachedDepartures(stopIds)
-      : (await liveFeed.getDepartures(stopIds, { undisclosed })).calls;
   };
 
-  const refresh = async (calls: LiveCall[]): Promise<void> => {
-    const outcome = await follower.refresh(calls);
+  const latestReports = async (followed: FollowedTrip): Promise<RunReports> =>
+    followed.regionId === region.id ? readReports(followed, liveView()) : followed.reports;
+
+  const refresh = async (): Promise<void> => {
+    const outcome = await follower.refresh(latestReports);
     if (outcome === 'alarmsDenied' || outcome === 'notificationsDenied') {
       const what = outcome === 'alarmsDenied' ? 'Alarms' : 'Notifications';
       showToast(`${what} are off, so your trip is no longer being followed.`);
@@ -39,9 +43,9 @@ export function useTripWatcher(): void {
     // A trip that seems over may only be late, so the feed is asked once more before it ends.
     queryKey: [key, 'followedTrip', trip?.itinerary.id, isOffline, seemsOver],
     queryFn: async ({ signal }) => {
-      const calls = await fetchCalls();
+      await askOperators();
       if (!signal.aborted) {
-        refresh(calls).catch(() => showToast('Your trip’s warnings could not be updated.'));
+        refresh().catch(() => showToast('Your trip’s warnings could not be updated.'));
       }
       return null;
     },

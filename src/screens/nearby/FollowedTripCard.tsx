@@ -1,32 +1,36 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
+import { CurrentLeg } from '../../components/CurrentLeg';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
+import { ProblemNotices } from '../../components/ProblemNotices';
 import { useRegion } from '../../context/RegionContext';
 import { useStores } from '../../context/StoresContext';
-import { useNow } from '../../hooks/app/useClock';
 import { useWatched } from '../../hooks/app/useWatched';
+import { useTripState } from '../../hooks/following/useTripState';
 import { useSetting } from '../../hooks/saved/useSetting';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { findProblem } from '../../transit/following/rideNews';
-import { expectedArrival } from '../../transit/following/trip';
+import type { FollowedTrip } from '../../transit/following/trip';
 import { timeInSentence } from '../../transit/time/format';
-import { MINUTE } from '../../transit/time/units';
 import { facts } from '../../wording/phrases';
-import { problemText } from '../../wording/trips';
 
 export function FollowedTripCard(): ReactElement | null {
+  const trip = useWatched(useStores().follower.trip);
+  return trip && <TripSummary trip={trip} />;
+}
+
+function TripSummary({ trip }: { trip: FollowedTrip }): ReactElement {
   const navigation = useAppNavigation();
   const { region, zone } = useRegion();
   const [, selectRegion] = useSetting('selectedRegionId');
-  const trip = useWatched(useStores().follower.trip);
-  const now = useNow(MINUTE);
-  if (!trip) {
-    return null;
-  }
+  const { state, now } = useTripState(trip);
+  // Another city's times would be shown in the wrong zone.
+  const isInThisCity = trip.regionId === region.id;
+  const outlook =
+    state.arriveAt === null
+      ? 'needs a new plan'
+      : isInThisCity && `arrives ${timeInSentence(zone, state.arriveAt, now)}`;
 
-  const problem = findProblem(trip.itinerary, trip.news, now);
   const open = (): void => {
     selectRegion(trip.regionId);
     navigation.navigate('Trip', { which: 'followed' });
@@ -36,15 +40,12 @@ export function FollowedTripCard(): ReactElement | null {
       <ListRow
         icon="bell-ring-outline"
         title={`To ${trip.request.destination.name}`}
-        caption={facts(
-          'Following',
-          trip.regionId === region.id &&
-            `arrives ${timeInSentence(zone, expectedArrival(trip), now)}`,
-        )}
+        caption={facts('Following', outlook)}
         trailing={<Icon name="chevron-right" />}
         onPress={open}
       />
-      {problem && <Notice icon="alert-outline" tone="danger" text={problemText(problem)} />}
+      <ProblemNotices problems={state.problems} />
+      {isInThisCity && <CurrentLeg state={state} now={now} />}
     </Card>
   );
 }

@@ -3,19 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
-import { Notice } from '../../components/Notice';
+import { ProblemNotices } from '../../components/ProblemNotices';
 import { Row } from '../../components/Row';
 import { Tag } from '../../components/Tag';
 import { Tappable } from '../../components/Tappable';
 import { useRegion } from '../../context/RegionContext';
 import { useClockValue, useNow } from '../../hooks/app/useClock';
-import { useCachedNews } from '../../hooks/following/useCachedNews';
-import { findProblem } from '../../transit/following/rideNews';
+import { useCachedReports } from '../../hooks/following/useCachedReports';
+import { tripState } from '../../transit/following/tripState';
 import { ridesOf } from '../../transit/planner/ridesOf';
 import type { Itinerary, PlanRequest } from '../../transit/planner/types';
 import { clockTime, durationText } from '../../transit/time/format';
 import { MINUTE } from '../../transit/time/units';
 import { lineName } from '../../transit/timetable/lineName';
+import { problemText } from '../../wording/following';
 import { counted, clauses } from '../../wording/phrases';
 import {
   boardingText,
@@ -25,7 +26,6 @@ import {
   LABEL_NAMES,
   leaveText,
   otherDayNote,
-  problemText,
   timeSpan,
   tradeOff,
   tripMinutes,
@@ -47,7 +47,8 @@ export function OptionCard({
 }: OptionCardProps): ReactElement {
   const { zone } = useRegion();
   const now = useNow(MINUTE);
-  const problem = findProblem(itinerary, useCachedNews(itinerary), now);
+  const reports = useCachedReports({ itinerary, reports: {} });
+  const { problems } = tripState({ itinerary, reports }, now);
   const { departAt, arriveAt, changes } = itinerary;
 
   const labels = itinerary.labels.map(label => LABEL_NAMES[label]);
@@ -72,7 +73,7 @@ export function OptionCard({
     ridesOf(itinerary)
       .map(ride => lineName(ride.route))
       .join(' then '),
-    problem && problemText(problem),
+    ...problems.map(problemText),
     boarding,
     cost,
   );
@@ -104,7 +105,7 @@ export function OptionCard({
             <AppText variant="fact" color="caption">
               {effortText(itinerary)}
             </AppText>
-            {boarding && !problem && leave && (
+            {boarding && problems.length === 0 && leave && (
               <AppText variant="control" color="accentText">
                 {leave}
               </AppText>
@@ -116,7 +117,7 @@ export function OptionCard({
             </AppText>
           )}
         </View>
-        {problem && <Notice icon="alert-outline" tone="danger" text={problemText(problem)} />}
+        <ProblemNotices problems={problems} />
       </Card>
     </Tappable>
   );

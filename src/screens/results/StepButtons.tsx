@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { usePlan } from '../../context/PlanContext';
+import type { OnwardRequest } from '../../transit/following/keptRides';
 import { earlierThan, laterThan, type SteppedRequest } from '../../transit/planner/followUps';
 import { ridesOf } from '../../transit/planner/ridesOf';
 import type { Itinerary } from '../../transit/planner/types';
 
 export interface StepButtonsProps {
-  request: SteppedRequest;
+  request: SteppedRequest & OnwardRequest;
   itineraries: Itinerary[];
 }
 
@@ -17,7 +18,9 @@ export function StepButtons({ request, itineraries }: StepButtonsProps): ReactEl
   const { step, steppedFrom } = request;
   // A walk can start at any time, so only a trip with a ride has neighbours.
   const timed = itineraries.find(itinerary => ridesOf(itinerary).length > 0);
-  const earlier = timed ? earlierThan(request, timed) : step === 'later' && steppedFrom;
+  // Nothing can be caught before the kept rides end.
+  const earlier =
+    timed && !request.kept ? earlierThan(request, timed) : step === 'later' && steppedFrom;
   const later = timed ? laterThan(request, timed) : step === 'earlier' && steppedFrom;
   if (!earlier && !later) {
     return null;

@@ -1,19 +1,22 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Message } from '../../components/Message';
+import { Notice } from '../../components/Notice';
 import { Waiting } from '../../components/Waiting';
 import { usePlan } from '../../context/PlanContext';
 import { useRegion } from '../../context/RegionContext';
 import { usePlanOutcome } from '../../hooks/planning/usePlanner';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { itemAt } from '../../transit/collections';
+import { wholeTrip, type OnwardRequest } from '../../transit/following/keptRides';
 import { withoutSteps } from '../../transit/planner/followUps';
-import type { Itinerary, PlanRequest } from '../../transit/planner/types';
+import type { Itinerary } from '../../transit/planner/types';
+import { keptText } from '../../wording/following';
 import { NoRoute } from './NoRoute';
 import { OptionCard } from './OptionCard';
 import { StepButtons } from './StepButtons';
 
-export function TripOptions({ request }: { request: PlanRequest }): ReactElement {
+export function TripOptions({ request }: { request: OnwardRequest }): ReactElement {
   const navigation = useAppNavigation();
   const { region } = useRegion();
   const { change } = usePlan();
@@ -43,12 +46,13 @@ export function TripOptions({ request }: { request: PlanRequest }): ReactElement
 
   const { itineraries } = outcome;
   const open = (itinerary: Itinerary): void => {
-    change({ chosen: { regionId: region.id, request: withoutSteps(request), itinerary } });
+    change({ chosen: { regionId: region.id, ...wholeTrip(withoutSteps(request), itinerary) } });
     navigation.navigate('Trip', { which: 'chosen' });
   };
 
   return (
     <>
+      {request.kept && <Notice icon="seat-passenger" tone="accent" text={keptText(request.kept)} />}
       {itineraries.map(itinerary => (
         <OptionCard
           key={itinerary.id}

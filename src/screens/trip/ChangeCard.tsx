@@ -8,29 +8,28 @@ import { useRegion } from '../../context/RegionContext';
 import { useServices } from '../../context/ServicesContext';
 import { usePlanOutcome } from '../../hooks/planning/usePlanner';
 import { useSetting } from '../../hooks/saved/useSetting';
-import type { ChosenTrip } from '../../transit/following/trip';
+import { itemAt } from '../../transit/collections';
+import type { Change } from '../../transit/following/problems';
+import type { TripState } from '../../transit/following/tripState';
 import { ifMissed } from '../../transit/planner/followUps';
-import type { RideLeg } from '../../transit/planner/types';
-import { durationText } from '../../transit/time/format';
+import type { Ride } from '../../transit/planner/rides';
+import type { PlanRequest } from '../../transit/planner/types';
+import { minutesBetween } from '../../transit/time/format';
 import { MINUTE } from '../../transit/time/units';
+import { spareText } from '../../wording/following';
 import { walkText, wayOnText } from '../../wording/trips';
 
 export interface ChangeCardProps {
-  trip: ChosenTrip;
-  from: RideLeg;
-  to: RideLeg;
+  request: PlanRequest;
+  state: TripState;
+  change: Change;
+  /** The ride that the change leads to, at its timetable times. */
+  planned: Ride;
 }
 
-export function ChangeCard({ trip, from, to }: ChangeCardProps): ReactElement {
-  const { zone } = useRegion();
-  const { clock } = useServices();
-  const [walkSpeedMps] = useSetting('walkSpeedMps');
-  const wayOn = usePlanOutcome(ifMissed({ ...trip.request, walkSpeedMps }, to));
-
-  const { legs } = trip.itinerary;
-  const walk = legs.slice(legs.indexOf(from), legs.indexOf(to)).find(leg => leg.kind === 'walk');
-  const spareMinutes = Math.floor((to.depart - from.arrive - to.changeSeconds) / MINUTE);
-
+export function ChangeCard(props: ChangeCardProps): ReactElement {
+  const { change, state } = props;
+  const { from, walk } = change;
   return (
     <Card look="tinted" style={styles.card}>
       <Row>
@@ -42,20 +41,33 @@ export function ChangeCard({ trip, from, to }: ChangeCardProps): ReactElement {
       <Row wraps gap={2} style={styles.apart}>
         <AppText variant="small">{walk ? walkText(walk) : 'No walk'}</AppText>
         <AppText variant="fact" color="secondary">
-          {spareMinutes > 0 ? `${durationText(spareMinutes)} to spare` : 'No time to spare'}
+          {spareText(change)}
         </AppText>
       </Row>
-      <View accessible>
-        <AppText variant="control" color="accentText">
-          If you miss it
-        </AppText>
-        <AppText variant="small">
-          {wayOn
-            ? wayOnText(wayOn, trip.itinerary, zone, clock.now())
-            : 'Looking for the next way on…'}
-        </AppText>
-      </View>
+      {state.arriveAt !== null && <IfMissed {...props} />}
     </Card>
+  );
+}
+
+function IfMissed({ request, state, change, planned }: ChangeCardProps): ReactElement {
+  const { zone } = useRegion();
+  const { clock } = useServices();
+  const [walkSpeedMps] = useSetting('walkSpeedMps');
+  // By whole minutes, so that a delay that wavers by seconds starts no new search.
+  const minutesLate = Math.max(minutesBetween(planned.depart, change.to.depart), 0);
+  const missed = { ...itemAt(planned.legs, 0), depart: planned.depart + minutesLate * MINUTE };
+  const wayOn = usePlanOutcome(ifMissed({ ...request, walkSpeedMps }, missed));
+  return (
+    <View accessible>
+      <AppText variant="control" color="accentText">
+        If you miss it
+      </AppText>
+      <AppText variant="small">
+        {wayOn
+          ? wayOnText(wayOn, state.itinerary, zone, clock.now())
+          : 'Looking for the next way on…'}
+      </AppText>
+    </View>
   );
 }
 

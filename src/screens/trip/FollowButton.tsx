@@ -1,16 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
-import { AppState } from 'react-native';
+import { AppState, StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { PromptSheet } from '../../components/PromptSheet';
 import { useServices } from '../../context/ServicesContext';
 import { useStores } from '../../context/StoresContext';
 import { reportFailedSave, showToast } from '../../lib/toast';
-import type { FollowedTrip } from '../../transit/following/trip';
+import type { ChosenTrip } from '../../transit/following/trip';
 
 export interface FollowButtonProps {
-  trip: FollowedTrip;
-  isFollowed: boolean;
+  trip: ChosenTrip;
+  /** This trip, another, or none. */
+  followed: ChosenTrip | null;
 }
 
 const REFUSALS = {
@@ -26,7 +28,7 @@ const REFUSALS = {
   },
 } as const;
 
-export function FollowButton({ trip, isFollowed }: FollowButtonProps): ReactElement {
+export function FollowButton({ trip, followed }: FollowButtonProps): ReactElement {
   const { notifications, openSystemSettings } = useServices();
   const { follower } = useStores();
   const [isInSettings, setIsInSettings] = useState(false);
@@ -37,9 +39,16 @@ export function FollowButton({ trip, isFollowed }: FollowButtonProps): ReactElem
     reset,
     isPending,
   } = useMutation({
-    mutationFn: () => follower.follow(trip),
-    onSuccess: result =>
-      result === 'following' && showToast('You will be warned 2 minutes before you get off.'),
+    mutationFn: async () => {
+      const result = await follower.follow(trip);
+      if (result === 'following') {
+        const dropped = followed
+          ? `Your other trip to ${followed.request.destination.name} is no longer followed. `
+          : '';
+        showToast(`${dropped}You will be warned 2 minutes before you get off.`);
+      }
+      return result;
+    },
     onError: () => showToast('The warnings could not be set, so this trip is not being followed.'),
   });
 
@@ -59,7 +68,7 @@ export function FollowButton({ trip, isFollowed }: FollowButtonProps): ReactElem
     void (outcome === 'alarmsDenied' ? notifications.openAlarmSettings() : openSystemSettings());
   };
 
-  if (isFollowed) {
+  if (followed?.itinerary.id === trip.itinerary.id) {
     return (
       <Button
         label="Stop following"
@@ -71,6 +80,11 @@ export function FollowButton({ trip, isFollowed }: FollowButtonProps): ReactElem
   }
   return (
     <>
+      {followed && (
+        <AppText variant="small" color="secondary" style={styles.note}>
+          This takes the place of your followed trip to {followed.request.destination.name}.
+        </AppText>
+      )}
       <Button
         label="Follow trip"
         icon="bell-ring-outline"
@@ -88,3 +102,5 @@ export function FollowButton({ trip, isFollowed }: FollowButtonProps): ReactElem
     </>
   );
 }
+
+const styles = StyleSheet.create({ note: { textAlign: 'center' } });

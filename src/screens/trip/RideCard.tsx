@@ -1,66 +1,85 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CallRow } from '../../components/CallRow';
 import { Card } from '../../components/Card';
 import { LineLabel } from '../../components/LineBadge';
+import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Tag } from '../../components/Tag';
 import { useRegion } from '../../context/RegionContext';
 import { lineColor } from '../../theme';
-import type { RideNews } from '../../transit/following/rideNews';
+import type { RideState } from '../../transit/following/rideStates';
 import type { RideLeg } from '../../transit/planner/types';
 import { clockTime, durationText, minutesBetween } from '../../transit/time/format';
+import { lineTowards } from '../../transit/timetable/lineName';
 import { platformText } from '../../wording/lines';
 import { counted, facts } from '../../wording/phrases';
+import { rideTags } from './rideTags';
 
 export interface RideCardProps {
-  ride: RideLeg;
-  news: RideNews | undefined;
+  ride: RideState;
+  /** Set while the rider is on board. */
+  nextStop?: RideLeg['intermediateStops'][number];
 }
 
-export function RideCard({ ride, news }: RideCardProps): ReactElement {
-  const { zone } = useRegion();
-  const { route, from, to, depart, arrive, intermediateStops } = ride;
-  const calls = [{ ...from, arrive: depart }, ...intermediateStops, { ...to, arrive }];
-  const minutesLate = minutesBetween(arrive, news?.arrive ?? arrive);
-
+export function RideCard({ ride, nextStop }: RideCardProps): ReactElement {
+  const { route, headsign, depart, arrive, intermediateStops, legs } = ride.expected;
+  const stops = counted(intermediateStops.length + 1, 'stop');
   return (
     <Card look="outlined">
       <Row wraps>
         <LineLabel route={route} />
-        <AppText variant="row">to {ride.headsign}</AppText>
+        <AppText variant="row">to {headsign}</AppText>
       </Row>
       <Row wraps>
         <AppText variant="fact" color="caption">
-          {facts(counted(calls.length - 1, 'stop'), durationText(minutesBetween(depart, arrive)))}
+          {facts(stops, durationText(minutesBetween(depart, arrive)))}
         </AppText>
-        {news?.isCanceled && <Tag label="Canceled" tone="danger" />}
-        {minutesLate !== 0 && (
-          <Tag
-            label={`${Math.abs(minutesLate)} min ${minutesLate > 0 ? 'late' : 'early'}`}
-            tone="warning"
-          />
-        )}
+        {rideTags(ride).map(tag => (
+          <Tag key={tag.label} {...tag} />
+        ))}
       </Row>
-      <View>
-        {calls.map((call, index) => {
-          const isFirst = index === 0;
-          const isLast = index === calls.length - 1;
-          return (
-            <CallRow
-              key={index}
-              time={clockTime(zone, call.arrive)}
-              name={call.name}
-              note={facts(call.otherName, (isFirst || isLast) && platformText(call.platform))}
-              lineColor={lineColor(route)}
-              isFirst={isFirst}
-              isLast={isLast}
-              isKey={isFirst || isLast}
+      {legs.map(leg => (
+        <Fragment key={leg.runId}>
+          {leg.staysAboard && (
+            <Notice
+              icon="seat-passenger"
+              tone="accent"
+              text={`Stay on board. It goes on as the ${lineTowards(leg)}.`}
             />
-          );
-        })}
-      </View>
+          )}
+          <LegStops leg={leg} nextStop={nextStop} />
+        </Fragment>
+      ))}
     </Card>
+  );
+}
+
+function LegStops({ leg, nextStop }: { leg: RideLeg } & Omit<RideCardProps, 'ride'>): ReactElement {
+  const { zone } = useRegion();
+  const { route, from, to, depart, arrive, intermediateStops } = leg;
+  const calls = [{ ...from, arrive: depart }, ...intermediateStops, { ...to, arrive }];
+  return (
+    <View>
+      {calls.map((call, index) => {
+        const isFirst = index === 0;
+        const isLast = index === calls.length - 1;
+        const isNext = !isFirst && call.id === nextStop?.id && call.arrive === nextStop.arrive;
+        return (
+          <CallRow
+            key={index}
+            time={clockTime(zone, call.arrive)}
+            name={call.name}
+            note={facts(call.otherName, (isFirst || isLast) && platformText(call.platform))}
+            lineColor={lineColor(route)}
+            isFirst={isFirst}
+            isLast={isLast}
+            isKey={isFirst || isLast}
+            trailing={isNext && <Tag label="Next" tone="accent" />}
+          />
+        );
+      })}
+    </View>
   );
 }

@@ -10,6 +10,7 @@ import { useRegion } from '../../context/RegionContext';
 import { lineColor, readableOn, space, useColors, useTextScale, visibleOn } from '../../theme';
 import type { Itinerary, RideLeg } from '../../transit/planner/types';
 import { clockTime } from '../../transit/time/format';
+import { clauses } from '../../wording/phrases';
 import { timeSpan } from '../../wording/trips';
 import { namedRides } from './namedRides';
 
@@ -18,18 +19,29 @@ const HEIGHT = 14;
 /** Dots any closer would merge into a smear. */
 const MIN_DOT_SPACING = 9;
 
+export interface StripMapProps {
+  itinerary: Itinerary;
+  /** It no longer gets the rider there, so it has no time of arrival. */
+  isBroken: boolean;
+}
+
 /** The trip from left to right, each leg about as long as it takes. */
-export function StripMap({ itinerary }: { itinerary: Itinerary }): ReactElement {
+export function StripMap({ itinerary, isBroken }: StripMapProps): ReactElement {
   const { zone } = useRegion();
   const named = namedRides(
     itinerary,
     (useSafeAreaFrame().width - 2 * space.gutter) / useTextScale(),
   );
   return (
-    <View accessible role="img" aria-label={`Strip map, ${timeSpan(itinerary, zone)}`}>
+    <View
+      accessible
+      role="img"
+      aria-label={clauses('Strip map', !isBroken && timeSpan(itinerary, zone))}>
       <Row style={styles.times}>
         <AppText variant="smallFigure">{clockTime(zone, itinerary.departAt)}</AppText>
-        <AppText variant="smallFigure">{clockTime(zone, itinerary.arriveAt)}</AppText>
+        {!isBroken && (
+          <AppText variant="smallFigure">{clockTime(zone, itinerary.arriveAt)}</AppText>
+        )}
       </Row>
       <Row gap={3} style={styles.legs}>
         {itinerary.legs.map((leg, index) => (

@@ -1,36 +1,58 @@
-import { itemAt } from '../collections';
-import { MIN_CHANGE_SECONDS } from '../planner/limits';
-import type { PlanRequest } from '../planner/types';
+import { minBy } from 'es-toolkit/array';
+import type { Planner } from '../planner/Planner';
 import type { Instant } from '../time/units';
-import { placeOf } from '../timetable/stations';
-import type { TripProblem } from './rideNews';
+import { wholeTrip, type OnwardRequest } from './keptRides';
+import type { LiveView } from './LiveView';
+import { readReports } from './readReports';
 import type { ChosenTrip } from './trip';
+import { tripState } from './tripState';
+import { avoiding, runsOf, waysOn } from './waysOn';
 
-/** The request for a way around a trip's problem, from as far as the rider can get. */
-export function planAround(
-  { ride, after }: TripProblem,
-  { request, itinerary: { legs, departAt } }: ChosenTrip,
-  now: Instant,
-): PlanRequest {
-  const broken = { routeId: ride.route.id, runId: ride.runId };
-  const again = { ...request, avoid: [...(request.avoid ?? []), broken] };
-  if (now < departAt) {
-    return { ...again, time: Math.max(now, request.time), notBefore: now };
-  }
-  if (!after) {
-    // A rider who has set out gets to the stop just as the ride was due.
-    const time = Math.max(now, ride.depart);
-    return { ...again, mode: 'departAt', origin: placeOf(ride.from), time };
-  }
+/** Each try is a search, and the rider is waiting. */
+const MAX_TRIES = 5;
 
-  // A change that needs more than its walk has a minimum of its own, as others there likely do.
-  const walkSeconds = itemAt(legs, legs.indexOf(ride) - 1).arrive - after.ride.arrive;
-  const minimum = ride.changeSeconds > walkSeconds ? ride.changeSeconds : MIN_CHANGE_SECONDS;
-  return {
-    ...again,
-    mode: 'departAt',
-    origin: placeOf(after.ride.to),
-    time: Math.max(now, after.arrive),
-    boardFrom: after.arrive + minimum,
-  };
+interface TriedRequest {
+  request: OnwardRequest;
+  arriveAt: Instant;
+}
+
+/** The question for "Plan again": of all the ways on, the one that is expected to arrive first. */
+export async function planAround(
+  trip: ChosenTrip,
+  planner: Pick<Planner, 'plan'>,
+  view: LiveView,
+): Promise<OnwardRequest> {
+  const { now, liveFeed } = view;
+  const canceled = await liveFeed.canceledRuns();
+  const tried: TriedRequest[] = [];
+  for (const request of waysOn(trip, tripState(trip, now), now)) {
+    tried.push(await withoutBrokenRuns(avoiding(request, canceled), planner, view));
+  }
+  return minBy(tried, each => each.arriveAt)?.request ?? trip.request;
+}
+
+/** The planner knows only the timetable, so runs are left out until live data bears out its answer. */
+async function withoutBrokenRuns(
+  first: OnwardRequest,
+  planner: Pick<Planner, 'plan'>,
+  view: LiveView,
+): Promise<TriedRequest> {
+  let request = first;
+  for (let tries = 0; tries < MAX_TRIES; tries++) {
+    const outcome = await planner.plan({ ...request, fastestOnly: true });
+    const [fastest] = outcome.kind === 'trips' ? outcome.itineraries : [];
+    if (!fastest) {
+      break;
+    }
+    const trip = wholeTrip(request, fastest);
+    const reports = await readReports(trip, view);
+    const { problems, itinerary } = tripState({ ...trip, reports }, view.now);
+    // A late ride can still be taken, and its delay is in the arrival.
+    const causes = problems.filter(({ kind }) => kind !== 'late').map(({ cause }) => cause);
+    if (causes.length === 0) {
+      return { request, arriveAt: itinerary.arriveAt };
+    }
+    request = avoiding(request, runsOf(causes));
+  }
+  return { request, arriveAt: Infinity };
 }

@@ -1,18 +1,10 @@
 import { MINUTE, type Instant } from '../time/units';
+import { isAboutDelay, type Warning } from './warnings';
 
 /** A train that is held outside a station slips by seconds, and must not sound the alarm each time. */
-const WARN_AGAIN_SECONDS = 5 * MINUTE;
+const WARN_AGAIN_SECONDS = 3 * MINUTE;
 
-export interface Warning {
-  id: string;
-  fireAt: Instant;
-  /** After this the warning is of no use. */
-  arriveAt: Instant;
-  title: string;
-  body: string;
-}
-
-/** When each notification was set to fire, by its id. */
+/** When each warning was set to fire, by its id. */
 export type ScheduledWarnings = Record<string, Instant>;
 
 export interface Rescheduling {
@@ -27,18 +19,21 @@ export function reschedule(
   before: ScheduledWarnings,
   now: Instant,
 ): Rescheduling {
-  // One that has sounded but is no longer true is taken back, and may then sound again.
-  const fired = Object.fromEntries(
+  const isWanted = (id: string): boolean => wanted.some(warning => warning.id === id);
+  // One that stops being true is forgotten and may sound again, unless it is about a wavering delay.
+  const sounded: ScheduledWarnings = Object.fromEntries(
     Object.entries(before).filter(
-      ([id, fireAt]) => fireAt <= now && wanted.some(warning => warning.id === id),
+      ([id, fireAt]) => fireAt <= now && (isWanted(id) || isAboutDelay(id)),
     ),
   );
-  const toSet = wanted.filter(({ id, fireAt, arriveAt }) =>
-    id in fired ? fireAt > now + WARN_AGAIN_SECONDS : arriveAt > now,
-  );
+  const toSet = wanted.filter(({ id, fireAt, usefulUntil }) => {
+    const soundedAt = sounded[id] ?? -Infinity;
+    return usefulUntil > now && fireAt >= soundedAt + WARN_AGAIN_SECONDS;
+  });
   const scheduled = {
-    ...fired,
+    ...sounded,
     ...Object.fromEntries(toSet.map(({ id, fireAt }) => [id, fireAt])),
   };
-  return { toSet, toCancel: Object.keys(before).filter(id => !(id in scheduled)), scheduled };
+  const toCancel = Object.keys(before).filter(id => !isWanted(id) || !(id in scheduled));
+  return { toSet, toCancel, scheduled };
 }

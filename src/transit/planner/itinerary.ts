@@ -45,9 +45,9 @@ export async function buildItinerary(
   };
 }
 
-async function rideLeg(
+export async function rideLeg(
   timetable: Timetable,
-  { run, boardCall, alightCall, changeSeconds }: TimedRide,
+  { run, boardCall, alightCall, changeSeconds }: Omit<TimedRide, 'walkSeconds'>,
 ): Promise<RideLeg> {
   const { pattern } = run;
   const calls = range(alightCall + 1)

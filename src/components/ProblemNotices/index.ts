@@ -1,0 +1,1 @@
+export { ProblemNotices } from './ProblemNotices';

@@ -1,0 +1,45 @@
+import { itemAt, lastOf } from '../collections';
+import type { Itinerary, Leg, RideLeg, WalkLeg } from '../planner/types';
+import type { Instant } from '../time/units';
+import { reportOn, type RunReport } from './runReport';
+import type { ReportedTrip } from './trip';
+
+/** The same legs, at the times and to the stops that the reports give. */
+export function expectedItinerary({ itinerary, reports }: ReportedTrip): Itinerary {
+  const legs: Leg[] = [];
+  for (const [index, leg] of itinerary.legs.entries()) {
+    const next = itinerary.legs[index + 1];
+    if (leg.kind === 'ride') {
+      const readyAt = leg.staysAboard ? lastOf(legs).arrive : -Infinity;
+      legs.push(expectedLeg(leg, reportOn(leg, reports), readyAt));
+    } else if (index === 0 && next?.kind === 'ride') {
+      // A late vehicle can make up time, so only an early one moves the time to leave.
+      legs.push(startingAt(leg, leg.depart + Math.min(reportOn(next, reports).departDelay, 0)));
+    } else {
+      legs.push(startingAt(leg, legs.at(-1)?.arrive ?? leg.depart));
+    }
+  }
+  return { ...itinerary, legs, departAt: itemAt(legs, 0).depart, arriveAt: lastOf(legs).arrive };
+}
+
+/** `readyAt` is when the vehicle ends the trip that it runs before this one. */
+function expectedLeg(planned: RideLeg, report: RunReport, readyAt: Instant): RideLeg {
+  const leg = report.divertedLeg ?? planned;
+  const heldUp = Math.max(readyAt - leg.depart - report.departDelay, 0);
+  const depart = leg.depart + report.departDelay + heldUp;
+  // Stops in between take the arrival's delay, which live data keeps up to date.
+  const delayed = (time: Instant): Instant => Math.max(time + report.arriveDelay + heldUp, depart);
+  return {
+    ...leg,
+    depart,
+    arrive: delayed(leg.arrive),
+    intermediateStops: leg.intermediateStops.map(stop => ({
+      ...stop,
+      arrive: delayed(stop.arrive),
+    })),
+  };
+}
+
+function startingAt(walk: WalkLeg, depart: Instant): WalkLeg {
+  return { ...walk, depart, arrive: depart + walk.arrive - walk.depart };
+}

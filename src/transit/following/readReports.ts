@@ -1,0 +1,109 @@
+import type { RideLeg } from '../planner/types';
+import { MINUTE, type Instant } from '../time/units';
+import { arrivalAt, departureAt } from '../timetable/runs';
+import { divertLeg } from './divertLeg';
+import { callsOfRun, type LiveView, type MatchedCall } from './LiveView';
+import { reportOn, type RunReport, type RunReports } from './runReport';
+import type { ReportedTrip } from './trip';
+
+/** Some feeds never drop a call. A time only just gone may be a train held outside the station. */
+const SURELY_PAST_SECONDS = 2 * MINUTE;
+
+interface EndCalls {
+  boarding: MatchedCall | undefined;
+  alighting: MatchedCall | undefined;
+}
+
+/** Adds the latest live data to what was known about a trip's runs. Silence changes nothing. */
+export async function readReports(
+  { itinerary, reports }: ReportedTrip,
+  view: LiveView,
+): Promise<RunReports> {
+  const updated: RunReports = {};
+  for (const leg of itinerary.legs.filter(each => each.kind === 'ride')) {
+    const known = reportOn(leg, reports);
+    updated[leg.runId] = known.hasArrived ? known : await readReport(leg, known, view);
+  }
+  return updated;
+}
+
+async function readReport(leg: RideLeg, known: RunReport, view: LiveView): Promise<RunReport> {
+  const ends = await readEndCalls(leg, view);
+  const report = withService(known, ends);
+  const isRunning = report.status === 'running';
+  const isOnBoard = (known.divertedLeg ?? leg).arrive + known.arriveDelay > view.now;
+  if (!isRunning && known.hasDeparted && !isOnBoard) {
+    // It was called off after the rider had left it.
+    return known;
+  }
+
+  const endsElsewhere = isRunning ? report.skipsTo : known.hasDeparted;
+  if (!endsElsewhere) {
+    return withTimes({ ...report, divertedLeg: null }, leg, ends, view.now);
+  }
+  const divertedLeg = ends.alighting
+    ? await divertLeg(leg, ends.alighting.runCall, report, view)
+    : known.divertedLeg;
+  if (!isRunning && divertedLeg?.to.id === leg.to.id) {
+    // The next stop is the rider's own.
+    return known;
+  }
+  const ridden = divertedLeg ?? leg;
+  return withTimes({ ...report, divertedLeg }, ridden, await readEndCalls(ridden, view), view.now);
+}
+
+/** The timetable's time tells a loop's two visits apart. */
+async function readEndCalls(leg: RideLeg, view: LiveView): Promise<EndCalls> {
+  const { from, to, depart, arrive } = leg;
+  const calls = await callsOfRun(leg, [from.id, to.id], view);
+  return {
+    boarding: calls.find(
+      ({ stopId, runCall }) =>
+        stopId === from.id && departureAt(runCall.run, runCall.call) === depart,
+    ),
+    alighting: calls.find(
+      ({ stopId, runCall }) => stopId === to.id && arrivalAt(runCall.run, runCall.call) === arrive,
+    ),
+  };
+}
+
+function withService(known: RunReport, { boarding, alighting }: EndCalls): RunReport {
+  const heard = (alighting ?? boarding)?.status ?? known.status;
+  return {
+    ...known,
+    status: heard === 'canceled' || heard === 'deleted' ? heard : 'running',
+    skipsFrom: !known.hasDeparted && isSkipped(boarding, known.skipsFrom),
+    skipsTo: isSkipped(alighting, known.skipsTo),
+  };
+}
+
+/** Once a vehicle has gone by a stop that it skipped, feeds drop that call like any other. */
+function isSkipped(call: MatchedCall | undefined, wasSkipped: boolean): boolean {
+  return !call || call.status === 'passed' ? wasSkipped : call.status === 'skipped';
+}
+
+function withTimes(known: RunReport, leg: RideLeg, ends: EndCalls, now: Instant): RunReport {
+  const boarding = known.hasDeparted || known.skipsFrom ? undefined : ends.boarding;
+  const { alighting } = ends;
+  const isPast = (call: MatchedCall | undefined, time: Instant): boolean =>
+    call?.status === 'passed' || (call?.status === 'live' && time + SURELY_PAST_SECONDS <= now);
+  const byNowIfPassed = (call: MatchedCall | undefined, time: Instant): Instant =>
+    call?.status === 'passed' ? Math.min(time, now) : time;
+
+  // An end with no time of its own moves as far as the other has.
+  const knownDepart = leg.depart + known.departDelay;
+  const knownArrive = leg.arrive + known.arriveDelay;
+  const departSlip = (boarding?.departureAt ?? knownDepart) - knownDepart;
+  const arrive = byNowIfPassed(alighting, alighting?.arrivalAt ?? knownArrive + departSlip);
+  const depart = known.hasDeparted
+    ? knownDepart
+    : byNowIfPassed(boarding, boarding?.departureAt ?? knownDepart + arrive - knownArrive);
+
+  return {
+    ...known,
+    departDelay: depart - leg.depart,
+    arriveDelay: Math.max(arrive, depart) - leg.arrive,
+    hasDeparted: known.hasDeparted || isPast(boarding, depart),
+    hasArrived: isPast(alighting, arrive),
+  };
+}
