@@ -9,7 +9,6 @@ const NATIVE_LIBRARIES = {
   message: 'Only src/device may use this: reach it through Services.',
   group: [
     '**/device/*',
-    '@notifee/*',
     '@react-native-async-storage/*',
     '@react-native-community/*',
     'react-native-background-fetch',
@@ -18,6 +17,7 @@ const NATIVE_LIBRARIES = {
     'react-native-geolocation-service',
     'react-native-localize',
     'react-native-maps',
+    'react-native-notify-kit',
     'react-native-sqlite-storage',
   ],
 };
