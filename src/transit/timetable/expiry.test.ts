@@ -1,20 +1,24 @@
 import { HOUR, parseDay, parseInstant } from '../time/units';
-import { timetableWarning } from './expiry';
+import { missingTimetables, timetableWarning } from './expiry';
 
 /** Late in the evening, when it is already the next day in UTC. */
-function warningOn(day, feeds = []) {
-  const info = {
+const eveningOf = day => parseInstant(`2026-${day}T23:00:00-05:00`);
+
+function infoWith(feeds) {
+  return {
     zone: { name: 'America/New_York', offset: -5 * HOUR, changes: [] },
     firstDay: parseDay('2026-11-08'),
     lastDay: parseDay('2026-12-12'),
     feeds: feeds.map(([operator, end, start = '01-01']) => ({
+      name: operator,
       operator,
       firstDay: parseDay(`2026-${start}`),
       lastDay: parseDay(`2026-${end}`),
     })),
   };
-  return timetableWarning(info, parseInstant(`2026-${day}T23:00:00-05:00`));
 }
+
+const warningOn = (day, feeds = []) => timetableWarning(infoWith(feeds), eveningOf(day));
 
 test('there is no warning until a week before the end', () => {
   expect(warningOn('12-04')).toBeNull();
@@ -56,7 +60,7 @@ test('a ferry that ended long ago does not hide the end of the subway', () => {
   ).toBe('Ferry timetable ended 1 Sep. Subway timetable ends 25 Nov');
 });
 
-test('nor does it hide the end of the whole package', () => {
+test('a ferry that ended long ago does not hide the end of the whole package', () => {
   expect(warningOn('12-10', [['Ferry', '09-01']]).text).toMatch('Timetable ends 12 Dec');
 });
 
@@ -79,4 +83,17 @@ describe('an operator whose timetable starts after the package', () => {
       'Subway timetable starts 25 Nov',
     );
   });
+});
+
+test.each([
+  ['Subway:1', '11-09', 'Subway timetable starts 10 Nov'],
+  ['Subway:1', '11-25', null],
+  ['Subway:1', '11-26', 'Subway timetable ended 25 Nov'],
+  ['Bus:7', '11-26', null],
+])('the reason why %s has no times on %s is %j', (id, day, reason) => {
+  const info = infoWith([
+    ['Subway', '11-25', '11-10'],
+    ['Bus', '12-31'],
+  ]);
+  expect(missingTimetables(info, [{ id }], eveningOf(day))).toBe(reason);
 });

@@ -2,7 +2,8 @@ import { uniqBy } from 'es-toolkit/array';
 import { dateText } from '../time/format';
 import type { Day, Instant } from '../time/units';
 import { localDay } from '../time/zone';
-import type { FeedInfo, TimetableInfo } from './types';
+import { feedOf } from './ids';
+import type { FeedInfo, Route, TimetableInfo } from './types';
 
 const WARN_DAYS_AHEAD = 7;
 
@@ -10,6 +11,11 @@ export interface TimetableWarning {
   text: string;
   /** True when the package has nothing at all for today. */
   isUnusable: boolean;
+}
+
+interface End {
+  subject: string;
+  day: Day;
 }
 
 /** Says when a timetable starts or runs out, so that missing data never looks like missing trains. */
@@ -25,8 +31,22 @@ export function timetableWarning(
     return { text: `Timetable starts ${dateText(firstDay)}`, isUnusable: true };
   }
 
-  const sentences = [...startsAhead(feeds, today), ...endsNear(feeds, lastDay, today)];
+  const ends = [...earlyEnds(feeds, lastDay), { subject: 'Timetable', day: lastDay }];
+  const sentences = [...startsAhead(feeds, today), ...endsNear(ends, today)];
   return sentences.length > 0 ? { text: sentences.join('. '), isUnusable: false } : null;
+}
+
+/** Why some of these lines have no times today, or null if all their operators cover the day. */
+export function missingTimetables(
+  { zone, lastDay, feeds }: TimetableInfo,
+  routes: readonly Pick<Route, 'id'>[],
+  now: Instant,
+): string | null {
+  const today = localDay(zone, now);
+  const theirs = feeds.filter(({ name }) => routes.some(({ id }) => feedOf(id) === name));
+  const ended = theirs.filter(feed => feed.lastDay < today);
+  const sentences = [...startsAhead(theirs, today), ...endsNear(earlyEnds(ended, lastDay), today)];
+  return sentences.length > 0 ? sentences.join('. ') : null;
 }
 
 function startsAhead(feeds: readonly FeedInfo[], today: Day): string[] {
@@ -38,13 +58,18 @@ function startsAhead(feeds: readonly FeedInfo[], today: Day): string[] {
   );
 }
 
-function endsNear(feeds: readonly FeedInfo[], lastDay: Day, today: Day): string[] {
-  const earlyEnds = feeds
+/** The operators that end before the package, earliest first. */
+function earlyEnds(feeds: readonly FeedInfo[], lastDay: Day): End[] {
+  const ends = feeds
     .filter(feed => feed.lastDay < lastDay)
-    .map(feed => ({ subject: `${feed.operator} timetable`, end: feed.lastDay }))
-    .sort((a, b) => a.end - b.end);
-  // All that are near, or one that ended long ago would hide the others.
-  return uniqBy([...earlyEnds, { subject: 'Timetable', end: lastDay }], ({ subject }) => subject)
-    .filter(({ end }) => end - today <= WARN_DAYS_AHEAD)
-    .map(({ subject, end }) => `${subject} ${end < today ? 'ended' : 'ends'} ${dateText(end)}`);
+    .map(feed => ({ subject: `${feed.operator} timetable`, day: feed.lastDay }))
+    .sort((a, b) => a.day - b.day);
+  return uniqBy(ends, ({ subject }) => subject);
+}
+
+/** Names every end that is near or past, so that an old one does not hide the others. */
+function endsNear(ends: readonly End[], today: Day): string[] {
+  return ends
+    .filter(({ day }) => day - today <= WARN_DAYS_AHEAD)
+    .map(({ subject, day }) => `${subject} ${day < today ? 'ended' : 'ends'} ${dateText(day)}`);
 }
