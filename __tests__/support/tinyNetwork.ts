@@ -28,7 +28,8 @@ export const at = (time, day = '2027-01-08') => Date.parse(`${day}T${time}-05:00
  *
  *     tinyRegion({ trips: ['Red: A 08:00, B 08:10/08:12, C 08:20'] })
  *
- * - `trips`: a call is a stop and a time (`-` for none), then perhaps `no-pickup` or `no-drop-off`.
+ * - `trips`: a call is a stop and a time (`-` for none), then perhaps `no-pickup`, `no-drop-off` or
+ *   `must-book`.
  *   Give `['Red: ...', { service_id: 'friday' }]` to set columns of trips.txt. Trips run daily, and
  *   their ids are like `x:Red-08:00`.
  * - `stops`: `{ B: [300, 0, { stop_name: 'Pier' }] }` places a stop in metres and sets its columns.
@@ -130,7 +131,7 @@ function parseTrip(trip) {
       stop_sequence: index + 1,
       arrival_time: withSeconds(arrival),
       departure_time: withSeconds(departure),
-      pickup_type: Number(flags.includes('no-pickup')),
+      pickup_type: flags.includes('must-book') ? 2 : Number(flags.includes('no-pickup')),
       drop_off_type: Number(flags.includes('no-drop-off')),
     };
   });

@@ -26,8 +26,9 @@ export class CallCompactor {
     const stops = calls.map(call => call.stop);
     const canBoard = calls.map((call, index) => call.canBoard && index < calls.length - 1);
     const canAlight = calls.map((call, index) => call.canAlight && index > 0);
-    const key = JSON.stringify([stops.map(stop => stop.id), canBoard, canAlight]);
-    return getOrCreate(this.stopLists, key, () => ({ stops, canBoard, canAlight }));
+    const mustBook = calls.map(call => call.mustBook);
+    const key = JSON.stringify([stops.map(stop => stop.id), canBoard, canAlight, mustBook]);
+    return getOrCreate(this.stopLists, key, () => ({ stops, canBoard, canAlight, mustBook }));
   }
 
   /** Time spent standing before the first call or after the last is of no use to riders. */

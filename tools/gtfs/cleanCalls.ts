@@ -38,7 +38,31 @@ export function cleanCalls(listed: readonly ListedCall[]): Call[] | TripFault {
   if (runsBackwards) {
     return 'times that run backwards';
   }
-  return timed.length === calls.length ? timed : fillBlankTimes(calls, timed);
+  const merged = mergeCallsInARow(
+    timed.length === calls.length ? timed : fillBlankTimes(calls, timed),
+  );
+  return merged.length < 2 ? 'fewer than two calls' : merged;
+}
+
+/** Some feeds write a layover as two calls at one stop. */
+function mergeCallsInARow(calls: readonly Call[]): Call[] {
+  const merged: Call[] = [];
+  for (const call of calls) {
+    const first = merged.at(-1);
+    if (first?.stop === call.stop) {
+      const pickUps = [first, call].filter(({ canBoard }) => canBoard);
+      merged[merged.length - 1] = {
+        ...call,
+        arrival: first.arrival,
+        canAlight: first.canAlight || call.canAlight,
+        canBoard: pickUps.length > 0,
+        mustBook: pickUps.length > 0 && pickUps.every(({ mustBook }) => mustBook),
+      };
+    } else {
+      merged.push(call);
+    }
+  }
+  return merged;
 }
 
 function withoutRepeatedRows(calls: ListedCall[]): ListedCall[] {

@@ -11,6 +11,7 @@ export interface ListedCall {
   departure: number | null;
   canBoard: boolean;
   canAlight: boolean;
+  mustBook: boolean;
   headsign: string;
 }
 
@@ -19,6 +20,7 @@ const MAX_CALLS_PER_TRIP = 2000;
 
 const PICKUP_AND_DROP_OFF_TYPES = [0, 1, 2, 3];
 const NOT_AVAILABLE = 1;
+const MUST_PHONE = 2;
 const COLUMNS = ['trip_id', 'stop_id', 'stop_sequence', 'arrival_time', 'departure_time'];
 
 /** The calls of the wanted trips, by trip id, in the order of the file. */
@@ -45,12 +47,14 @@ export async function readStopTimes(
     const arrival = row.optionalTime('arrival_time');
     const departure = row.optionalTime('departure_time');
     const headsign = row.label('stop_headsign');
+    const pickup = row.oneOf('pickup_type', PICKUP_AND_DROP_OFF_TYPES, 0);
     calls.push({
       sequence: row.integer('stop_sequence'),
       stop: stops.get(row.text('stop_id')),
       arrival: arrival ?? departure,
       departure: departure ?? arrival,
-      canBoard: row.oneOf('pickup_type', PICKUP_AND_DROP_OFF_TYPES, 0) !== NOT_AVAILABLE,
+      canBoard: pickup !== NOT_AVAILABLE,
+      mustBook: pickup === MUST_PHONE,
       canAlight: row.oneOf('drop_off_type', PICKUP_AND_DROP_OFF_TYPES, 0) !== NOT_AVAILABLE,
       // One copy of each text, since a feed can repeat it on millions of rows.
       headsign: getOrCreate(headsigns, headsign, () => headsign),

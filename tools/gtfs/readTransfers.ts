@@ -4,10 +4,11 @@ import type { Row } from './Row';
 import type { FeedStop, FeedTransfer } from './types';
 
 const TRANSFER_TYPES = [0, 1, 2, 3, 4, 5];
+const TIMED = 1;
 const NEEDS_MINIMUM_TIME = 2;
 const NOT_POSSIBLE = 3;
 
-/** Rows that hold for one route or trip alone are not used. */
+/** Rules that hold for one route or trip alone are not used. Staying aboard is in joinTrips.ts. */
 const NARROWING_COLUMNS = ['from_route_id', 'to_route_id', 'from_trip_id', 'to_trip_id'];
 
 export async function readTransfers(
@@ -40,6 +41,8 @@ export async function readTransfers(
 
 function ruleOf(row: Row): FeedTransfer['rule'] {
   switch (row.oneOf('transfer_type', TRANSFER_TYPES, 0)) {
+    case TIMED:
+      return 'timed';
     case NEEDS_MINIMUM_TIME:
       return { minSeconds: row.integer('min_transfer_time', 0) };
     case NOT_POSSIBLE:

@@ -10,6 +10,7 @@ import type { FeedTrip } from './types';
 export interface TripRow extends Pick<FeedTrip, 'name' | 'route' | 'direction' | 'days'> {
   headsign: string;
   shapeId: string;
+  blockId: string;
 }
 
 export interface TripRows {
@@ -60,6 +61,7 @@ export async function readTripRows(
         days: service.days,
         headsign: translations.english('trip_headsign', id, row.label('trip_headsign')),
         shapeId: row.text('shape_id'),
+        blockId: row.text('block_id'),
       });
     }
   });

@@ -5,6 +5,7 @@ import { isInside } from '../region/isInside';
 import { CallCompactor } from './CallCompactor';
 import { cleanCalls, type Call } from './cleanCalls';
 import type { FeedTables } from './FeedTables';
+import { joinTrips, type TripInBlock } from './joinTrips';
 import { readFrequencies } from './readFrequencies';
 import { readShapes } from './readShapes';
 import { readStopTimes } from './readStopTimes';
@@ -30,8 +31,9 @@ export async function readTrips(
   const compactor = new CallCompactor(text => translations.english('stop_headsign', '', text));
 
   const trips: FeedTrip[] = [];
+  const joinable = new Map<string, TripInBlock>();
   const faults = [...rows.faults];
-  for (const [id, { name, route, direction, days, headsign, shapeId }] of rows.byId) {
+  for (const [id, { name, route, direction, days, headsign, shapeId, blockId }] of rows.byId) {
     const calls = cleanCalls(callsByTrip.get(id) ?? []);
     callsByTrip.delete(id);
     if (typeof calls === 'string') {
@@ -48,9 +50,13 @@ export async function readTrips(
     const secondsToRegion = itemAt(callsInRegion, 0).departure - listedStart;
     for (const runStart of frequencies.get(id) ?? [listedStart]) {
       const start = runStart + secondsToRegion;
-      trips.push({ name, route, direction, days, shape, start, ...compact });
+      trips.push({ name, route, direction, days, shape, start, goesOnAs: [], ...compact });
+    }
+    if (!frequencies.has(id)) {
+      joinable.set(id, { trip: lastOf(trips), blockId });
     }
   }
+  await joinTrips(tables, joinable);
 
   groupBy(faults, fault => fault).forEach(({ length }, fault) =>
     tables.warnAbout(length, 'trip', some => `left out ${some} with ${fault}`),

@@ -37,6 +37,7 @@ export interface StopList {
   stops: FeedStop[];
   canBoard: boolean[];
   canAlight: boolean[];
+  mustBook: boolean[];
 }
 
 /** Seconds after the first departure, for each call. */
@@ -57,12 +58,14 @@ export interface FeedTrip {
   headsigns: TripVariant['headsigns'];
   sequences: number[];
   shape: Position[] | null;
+  /** The trips that riders can stay aboard for, on days when both run. */
+  goesOnAs: FeedTrip[];
 }
 
 export interface FeedTransfer {
   /** Each a stop or a parent station. */
   fromId: string;
   toId: string;
-  /** `link` only says that riders change here. */
-  rule: 'link' | 'forbidden' | { minSeconds: number };
+  /** `link` only says that riders change here. With `timed`, the second vehicle waits. */
+  rule: 'link' | 'timed' | 'forbidden' | { minSeconds: number };
 }

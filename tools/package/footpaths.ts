@@ -40,7 +40,7 @@ export function buildTransferRules(
   const minimums = new Map<string, number | null>();
   const ruledIds = new Set<string | null>();
   for (const { fromId, toId, rule } of transfers) {
-    if (rule !== 'link') {
+    if (rule !== 'link' && rule !== 'timed') {
       minimums.set([fromId, toId].join('\n'), rule === 'forbidden' ? null : rule.minSeconds);
       ruledIds.add(fromId);
     }
