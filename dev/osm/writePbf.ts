@@ -9,6 +9,7 @@ import {
   type RawWay,
 } from '../../tools/osm/Block';
 import { PLAIN_FEATURES } from '../../tools/osm/fileBlocks';
+import { UNITS_PER_DEGREE } from '../../tools/osm/NodeTable';
 import type { OsmNode, Tags } from '../../tools/osm/types';
 import { Numbering } from '../../tools/package/Numbering';
 
@@ -17,8 +18,6 @@ import { Numbering } from '../../tools/package/Numbering';
 export type PbfBlock = { nodes: OsmNode[] } | { ways: RawWay[] } | { relations: RawRelation[] };
 
 type Strings = Numbering<string>;
-
-const UNITS_PER_DEGREE = 1e7;
 
 /** An OpenStreetMap extract in PBF format, with its blocks in the order given. */
 export function writePbf(blocks: Iterable<PbfBlock>, bounds?: Bounds): Uint8Array {

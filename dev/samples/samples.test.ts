@@ -1,8 +1,11 @@
 import { uniq } from 'es-toolkit/array';
 import Papa from 'papaparse';
 import { metresBetween } from '../../src/transit/geo';
-import { openGround } from '../../src/transit/walking/openGround';
+import { silentReporter } from '../../tools/cli/Reporter';
+import { readExtracts } from '../../tools/osm/readExtracts';
 import { parseDefinition } from '../../tools/region/definition';
+import { buildStreets } from '../../tools/streets/buildStreets';
+import { drawnExtract } from '../osm/drawnExtract';
 import { STATIONS } from './alderport/stations';
 import { SAMPLE_POSITION, SAMPLE_REGIONS, sampleCity, tinyLondon } from '.';
 
@@ -30,7 +33,13 @@ describe.each(SAMPLE_REGIONS)('$definition.name', ({ definition, tables }) => {
 });
 
 describe('the layout of Alderport', () => {
-  const ground = openGround(sampleCity.definition.barriers.map(barrier => barrier.line));
+  let ground;
+  beforeAll(async () => {
+    const stations = Object.values(STATIONS);
+    const extract = drawnExtract('alderport', sampleCity.osm());
+    const osm = await readExtracts([extract], stations, silentReporter);
+    ({ ground } = buildStreets(osm, stations, silentReporter));
+  });
 
   test('seven stations are near the sample position', () => {
     const near = Object.values(STATIONS).filter(

@@ -8,6 +8,8 @@ export interface Position {
 /** A point of a drawn line. */
 export type Point = [lat: number, lon: number];
 
+export type Segment = [start: Position, end: Position];
+
 export interface Bounds {
   south: number;
   west: number;
@@ -66,6 +68,17 @@ export function widened({ south, west, north, east }: Bounds, metres: number): B
 
 export function overlaps(a: Bounds, b: Bounds): boolean {
   return a.south <= b.north && b.south <= a.north && a.west <= b.east && b.west <= a.east;
+}
+
+export function crosses([from, to]: Segment, [start, end]: Segment): boolean {
+  return (
+    turnsLeft(from, to, start) !== turnsLeft(from, to, end) &&
+    turnsLeft(start, end, from) !== turnsLeft(start, end, to)
+  );
+}
+
+function turnsLeft(a: Position, b: Position, c: Position): boolean {
+  return (b.lon - a.lon) * (c.lat - a.lat) > (b.lat - a.lat) * (c.lon - a.lon);
 }
 
 const COMPASS = [

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
+import { RIVER_BANKS } from '../../__tests__/support/streets';
 import { metres, tinyRegion } from '../../__tests__/support/tinyNetwork';
-import { toPoint } from '../../src/transit/geo';
 import { ONE_TRIP } from '../__tests__/support';
 import { Answerer } from './Answerer';
 import { requestSchema } from './requests';
@@ -51,17 +51,16 @@ test('a day that the month lacks is refused', async () => {
 });
 
 test('the walk to a nearby station is to its nearest stop on this side of a river', async () => {
-  const river = { name: 'River', line: [metres(-500, 50), metres(500, 50)].map(toPoint) };
   const { stations } = await answerTo(
-    { ask: 'nearby', ...metres(0) },
+    { ask: 'nearby', ...metres(0, -100) },
     {
       trips: ['Red: FarBank 08:00, B 08:10', 'Blue: ThisBank 08:00, B 08:10'],
       stops: {
         Bridge: [0, 0, { location_type: 1 }],
         FarBank: [0, 100, { parent_station: 'Bridge' }],
-        ThisBank: [0, -300, { parent_station: 'Bridge' }],
+        ThisBank: [300, -100, { parent_station: 'Bridge' }],
       },
-      definition: { barriers: [river] },
+      osm: RIVER_BANKS,
     },
   );
   expect(stations).toMatchObject([{ walkMinutes: 5 }]);

@@ -26,20 +26,24 @@ const DEFAULT_GRANULARITY = 100;
 /** A PrimitiveBlock: some thousands of elements, which are decoded only when asked for. */
 export class Block {
   private readonly groups: Message[];
-  private readonly stringBytes: Uint8Array[];
-  private readonly strings: (string | undefined)[];
+  private readonly stringTables: Message[];
+  private strings?: string[];
   private readonly granularity: number;
   private readonly latOffset: number;
   private readonly lonOffset: number;
 
   constructor(bytes: Uint8Array) {
-    const block = new Message(bytes);
-    this.stringBytes = block.messages(1).flatMap(table => table.bytes(1));
-    this.strings = this.stringBytes.map(() => undefined);
+    const block = Message.of(bytes);
+    this.stringTables = block.messages(1);
     this.groups = block.messages(2);
     this.granularity = block.number(17) ?? DEFAULT_GRANULARITY;
     this.latOffset = block.number(19) ?? 0;
     this.lonOffset = block.number(20) ?? 0;
+  }
+
+  nodeIds(): number[] {
+    const plain = this.elements(GROUP.nodes).map(node => node.signed(1));
+    return plain.concat(...this.elements(GROUP.denseNodes).map(dense => dense.deltas(1)));
   }
 
   nodes(): OsmNode[] {
@@ -112,6 +116,7 @@ export class Block {
   }
 
   private string(index: number): string {
-    return (this.strings[index] ??= Buffer.from(itemAt(this.stringBytes, index)).toString());
+    this.strings ??= this.stringTables.flatMap(table => table.texts(1));
+    return itemAt(this.strings, index);
   }
 }

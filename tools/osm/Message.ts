@@ -2,14 +2,19 @@ import Pbf from 'pbf';
 
 /** A protocol buffer message, whose fields are read by their numbers. */
 export class Message {
-  private readonly pbf: Pbf;
-  /** Where each value of a field starts. */
-  private readonly starts: (number[] | undefined)[] = [];
+  /** The number of each field in turn, and where its value starts. */
+  private readonly fields: { field: number; start: number }[] = [];
 
-  constructor(bytes: Uint8Array) {
-    this.pbf = new Pbf(bytes);
-    this.pbf.readFields((field, starts, pbf) => (starts[field] ??= []).push(pbf.pos), this.starts);
-    if (this.pbf.pos !== bytes.length) {
+  static of(bytes: Uint8Array): Message {
+    return new Message(new Pbf(bytes), bytes.length);
+  }
+
+  private constructor(
+    private readonly pbf: Pbf,
+    end: number,
+  ) {
+    pbf.readFields((field, fields) => fields.push({ field, start: pbf.pos }), this.fields, end);
+    if (pbf.pos !== end) {
       throw new Error('a field runs past the end of its message');
     }
   }
@@ -27,11 +32,11 @@ export class Message {
   }
 
   texts(field: number): string[] {
-    return this.bytes(field).map(bytes => Buffer.from(bytes).toString());
+    return this.each(field, pbf => pbf.readString());
   }
 
   messages(field: number): Message[] {
-    return this.bytes(field).map(bytes => new Message(bytes));
+    return this.each(field, pbf => new Message(pbf, pbf.readVarint() + pbf.pos));
   }
 
   numbers(field: number): number[] {
@@ -46,19 +51,23 @@ export class Message {
 
   private packed(field: number, read: (pbf: Pbf) => number): number[] {
     const values: number[] = [];
-    for (const bytes of this.bytes(field)) {
-      const pbf = new Pbf(bytes);
-      while (pbf.pos < pbf.length) {
+    this.each(field, pbf => {
+      const end = pbf.readVarint() + pbf.pos;
+      while (pbf.pos < end) {
         values.push(read(pbf));
       }
-    }
+    });
     return values;
   }
 
-  private each<T>(field: number, read: (pbf: Pbf) => T): T[] {
-    return (this.starts[field] ?? []).map(start => {
-      this.pbf.pos = start;
-      return read(this.pbf);
-    });
+  private each<T>(wanted: number, read: (pbf: Pbf) => T): T[] {
+    const values: T[] = [];
+    for (const { field, start } of this.fields) {
+      if (field === wanted) {
+        this.pbf.pos = start;
+        values.push(read(this.pbf));
+      }
+    }
+    return values;
   }
 }

@@ -2,25 +2,20 @@ import type { OsmWay, Tags, WayNode } from './types';
 
 const NUMBERS_PER_NODE = 3;
 
+/** Each node's id, latitude and longitude, which are NaN for a node that the extract lacks. */
+export function packNodes(nodes: readonly (WayNode | null)[]): number[] {
+  const numbers: number[] = [];
+  nodes.forEach(node => numbers.push(node?.id ?? NaN, node?.lat ?? NaN, node?.lon ?? NaN));
+  return numbers;
+}
+
 /** A way that holds its nodes as one list of numbers, in a quarter of the memory of objects. */
 export class PackedWay implements OsmWay {
-  /** Each node's id, latitude and longitude, which are NaN for a node that the extract lacks. */
-  private readonly numbers: number[];
-
   constructor(
     readonly id: number,
     readonly tags: Tags,
-    nodes: readonly (WayNode | null)[],
-  ) {
-    const numbers = new Array<number>(nodes.length * NUMBERS_PER_NODE);
-    nodes.forEach((node, index) => {
-      const at = index * NUMBERS_PER_NODE;
-      numbers[at] = node?.id ?? NaN;
-      numbers[at + 1] = node?.lat ?? NaN;
-      numbers[at + 2] = node?.lon ?? NaN;
-    });
-    this.numbers = numbers;
-  }
+    readonly numbers: ArrayLike<number>,
+  ) {}
 
   nodes(): WayNode[] {
     const [first = [], ...others] = this.stretches();

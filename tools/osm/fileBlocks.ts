@@ -35,7 +35,7 @@ export function splitFile(name: string, bytes: Uint8Array): PbfFile {
 
   const file: PbfFile = { bounds: null, blobs: [] };
   while (position < buffer.length) {
-    const header = new Message(take(take(LENGTH_BYTES).readUInt32BE()));
+    const header = Message.of(take(take(LENGTH_BYTES).readUInt32BE()));
     const [type] = header.texts(1);
     const size = header.number(3) ?? 0;
     if (size <= 0) {
@@ -43,7 +43,7 @@ export function splitFile(name: string, bytes: Uint8Array): PbfFile {
     }
     const blob = take(size);
     if (type === 'OSMHeader') {
-      file.bounds = readFileHeader(name, new Message(unpack(blob)));
+      file.bounds = readFileHeader(name, Message.of(unpack(blob)));
     } else if (type === 'OSMData') {
       file.blobs.push(blob);
     }
@@ -52,7 +52,7 @@ export function splitFile(name: string, bytes: Uint8Array): PbfFile {
 }
 
 export function unpack(bytes: Uint8Array): Uint8Array {
-  const blob = new Message(bytes);
+  const blob = Message.of(bytes);
   const [deflated] = blob.bytes(3);
   const block = deflated
     ? inflateSync(deflated, { maxOutputLength: MAX_BLOCK_BYTES })

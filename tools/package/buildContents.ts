@@ -12,7 +12,7 @@ import type {
   Route,
   TimetableInfo,
 } from '../../src/transit/timetable/types';
-import { openGround, type Barrier } from '../../src/transit/walking/openGround';
+import type { StreetTile } from '../../src/transit/walking/StreetTile';
 import { InputError } from '../cli/InputError';
 import type { Reporter } from '../cli/Reporter';
 import type { DayRange, Feed, FeedTrip } from '../gtfs/types';
@@ -22,6 +22,7 @@ import type { ExtractInput } from '../osm/types';
 import { regionOf, type RegionDefinition } from '../region/definition';
 import { buildSearch, type SearchContents } from '../search/buildSearch';
 import type { ListedPlace } from '../search/collectPlaces';
+import { buildStreets } from '../streets/buildStreets';
 import { buildTransferRules, buildFootpaths } from './footpaths';
 import { Numbering } from './Numbering';
 import { buildPatterns, type BuiltPatterns } from './patterns';
@@ -30,12 +31,13 @@ import { regionTimeZone } from './timeZone';
 
 /** Everything that goes into a package. */
 export interface PackageContents extends BuiltPatterns {
-  info: TimetableInfo & { barriers: Barrier[] };
+  info: TimetableInfo;
   routes: Route[];
   stations: BuiltStation[];
   search: SearchContents;
   footpaths: Footpaths;
   transferRules: TransferRule[];
+  streetTiles: StreetTile[];
   baseMap: BuiltMap | null;
 }
 
@@ -59,7 +61,6 @@ export async function buildContents(
   const serviceDays = serviceDaysFor(allTrips, days);
   const trips = allTrips.filter(trip => lastOf(trip.days) >= itemAt(serviceDays, 0));
   const transfers = feeds.flatMap(feed => feed.transfers);
-  const barriers = definition.barriers.map(barrier => barrier.line);
 
   const routes = uniq(trips.map(trip => trip.route)).sort(compareRoutes);
   const stopLists = uniq(trips.map(trip => trip.stopList));
@@ -79,13 +80,15 @@ export async function buildContents(
   });
   const stations = buildStations(stopNumbering, transfers, built.patterns, countDailyCalls(trips));
   const osm = await readExtracts(context.extracts, stops, context.reporter);
-  const footpaths = await buildFootpaths(stops, openGround(barriers));
+  const { streetTiles, ground } = buildStreets(osm, stops, context.reporter);
+  const footpaths = await buildFootpaths(stops, ground);
 
   return {
     ...built,
     routes,
     search: buildSearch({ stations, routes, osm, places }),
     footpaths,
+    streetTiles,
     baseMap: buildBaseMap(osm, context.reporter),
     stations,
     transferRules: buildTransferRules(stops, footpaths, transfers),
@@ -107,7 +110,6 @@ export async function buildContents(
       },
       modes: MODES.filter(mode => routes.some(route => modesOf(route).includes(mode))),
       bounds: boundsOf(stops),
-      barriers,
       liveSources: definition.liveSources,
       patternCount: built.patterns.length,
     },

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit/math';
+import { groundOf, RIVER_BANKS } from '../../__tests__/support/streets';
 import { metres } from '../../__tests__/support/tinyNetwork';
-import { toPoint } from '../../src/transit/geo';
 import { Pacer } from '../../src/transit/Pacer';
 import { gtfsIdOf } from '../../src/transit/timetable/ids';
 import { openGround } from '../../src/transit/walking/openGround';
@@ -9,9 +9,9 @@ import { buildFootpaths } from './footpaths';
 
 describe('footpaths', () => {
   /** The walks between different stops that lie so many metres north. */
-  async function walksAmong(norths, barriers = []) {
+  async function walksAmong(norths, ground = openGround()) {
     const stops = norths.map(north => metres(0, north));
-    const { southEnds, northEnds } = await buildFootpaths(stops, openGround(barriers));
+    const { southEnds, northEnds } = await buildFootpaths(stops, ground);
     return Array.from(southEnds, (south, at) => [norths[south], norths[northEnds[at]]]).filter(
       ([from, to]) => from !== to,
     );
@@ -27,9 +27,8 @@ describe('footpaths', () => {
     ]);
   });
 
-  test('none crosses a barrier', async () => {
-    const river = [metres(-500, 150), metres(500, 150)].map(toPoint);
-    expect(await walksAmong([0, 100, 300], [river])).toEqual([[0, 100]]);
+  test('none crosses a river', async () => {
+    expect(await walksAmong([-150, 150, 250], await groundOf(RIVER_BANKS))).toEqual([[150, 250]]);
   });
 });
 

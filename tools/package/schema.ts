@@ -18,6 +18,7 @@ export const PACKAGE_SCHEMA = `
   CREATE TABLE trip_names (idx INTEGER PRIMARY KEY, data BLOB NOT NULL);
   CREATE TABLE courses (idx INTEGER PRIMARY KEY, data TEXT NOT NULL);
   CREATE TABLE change_rules (from_stop INTEGER NOT NULL, to_stop INTEGER NOT NULL, min_seconds INTEGER);
+  CREATE TABLE street_tiles (idx INTEGER PRIMARY KEY, names TEXT NOT NULL, data BLOB NOT NULL);
   CREATE TABLE map_tiles (
     idx INTEGER PRIMARY KEY, x INTEGER NOT NULL, y INTEGER NOT NULL, data BLOB NOT NULL
   );

@@ -10,6 +10,7 @@ import { ENTRY_COLUMNS } from '../../src/storage/package/search/format';
 import { itemAt } from '../../src/transit/collections';
 import { modesOf } from '../../src/transit/modes';
 import type { Station } from '../../src/transit/timetable/types';
+import { STREET_COLUMNS } from '../../src/transit/walking/StreetTile';
 import { SEARCH_SCHEMA, searchRows } from '../search/searchRows';
 import type { PackageContents } from './buildContents';
 import { encodeShape, encodePatternColumns, encodeTripNames, packColumns } from './encode';
@@ -40,6 +41,7 @@ function rowsOf(contents: PackageContents): Record<string, SqlValue[][]> {
       ['formatVersion', json(PACKAGE_FORMAT_VERSION)],
       ['info', json(info)],
       ['routes', json(routes)],
+      ['streetTiles', json(contents.streetTiles.map(tile => tile.key))],
       ['mapBounds', json(contents.baseMap?.bounds ?? null)],
     ],
     stations: stations.map(station => [
@@ -80,6 +82,11 @@ function rowsOf(contents: PackageContents): Record<string, SqlValue[][]> {
     courses: shapes.map((shape, index) => [index, encodeShape(shape)]),
     change_rules: contents.transferRules.map(({ from, to, minSeconds }) => [from, to, minSeconds]),
     ...searchRows(search),
+    street_tiles: contents.streetTiles.map(({ key, names, columns }) => [
+      key,
+      json(names),
+      packColumns(STREET_COLUMNS, columns),
+    ]),
     map_tiles: (contents.baseMap?.tiles ?? []).map(({ index, column, row, data }) => [
       index,
       column,

@@ -5,8 +5,6 @@ import { MODES } from '../../src/transit/modes';
 import { expressionSchema, liveSourceSchema } from '../../src/transit/region/liveSource';
 import {
   boundsSchema,
-  latitudeSchema,
-  longitudeSchema,
   regionSchema,
   slugSchema,
   type Region,
@@ -54,11 +52,6 @@ const modeRuleSchema = v.strictObject({
   replaces: v.optional(modeSchema),
 });
 
-const barrierSchema = v.strictObject({
-  name: v.string(),
-  line: v.pipe(v.array(v.strictTuple([latitudeSchema, longitudeSchema])), v.minLength(2)),
-});
-
 const extractsSchema = v.pipe(
   v.array(
     v.pipe(v.string(), v.url(), v.endsWith('.pbf', 'Expected the address of an .osm.pbf file')),
@@ -94,7 +87,7 @@ const definitionSchema = v.strictObject({
   /** The sources whose names the package is to have in mixed case. */
   namesInCapitals: v.optional(namesInCapitalsSchema),
   modeRules: v.optional(v.array(modeRuleSchema), []),
-  barriers: v.optional(v.array(barrierSchema), []),
+  barriers: v.optional(v.unknown()),
   liveSources: v.optional(v.array(liveSourceSchema), []),
 });
 

@@ -2,7 +2,7 @@ import { uniqBy, uniqWith } from 'es-toolkit/array';
 import { boundsOf, metresBetween, type Position } from '../../src/transit/geo';
 import { searchWords } from '../../src/transit/search/words';
 import { oneLine } from '../gtfs/Row';
-import { outlineOf } from '../osm/readExtracts';
+import { outlineOf } from '../osm/Selection';
 import type { OsmData, Tags } from '../osm/types';
 
 /** A node, way or relation, or a point of a places file. */

@@ -2,7 +2,6 @@ import { sampleLiveSources } from '../../live/addresses';
 import { writeGtfs } from '../gtfs/writeGtfs';
 import type { SampleRegion } from '../SampleRegion';
 import { BUS_LINES } from './busLines';
-import { RIVER } from './map';
 import { NIGHT_BUS_LINES } from './nightBusLines';
 import { OTHER_LINES } from './otherLines';
 import { PLACES } from './places';
@@ -28,7 +27,6 @@ export const sampleCity: SampleRegion = {
     credits: ['Alderport is an invented city.'],
     feeds: [],
     modeRules: [],
-    barriers: RIVER,
     liveSources: sampleLiveSources('alderport'),
   },
   places: PLACES,

@@ -23,7 +23,6 @@ export function tinyDefinition(real: unknown, modeRules: ModeRule[] = []): Regio
     credits: ['The times in this sample are invented.'],
     feeds: [],
     modeRules,
-    barriers: [],
     liveSources: sampleLiveSources(id, region.liveSupport === 'live'),
   };
 }

@@ -1,25 +1,26 @@
 import type { ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useRegion } from '../../context/RegionContext';
-import { compassPoint } from '../../transit/geo';
+import { useUnits } from '../../context/UnitsContext';
 import type { WalkLeg } from '../../transit/planner/types';
 import { clockTime, minutesBetween } from '../../transit/time/format';
-import { facts } from '../../wording/phrases';
+import { directionsText } from '../../wording/walks';
 
-export function WalkCard({ walk: { from, to, depart, arrive } }: { walk: WalkLeg }): ReactElement {
+export function WalkCard({ walk }: { walk: WalkLeg }): ReactElement {
   const { zone } = useRegion();
+  const units = useUnits();
+  const { to, depart, arrive } = walk;
   return (
     <Card look="outlined">
       <ListRow
         icon="walk"
         tone="neutral"
         title={`Walk ${minutesBetween(depart, arrive)} min to ${to.name}`}
-        caption={facts(
-          `${clockTime(zone, depart)} – ${clockTime(zone, arrive)}`,
-          `head ${compassPoint(from, to)}`,
-        )}
-      />
+        caption={`${clockTime(zone, depart)} – ${clockTime(zone, arrive)}`}>
+        <AppText variant="small">{directionsText(walk, units)}</AppText>
+      </ListRow>
     </Card>
   );
 }

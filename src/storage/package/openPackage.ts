@@ -2,9 +2,10 @@ import type { Database } from '../../services/Database';
 import type { Bounds } from '../../transit/geo';
 import type { RegionPackage } from '../../transit/RegionPackage';
 import type { Route, TimetableInfo } from '../../transit/timetable/types';
-import { openGround, type Barrier } from '../../transit/walking/openGround';
+import { barrierGround, type Barrier } from './format1/barrierGround';
 import { openFormat1Places } from './format1/openPlaces';
 import { openBaseMap } from './openBaseMap';
+import { openStreets } from './openStreets';
 import { openTimetable } from './openTimetable';
 import { selectRows } from './rows';
 import { openPlaces } from './search/openPlaces';
@@ -13,19 +14,21 @@ interface Meta {
   formatVersion: number;
   info: TimetableInfo & { barriers: Barrier[] };
   routes: Route[];
+  streetTiles: number[];
   mapBounds?: Bounds | null;
 }
 
 /** Opens a package of any released format, so that updating the app never costs a timetable. */
 export async function openPackage(database: Database): Promise<RegionPackage> {
-  const { formatVersion, info, routes, mapBounds } = await readMeta(database);
+  const { formatVersion, info, routes, streetTiles, mapBounds } = await readMeta(database);
   switch (formatVersion) {
     case 1:
     case 2:
       return {
         timetable: openTimetable(database, info, routes),
         places: formatVersion === 1 ? openFormat1Places(database) : openPlaces(database),
-        ground: openGround(info.barriers),
+        ground:
+          formatVersion === 1 ? barrierGround(info.barriers) : openStreets(database, streetTiles),
         baseMap: mapBounds ? openBaseMap(database, mapBounds) : null,
       };
     default:

@@ -108,7 +108,7 @@ describe("the planner's network", () => {
     });
     const { stopPositions } = await timetable.readNetwork(new Pacer());
     const footpaths = await timetable.readFootpaths(new Pacer());
-    const built = await buildFootpaths(stopPositions, openGround([]));
+    const built = await buildFootpaths(stopPositions, openGround());
     expect(Object.values(footpaths).map(String)).toEqual(Object.values(built).map(String));
   });
 

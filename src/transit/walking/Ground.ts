@@ -2,6 +2,7 @@ import type { Point, Position } from '../geo';
 
 /** Says where people can walk in a region, how far that is, and by what path. */
 export interface Ground {
+  readonly hasStreets: boolean;
   /** A station has several doors, and each walk starts at the best one for it. */
   walksFrom(doors: readonly Position[]): Promise<Walks>;
 }
@@ -10,6 +11,7 @@ export interface Walks {
   readonly doors: readonly Position[];
   /** The walk's length, or null where there is no way within the limit. */
   metresTo(end: Position): number | null;
+  /** Follows the streets. A straight line where they have no way. */
   pathTo(end: Position): WalkPath;
 }
 

@@ -1,10 +1,6 @@
 import { fastest, options, planOn } from '../../../../__tests__/support/planning';
-import { at, metres } from '../../../../__tests__/support/tinyNetwork';
-
-const river = (...corners) => ({
-  name: 'River',
-  line: corners.map(corner => Object.values(metres(...corner))),
-});
+import { crossing, RIVER_BANKS } from '../../../../__tests__/support/streets';
+import { at } from '../../../../__tests__/support/tinyNetwork';
 
 describe('the first walk', () => {
   const network = { trips: ['Red: A 08:30, B 08:40'], stops: { A: [0, 0] } };
@@ -83,20 +79,19 @@ describe('between piers 300 m apart', () => {
   const piers = { trips: ['Ferry: N 08:20, S 08:30'], stops: { N: [0, 150], S: [0, -150] } };
 
   test('the rider takes the ferry where there is no bridge', async () => {
-    const definition = { barriers: [river([-2000, 0], [2000, 0])] };
-    expect(await fastest({ ...piers, definition }, 'N', 'S')).toBe('Ferry N 08:20 S 08:30');
+    expect(await fastest({ ...piers, osm: RIVER_BANKS }, 'N', 'S')).toBe('Ferry N 08:20 S 08:30');
   });
 
   test('the rider walks where there is one', async () => {
-    const definition = { barriers: [river([-2000, 0], [-50, 0]), river([50, 0], [2000, 0])] };
-    expect(await fastest({ ...piers, definition }, 'N', 'S')).toBe('walk 5');
+    const osm = [...RIVER_BANKS, crossing(0)];
+    expect(await fastest({ ...piers, osm }, 'N', 'S')).toBe('walk 5');
   });
 
   test('no change crosses the water', async () => {
     const network = {
       trips: ['Red: A 08:00, N 08:10', 'Blue: S 08:30, B 08:40'],
       stops: piers.stops,
-      definition: { barriers: [river([-2000, 0], [2000, 0])] },
+      osm: RIVER_BANKS,
     };
     expect(await fastest(network, 'A', 'B')).toBe('no route');
   });

@@ -1,0 +1,57 @@
+import type { Position } from '../../src/transit/geo';
+import type { Ground } from '../../src/transit/walking/Ground';
+import { joinsOf } from '../../src/transit/walking/joins';
+import { openGround } from '../../src/transit/walking/openGround';
+import { streetGround } from '../../src/transit/walking/streetGround';
+import type { StreetTile } from '../../src/transit/walking/StreetTile';
+import type { Reporter } from '../cli/Reporter';
+import type { OsmData } from '../osm/types';
+import { cutTiles } from './cutTiles';
+import { dropScraps } from './dropScraps';
+import { mergeJunctions } from './mergeJunctions';
+import { readGround } from './readGround';
+import type { Street } from './Street';
+import { dropDoubles, dropStubs, joinEndToEnd } from './thinOut';
+
+/** Merging leaves new stubs behind, and the first stubs would keep junctions from merging well. */
+const THINNING = [
+  dropStubs,
+  joinEndToEnd,
+  mergeJunctions,
+  dropDoubles,
+  dropStubs,
+  joinEndToEnd,
+  dropDoubles,
+];
+
+export interface BuiltStreets {
+  streetTiles: StreetTile[];
+  /** The same ground as the app will have, for measuring the walks between stops. */
+  ground: Ground;
+}
+
+export function buildStreets(
+  osm: OsmData,
+  stops: readonly Position[],
+  reporter: Reporter,
+): BuiltStreets {
+  if (osm.extractBounds.length === 0) {
+    return { streetTiles: [], ground: openGround() };
+  }
+  reporter.progress('Joining up the streets');
+  const streetTiles = cutTiles(THINNING.reduce((streets, thin) => thin(streets), realStreets(osm)));
+  const tiles = new Map(streetTiles.map(tile => [tile.key, tile]));
+
+  const onMap = stops.filter(stop => joinsOf(tiles, stop).length > 0).length;
+  const percent = Math.floor((100 * onMap) / stops.length);
+  reporter.progress(`${percent}% of the stops are on the map (${onMap} of ${stops.length})`);
+  return {
+    streetTiles,
+    ground: streetGround(keys => Promise.resolve(keys.flatMap(key => tiles.get(key) ?? []))),
+  };
+}
+
+function realStreets(osm: OsmData): Street[] {
+  const { streets, shores } = readGround(osm);
+  return dropScraps(streets, shores);
+}
