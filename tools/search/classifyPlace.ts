@@ -16,8 +16,8 @@ const RULES: Rule[] = [
   ['place=city|town|borough', 'town', 17],
   ['place=village|hamlet', 'town', 14],
   ['place=suburb|quarter|neighbourhood', 'neighbourhood', 16],
-  ['iata', 'airport', 18, 'airport'],
-  ['aeroway=aerodrome|terminal', 'airport', 12, 'airport'],
+  ['aeroway=aerodrome', 'airport', 18, 'airport'],
+  ['aeroway=terminal', 'airport', 13, 'airport'],
   ['tourism=museum', 'museum', 13, 'museum'],
   ['tourism=zoo|aquarium|theme_park', 'landmark', 13],
   ['leisure=stadium', 'sport', 13, 'stadium arena'],
@@ -37,6 +37,7 @@ const RULES: Rule[] = [
   ['amenity=cafe', 'cafe', 7, 'cafe coffee'],
   ['amenity=bar|pub|biergarten|nightclub', 'bar', 7, 'bar pub'],
   ['amenity=pharmacy', 'pharmacy', 6, 'pharmacy'],
+  ['amenity=bank', 'bank', 5, 'bank'],
   ['shop=supermarket', 'grocery', 7, 'supermarket grocery'],
   ['shop=bakery', 'cafe', 6, 'bakery'],
   ['shop=books', 'shop', 7, 'bookstore bookshop'],
@@ -74,7 +75,7 @@ const RULES: Rule[] = [
 /** Named things that nobody travels to, and stops, which the timetable knows better. */
 const FIXTURES = [
   'amenity=atm|bench|bicycle_parking|bicycle_rental|car_sharing|charging_station|vending_machine',
-  'amenity=parking|parking_entrance|parcel_locker|post_box|shelter|toilets|waste_basket',
+  'amenity=parking|parking_entrance|parcel_locker|post_box|shelter|telephone|toilets',
   'shop=vacant',
   'public_transport=platform|stop_position',
 ].map(tagTest);

@@ -1,8 +1,9 @@
 import { round } from 'es-toolkit/math';
 import { getOrCreate } from '../../src/transit/collections';
 import type { Position } from '../../src/transit/geo';
-import type { Area } from '../../src/transit/search/Areas';
-import { circleAround, nameKey, namesIn, type Circle, type Feature } from './features';
+import { areaKey, type Area } from '../../src/transit/search/Areas';
+import { searchWords } from '../../src/transit/search/words';
+import { circleAround, namesIn, type Circle, type Feature } from './features';
 
 /** A `place` is mostly mapped as a point, so its kind has to tell how far it reaches. */
 const METRES_BY_PLACE = new Map(
@@ -23,6 +24,9 @@ const POSTAL_TAGS = ['addr:postcode', 'addr:city', 'addr:suburb', 'addr:state', 
 /** Some countries give each street a postcode of its own, and all areas are held in memory. */
 const MAX_POSTAL_AREAS = 1500;
 
+/** A town that fewer addresses name is a mapper's slip. A postcode may be one building's. */
+const MIN_HOUSES_IN_TOWN = 3;
+
 /** Not every house is tagged with its postcode or city. */
 const POSTAL_MARGIN_METRES = 300;
 
@@ -31,18 +35,20 @@ export function collectAreas(features: Iterable<Feature>): Area[] {
   const areas: Area[] = [];
   const postal = new Map<string, Position[]>();
   for (const { tags, outline } of features) {
-    const radiusMetres = METRES_BY_PLACE.get(tags.place ?? '');
-    if (radiusMetres !== undefined) {
+    const usualMetres = METRES_BY_PLACE.get(tags.place ?? '');
+    if (usualMetres !== undefined) {
       const names = namesIn(tags);
+      const circle = circleAround(outline());
+      const radiusMetres = circle.radiusMetres || usualMetres;
       areas.push({
         name: names[0],
-        ...toArea(names, { ...circleAround(outline()), radiusMetres }),
+        ...toArea(names, { ...circle, radiusMetres }),
       });
     }
     if (tags.boundary === 'administrative') {
       areas.push(toArea(namesIn(tags), circleAround(outline())));
     }
-    const values = POSTAL_TAGS.flatMap(key => tags[key] ?? []);
+    const values = POSTAL_TAGS.flatMap(key => tags[key] ?? []).map(keyOf);
     const spot = values.length > 0 ? outline().slice(0, 1) : [];
     values.forEach(value => getOrCreate(postal, value, (): Position[] => []).push(...spot));
   }
@@ -53,6 +59,7 @@ export function collectAreas(features: Iterable<Feature>): Area[] {
 
 function postalAreas(housesByValue: Map<string, Position[]>): Area[] {
   return [...housesByValue]
+    .filter(([key, houses]) => /\d/.test(key) || houses.length >= MIN_HOUSES_IN_TOWN)
     .sort(([, a], [, b]) => b.length - a.length)
     .slice(0, MAX_POSTAL_AREAS)
     .map(([value, houses]) => {
@@ -61,9 +68,13 @@ function postalAreas(housesByValue: Map<string, Position[]>): Area[] {
     });
 }
 
+function keyOf(name: string): string {
+  return areaKey(searchWords(name));
+}
+
 function toArea(names: readonly string[], { lat, lon, radiusMetres }: Circle): Area {
   return {
-    keys: names.map(nameKey).filter(key => key !== ''),
+    keys: names.map(keyOf).filter(key => key !== ''),
     lat: round(lat, 4),
     lon: round(lon, 4),
     radiusMetres: Math.ceil(radiusMetres),

@@ -1,7 +1,13 @@
 import { chunk, uniq } from 'es-toolkit/array';
+import { deflateSync } from 'fflate';
 import Pbf from 'pbf';
 import type { SqlValue } from 'sql.js';
-import { MAIN_PAGE_ROW, NAMES_PER_ROW, pageRow } from '../../src/storage/package/search/format';
+import {
+  MAIN_PAGE_ROW,
+  NAMES_PER_ROW,
+  pageRow,
+  SHARED_LENGTH_RADIX,
+} from '../../src/storage/package/search/format';
 import { groupBy, itemAt, lastOf } from '../../src/transit/collections';
 import type { Position } from '../../src/transit/geo';
 import { toGrid, type GridPoint } from '../../src/transit/search/grid';
@@ -12,18 +18,20 @@ import type { SearchContents } from './buildSearch';
 
 export const SEARCH_SCHEMA = `
   CREATE TABLE search_origin (north INTEGER NOT NULL, east INTEGER NOT NULL);
-  CREATE TABLE search_pages (idx INTEGER PRIMARY KEY, words TEXT NOT NULL, data BLOB NOT NULL);
+  CREATE TABLE search_pages (
+    idx INTEGER PRIMARY KEY, words TEXT NOT NULL, size INTEGER NOT NULL, data BLOB NOT NULL
+  );
   CREATE TABLE search_names (idx INTEGER PRIMARY KEY, names TEXT NOT NULL);
   CREATE TABLE search_areas (idx INTEGER PRIMARY KEY, json TEXT NOT NULL);
   CREATE TABLE search_corners (idx INTEGER PRIMARY KEY, data BLOB NOT NULL);
   CREATE TABLE search_houses (
-    street INTEGER NOT NULL, from_value INTEGER NOT NULL, styles TEXT NOT NULL, data BLOB NOT NULL,
-    PRIMARY KEY (street, from_value)
+    street INTEGER NOT NULL, from_value INTEGER NOT NULL, styles TEXT NOT NULL,
+    size INTEGER NOT NULL, data BLOB NOT NULL, PRIMARY KEY (street, from_value)
   ) WITHOUT ROWID;
 `;
 
 const AREAS_PER_ROW = 1000;
-const HOUSE_NUMBERS_PER_ROW = 48;
+const HOUSE_NUMBERS_PER_ROW = 96;
 
 /** Each table's rows, with their cells in the order of `SEARCH_SCHEMA`. */
 export function searchRows(search: SearchContents): Record<string, SqlValue[][]> {
@@ -35,7 +43,10 @@ export function searchRows(search: SearchContents): Record<string, SqlValue[][]>
       [MAIN_PAGE_ROW, ...encodePage(search.mainPage)],
       ...[...search.pages].map(([key, page]) => [pageRow(key), ...encodePage(page)]),
     ],
-    search_names: chunk(search.names, NAMES_PER_ROW).map((names, row) => [row, names.join('\n')]),
+    search_names: chunk(search.names, NAMES_PER_ROW).map((names, row) => [
+      row,
+      encodeSortedLines(names),
+    ]),
     search_areas: chunk(search.areas, AREAS_PER_ROW).map((some, row) => [
       row,
       JSON.stringify(some),
@@ -50,7 +61,33 @@ export function searchRows(search: SearchContents): Record<string, SqlValue[][]>
   };
 }
 
-function encodePage({ words, offsets, entries }: WordPage): [words: string, data: Uint8Array] {
+function encodeSortedLines(lines: readonly string[]): string {
+  const shortened = lines.map((line, at) => {
+    const shared = sharedLength(line, lines[at - 1] ?? '');
+    return shared.toString(SHARED_LENGTH_RADIX) + line.slice(shared);
+  });
+  return shortened.join('\n');
+}
+
+/** Goes by whole characters, since SQLite cannot store half of an emoji. */
+function sharedLength(line: string, last: string): number {
+  const available = last.slice(0, SHARED_LENGTH_RADIX - 1);
+  let length = 0;
+  for (const character of line) {
+    if (!available.startsWith(character, length)) {
+      break;
+    }
+    length += character.length;
+  }
+  return length;
+}
+
+function deflated(pbf: Pbf): [size: number, data: Uint8Array] {
+  const bytes = pbf.finish();
+  return [bytes.length, deflateSync(bytes, { level: 9 })];
+}
+
+function encodePage({ words, offsets, entries }: WordPage): SqlValue[] {
   const pbf = new Pbf();
   pbf.writeVarint(entries.length);
   words.forEach((_, word) => {
@@ -58,7 +95,7 @@ function encodePage({ words, offsets, entries }: WordPage): [words: string, data
     pbf.writeVarint(list.length);
     list.forEach((entry, at) => pbf.writeVarint(entry - (list[at - 1] ?? 0)));
   });
-  return [words.join(' '), pbf.finish()];
+  return [encodeSortedLines(words), ...deflated(pbf)];
 }
 
 /** A row takes over halfway between two numbers, so it holds the nearest house to any in its span. */
@@ -72,7 +109,7 @@ function houseRows(street: number, houses: readonly House[], origin: GridPoint):
   });
 }
 
-function encodeHouses(houses: House[], origin: GridPoint): [styles: string, data: Uint8Array] {
+function encodeHouses(houses: House[], origin: GridPoint): SqlValue[] {
   const styleOf = ({ isHyphenated, suffix }: House): string => (isHyphenated ? '-' : '') + suffix;
   const styles = uniq(houses.map(styleOf));
   const pbf = new Pbf();
@@ -82,7 +119,7 @@ function encodeHouses(houses: House[], origin: GridPoint): [styles: string, data
     pbf.writeVarint(rise * styles.length + styles.indexOf(styleOf(house)));
     writePosition(house);
   });
-  return [styles.join(' '), pbf.finish()];
+  return [styles.join(' '), ...deflated(pbf)];
 }
 
 function encodeCorners(corners: readonly Corner[], origin: GridPoint): Uint8Array {

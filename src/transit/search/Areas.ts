@@ -5,7 +5,7 @@ import { boundsAround, metresBetween, METRES_PER_DEGREE, type Position } from '.
 /** A neighbourhood, town, state or postcode, taken to be round. */
 export interface Area extends Position {
   radiusMetres: number;
-  /** Each way to type it, as search words joined by spaces. */
+  /** Each way to type it, as an `areaKey`. */
   keys: string[];
   /** What results in it say. Postcodes and the like have none. */
   name?: string;
@@ -13,6 +13,11 @@ export interface Area extends Position {
 
 /** Anything larger is a town. */
 const MAX_NEIGHBOURHOOD_METRES = 2000;
+
+/** The last four digits of a ZIP+4 code are finer than any area. */
+export function areaKey(words: readonly string[]): string {
+  return words.join(' ').replace(/^(\d{5}) \d{4}$/, '$1');
+}
 
 export function isInArea(position: Position, area: Area): boolean {
   return metresBetween(position, area) <= area.radiusMetres;
@@ -34,7 +39,7 @@ export class Areas {
   }
 
   called(words: readonly string[]): Area[] {
-    return this.byKey.get(words.join(' ')) ?? [];
+    return this.byKey.get(areaKey(words)) ?? [];
   }
 
   /** The neighbourhood whose centre is nearest, or else the town. */

@@ -14,6 +14,9 @@ const POINTS = {
   partOfName: { known: 4, missing: -8 },
 };
 
+/** Reading a street's houses takes time, so of those whose names are only begun, few are tried. */
+const MAX_BEGUN_STREETS = 6;
+
 export async function findAddresses(
   lookup: Lookup,
   subject: readonly Token[],
@@ -35,7 +38,8 @@ async function findAddress(
   address: TypedAddress,
   options: LookupOptions,
 ): Promise<ScoredResult[]> {
-  const matches = await lookup.byName(address.streetWords, { ...options, kind: 'street' });
+  const named = await lookup.byName(address.streetWords, { ...options, kind: 'street' });
+  const matches = named.filter(({ isWholeName }, at) => isWholeName || at < MAX_BEGUN_STREETS);
   if (matches.length === 0) {
     return [];
   }
@@ -45,10 +49,9 @@ async function findAddress(
     lookup.index.readHouses(entries, address.number.value),
   ]);
   return matches.flatMap((match, at) =>
-    resultsOn(itemAt(streets, at), houses.get(match.entry) ?? [], address).map(result => ({
-      result,
-      score: scoreOf(match, result),
-    })),
+    resultsOn(itemAt(streets, at), houses.get(match.entry) ?? [], address)
+      .filter(({ kind }) => kind === 'address' || match.isWholeName)
+      .map(result => ({ result, score: scoreOf(match, result) })),
   );
 }
 

@@ -1,27 +1,41 @@
+import { inflateSync } from 'fflate';
 import Pbf from 'pbf';
 import type { Position } from '../../../transit/geo';
 import { STEPS_PER_DEGREE, type GridPoint } from '../../../transit/search/grid';
 import type { Corner, House, WordPage } from '../../../transit/search/SearchIndex';
 import { blobBytes } from '../decode';
+import { SHARED_LENGTH_RADIX } from './format';
 
 // The BLOBs here are runs of varints. tools/search/searchRows.ts writes them.
 
-export interface PageRow {
-  idx: number;
-  words: string;
+interface DeflatedRow {
+  /** Of `data` once inflated, which spares the reader growing a buffer. */
+  size: number;
   data: string;
 }
 
-export interface HouseRow {
+export interface PageRow extends DeflatedRow {
+  idx: number;
+  words: string;
+}
+
+export interface HouseRow extends DeflatedRow {
   street: number;
   styles: string;
-  data: string;
+}
+
+export function decodeSortedLines(text: string): string[] {
+  let last = '';
+  return text.split('\n').map(line => {
+    last = last.slice(0, parseInt(line.charAt(0), SHARED_LENGTH_RADIX)) + line.slice(1);
+    return last;
+  });
 }
 
 /** The number of all entries, then for each word how many it has and the gaps between them. */
 export function decodePage(row: PageRow): WordPage {
-  const pbf = new Pbf(blobBytes(row.data));
-  const words = row.words.split(' ');
+  const pbf = varintsOf(row);
+  const words = decodeSortedLines(row.words);
   const offsets = new Uint32Array(words.length + 1);
   const entries = new Uint32Array(pbf.readVarint());
   for (let word = 0, at = 0; pbf.pos < pbf.length; word++) {
@@ -36,7 +50,7 @@ export function decodePage(row: PageRow): WordPage {
 
 /** For each house, the rise in its number with its place in `styles`, then its position. */
 export function decodeHouses(row: HouseRow, origin: GridPoint): House[] {
-  const pbf = new Pbf(blobBytes(row.data));
+  const pbf = varintsOf(row);
   const styles = row.styles.split(' ').map(style => ({
     isHyphenated: style.startsWith('-'),
     suffix: style.replace('-', ''),
@@ -64,6 +78,10 @@ export function decodeCorners(row: { idx: number; data: string }, origin: GridPo
     corners.push({ street: row.idx, otherStreet, lat, lon });
   }
   return corners;
+}
+
+function varintsOf({ size, data }: DeflatedRow): Pbf {
+  return new Pbf(inflateSync(blobBytes(data), { out: new Uint8Array(size) }));
 }
 
 /** Each position is so many grid steps north and east of the one before. */

@@ -2,7 +2,10 @@
 
 export const ENTRY_COLUMNS = ['kinds', 'importance', 'wordCounts', 'norths', 'easts'] as const;
 
-export const NAMES_PER_ROW = 12;
+export const NAMES_PER_ROW = 16;
+
+/** In a sorted list, each line starts with one digit in this base: how much it shares with the last. */
+export const SHARED_LENGTH_RADIX = 36;
 
 export const MAIN_PAGE_ROW = 0;
 

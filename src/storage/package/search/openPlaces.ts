@@ -8,7 +8,14 @@ import type { Corner, SearchIndex, WordPage } from '../../../transit/search/Sear
 import { unpackColumns } from '../columnBytes';
 import { readBlob } from '../readBlob';
 import { rowReader, selectRows } from '../rows';
-import { decodeCorners, decodeHouses, decodePage, type HouseRow, type PageRow } from './decode';
+import {
+  decodeCorners,
+  decodeHouses,
+  decodePage,
+  decodeSortedLines,
+  type HouseRow,
+  type PageRow,
+} from './decode';
 import { ENTRY_COLUMNS, MAIN_PAGE_ROW, NAMES_PER_ROW, pageRow } from './format';
 
 // Enough for the keystrokes of one destination.
@@ -45,8 +52,8 @@ async function readSearchIndex(database: Database, pacer: Pacer): Promise<Search
 }
 
 function nameReader(database: Database): SearchIndex['readNames'] {
-  const split = ({ names }: { idx: number; names: string }): string[] => names.split('\n');
-  const readRows = rowReader(database, 'search_names', split, NAME_ROWS_TO_KEEP);
+  const decode = (row: { idx: number; names: string }): string[] => decodeSortedLines(row.names);
+  const readRows = rowReader(database, 'search_names', decode, NAME_ROWS_TO_KEEP);
   return async entries => {
     const rows = await readRows(entries.map(entry => Math.floor(entry / NAMES_PER_ROW)));
     return entries.map((entry, at) => itemAt(itemAt(rows, at), entry % NAMES_PER_ROW));
