@@ -2,7 +2,9 @@ import { range } from 'es-toolkit/math';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { BlankMap } from '../../src/components/TransitMap/BlankMap';
+import { MapPicture } from '../../src/components/TransitMap/MapPicture';
+import { cameraOver } from '../../src/map/camera';
+import { drawScene } from '../../src/map/drawScene';
 import type { StreetMapProps } from '../../src/services/StreetMap';
 import { useColors } from '../../src/theme';
 
@@ -11,20 +13,19 @@ const STREETS = range(40)
   .join('');
 
 /** Stands in for Google's map: the same scene over a grid of invented streets. */
-export function GridStreetMap({ scene, padding, onReady }: StreetMapProps): ReactElement {
+export function GridStreetMap({ scene, focus, padding, onReady }: StreetMapProps): ReactElement {
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     setFrame({ width: layout.width, height: layout.height });
     onReady();
   };
+  const camera = cameraOver(focus ?? scene.bounds, frame, padding);
   return (
     <View testID="street-map" style={StyleSheet.absoluteFill} onLayout={measure}>
       <Svg {...frame}>
         <Path d={STREETS} stroke={useColors().card} strokeWidth={4} />
       </Svg>
-      <View style={StyleSheet.absoluteFill}>
-        <BlankMap scene={scene} frame={frame} padding={padding} />
-      </View>
+      <MapPicture scene={drawScene(scene, [], { camera, frame, padding })} base={null} />
     </View>
   );
 }

@@ -39,7 +39,7 @@ const layOut = height =>
 
 function show() {
   const padding = { top: 20, right: 20, bottom: 80, left: 20 };
-  const props = { scene: SCENE, padding, isDark: false, onReady: jest.fn() };
+  const props = { scene: SCENE, focus: null, padding, isDark: false, onReady: jest.fn() };
   render(<StreetMap {...props} />);
   return props;
 }
@@ -90,6 +90,15 @@ test.each([
   const props = showFitted();
   screen.rerender(<StreetMap {...props} scene={{ ...SCENE, bounds }} />);
   expect(mockFit).toHaveBeenCalledTimes(fits);
+});
+
+test('the map glides to an area each time that it is put in focus', () => {
+  const props = showFitted();
+  mockFit.mockClear();
+  screen.rerender(<StreetMap {...props} focus={{ ...BOUNDS, north: 40.5 }} />);
+  screen.rerender(<StreetMap {...props} focus={{ ...BOUNDS, north: 40.5 }} />);
+  const fit = [[CORNERS[0], { latitude: 40.5, longitude: -73 }], { animated: true }];
+  expect(mockFit.mock.calls).toEqual([fit, fit]);
 });
 
 test('a path follows its points', () => {

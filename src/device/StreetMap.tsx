@@ -15,14 +15,14 @@ function cameraOver({ south, west, north, east }: Bounds): Camera {
   return { center, zoom: FIRST_ZOOM, heading: 0, pitch: 0 };
 }
 
-function FittedMap({ scene, padding, isDark, onReady }: StreetMapProps): ReactElement {
+function FittedMap({ scene, focus, padding, isDark, onReady }: StreetMapProps): ReactElement {
   const map = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
   const [{ width, height }, setFrame] = useState({ width: 0, height: 0 });
   const [metresPerPoint, setMetresPerPoint] = useState(FIRST_METRES_PER_POINT);
 
   // Numbers, not objects, so that a render with an equal scene leaves the rider's panning alone.
-  const { south, west, north, east } = scene.bounds;
+  const { south, west, north, east } = focus ?? scene.bounds;
   const clearWidth = width - padding.left - padding.right;
   const clearHeight = height - padding.top - padding.bottom;
 
@@ -33,9 +33,9 @@ function FittedMap({ scene, padding, isDark, onReady }: StreetMapProps): ReactEl
         { latitude: south, longitude: west },
         { latitude: north, longitude: east },
       ];
-      map.current?.fitToCoordinates(corners, { animated: false });
+      map.current?.fitToCoordinates(corners, { animated: focus !== null });
     }
-  }, [isReady, clearWidth, clearHeight, south, west, north, east]);
+  }, [isReady, clearWidth, clearHeight, south, west, north, east, focus]);
 
   function measureScale({ latitudeDelta }: Region): void {
     if (latitudeDelta > 0 && clearHeight > 0) {

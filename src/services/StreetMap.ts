@@ -15,10 +15,10 @@ export interface MapMarker {
 }
 
 export const MAP_PATH_WIDTH = 5;
-export const MAP_DASHED_PATH_WIDTH = 3;
+export const MAP_DASHED_PATH_WIDTH = 4;
 export const MAP_RING_WIDTH = 2.5;
 
-/** What a map shows, on the blank base and on the street map alike. */
+/** What a map shows, whether it is the app's own or Google's. */
 export interface MapScene {
   /** The area to fit into the map's frame. */
   bounds: Bounds;
@@ -34,10 +34,15 @@ export interface MapPadding {
   left: number;
 }
 
-/** Fills its parent. */
-export interface StreetMapProps {
+export interface FramedScene {
   scene: MapScene;
+  /** Fitted in place of the scene's bounds. Each new object is fitted anew, even an equal one. */
+  focus: Bounds | null;
   padding: MapPadding;
+}
+
+/** Google's map, which fills its parent. */
+export interface StreetMapProps extends FramedScene {
   isDark: boolean;
   /** Called once the map can draw the scene itself. Offline, that may never happen. */
   onReady: () => void;

@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit/math';
+import { LABEL_STYLES } from '../map/layerStyles';
 import { darkColors, lightColors, TONES } from './colors';
 import { badgeFill, BLACK, contrast, readableOn, WHITE, visibleOn } from './contrast';
 
@@ -9,6 +10,7 @@ const TEXT_PAIRS = [
   ...Object.values(TONES).map(({ text, fill }) => [text, fill]),
   ['onAccent', 'accent'],
   ['secondary', 'mapLand'],
+  ...Object.values(LABEL_STYLES).map(({ color, halo }) => [color, halo]),
 ];
 
 test.each([

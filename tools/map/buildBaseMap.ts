@@ -24,7 +24,7 @@ export function buildBaseMap(osm: OsmData, reporter: Reporter): BuiltMap | null 
   const features = collectFeatures(osm, bounds);
   return {
     bounds,
-    tiles: LEVELS.flatMap(level => cutTiles(levelFeatures(features, level), level.zoom)),
+    tiles: LEVELS.flatMap(level => cutTiles(levelFeatures(features, level), level.zoom, bounds)),
   };
 }
 

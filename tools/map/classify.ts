@@ -16,6 +16,7 @@ export interface NameKind {
 }
 
 const NEVER = Infinity;
+export const BEYOND_ANY_VIEW = 20;
 
 const HIGHWAY: LineKind = { layer: 'highway', drawnFrom: 8, namedFrom: 12 };
 const AVENUE: LineKind = { layer: 'avenue', drawnFrom: 10, namedFrom: 12 };
@@ -105,7 +106,7 @@ export function nameKindOf({ place = '', natural }: Tags): NameKind | undefined 
     return { layer: 'districtName', shownFrom, shownUntil: shownFrom + ZOOMS_OF_A_PLACE };
   }
   const isSea = natural === 'bay' || natural === 'strait';
-  return isSea ? { layer: 'waterName', shownFrom: 12, shownUntil: NEVER } : undefined;
+  return isSea ? { layer: 'waterName', shownFrom: 12, shownUntil: BEYOND_ANY_VIEW } : undefined;
 }
 
 /** A street with houses on it, which no sea covers. */

@@ -7,6 +7,7 @@ import { zoomOf } from '../../src/transit/map/world';
 import type { OsmData, OsmRelation, OsmWay } from '../osm/types';
 import {
   areaLayerOf,
+  BEYOND_ANY_VIEW,
   isOnDryLand,
   lineKindOf,
   nameKindOf,
@@ -75,7 +76,7 @@ function addArea({ areas, names }: MapFeatures, element: OsmWay | OsmRelation): 
   if (name && largest && breadthOf(largest) > 0 && layer !== 'pier') {
     const { point, radius } = widestCircle(largest);
     const shownFrom = Math.round(zoomOf(radius / NAMED_RADIUS_POINTS));
-    names.push({ layer: `${layer}Name`, name, point, shownFrom, shownUntil: Infinity });
+    names.push({ layer: `${layer}Name`, name, point, shownFrom, shownUntil: BEYOND_ANY_VIEW });
   }
 }
 

@@ -4,7 +4,9 @@ import { gzipSync } from 'fflate';
 import type { Feature } from 'geojson';
 import GeoJSONVT, { type LegacyFeature } from 'geojson-vt';
 import { groupBy, itemAt } from '../../src/transit/collections';
+import type { Bounds } from '../../src/transit/geo';
 import { TILE_UNITS, tileIndex } from '../../src/transit/map/BaseMap';
+import { boxesOverlap, worldBox } from '../../src/transit/map/world';
 
 export interface MapTile {
   index: number;
@@ -20,7 +22,7 @@ const TOLERANCE = 2;
 /** Neighbours overlap by this many units, so that no seam shows in the sea. */
 const OVERLAP = 4;
 
-export function cutTiles(features: Feature[], zoom: number): MapTile[] {
+export function cutTiles(features: Feature[], zoom: number, bounds: Bounds): MapTile[] {
   const tiles = new GeoJSONVT(
     { type: 'FeatureCollection', features },
     {
@@ -33,8 +35,11 @@ export function cutTiles(features: Feature[], zoom: number): MapTile[] {
       indexMaxPoints: 0,
     },
   );
+  const size = 1 / 2 ** zoom;
+  const isMapped = (x: number, y: number): boolean =>
+    boxesOverlap(worldBox(bounds), { x: x * size, y: y * size, width: size, height: size });
   return tiles.tileCoords
-    .filter(({ z }) => z === zoom)
+    .filter(({ x, y, z }) => z === zoom && isMapped(x, y))
     .flatMap(({ x, y }) => {
       const held = tiles.getTile(zoom, x, y)?.features ?? [];
       return held.length > 0

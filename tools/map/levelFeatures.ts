@@ -30,9 +30,7 @@ export function levelFeatures({ areas, lines, names }: MapFeatures, level: Level
       .filter(
         ({ shownFrom, shownUntil }) => shownFrom < closestZoom && shownUntil > level.shownFrom,
       )
-      .map(({ layer, name, shownFrom, point }) =>
-        feature({ layer, name, shownFrom }, { type: 'Point', coordinates: point }),
-      ),
+      .map(({ point, ...tags }) => feature(tags, { type: 'Point', coordinates: point })),
   ];
 }
 

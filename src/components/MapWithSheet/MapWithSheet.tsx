@@ -1,28 +1,27 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { useMemo, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapScene } from '../../services/StreetMap';
-import { radius, space, themedStyles, TOUCH_TARGET } from '../../theme';
+import { radius, space, themedStyles } from '../../theme';
+import type { Bounds } from '../../transit/geo';
 import type { Place } from '../../transit/timetable/types';
 import { BackButton } from '../BackButton';
 import { Row } from '../Row';
-import { NAME_HEADROOM, StreetMapOffer, TransitMap } from '../TransitMap';
+import { StreetMapOffer, TransitMap } from '../TransitMap';
 import { SheetHandle } from './SheetHandle';
+import { FocusContext } from './ShowOnMap';
+import { SNAP, useMapLayout } from './useMapLayout';
 
 export interface MapWithSheetProps extends PropsWithChildren {
   scene: MapScene;
   landmarks?: Place[];
   mapLabel: string;
-  /** How much of the screen the map has until the sheet is pulled up. */
+  /** How much of the screen the map has until the sheet is pulled up or down. */
   mapShare: number;
   action?: ReactNode;
   /** Lies over the end of the sheet. */
   footer?: ReactNode;
 }
-
-const BUTTON_MARGIN = 12;
-const MAP_MARGIN = 30;
 
 /** A map under floating buttons, and a sheet whose child is one of the library's scroll views. */
 export function MapWithSheet({
@@ -35,23 +34,11 @@ export function MapWithSheet({
   children,
 }: MapWithSheetProps): ReactElement {
   const styles = useStyles();
-  const { width, height } = useSafeAreaFrame();
-  const buttonsTop = useSafeAreaInsets().top + BUTTON_MARGIN;
-  const underButtons = buttonsTop + TOUCH_TARGET + BUTTON_MARGIN;
-
-  const { frame, padding, snapPoints } = useMemo(
-    () => ({
-      // The map goes on behind the sheet's round corners.
-      frame: { width, height: underButtons + (height - underButtons) * mapShare + radius.sheet },
-      padding: {
-        top: landmarks ? underButtons - BUTTON_MARGIN / 2 + NAME_HEADROOM : underButtons + 8,
-        right: MAP_MARGIN,
-        bottom: radius.sheet + MAP_MARGIN,
-        left: MAP_MARGIN,
-      },
-      snapPoints: [`${100 - mapShare * 100}%`, '100%'],
-    }),
-    [width, height, underButtons, mapShare, landmarks],
+  const [focus, setFocus] = useState<Bounds | null>(null);
+  const [isLowered, setIsLowered] = useState(false);
+  const { buttonsTop, underButtons, snapPoints, frame, padding } = useMapLayout(
+    mapShare,
+    isLowered,
   );
 
   return (
@@ -62,6 +49,8 @@ export function MapWithSheet({
         landmarks={landmarks}
         frame={frame}
         padding={padding}
+        focus={focus}
+        onReframe={() => setFocus({ ...scene.bounds })}
       />
       <Row style={[styles.buttons, { top: buttonsTop }]}>
         <BackButton />
@@ -76,12 +65,14 @@ export function MapWithSheet({
         accessibilityLabel={null}
         accessibilityRole={null}
         snapPoints={snapPoints}
+        index={SNAP.halfway}
+        onChange={index => setIsLowered(index === SNAP.lowered)}
         topInset={underButtons}
         enableDynamicSizing={false}
         animateOnMount={false}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}>
-        {children}
+        <FocusContext value={setFocus}>{children}</FocusContext>
       </BottomSheet>
       {footer && <View style={styles.footer}>{footer}</View>}
     </View>

@@ -1,8 +1,10 @@
 import { useBottomSheet } from '@gorhom/bottom-sheet';
+import { clamp } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { radius, themedStyles, TOUCH_TARGET } from '../../theme';
+import { SNAP } from './useMapLayout';
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -10,9 +12,13 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 export function SheetHandle(): ReactElement {
   const styles = useStyles();
   const sheet = useBottomSheet();
+  const moveBy = (steps: number): void =>
+    sheet.snapToIndex(
+      clamp(Math.round(sheet.animatedIndex.get()) + steps, SNAP.lowered, SNAP.raised),
+    );
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .onStart(() => (sheet.animatedIndex.get() < 0.5 ? sheet.expand() : sheet.collapse()));
+    .onStart(() => moveBy(Math.round(sheet.animatedIndex.get()) === SNAP.raised ? -1 : 1));
   return (
     <GestureDetector gesture={tap}>
       <View
@@ -21,7 +27,7 @@ export function SheetHandle(): ReactElement {
         aria-label="Details panel"
         accessibilityActions={ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === 'increment' ? sheet.expand() : sheet.collapse()
+          moveBy(nativeEvent.actionName === 'increment' ? 1 : -1)
         }
         style={styles.handle}>
         <View style={styles.grip} />

@@ -1,1 +1,2 @@
 export { MapWithSheet } from './MapWithSheet';
+export { ShowOnMap } from './ShowOnMap';

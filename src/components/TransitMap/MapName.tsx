@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { NamedSpot } from '../../map/placeNames';
 import { radius, themedStyles } from '../../theme';
+import type { Box } from '../../transit/map/world';
 import { AppText } from '../AppText';
-import type { Box, NamedSpot } from './placeNames';
 
-/** Part of the drawing, so it keeps its size. The sheet has the same names in the rider's. */
+/** Part of the drawing, so it keeps its size. The sheet repeats the name at the rider's text size. */
 export function MapName({ name, x, y, width, height }: Box & NamedSpot): ReactElement {
   return (
     <View aria-hidden style={[useStyles().plate, { left: x, top: y, width, height }]}>

@@ -2,44 +2,40 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useSetting } from '../../hooks/saved/useSetting';
-import { themedStyles, useIsDark } from '../../theme';
-import { BlankMap, type BlankMapProps } from './BlankMap';
+import { useIsDark } from '../../theme';
+import { DrawnMap, type DrawnMapProps } from './DrawnMap';
+import { MapButtons } from './MapButtons';
+import { useSceneWithRider } from './useSceneWithRider';
 
-export interface TransitMapProps extends BlankMapProps {
-  label: string;
-}
-
-/** The street map once the rider has asked for it and it can draw; until then, the blank base. */
-export function TransitMap({
-  label,
-  scene,
-  landmarks,
-  frame,
-  padding,
-}: TransitMapProps): ReactElement {
-  const styles = useStyles();
+/** Google's map once the rider has asked for it and it can draw. Until then, the app's own. */
+export function TransitMap(props: DrawnMapProps): ReactElement {
+  const { label, focus, frame, padding, onReframe } = props;
+  const scene = useSceneWithRider(props.scene);
   const isDark = useIsDark();
   const { StreetMap } = useServices();
   const [isAllowed] = useSetting('showStreetMap');
   const [isReady, setIsReady] = useState(false);
+  const showsGoogle = isAllowed && isReady;
 
   return (
-    <View accessible role="img" aria-label={label} style={frame}>
+    <View style={frame}>
       {StreetMap && isAllowed && (
-        <StreetMap
-          scene={scene}
-          padding={padding}
-          isDark={isDark}
-          onReady={() => setIsReady(true)}
-        />
-      )}
-      {!(isAllowed && isReady) && (
-        <View style={[StyleSheet.absoluteFill, styles.blank]}>
-          <BlankMap scene={scene} landmarks={landmarks} frame={frame} padding={padding} />
+        <View
+          accessible
+          role="img"
+          aria-label={label}
+          aria-hidden={!isReady}
+          style={StyleSheet.absoluteFill}>
+          <StreetMap
+            scene={scene}
+            focus={focus}
+            padding={padding}
+            isDark={isDark}
+            onReady={() => setIsReady(true)}
+          />
         </View>
       )}
+      {showsGoogle ? <MapButtons onReframe={onReframe} /> : <DrawnMap {...props} scene={scene} />}
     </View>
   );
 }
-
-const useStyles = themedStyles(colors => ({ blank: { backgroundColor: colors.mapLand } }));

@@ -20,7 +20,7 @@ interface Location {
 }
 
 /** Answers with a recent fix at once and a fresh one when it comes, again on each return to the app. */
-export function useLocation(isWanted: boolean): Location {
+export function useLocation(isWanted: boolean, refreshSeconds = MINUTE): Location {
   const { locator } = useServices();
   const client = useQueryClient();
 
@@ -47,7 +47,7 @@ export function useLocation(isWanted: boolean): Location {
     },
     enabled: isWanted,
     staleTime: (MINUTE / 2) * 1000,
-    refetchInterval: MINUTE * 1000,
+    refetchInterval: refreshSeconds * 1000,
     refetchOnWindowFocus: 'always',
   });
   return {

@@ -24,10 +24,11 @@ interface TileRow {
   data: string;
 }
 
-/** What a tile says of a feature. Most have neither. */
+/** What a tile says of a feature. Only a name at a point has zooms of its own. */
 export interface TileTags {
   name?: string;
   shownFrom?: number;
+  shownUntil?: number;
 }
 
 /** One view takes up to 16. */
@@ -55,7 +56,11 @@ function shapesOf(layer: VectorTileLayer, corner: Spot): MapShape[] {
   });
 }
 
-function toShape(spots: Spot[], corner: Spot, { name, shownFrom = 0 }: TileTags): MapShape {
+function toShape(
+  spots: Spot[],
+  corner: Spot,
+  { name, shownFrom = 0, shownUntil = Infinity }: TileTags,
+): MapShape {
   const first = spots[0]!;
   let { x, y, x: left, x: right, y: top, y: bottom } = first;
   const steps: number[] = [];
@@ -73,6 +78,7 @@ function toShape(spots: Spot[], corner: Spot, { name, shownFrom = 0 }: TileTags)
     box: { x: corner.x + left, y: corner.y + top, width: right - left, height: bottom - top },
     start: placed(first),
     steps: `l${steps.join(' ')}`,
-    name: name === undefined ? null : { text: name, shownFrom, line: spots.map(placed) },
+    name:
+      name === undefined ? null : { text: name, shownFrom, shownUntil, line: spots.map(placed) },
   };
 }

@@ -44,8 +44,9 @@ export interface MapShape {
 
 export interface ShapeName {
   text: string;
-  /** The zoom of the widest view that shows it. */
+  /** The zooms of the views that show it. */
   shownFrom: number;
+  shownUntil: number;
   /** What it is written along, or the one spot that it is written at. */
   line: Spot[];
 }

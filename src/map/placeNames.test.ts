@@ -1,10 +1,11 @@
+import { spotsAlong } from './lines';
 import { placeNames } from './placeNames';
 
 const room = { x: 0, y: 0, width: 200, height: 200 };
 const mill = { name: 'Mill', x: 100, y: 100 };
 
 test('a name keeps off the path that leaves its stop', () => {
-  const [name] = placeNames([mill], [[mill, { x: 200, y: 100 }]], room);
+  const [name] = placeNames([mill], spotsAlong([mill, { x: 200, y: 100 }], 6), room);
   expect(name.x + name.width).toBeLessThan(mill.x);
 });
 
