@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { startTransition, useEffect, useRef, useState } from 'react';
 import { useRegion } from '../../context/RegionContext';
 import { drawBase, type BaseDrawing } from '../../map/drawBase';
@@ -32,5 +33,9 @@ export function useDrawing(scene: SceneDrawing): Drawing {
     return () => work.abort();
   }, [baseMap, scene]);
 
-  return baseMap && drawing ? drawing : { scene, base: null };
+  if (!baseMap || !drawing) {
+    return { scene, base: null };
+  }
+  // A scene that changes under a still camera need not wait.
+  return isEqual(drawing.scene.view, scene.view) ? { scene, base: drawing.base } : drawing;
 }
