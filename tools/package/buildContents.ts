@@ -23,6 +23,7 @@ import { regionOf, type RegionDefinition } from '../region/definition';
 import { buildSearch, type SearchContents } from '../search/buildSearch';
 import type { ListedPlace } from '../search/collectPlaces';
 import { buildStreets } from '../streets/buildStreets';
+import { checkCrowding } from './checkCrowding';
 import { buildTransferRules, buildFootpaths } from './footpaths';
 import { Numbering } from './Numbering';
 import { buildPatterns, type BuiltPatterns } from './patterns';
@@ -65,6 +66,7 @@ export async function buildContents(
   const routes = uniq(trips.map(trip => trip.route)).sort(compareRoutes);
   const stopLists = uniq(trips.map(trip => trip.stopList));
   const stops = uniq(stopLists.flatMap(list => list.stops)).sort((a, b) => a.lat - b.lat);
+  checkCrowding(stops, trips);
   const stopNumbering = new Numbering(stops);
 
   const services = new Numbering<string>();
