@@ -27,7 +27,7 @@ export class CallCompactor {
     const canBoard = calls.map((call, index) => call.canBoard && index < calls.length - 1);
     const canAlight = calls.map((call, index) => call.canAlight && index > 0);
     const mustBook = calls.map(call => call.mustBook);
-    const key = JSON.stringify([stops.map(stop => stop.id), canBoard, canAlight, mustBook]);
+    const key = JSON.stringify([stops.map(stop => stop.line), canBoard, canAlight, mustBook]);
     return getOrCreate(this.stopLists, key, () => ({ stops, canBoard, canAlight, mustBook }));
   }
 

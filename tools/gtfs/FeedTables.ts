@@ -1,19 +1,26 @@
+import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
+import { getOrCreate } from '../../src/transit/collections';
 import { qualifiedId } from '../../src/transit/timetable/ids';
-import { counted } from '../../src/wording/phrases';
 import { InputError, messageOf } from '../cli/InputError';
-import type { Reporter } from '../cli/Reporter';
+import type { RegionDefinition } from '../region/definition';
 import type { GtfsSource } from './GtfsSource';
-import { readCsv } from './readCsv';
+import { readCsv, type RequiredColumns } from './readCsv';
 import type { RowVisitor } from './Row';
+import { TableFlaws } from './TableFlaws';
 
-/** Streams the tables of one feed. */
+/** Streams the tables of one feed, and gathers their flaws. */
 export class FeedTables {
+  private readonly encoding: string;
+  private readonly flaws = new Map<string, TableFlaws>();
+
   constructor(
     readonly name: string,
     private readonly source: GtfsSource,
-    private readonly encoding: string,
-    private readonly reporter: Reporter,
-  ) {}
+    { feeds }: RegionDefinition,
+  ) {
+    this.encoding = feeds.find(feed => feed.name === name)?.encoding ?? 'UTF-8';
+  }
 
   id(gtfsId: string): string {
     return qualifiedId(this.name, gtfsId);
@@ -27,15 +34,16 @@ export class FeedTables {
     return new InputError(this.source.label, cause);
   }
 
-  /** Warns once about a flaw that any number of things share, such as "3 trips". */
-  warnAbout(count: number, noun: string, describe: (things: string) => string): void {
-    if (count > 0) {
-      this.reporter.warn(`${this.source.label}: ${describe(counted(count, noun))}`);
-    }
+  flawsOf(table: string): TableFlaws {
+    return getOrCreate(this.flaws, table, () => new TableFlaws(`${this.source.label}: ${table}`));
+  }
+
+  warnings(): string[] {
+    return [...this.flaws.values()].flatMap(flaws => flaws.warnings());
   }
 
   /** Reads a table that no timetable can do without. */
-  async read(table: string, required: readonly string[], visit: RowVisitor): Promise<void> {
+  async read(table: string, required: RequiredColumns, visit: RowVisitor): Promise<void> {
     let rowCount = 0;
     await this.readIfPresent(table, required, row => {
       rowCount++;
@@ -46,19 +54,20 @@ export class FeedTables {
     }
   }
 
-  async readIfPresent(
-    table: string,
-    required: readonly string[],
-    visit: RowVisitor,
-  ): Promise<void> {
+  async readIfPresent(table: string, required: RequiredColumns, visit: RowVisitor): Promise<void> {
     if (!this.has(table)) {
       return;
     }
-    const label = `${this.source.label}: ${table}`;
+    const flaws = this.flawsOf(table);
     try {
-      await readCsv(label, decode(this.source.open(table), this.encoding), required, visit);
+      await readCsv(flaws, decode(this.source.open(table), this.encoding), required, visit);
     } catch (error) {
-      throw error instanceof InputError ? error : new InputError(label, this.explain(error));
+      // Damage shows only at the end of a table, and must not be blamed on the row that it spoilt.
+      const cause = await finished(Readable.from(this.source.open(table)).resume()).then(
+        () => error,
+        (damage: unknown) => damage,
+      );
+      throw cause instanceof InputError ? cause : new InputError(flaws.label, this.explain(cause));
     }
   }
 

@@ -1,6 +1,8 @@
 import { Row } from './Row';
+import { TableFlaws } from './TableFlaws';
 
-const cell = text => new Row('table.txt', 7, new Map([['value', 0]]), [text]);
+const cell = (text, flaws = new TableFlaws('table.txt')) =>
+  new Row(flaws, 7, new Map([['value', 0]]), [text]);
 
 test.each([
   ['08:05:30', 29_130],
@@ -14,9 +16,7 @@ test.each([
 test.each(['8:05:00 PM', '08.05.00', '08:65:00', '0.3368', ''])(
   'the time "%s" is refused',
   text => {
-    expect(() => cell(text).time('value')).toThrow(
-      `table.txt line 7: value "${text}" is not a time like 08:05:00`,
-    );
+    expect(() => cell(text).time('value')).toThrow(`value "${text}" is not a time like 08:05:00`);
   },
 );
 
@@ -42,6 +42,14 @@ test('coordinates are rounded to six decimals', () => {
 
 test.each(['40,7553', '90.1', '40°45′', 'NaN'])('the latitude "%s" is refused', text => {
   expect(() => cell(text).position('value', 'value')).toThrow('is not a coordinate');
+});
+
+test('an unreadable cell that may be empty counts as empty, and is reported', () => {
+  const flaws = new TableFlaws('table.txt');
+  expect(cell('9', flaws).oneOf('value', [0, 1], 0)).toBe(0);
+  expect(flaws.warnings()).toEqual([
+    'table.txt line 7: value "9" is not one of 0, 1, so it counts as empty',
+  ]);
 });
 
 test('a name is put on one line', () => {

@@ -1,6 +1,8 @@
+import { memoize } from 'es-toolkit/function';
 import type { Position } from '../../src/transit/geo';
 import { DAY, HOUR, MINUTE, parseDay, type Day } from '../../src/transit/time/units';
 import { InputError, quote } from '../cli/InputError';
+import type { TableFlaws } from './TableFlaws';
 
 /** The longest runs in use, such as Amtrak's, take four days. */
 export const MAX_RUN_DAYS = 10;
@@ -8,15 +10,28 @@ export const MAX_RUN_DAYS = 10;
 const CLOCK_TIME = /^(\d{1,3}):([0-5]\d)(?::([0-5]\d))?$/;
 const DECIMAL = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i;
 const WHOLE_NUMBER = /^\d{1,9}(\.0{1,2})?$/;
-/** CSV would take these quotes for part of the text. */
-const QUOTED_AFTER_SPACE = /^ +".*"\s*$/;
+/** CSV takes quotes that follow a space for part of the text. */
+const QUOTED_AFTER_SPACE = /^ +"(.*)"\s*$/;
 
 export type RowVisitor = (row: Row) => void;
 
-/** One line of a table. A cell that is not of the kind asked for stops the build by name. */
+/** A cell that is not of the kind asked for. `Row.attempt` decides what that costs. */
+class UnreadableCell extends Error {
+  constructor(
+    readonly kind: string,
+    cause: string,
+  ) {
+    super(cause);
+  }
+}
+
+/**
+ * One line of a table. An unreadable cell counts as empty where it may be empty, and otherwise
+ * costs its row. Either way it is reported.
+ */
 export class Row {
   constructor(
-    private readonly table: string,
+    private readonly flaws: TableFlaws,
     readonly line: number,
     private readonly columns: ReadonlyMap<string, number>,
     private readonly cells: readonly string[],
@@ -25,11 +40,7 @@ export class Row {
   /** Empty where the cell or the whole column is missing. */
   text(column: string): string {
     const index = this.columns.get(column);
-    const cell = index === undefined ? '' : (this.cells[index] ?? '');
-    if (cell.startsWith(' ') && QUOTED_AFTER_SPACE.test(cell)) {
-      throw this.fault(`${column} has a space before its opening quote`);
-    }
-    return cell.trim();
+    return index === undefined ? '' : cellText(this.cells[index] ?? '');
   }
 
   id(column: string): string {
@@ -42,31 +53,32 @@ export class Row {
   }
 
   integer(column: string, ifEmpty?: number): number {
-    const text = this.text(column);
-    if (text === '' && ifEmpty !== undefined) {
-      return ifEmpty;
+    if (ifEmpty !== undefined) {
+      return this.optional(column, () => this.integer(column)) ?? ifEmpty;
     }
+    const text = this.text(column);
     return WHOLE_NUMBER.test(text) ? Number(text) : this.refuse(column, 'a whole number');
   }
 
   /** One of the numbers that GTFS gives a meaning in this column. */
   oneOf(column: string, values: readonly number[], ifEmpty?: number): number {
-    const value = this.integer(column, ifEmpty);
+    if (ifEmpty !== undefined) {
+      return this.optional(column, () => this.oneOf(column, values)) ?? ifEmpty;
+    }
+    const value = this.integer(column);
     return values.includes(value) ? value : this.refuse(column, `one of ${values.join(', ')}`);
   }
 
   /** Seconds into the service day. */
   time(column: string): number {
-    const [, hours, minutes, seconds = '0'] =
-      CLOCK_TIME.exec(this.text(column)) ?? this.refuse(column, 'a time like 08:05:00');
-    const time = Number(hours) * HOUR + Number(minutes) * MINUTE + Number(seconds);
+    const time = parseTime(this.text(column)) ?? this.refuse(column, 'a time like 08:05:00');
     return time <= MAX_RUN_DAYS * DAY
       ? time
       : this.refuse(column, `within the limit of ${MAX_RUN_DAYS} days`);
   }
 
   optionalTime(column: string): number | null {
-    return this.text(column) === '' ? null : this.time(column);
+    return this.optional(column, () => this.time(column));
   }
 
   day(column: string): Day {
@@ -81,12 +93,44 @@ export class Row {
     return [...this.columns.keys()].every(column => this.text(column) === other.text(column));
   }
 
-  fault(cause: string): InputError {
-    return new InputError(`${this.table} line ${this.line}`, cause);
+  /** Null if `read` meets an unreadable cell, which is then reported with its outcome. */
+  attempt<Value>(read: () => Value, outcome: string): Value | null {
+    try {
+      return read();
+    } catch (error) {
+      if (!(error instanceof UnreadableCell)) {
+        throw error;
+      }
+      this.flaws.noteUnreadable(this.line, error.kind, error.message, outcome);
+      return null;
+    }
   }
 
   refuse(column: string, expected: string): never {
-    throw this.fault(`${column} ${quote(this.text(column))} is not ${expected}`);
+    throw new UnreadableCell(column + expected, `${this.cite(column)} is not ${expected}`);
+  }
+
+  /** Reports a flaw that never stops the build, however many rows have it. */
+  warn(column: string, remark: string): void {
+    this.flaws.note(this.line, `${this.cite(column)} ${remark}`, column + remark);
+  }
+
+  /** Reports that the row, or the trip that it stands for, is left out. */
+  leaveOut(noun: 'row' | 'trip', reason: string): void {
+    this.flaws.noteLeftOut(this.line, noun, reason);
+  }
+
+  /** For what stops the build at once. */
+  fault(cause: string): InputError {
+    return new InputError(`${this.flaws.label} line ${this.line}`, cause);
+  }
+
+  private optional<Value>(column: string, read: () => Value): Value | null {
+    return this.text(column) === '' ? null : this.attempt(read, 'it counts as empty');
+  }
+
+  private cite(column: string): string {
+    return `${column} ${quote(this.text(column))}`;
   }
 
   private degrees(column: string, limit: number): number {
@@ -95,6 +139,17 @@ export class Row {
       ? roundDegrees(Number(text))
       : this.refuse(column, 'a coordinate like 40.7553');
   }
+}
+
+/** Millions of calls share the seconds of one day. */
+const parseTime = memoize((text: string): number | null => {
+  const [, hours, minutes, seconds = '0'] = CLOCK_TIME.exec(text) ?? [];
+  return hours ? Number(hours) * HOUR + Number(minutes) * MINUTE + Number(seconds) : null;
+});
+
+export function cellText(cell: string): string {
+  const quoted = cell.startsWith(' ') ? QUOTED_AFTER_SPACE.exec(cell)?.[1] : undefined;
+  return (quoted?.replaceAll('""', '"') ?? cell).trim();
 }
 
 export function oneLine(text: string): string {

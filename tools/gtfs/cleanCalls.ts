@@ -1,47 +1,48 @@
-import { uniqBy } from 'es-toolkit/array';
 import { sum } from 'es-toolkit/math';
 import { itemAt, lastOf, neighbours } from '../../src/transit/collections';
 import { metresBetween } from '../../src/transit/geo';
+import type { ListedStop } from './readStops';
 import type { ListedCall } from './readStopTimes';
-import type { FeedStop } from './types';
 
-type PlacedCall = ListedCall & { stop: FeedStop };
+type PlacedCall = ListedCall & { stop: ListedStop };
 export type Call = PlacedCall & { arrival: number; departure: number };
 
-export type TripFault =
-  | 'fewer than two calls'
-  | 'two calls of one stop_sequence'
-  | 'an unknown stop'
-  | 'no first or last time'
-  | 'times that run backwards';
+export interface TripFault {
+  reason:
+    | 'fewer than two calls'
+    | 'an unknown stop'
+    | 'no first or last time'
+    | 'times that run backwards';
+  /** The call at fault, where it is one call. */
+  call?: ListedCall;
+}
 
-/** Puts a trip's calls in order and gives each a time, or says why the trip cannot be used. */
+/** Gives each of a trip's calls a place and a time, or says why the trip cannot be used. */
 export function cleanCalls(listed: readonly ListedCall[]): Call[] | TripFault {
-  const calls = withoutRepeatedRows(listed.toSorted((a, b) => a.sequence - b.sequence));
+  const unknown = listed.find(call => !call.stop);
+  if (unknown) {
+    return { reason: 'an unknown stop', call: unknown };
+  }
+  const calls = runThroughUnplaced(listed);
   if (calls.length < 2) {
-    return 'fewer than two calls';
+    return { reason: 'fewer than two calls' };
   }
-  if (repeatsSequence(calls)) {
-    return 'two calls of one stop_sequence';
-  }
-  if (!calls.every(isPlaced)) {
-    return 'an unknown stop';
-  }
-  if (!isTimed(itemAt(calls, 0)) || !isTimed(lastOf(calls))) {
-    return 'no first or last time';
+  const untimed = [itemAt(calls, 0), lastOf(calls)].find(call => !isTimed(call));
+  if (untimed) {
+    return { reason: 'no first or last time', call: untimed };
   }
   const timed = calls.filter(isTimed);
-  const runsBackwards = timed.some(
+  const backwards = timed.find(
     (call, index) =>
       call.departure < call.arrival || call.arrival < (timed[index - 1]?.departure ?? 0),
   );
-  if (runsBackwards) {
-    return 'times that run backwards';
+  if (backwards) {
+    return { reason: 'times that run backwards', call: backwards };
   }
   const merged = mergeCallsInARow(
     timed.length === calls.length ? timed : fillBlankTimes(calls, timed),
   );
-  return merged.length < 2 ? 'fewer than two calls' : merged;
+  return merged.length < 2 ? { reason: 'fewer than two calls' } : merged;
 }
 
 /** Some feeds write a layover as two calls at one stop. */
@@ -65,12 +66,17 @@ function mergeCallsInARow(calls: readonly Call[]): Call[] {
   return merged;
 }
 
-function withoutRepeatedRows(calls: ListedCall[]): ListedCall[] {
-  return repeatsSequence(calls) ? uniqBy(calls, call => JSON.stringify(call)) : calls;
-}
-
-function repeatsSequence(calls: readonly ListedCall[]): boolean {
-  return calls.some((call, index) => call.sequence === calls[index + 1]?.sequence);
+/** An untimed call that so becomes an end of its trip takes the time of the end that was lost. */
+function runThroughUnplaced(listed: readonly ListedCall[]): PlacedCall[] {
+  const calls = listed.filter(isPlaced);
+  if (calls.length === listed.length) {
+    return calls;
+  }
+  return calls.map((call, index) => {
+    const isEnd = index === 0 || index === calls.length - 1;
+    const { arrival, departure } = index === 0 ? itemAt(listed, 0) : lastOf(listed);
+    return isEnd && call.arrival === null ? { ...call, arrival, departure } : call;
+  });
 }
 
 /** Spreads the time between two timed calls over the blank ones, by straight-line distance. */
@@ -90,7 +96,7 @@ function fillBlankTimes(calls: PlacedCall[], timed: Call[]): Call[] {
 }
 
 function isPlaced(call: ListedCall): call is PlacedCall {
-  return call.stop !== undefined;
+  return call.stop?.isPlaced === true;
 }
 
 function isTimed(call: PlacedCall): call is Call {

@@ -1,18 +1,19 @@
-import { quote } from '../cli/InputError';
+import { lastOf } from '../../src/transit/collections';
 import type { Row, RowVisitor } from './Row';
 
-/** Passes over a row that is listed twice, and refuses two different rows with one key. */
+/** Visits only the first row of each key. A later one is reported if it says something else. */
 export function oncePerKey(keyColumns: readonly string[], visit: RowVisitor): RowVisitor {
   const firstRows = new Map<string, Row>();
+  const scope = keyColumns.slice(0, -1).map(column => ` for its ${column}`);
   return row => {
     const key = keyColumns.map(column => row.id(column)).join('\n');
     const first = firstRows.get(key);
     if (!first) {
-      firstRows.set(key, row);
       visit(row);
+      firstRows.set(key, row);
     } else if (!row.equals(first)) {
-      const cells = keyColumns.map(column => `${column} ${quote(row.text(column))}`);
-      throw row.fault(`has the ${cells.join(' and ')} of line ${first.line}, with other values`);
+      const remark = `is repeated${scope.join('')} with other values, so only its first row counts`;
+      row.warn(lastOf(keyColumns), remark);
     }
   };
 }

@@ -1,5 +1,9 @@
 import { itemAt } from '../../src/transit/collections';
+import { quote } from '../cli/InputError';
 import type { FeedTables } from './FeedTables';
+import type { Row } from './Row';
+import { isTimeZone, keepSameTime } from './timeZones';
+import type { DayRange } from './types';
 
 export interface Agency {
   id: string;
@@ -7,20 +11,34 @@ export interface Agency {
   timeZoneName: string;
 }
 
-/** The feed's first agency. GTFS makes all of them share one time zone. */
-export async function readAgency(tables: FeedTables): Promise<Agency> {
-  const agencies: Agency[] = [];
-  await tables.read('agency.txt', ['agency_name', 'agency_timezone'], row => {
-    const timeZoneName = row.text('agency_timezone');
-    const [first] = agencies;
-    if (first && first.timeZoneName !== timeZoneName) {
-      row.refuse('agency_timezone', 'that of the first agency, as GTFS requires');
+const NOT_A_ZONE = 'is not a zone like Europe/Oslo';
+
+/** The feed's first agency, with the time zone that GTFS makes all of them share. */
+export async function readAgency(tables: FeedTables, days: DayRange): Promise<Agency> {
+  const rows: Row[] = [];
+  await tables.read('agency.txt', ['agency_name', 'agency_timezone'], row => rows.push(row));
+  const first = itemAt(rows, 0);
+  return {
+    id: first.text('agency_id'),
+    name: first.label('agency_name') || tables.name,
+    timeZoneName: sharedTimeZone(rows, days),
+  };
+}
+
+function sharedTimeZone(rows: readonly Row[], days: DayRange): string {
+  const zoneOf = (row: Row): string => row.text('agency_timezone');
+  const shared = rows.map(zoneOf).find(isTimeZone);
+  if (shared === undefined) {
+    const first = itemAt(rows, 0);
+    throw first.fault(`agency_timezone ${quote(zoneOf(first))} ${NOT_A_ZONE}`);
+  }
+  for (const row of rows.filter(other => zoneOf(other) !== shared)) {
+    if (!isTimeZone(zoneOf(row))) {
+      row.warn('agency_timezone', `${NOT_A_ZONE}, so ${shared} stands for it`);
+    } else if (!keepSameTime(shared, zoneOf(row), days)) {
+      // Nothing says which of the two clocks this agency's times are by.
+      throw row.fault(`agency_timezone ${quote(zoneOf(row))} keeps other time than ${shared}`);
     }
-    agencies.push({
-      id: row.text('agency_id'),
-      name: row.label('agency_name') || tables.name,
-      timeZoneName,
-    });
-  });
-  return itemAt(agencies, 0);
+  }
+  return shared;
 }

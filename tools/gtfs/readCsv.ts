@@ -1,22 +1,52 @@
 import { Readable } from 'node:stream';
 import Papa from 'papaparse';
 import { InputError, quote } from '../cli/InputError';
-import { Row, type RowVisitor } from './Row';
+import { cellText, Row, type RowVisitor } from './Row';
+import type { TableFlaws } from './TableFlaws';
 
 /** An unclosed quote makes one line of all that follows, and every chunk parses it again. */
 const MAX_LINE_CHARACTERS = 1_000_000;
 
+const ROW_IS_LOST = 'the row is left out';
+
 type LineVisitor = (cells: string[], line: number) => void;
 
-/** Streams a table's rows. `label` is what messages call the table. */
-export function readCsv(
-  label: string,
+/** Each a name, or several names of which one will do. */
+export type RequiredColumns = readonly (string | readonly string[])[];
+
+/** Streams a table's rows. Its header is the first line with anything on it. */
+export async function readCsv(
+  flaws: TableFlaws,
   text: AsyncIterable<string>,
-  requiredColumns: readonly string[],
+  required: RequiredColumns,
   visit: RowVisitor,
 ): Promise<void> {
-  const stream = Readable.from(withPlainLineEnds(text));
-  return parseLines(label, stream, lineReader(label, requiredColumns, visit));
+  let columns: Map<string, number> | undefined;
+  let width = 0;
+  let rowCount = 0;
+  await parseLines(flaws.label, Readable.from(withPlainLineEnds(text)), (cells, line) => {
+    if (cells.every(isBlank)) {
+      return;
+    }
+    if (!columns) {
+      columns = readHeader(flaws.label, cells, required);
+      width = cells.length;
+      return;
+    }
+    rowCount++;
+    if (cells.length > width && !cells.slice(width).every(isBlank)) {
+      flaws.noteUnreadable(
+        line,
+        'width',
+        'has more cells than the header has columns',
+        ROW_IS_LOST,
+      );
+      return;
+    }
+    const row = new Row(flaws, line, columns, cells);
+    row.attempt(() => visit(row), ROW_IS_LOST);
+  });
+  flaws.checkMostRowsAreReadable(rowCount);
 }
 
 /** Papa Parse takes one kind of line end, and a file that was edited on two systems has several. */
@@ -62,37 +92,20 @@ function parseLines(label: string, text: Readable, visit: LineVisitor): Promise<
   });
 }
 
-/** Takes the first line with anything on it as the header, and hands on the others as rows. */
-function lineReader(label: string, required: readonly string[], visit: RowVisitor): LineVisitor {
-  let columns: Map<string, number> | undefined;
-  let width = 0;
-  return (cells, line) => {
-    if (cells.every(isBlank)) {
-      return;
-    }
-    if (!columns) {
-      columns = readHeader(label, cells, required);
-      width = cells.length;
-    } else if (cells.length > width && !cells.slice(width).every(isBlank)) {
-      throw new InputError(`${label} line ${line}`, 'has more cells than the header has columns');
-    } else {
-      visit(new Row(label, line, columns, cells));
-    }
-  };
-}
-
 function readHeader(
   label: string,
   cells: string[],
-  required: readonly string[],
+  required: RequiredColumns,
 ): Map<string, number> {
   const names = cells.map(cell =>
-    cell
-      .trim()
+    cellText(cell)
       .toLowerCase()
       .replace(/[\s-]+/g, '_'),
   );
-  const missing = required.find(name => !names.includes(name));
+  const [missing] =
+    required
+      .map(choice => [choice].flat())
+      .find(choice => !choice.some(name => names.includes(name))) ?? [];
   if (missing) {
     const rule = 'The first line must name the columns, separated by commas';
     throw new InputError(label, `has no ${missing} column. ${rule}; it is ${quote(cells.join())}`);

@@ -23,12 +23,23 @@ interface ReadOptions {
 export async function readFeed(
   name: string,
   source: GtfsSource,
-  { definition, days, reporter }: ReadOptions,
+  options: ReadOptions,
 ): Promise<Feed> {
-  const settings = definition.feeds.find(feed => feed.name === name);
-  const tables = new FeedTables(name, source, settings?.encoding ?? 'UTF-8', reporter);
+  const tables = new FeedTables(name, source, options.definition);
+  try {
+    return { name, label: source.label, ...(await readTables(tables, options)) };
+  } finally {
+    // They may be what explains a fault.
+    tables.warnings().forEach(warning => options.reporter.warn(warning));
+  }
+}
 
-  const agency = await readAgency(tables);
+async function readTables(
+  tables: FeedTables,
+  { definition, days }: ReadOptions,
+): Promise<Omit<Feed, 'name' | 'label'>> {
+  const settings = definition.feeds.find(feed => feed.name === tables.name);
+  const agency = await readAgency(tables, days);
   const translations = await readTranslations(tables);
   const lines = await readRoutes(tables, {
     agency,
@@ -42,8 +53,6 @@ export async function readFeed(
   const trips = await readTrips(tables, tripRows, { stops, translations, clip: definition.clip });
 
   return {
-    name,
-    label: source.label,
     operator: settings?.operator ?? agency.name,
     timeZoneName: agency.timeZoneName,
     // A feed that plans no trip starts at Infinity, which JSON cannot hold.

@@ -32,8 +32,25 @@ test.each([
   expect((await routeWith({ route_color: text })).color).toBe(color);
 });
 
-test('a colour that is not hexadecimal is refused', async () => {
-  await expect(routeWith({ route_color: 'red' })).rejects.toThrow('route_color "red" is not');
+test.each([
+  ['route_color', 'blue', { color: null }],
+  ['route_color', 'FFF', { color: null }],
+  ['route_type', '42', { mode: 'bus' }],
+  ['route_type', 'Bus', { mode: 'bus' }],
+  ['route_type', '', { mode: 'bus' }],
+])('the %s "%s" costs only its cell, and is reported', async (column, text, route) => {
+  expect(await readTiny({ routes: { Red: { [column]: text } } })).toMatchObject({
+    trips: [{ route }],
+    warnings: [expect.stringContaining(`x.zip: routes.txt line 2: ${column} "${text}" is not`)],
+  });
+});
+
+test('colours in words do not stop the build even when every line has one', async () => {
+  const { trips } = await readTiny({
+    trips: ['Red: A 08:00, B 08:10', 'Blue: A 08:00, B 08:10'],
+    routes: { Red: { route_color: 'red' }, Blue: { route_color: 'blue' } },
+  });
+  expect(trips).toHaveLength(2);
 });
 
 test('a rule on a column of trips.txt makes only those trips replacement buses', async () => {

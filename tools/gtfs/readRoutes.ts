@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit/math';
 import { getOrCreate } from '../../src/transit/collections';
 import { matchesWhole } from '../../src/transit/modes';
 import type { Route } from '../../src/transit/timetable/types';
@@ -21,6 +22,10 @@ interface RouteContext {
   dropRoutes: string | undefined;
 }
 
+const BUS = 3;
+/** Those of the GTFS reference, then the extended ones from 100 to 1799. */
+const DEFINED_ROUTE_TYPES = new Set([0, 1, 2, 3, 4, 5, 6, 7, 11, 12, ...range(100, 1800)]);
+
 export async function readRoutes(
   tables: FeedTables,
   { agency, translations, modeRules, dropRoutes }: RouteContext,
@@ -31,7 +36,7 @@ export async function readRoutes(
     const shortName = row.label('route_short_name');
     const longName = row.label('route_long_name');
     const routeNames = [id, shortName, longName];
-    const routeType = row.integer('route_type');
+    const routeType = readRouteType(row);
     const details = {
       id: tables.id(id),
       agencyId: row.text('agency_id') || agency.id,
@@ -59,6 +64,15 @@ export async function readRoutes(
   return lines;
 }
 
+function readRouteType(row: Row): number {
+  const outcome = 'the line is a bus unless a mode rule says otherwise';
+  const routeType = row.attempt(() => row.integer('route_type'), outcome) ?? BUS;
+  if (!DEFINED_ROUTE_TYPES.has(routeType)) {
+    row.warn('route_type', `is not one that GTFS defines, so ${outcome}`);
+  }
+  return routeType;
+}
+
 function readColor(row: Row): string | null {
   const hex = row.text('route_color').replace(/^#/, '').toLowerCase();
   if (hex === '') {
@@ -66,7 +80,9 @@ function readColor(row: Row): string | null {
   }
   // A spreadsheet takes 006633 for a number and saves it as 6633.
   const padded = /^\d+$/.test(hex) ? hex.padStart(6, '0') : hex;
-  return /^[0-9a-f]{6}$/.test(padded)
-    ? `#${padded}`
-    : row.refuse('route_color', 'a colour like 0039A6');
+  if (!/^[0-9a-f]{6}$/.test(padded)) {
+    row.warn('route_color', 'is not a colour like 0039A6, so the line has none');
+    return null;
+  }
+  return `#${padded}`;
 }

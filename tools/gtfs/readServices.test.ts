@@ -38,14 +38,25 @@ test("a feed's last day counts an added date beyond the days of the build", asyn
 test('an exception for a misspelt service is reported', async () => {
   const files = { 'calendar_dates.txt': 'service_id,date,exception_type\nDAILY,20270105,2' };
   expect((await readTiny({ files })).warnings).toEqual([
-    'x.zip: calendar_dates.txt names 1 service that no other table has',
+    'x.zip: calendar_dates.txt line 2: left out 1 service with an id that no other table has',
   ]);
 });
 
-test('a weekday that is neither 0 nor 1 is refused', async () => {
-  await expect(readService('2,0,0,0,0,0,0,20270101,20271231')).rejects.toThrow(
-    'calendar.txt line 2: monday "2" is not one of 0, 1',
-  );
+test('a weekday that is neither 0 nor 1 costs only that day, and is reported', async () => {
+  const { trips, warnings } = await readService('2,1,0,0,0,0,0,20270101,20271231');
+  expect(trips[0].days.map(dateText)).toEqual(['5 Jan']);
+  expect(warnings).toEqual([expect.stringContaining('calendar.txt line 2: monday "2" is not')]);
+});
+
+test('a calendar that ends before it starts is reported with the trips that it costs', async () => {
+  expect((await readService('1,1,1,1,1,1,1,20271231,20270101')).warnings).toEqual([
+    'x.zip: calendar.txt line 2: end_date "20270101" is before start_date, so the row gives no days',
+    'x.zip: trips.txt line 2: left out 1 trip with a service that never runs',
+  ]);
+});
+
+test('a date that does not exist costs only its row', async () => {
+  expect(await daysOf(null, '20270132,1', '20270105,1')).toEqual(['5 Jan']);
 });
 
 test('a feed with no calendar of either kind is refused', async () => {

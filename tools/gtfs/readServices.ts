@@ -14,6 +14,8 @@ export interface Service {
   lastDay: Day;
   /** False where only calendar_dates.txt names it. */
   isWeekly: boolean;
+  /** Where it is first named. */
+  line: number;
 }
 
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
@@ -39,15 +41,16 @@ export async function readServices(
     'calendar_dates.txt',
     ['service_id', 'date', 'exception_type'],
     oncePerKey(['service_id', 'date'], row => {
+      const date = row.day('date');
+      const isAdded =
+        row.oneOf('exception_type', [EXCEPTION_ADDED, EXCEPTION_REMOVED]) === EXCEPTION_ADDED;
       const service = getOrCreate(services, row.id('service_id'), () => ({
         days: [],
         firstDay: Infinity,
         lastDay: 0,
         isWeekly: false,
+        line: row.line,
       }));
-      const date = row.day('date');
-      const isAdded =
-        row.oneOf('exception_type', [EXCEPTION_ADDED, EXCEPTION_REMOVED]) === EXCEPTION_ADDED;
       service.days = wantedDays.filter(day =>
         day === date ? isAdded : service.days.includes(day),
       );
@@ -66,13 +69,17 @@ export async function readServices(
 
 function weeklyService(row: Row, wantedDays: readonly Day[]): Service {
   const runsOnWeekday = WEEKDAYS.map(weekday => row.oneOf(weekday, [0, 1], 0) === 1);
-  const everRuns = runsOnWeekday.includes(true);
   const start = row.day('start_date');
   const end = row.day('end_date');
+  if (end < start) {
+    row.warn('end_date', 'is before start_date, so the row gives no days');
+  }
+  const everRuns = runsOnWeekday.includes(true) && start <= end;
   return {
     days: wantedDays.filter(day => day >= start && day <= end && runsOnWeekday[weekdayOf(day)]),
     firstDay: everRuns ? start : Infinity,
     lastDay: everRuns ? end : 0,
     isWeekly: true,
+    line: row.line,
   };
 }

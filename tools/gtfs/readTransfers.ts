@@ -16,27 +16,22 @@ export async function readTransfers(
   stops: ReadonlyMap<string, FeedStop>,
 ): Promise<FeedTransfer[]> {
   const transfers: FeedTransfer[] = [];
+  const knownIds = new Set([...stops.values()].flatMap(stop => [stop.id, stop.parentId]));
   const readTransfer = oncePerKey(['from_stop_id', 'to_stop_id'], row => {
-    transfers.push({
-      fromId: tables.id(row.id('from_stop_id')),
-      toId: tables.id(row.id('to_stop_id')),
-      rule: ruleOf(row),
-    });
+    const fromId = tables.id(row.id('from_stop_id'));
+    const toId = tables.id(row.id('to_stop_id'));
+    if (knownIds.has(fromId) && knownIds.has(toId)) {
+      transfers.push({ fromId, toId, rule: ruleOf(row) });
+    } else {
+      row.leaveOut('row', 'an unknown stop');
+    }
   });
   await tables.readIfPresent('transfers.txt', ['transfer_type'], row => {
     if (NARROWING_COLUMNS.every(column => row.text(column) === '')) {
       readTransfer(row);
     }
   });
-
-  const knownIds = new Set([...stops.values()].flatMap(stop => [stop.id, stop.parentId]));
-  const known = transfers.filter(({ fromId, toId }) => knownIds.has(fromId) && knownIds.has(toId));
-  tables.warnAbout(
-    transfers.length - known.length,
-    'row',
-    some => `left out ${some} of transfers.txt with an unknown stop`,
-  );
-  return known;
+  return transfers;
 }
 
 function ruleOf(row: Row): FeedTransfer['rule'] {

@@ -4,10 +4,12 @@ import { oncePerKey } from './oncePerKey';
 import type { FeedLine } from './readRoutes';
 import type { Service } from './readServices';
 import type { Translations } from './readTranslations';
+import type { Row } from './Row';
 import type { FeedTrip } from './types';
 
 /** A row of trips.txt that runs within the build's dates. */
 export interface TripRow extends Pick<FeedTrip, 'name' | 'route' | 'direction' | 'days'> {
+  line: number;
   headsign: string;
   shapeId: string;
   blockId: string;
@@ -20,8 +22,6 @@ export interface TripRows {
   /** The first and last days that any trip of a wanted line is planned for. */
   firstDay: Day;
   lastDay: Day;
-  /** One reason for each row that was left out. */
-  faults: string[];
 }
 
 export async function readTripRows(
@@ -35,7 +35,6 @@ export async function readTripRows(
     listedIds: new Set(),
     firstDay: Infinity,
     lastDay: 0,
-    faults: [],
   };
   const unusedServices = new Map(services);
   const readTrip = oncePerKey(['trip_id'], row => {
@@ -45,19 +44,23 @@ export async function readTripRows(
     const line = lines.get(row.text('route_id'));
     const service = services.get(row.text('service_id'));
     if (!line || !service) {
-      rows.faults.push(line ? 'an unknown service' : 'an unknown route');
+      row.leaveOut('trip', line ? 'an unknown service' : 'an unknown route');
       return;
     }
     if (line.isDropped) {
       return;
     }
+    if (service.firstDay > service.lastDay) {
+      row.leaveOut('trip', 'a service that never runs');
+    }
     rows.firstDay = Math.min(rows.firstDay, service.firstDay);
     rows.lastDay = Math.max(rows.lastDay, service.lastDay);
     if (service.days.length > 0) {
       rows.byId.set(id, {
+        line: row.line,
         name: { id: tables.id(id), shortName: row.label('trip_short_name') },
         route: line.routeFor(row),
-        direction: row.text('direction_id') === '' ? null : row.oneOf('direction_id', [0, 1]),
+        direction: readDirection(row),
         days: service.days,
         headsign: translations.english('trip_headsign', id, row.label('trip_headsign')),
         shapeId: row.text('shape_id'),
@@ -66,10 +69,22 @@ export async function readTripRows(
     }
   });
   await tables.read('trips.txt', ['trip_id', 'route_id', 'service_id'], readTrip);
-  tables.warnAbout(
-    [...unusedServices.values()].filter(service => !service.isWeekly).length,
-    'service',
-    some => `calendar_dates.txt names ${some} that no other table has`,
-  );
+  for (const { line } of [...unusedServices.values()].filter(service => !service.isWeekly)) {
+    tables
+      .flawsOf('calendar_dates.txt')
+      .noteLeftOut(line, 'service', 'an id that no other table has');
+  }
   return rows;
+}
+
+/** Boards can do without it, so a whole column of "N" and "S" is no reason to stop. */
+function readDirection(row: Row): number | null {
+  const text = row.text('direction_id');
+  if (/^[01](\.0+)?$/.test(text)) {
+    return Number(text);
+  }
+  if (text !== '') {
+    row.warn('direction_id', 'is not 0 or 1, so it counts as empty');
+  }
+  return null;
 }

@@ -25,6 +25,18 @@ describe('calls', () => {
     expect(await runsOf(stopTimes(CALL_A, CALL_B, CALL_A))).toEqual(['A 08:00, B 08:10']);
   });
 
+  test('a repeated stop_sequence costs only its later row', async () => {
+    expect(await readTiny(stopTimes(CALL_A, 'Red-08:00,B,1,8:05:00,', CALL_B))).toMatchObject({
+      runs: ['A 08:00, B 08:10'],
+      warnings: [expect.stringContaining('stop_times.txt line 3: left out 1 row with a repeated')],
+    });
+  });
+
+  test('a second trip under the same id does not lengthen the first', async () => {
+    const second = ['A,1,9:00:00,', 'B,2,9:10:00,', 'A,3,9:20:00,'].map(row => `Red-08:00,${row}`);
+    expect(await runsOf(stopTimes(CALL_A, CALL_B, ...second))).toEqual(['A 08:00, B 08:10']);
+  });
+
   test('a call with one of its two times has that time for both', async () => {
     const network = stopTimes('Red-08:00,A,1,08:00:00,', 'Red-08:00,B,2,,08:10:00');
     expect(await runsOf(network)).toEqual(['A 08:00, B 08:10']);
@@ -65,38 +77,41 @@ describe('calls', () => {
 
 describe('what is left out', () => {
   describe.each([
-    ['fewer than two calls', { trips: ['Red: A 08:00'] }],
-    ['an unknown stop', stopTimes(CALL_A, CALL_B.replace(',B,', ',Nowhere,'))],
-    ['an unknown route', { files: { 'routes.txt': 'route_id,route_type\nBlue,3' } }],
-    ['an unknown service', { trips: [[ONE_TRIP[0], { service_id: 'someday' }]] }],
-    ['no first or last time', { trips: ['Red: A 08:00, B 08:10, C -'] }],
-    ['times that run backwards', { trips: ['Red: A 23:50, B 00:10'] }],
-    ['two calls of one stop_sequence', stopTimes(CALL_A, CALL_B.replace(',2,', ',1,'))],
-  ])('a trip with %s', (fault, network) => {
+    ['fewer than two calls', 'trips.txt line 2', { trips: ['Red: A 08:00'] }],
+    ['an unknown stop', 'stop_times.txt line 3', stopTimes(CALL_A, CALL_B.replace(',B,', ',Z,'))],
+    [
+      'an unknown route',
+      'trips.txt line 2',
+      { files: { 'routes.txt': 'route_id,route_type\nX,3' } },
+    ],
+    ['an unknown service', 'trips.txt line 2', { trips: [[ONE_TRIP[0], { service_id: 'X' }]] }],
+    ['no first or last time', 'stop_times.txt line 4', { trips: ['Red: A 08:00, B 08:10, C -'] }],
+    ['times that run backwards', 'stop_times.txt line 3', { trips: ['Red: A 23:50, B 00:10'] }],
+  ])('a trip with %s', (fault, place, network) => {
     test('is left out', async () => {
       expect(await runsOf(network)).toEqual([]);
     });
 
-    test('is reported', async () => {
-      expect(await warningsOf(network)).toEqual([`x.zip: left out 1 trip with ${fault}`]);
+    test('is reported with its file and line', async () => {
+      expect(await warningsOf(network)).toEqual([`x.zip: ${place}: left out 1 trip with ${fault}`]);
     });
   });
 
   test('trips with the same fault are counted in one warning', async () => {
     expect(await warningsOf({ trips: ['Red: A 09:00', 'Red: A 10:00', ...ONE_TRIP] })).toEqual([
-      'x.zip: left out 2 trips with fewer than two calls',
+      'x.zip: trips.txt lines 2, 3: left out 2 trips with fewer than two calls',
     ]);
   });
 
   test('calls of a trip that trips.txt lacks are reported', async () => {
     expect(await warningsOf(stopTimes(CALL_A, CALL_B, 'Lost,A,1,9:00:00,'))).toEqual([
-      'x.zip: left out 1 row of stop_times.txt with an unknown trip',
+      'x.zip: stop_times.txt line 4: left out 1 row with an unknown trip',
     ]);
   });
 
   test('a shape that shapes.txt lacks is reported', async () => {
     expect(await warningsOf({ trips: [[ONE_TRIP[0], { shape_id: 'lost' }]] })).toEqual([
-      expect.stringContaining('shapes.txt lacks 1 shape'),
+      expect.stringContaining('trips.txt line 2: shapes.txt lacks the shape'),
     ]);
   });
 });
@@ -116,24 +131,23 @@ describe('frequencies', () => {
 
   test('a period of a trip that trips.txt lacks is reported', async () => {
     expect(await warningsOf(frequencies('Lost,06:00:00,07:00:00,600'))).toEqual([
-      'x.zip: left out 1 row of frequencies.txt with an unknown trip',
+      'x.zip: frequencies.txt line 2: left out 1 row with an unknown trip',
     ]);
   });
 
-  test('a headway of zero is refused', async () => {
-    await expect(readTiny(frequencies('Red-08:00,06:00:00,07:00:00,0'))).rejects.toThrow(
-      'headway_secs "0" is not above zero',
-    );
-  });
-
-  test('a period that ends before it starts is refused', async () => {
-    await expect(readTiny(frequencies('Red-08:00,23:00:00,00:30:00,600'))).rejects.toThrow(
-      'end_time "00:30:00" is not after start_time',
-    );
+  test.each([
+    ['a headway of zero', '06:00:00,07:00:00,0', 'headway_secs "0" is not at least the limit'],
+    ['a headway of one second', '06:00:00,07:00:00,1', 'headway_secs "1" is not at least'],
+    ['an end before its start', '23:00:00,00:30:00,600', 'end_time "00:30:00" is not after'],
+  ])('a period with %s is reported and gives no run', async (_, period, cause) => {
+    expect(await readTiny(frequencies(`Red-08:00,${period}`))).toMatchObject({
+      runs: [],
+      warnings: [expect.stringContaining(`frequencies.txt line 2: ${cause}`)],
+    });
   });
 
   test('more runs than the limit are refused', async () => {
-    const periods = Array(4).fill('Red-08:00,00:00:00,240:00:00,1');
+    const periods = Array(24).fill('Red-08:00,00:00:00,240:00:00,10');
     await expect(readTiny(frequencies(...periods))).rejects.toThrow(
       'x.zip: frequencies.txt gives more than the limit',
     );

@@ -1,20 +1,21 @@
-import { uniq } from 'es-toolkit/array';
-import { groupBy, itemAt, lastOf } from '../../src/transit/collections';
+import { itemAt, lastOf } from '../../src/transit/collections';
 import type { Bounds } from '../../src/transit/geo';
 import { isInside } from '../region/isInside';
 import { CallCompactor } from './CallCompactor';
-import { cleanCalls, type Call } from './cleanCalls';
+import { cleanCalls } from './cleanCalls';
 import type { FeedTables } from './FeedTables';
 import { joinTrips, type TripInBlock } from './joinTrips';
+import { placeStops } from './placeStops';
 import { readFrequencies } from './readFrequencies';
 import { readShapes } from './readShapes';
-import { readStopTimes } from './readStopTimes';
+import type { ListedStop } from './readStops';
+import { readStopTimes, type ListedCall } from './readStopTimes';
 import type { Translations } from './readTranslations';
-import type { TripRows } from './readTripRows';
-import type { FeedStop, FeedTrip } from './types';
+import type { TripRow, TripRows } from './readTripRows';
+import type { FeedTrip } from './types';
 
 interface TripContext {
-  stops: ReadonlyMap<string, FeedStop>;
+  stops: ReadonlyMap<string, ListedStop>;
   translations: Translations;
   clip: Bounds | undefined;
 }
@@ -26,27 +27,37 @@ export async function readTrips(
   { stops, translations, clip }: TripContext,
 ): Promise<FeedTrip[]> {
   const frequencies = await readFrequencies(tables, rows.listedIds);
-  const shapes = await readShapes(tables, uniq([...rows.byId.values()].map(row => row.shapeId)));
+  const shapes = await readShapes(tables, [...rows.byId.values()]);
   const callsByTrip = await readStopTimes(tables, stops, rows);
+  const callsOf = (id: string): ListedCall[] => callsByTrip.get(id) ?? [];
+  placeStops(
+    [...stops.values()],
+    [...rows.byId].filter(([, row]) => !isFlight(row)).map(([id]) => callsOf(id)),
+    tables.flawsOf('stops.txt'),
+  );
   const compactor = new CallCompactor(text => translations.english('stop_headsign', '', text));
 
   const trips: FeedTrip[] = [];
   const joinable = new Map<string, TripInBlock>();
-  const faults = [...rows.faults];
-  for (const [id, { name, route, direction, days, headsign, shapeId, blockId }] of rows.byId) {
-    const calls = cleanCalls(callsByTrip.get(id) ?? []);
+  for (const [id, row] of rows.byId) {
+    const { name, route, direction, days, headsign, shapeId, blockId } = row;
+    const listed = callsOf(id);
+    const calls = cleanCalls(listed);
     callsByTrip.delete(id);
-    if (typeof calls === 'string') {
-      faults.push(calls);
+    if ('reason' in calls) {
+      const { reason, call } = calls;
+      tables
+        .flawsOf(call ? 'stop_times.txt' : 'trips.txt')
+        .noteLeftOut((call ?? row).line, 'trip', reason);
       continue;
     }
     const callsInRegion = clip ? calls.filter(call => isInside(call.stop, clip)) : calls;
     if (callsInRegion.length < 2) {
       continue;
     }
-    const compact = compactor.compact(callsInRegion, headsign || terminusName(calls));
+    const compact = compactor.compact(callsInRegion, headsign || terminusName(listed));
     const shape = shapes.get(shapeId) ?? null;
-    const listedStart = itemAt(calls, 0).departure;
+    const listedStart = itemAt(listed, 0).departure ?? itemAt(calls, 0).departure;
     const secondsToRegion = itemAt(callsInRegion, 0).departure - listedStart;
     for (const runStart of frequencies.get(id) ?? [listedStart]) {
       const start = runStart + secondsToRegion;
@@ -57,14 +68,15 @@ export async function readTrips(
     }
   }
   await joinTrips(tables, joinable);
-
-  groupBy(faults, fault => fault).forEach(({ length }, fault) =>
-    tables.warnAbout(length, 'trip', some => `left out ${some} with ${fault}`),
-  );
   return trips;
 }
 
-function terminusName(calls: readonly Call[]): string {
+/** Flights are too fast to say anything about where a stop can be. */
+function isFlight({ route }: TripRow): boolean {
+  return route.routeType >= 1100 && route.routeType < 1200;
+}
+
+function terminusName(calls: readonly ListedCall[]): string {
   const { stop } = lastOf(calls);
-  return (stop.parent ?? stop).name;
+  return (stop?.parent ?? stop)?.name ?? '';
 }

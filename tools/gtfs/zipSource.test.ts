@@ -1,6 +1,7 @@
 import { text } from 'node:stream/consumers';
 import fc from 'fast-check';
-import { scratchFolder, zipOf } from '../__tests__/support';
+import { definitionWith, scratchFolder, zipOf } from '../__tests__/support';
+import { FeedTables } from './FeedTables';
 import { zipSource } from './zipSource';
 
 const scratch = scratchFolder();
@@ -55,6 +56,15 @@ test('a changed digit in a table is caught by its checksum', async () => {
   const bytes = zipOf(FEED, { level: 0 });
   bytes.write('09:00', bytes.indexOf('08:00'));
   await expect(stopTimesOf(bytes)).rejects.toThrow('the zip is damaged');
+});
+
+test('damage is not blamed on the line that it spoils', async () => {
+  const bytes = zipOf({ 'stop_times.txt': `trip_id\n${'T\n'.repeat(1_000_000)}` }, { level: 0 });
+  bytes.write('trap_id', bytes.indexOf('trip_id'));
+  const tables = new FeedTables('x', await open(bytes), definitionWith({}));
+  await expect(tables.read('stop_times.txt', ['trip_id'], () => {})).rejects.toThrow(
+    'the zip is damaged',
+  );
 });
 
 test('a zip that would unpack to more than the limit is refused unread', async () => {

@@ -13,6 +13,8 @@ const MAX_UNPACKED_GIGABYTES = 8;
 /** A zip ends with this record, whose last two bytes give the length of a comment after it. */
 const END_RECORD = { signature: 'PK\x05\x06', bytes: 22 };
 
+const DAMAGED = 'the zip is damaged';
+
 export async function zipSource(file: string): Promise<GtfsSource> {
   const label = path.basename(file);
   const { zip, entries } = await listZip(file).catch((error: unknown) => {
@@ -68,22 +70,18 @@ async function* unpack(zip: ZipFile, namesakes: Entry[]): AsyncGenerator<Buffer>
     throw new Error(`the zip has ${namesakes.length} files of that name`);
   }
   const entry = itemAt(namesakes, 0);
-  // yauzl leaves the checksum to its caller. It comes first, or damage would be blamed on a row.
-  if (!(await hasChecksum(await zip.openReadStreamPromise(entry), entry.crc32))) {
-    throw new Error('the zip is damaged');
-  }
-  yield* await zip.openReadStreamPromise(entry);
-}
-
-async function hasChecksum(chunks: AsyncIterable<Buffer>, expected: number): Promise<boolean> {
+  // yauzl leaves the checksum to its caller.
   let checksum = 0;
   try {
-    for await (const chunk of chunks) {
+    for await (const chunk of (await zip.openReadStreamPromise(entry)) as AsyncIterable<Buffer>) {
       checksum = crc32(chunk, checksum);
+      yield chunk;
     }
-    return checksum === expected;
-  } catch {
-    return false;
+  } catch (error) {
+    throw entry.canDecodeFileData() ? new Error(DAMAGED) : error;
+  }
+  if (checksum !== entry.crc32) {
+    throw new Error(DAMAGED);
   }
 }
 

@@ -46,8 +46,9 @@ test('the build reports how many lines fall under each chip', async () => {
 });
 
 test('a line with a great many runs is split into rows that Android can read', async () => {
-  const period = { trip_id: 'Red-08:00', start_time: '0:00', end_time: '42:00', headway_secs: 1 };
-  const { timetable } = await buildFeeds({ x: { tables: { 'frequencies.txt': [period] } } });
+  const period = { trip_id: 'Red-08:00', end_time: '220:00', headway_secs: 10 };
+  const periods = ['0:00:00', '0:00:05'].map(start_time => ({ ...period, start_time }));
+  const { timetable } = await buildFeeds({ x: { tables: { 'frequencies.txt': periods } } });
   const patterns = await timetable.patterns(range(timetable.info.patternCount));
   const sizes = patterns.map(pattern => encodePatternColumns(pattern).length);
   expect(Math.max(...sizes)).toBeLessThan(1_000_000);
@@ -145,7 +146,7 @@ describe('time zones', () => {
 
   test('an unknown zone is refused', async () => {
     await expect(buildFeeds({ x: inZone('Eastern Time') })).rejects.toThrow(
-      'x.zip: agency.txt: agency_timezone "Eastern Time" is not a zone',
+      'x.zip: agency.txt line 2: agency_timezone "Eastern Time" is not a zone',
     );
   });
 });

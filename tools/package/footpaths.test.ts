@@ -99,7 +99,7 @@ describe('rules for changing', () => {
 
   test('a row with an unknown stop is reported', async () => {
     expect((await buildWith([rule('A', 'Lost', 300)])).warnings).toEqual([
-      'x.zip: left out 1 row of transfers.txt with an unknown stop',
+      'x.zip: transfers.txt line 2: left out 1 row with an unknown stop',
     ]);
   });
 });
