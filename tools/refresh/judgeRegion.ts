@@ -1,11 +1,12 @@
 import initSqlJs from 'sql.js';
+import { packageFileName } from '../../src/api/catalog';
 import { systemClock } from '../../src/lib/systemClock';
-import { openPackage } from '../../src/storage/package/openPackage';
+import { checkPackage } from '../../src/storage/package/checkPackage';
 import type { RegionPackage } from '../../src/transit/RegionPackage';
 import { isoDay, type Day } from '../../src/transit/time/units';
 import { localDay } from '../../src/transit/time/zone';
 import type { TimetableInfo } from '../../src/transit/timetable/types';
-import { messageOf } from '../cli/InputError';
+import { InputError, messageOf } from '../cli/InputError';
 import type { Reporter } from '../cli/Reporter';
 import type { BuiltPackage } from '../package/buildPackage';
 import { buildRegionPackage } from '../region/buildRegionPackage';
@@ -79,6 +80,9 @@ function earlyEnds({ feeds, firstDay, lastDay }: TimetableInfo): string[] {
     );
 }
 
-async function open({ bytes }: BuiltPackage): Promise<RegionPackage> {
-  return openPackage(sqlJsDatabase(await initSqlJs(), bytes));
+/** With the checks that a phone makes of a download. */
+async function open({ entry, bytes }: BuiltPackage): Promise<RegionPackage> {
+  return checkPackage(sqlJsDatabase(await initSqlJs(), bytes)).catch((error: unknown) => {
+    throw new InputError(packageFileName(entry), `does not open (${messageOf(error)})`);
+  });
 }

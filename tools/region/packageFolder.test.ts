@@ -69,6 +69,12 @@ test('other regions stay in the catalogue, even those of a newer format', async 
   expect(catalog().regions).toEqual([newer, entry]);
 });
 
+test('an empty entry in the catalogue does not stop publishing', async () => {
+  folder.write('catalog.json', '{"regions": [null]}');
+  const { entry } = await save('oslo');
+  expect(catalog().regions).toEqual([entry]);
+});
+
 test('a package that cannot be written leaves the last one in use', async () => {
   const { entry } = await save('oslo');
   const next = await build('oslo', '09:00');

@@ -10,9 +10,9 @@ import {
   writeFile,
 } from 'node:fs/promises';
 import path from 'node:path';
+import * as v from 'valibot';
 import {
   CATALOG_FILE,
-  catalogSchema,
   packageFileName,
   parseCatalog,
   type CatalogEntry,
@@ -24,6 +24,15 @@ import type { BuiltPackage } from '../package/buildPackage';
 import { checksum } from '../package/checksum';
 
 const PACKAGE_FILE = /^(?<regionId>.+)-\d{4}-\d\d-\d\d-[0-9a-f]{8}\.sqlite$/;
+
+/** An entry that this version cannot read is kept as it is. One that names no region is dropped. */
+const entrySchema = v.looseObject({ id: v.string() });
+const catalogSchema = v.object({
+  regions: v.pipe(
+    v.array(v.unknown()),
+    v.transform(entries => entries.filter(entry => v.is(entrySchema, entry))),
+  ),
+});
 
 /** Makes the folder, and finds out before a long build whether it can take a package. */
 export async function prepareFolder(folder: string): Promise<void> {
