@@ -13,7 +13,7 @@ async function isJoinedTo(second, { block = 'k', transferType, ...tables } = {})
     ],
     tables: { ...tables, ...(transferType && { 'transfers.txt': [transfer] }) },
   });
-  return trips[0].goesOnAs.includes(trips[1]);
+  return trips[0].goesOnAs.includes('x:second');
 }
 
 test('a trip goes on as the next of its block after a stand of five minutes', async () => {

@@ -32,7 +32,8 @@ export async function joinTrips(
   for (const { blockId, trip } of inBlocks) {
     trip.goesOnAs = (startingAt.get(`${blockId}\n${lastOf(trip.stopList.stops).id}`) ?? [])
       .map(other => other.trip)
-      .filter(next => follows(trip, next, MAX_WAIT_ABOARD_SECONDS) && !turnsBack(trip, next));
+      .filter(next => follows(trip, next, MAX_WAIT_ABOARD_SECONDS) && !turnsBack(trip, next))
+      .map(next => next.name.id);
   }
 
   await tables.readIfPresent('transfers.txt', ['transfer_type'], row => {
@@ -40,9 +41,9 @@ export async function joinTrips(
     const first = tripsById.get(row.text('from_trip_id'))?.trip;
     const second = tripsById.get(row.text('to_trip_id'))?.trip;
     if (first && second && (type === IN_SEAT || type === IN_SEAT_FORBIDDEN)) {
-      const others = first.goesOnAs.filter(next => next !== second);
+      const others = first.goesOnAs.filter(id => id !== second.name.id);
       first.goesOnAs =
-        type === IN_SEAT && follows(first, second, Infinity) ? [...others, second] : others;
+        type === IN_SEAT && follows(first, second, Infinity) ? [...others, second.name.id] : others;
     }
   });
 }

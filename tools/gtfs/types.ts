@@ -58,8 +58,8 @@ export interface FeedTrip {
   headsigns: TripVariant['headsigns'];
   sequences: number[];
   shape: Position[] | null;
-  /** The trips that riders can stay aboard for, on days when both run. */
-  goesOnAs: FeedTrip[];
+  /** The ids of the trips that riders can stay aboard for, on days when both run. */
+  goesOnAs: string[];
 }
 
 export interface FeedTransfer {
