@@ -76,7 +76,7 @@ test('following a single ride asks such a service nothing', async () => {
   expect(http.requests).toEqual([]);
 });
 
-describe('the street map', () => {
+describe("Google's map", () => {
   const streetMap = () => screen.queryByTestId('street-map', { includeHiddenElements: true });
 
   test('is not mounted until the rider asks for it', async () => {
@@ -84,14 +84,14 @@ describe('the street map', () => {
     await openTripTo('Harbour');
     expect(streetMap()).toBeNull();
 
-    await tap(/Show street map/);
+    await tap(/Use Google Maps/);
     expect(streetMap()).not.toBeNull();
   });
 
   test('then shows on every map, after a restart too', async () => {
     await launch();
     await openTripTo('Harbour');
-    await tap(/Show street map/);
+    await tap(/Use Google Maps/);
     await restart();
     await openStation('Market');
     expect(streetMap()).not.toBeNull();
@@ -100,9 +100,9 @@ describe('the street map', () => {
   test('goes when it is switched off in Settings', async () => {
     await launch();
     await openStation('Market');
-    await tap(/Show street map/);
+    await tap(/Use Google Maps/);
     await returnTo('Settings');
-    await toggle('Street map');
+    await toggle('Google Maps');
     await openTripTo('Harbour');
     expect(streetMap()).toBeNull();
   });
@@ -110,19 +110,19 @@ describe('the street map', () => {
   test('is neither mounted nor offered in a build with no key, whatever was chosen before', async () => {
     const phone = await launch();
     await openTab('Settings');
-    await toggle('Street map');
+    await toggle('Google Maps');
     phone.StreetMap = null;
     await restart();
     await openTripTo('Harbour');
 
     expect(streetMap()).toBeNull();
-    expect(text('Show street map')).toBeNull();
+    expect(text('Use Google Maps')).toBeNull();
   });
 
-  test('leaves the paths on the blank base while its tiles do not load', async () => {
+  test("leaves the paths on the app's own map while its tiles do not load", async () => {
     await launch(town, { prepare: phone => (phone.StreetMap = () => null) });
     await openTripTo('Harbour');
-    await tap(/Show street map/);
+    await tap(/Use Google Maps/);
     expect(screen.getAllByTestId('map-path')).toHaveLength(3);
   });
 });

@@ -18,7 +18,7 @@ export function StreetMapOffer(): ReactElement | null {
   return (
     <Tappable onPress={() => allow(true)} style={styles.offer}>
       <AppText variant="control" color="accentText" maxFontSizeMultiplier={MAX_SCALE}>
-        Show street map
+        Use Google Maps
       </AppText>
       <AppText variant="tag" color="caption" style={styles.note} maxFontSizeMultiplier={MAX_SCALE}>
         Google sees the area shown

@@ -19,7 +19,7 @@ export function StreetMapSwitch(): ReactElement | null {
         role="switch"
         aria-checked={isOn}
         icon="map-outline"
-        title="Street map"
+        title="Google Maps"
         onPress={() => setIsOn(!isOn)}
         trailing={
           <View style={[styles.track, isOn && styles.on]}>
@@ -28,7 +28,7 @@ export function StreetMapSwitch(): ReactElement | null {
         }
       />
       <AppText variant="small" color="secondary">
-        Streets come from Google, which then sees the area on screen and details of your phone. For
+        Replaces the offline map. Google then sees the area on screen and details of your phone. For
         a trip, that area shows roughly where it starts and ends.
       </AppText>
     </Card>

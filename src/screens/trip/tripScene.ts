@@ -30,7 +30,7 @@ export function tripScene(itinerary: Itinerary, colors: Colors): MapScene {
     bounds: widened(boundsOf(legs.flatMap(leg => leg.shapeSlice).map(toPosition)), MARGIN_METRES),
     paths: legs.map(leg => ({
       points: leg.shapeSlice,
-      color: leg.kind === 'ride' ? colorOf(leg) : colors.secondary,
+      color: leg.kind === 'ride' ? colorOf(leg) : colors.text,
       isDashed: leg.kind === 'walk',
     })),
     markers: [
@@ -41,8 +41,12 @@ export function tripScene(itinerary: Itinerary, colors: Colors): MapScene {
   };
 }
 
-/** The destination, the stop where the rider first gets on, and each where they get off. */
+/** The destination, the stop where the rider first gets on, each where they get off, and then the rest. */
 export function tripLandmarks(itinerary: Itinerary): Place[] {
-  const stops = ridesOf(itinerary).flatMap(({ from, to }, at) => (at === 0 ? [from, to] : [to]));
-  return uniqBy([lastOf(itinerary.legs).to, ...stops], place => place.name);
+  const rides = ridesOf(itinerary);
+  const stops = rides.flatMap(({ from, to }, at) => (at === 0 ? [from, to] : [to]));
+  return uniqBy(
+    [lastOf(itinerary.legs).to, ...stops, ...rides.map(ride => ride.from)],
+    place => place.name,
+  );
 }
