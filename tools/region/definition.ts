@@ -87,7 +87,6 @@ const definitionSchema = v.strictObject({
   /** The sources whose names the package is to have in mixed case. */
   namesInCapitals: v.optional(namesInCapitalsSchema),
   modeRules: v.optional(v.array(modeRuleSchema), []),
-  barriers: v.optional(v.unknown()),
   liveSources: v.optional(v.array(liveSourceSchema), []),
 });
 
