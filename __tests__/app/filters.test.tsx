@@ -66,6 +66,40 @@ test('Stop detail has the same chips', async () => {
   expect(departures()).toEqual(['7 to Hill in 8 minutes, scheduled']);
 });
 
+test("a station opens under Nearby's chip", async () => {
+  await launch();
+  await choose('Bus');
+  await openStation('Market');
+  expect(chosenChip()).toHaveAccessibleName('Bus');
+});
+
+test("a chip tapped on Stop detail leaves Nearby's alone", async () => {
+  await launch();
+  await openStation('Market');
+  await choose('Bus');
+  await tap('Back');
+  expect(chosenChip()).toHaveAccessibleName('All');
+});
+
+describe('Subway on a bus stop', () => {
+  beforeEach(async () => {
+    await launch();
+    await openStation('Chapel');
+    await choose('Subway');
+  });
+
+  test('shows the subway next door, with the walk from this stop', () => {
+    expect(stations()).toContain('Market, 7 minutes on foot');
+    expect(departures('Red')).toHaveLength(2);
+  });
+
+  test('is still there after a look at the station next door', async () => {
+    await openStation('Market');
+    await tap('Back');
+    expect(heading(/^Chapel/)).toBeOnTheScreen();
+  });
+});
+
 test('a pinned station with nothing under the chip keeps its row and says so', async () => {
   await launch();
   await pin('Chapel');
@@ -80,9 +114,8 @@ describe('Subway, with only buses near', () => {
     await choose('Subway');
   });
 
-  test('names the nearest subway station, one tap away', async () => {
-    expect(heading('No subway within 1 km')).toBeOnTheScreen();
-    await tap('Market');
+  test("shows the nearest subway station's departures", () => {
+    expect(text('No subway within 1 km')).toBeOnTheScreen();
     expect(departures('Red')).toHaveLength(2);
   });
 

@@ -22,7 +22,7 @@ const BY_THE_MILL = metres(3000, 100);
 
 test('a departure has a countdown, a clock time and a tag', async () => {
   await launch();
-  expect(screen.getByLabelText(/^7 to Hill in 8/)).toHaveTextContent(/8\s*min.*08:08.*scheduled/);
+  expect(screen.getByLabelText(/^7 to Hill in 8/)).toHaveTextContent(/8 min.*scheduled.*08:08/);
 });
 
 test('a line shows its next three departures', async () => {
@@ -142,10 +142,10 @@ describe('location', () => {
     expect(heading('Cities')).toBeOnTheScreen();
   });
 
-  test('with no stop in range, the nearest is named', async () => {
+  test('with no stop in range, the nearest is shown', async () => {
     await launch(town, { position: metres(3000, 1500) });
-    expect(heading('No stops within 1 km')).toBeOnTheScreen();
-    expect(button('Mill')).toHaveTextContent(/1.5 km away/);
+    expect(text('No stops within 1 km')).toBeOnTheScreen();
+    expect(stations()).toEqual(['Mill, 1.5 km away']);
   });
 });
 

@@ -62,7 +62,14 @@ export const departures = (start = '') =>
 export const options = () => labels(/, leave \d/);
 export const arrivalOf = option => /arrive (\d\d:\d\d)/.exec(option)[1];
 
-export const openStation = name => tap(new RegExp(`^${name},`));
+/** A slim station takes one tap to grow into a card, and the next opens it. */
+export async function openStation(name) {
+  const sign = new RegExp(`^${name},`);
+  if (screen.queryByRole('button', { name: sign, expanded: false })) {
+    await tap(sign);
+  }
+  await tap(sign);
+}
 
 /** Types into the open search and takes the first result of that name. */
 export async function searchFor(name) {

@@ -41,6 +41,7 @@ export const pinSchema: v.GenericSchema<PinnedStop> = v.object({
   ...placeFields,
   regionId: v.string(),
   stopId: v.string(),
+  servedBy: v.optional(v.array(v.string())),
   lines: v.optional(v.array(v.string())),
   createdAt: v.number(),
 });

@@ -4,7 +4,7 @@ import { MAX_TEXT_SCALE } from './textStyles';
 /** `narrow` is a small phone. `cramped` is large text, where words need the whole width. */
 type Room = 'wide' | 'narrow' | 'cramped';
 
-const MIN_WIDE = 375;
+const MIN_WIDE = 385;
 const MIN_NARROW = 280;
 
 export function useTextScale(): number {

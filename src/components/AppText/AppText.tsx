@@ -19,6 +19,8 @@ const MAX_SCALES: Partial<Record<TextStyleName, number>> = {
   title: 1.4,
   sheetTitle: 1.5,
   figure: 1.4,
+  countdown: 1.6,
+  countdownWords: 1.6,
   smallFigure: 1.6,
 };
 

@@ -1,2 +1,3 @@
-export { DepartureTime } from './DepartureTime';
+export { ClockTime } from './ClockTime';
+export { Countdown } from './Countdown';
 export { SourceTag } from './SourceTag';

@@ -1,1 +1,1 @@
-export { EmptyBoardNote } from './EmptyBoardNote';
+export { EmptyBoardNote, type EmptyBoardNoteProps } from './EmptyBoardNote';

@@ -15,26 +15,42 @@ import { lineName } from '../../transit/timetable/lineName';
 import type { Route } from '../../transit/timetable/types';
 import { AppText } from '../AppText';
 
-const SIZE = 26;
+export interface LineBadgeProps {
+  route: Route;
+  size?: keyof typeof SIZES;
+  /** Leaves out a closing "Line" or "Branch", where many badges stand together. */
+  isBrief?: boolean;
+}
+
+/** A name of more letters than this is a word, where a shorter one is a number or a code. */
+export const MAX_SHORT_NAME = 5;
+
+const SIZES = { regular: 26, small: 19 };
 
 /** A line's name on its colour, in the shape that the city uses. Buses are plain boxes everywhere. */
-export function LineBadge({ route }: { route: Route }): ReactElement {
+export function LineBadge({
+  route,
+  size = 'regular',
+  isBrief = false,
+}: LineBadgeProps): ReactElement {
   const cityShape = useSignStyle().badge;
   const shape = route.vehicle === 'bus' ? 'rounded' : cityShape;
   const borderColor = visibleOn(useColors().card, lineColor(route));
   const backgroundColor = shape === 'ring' ? WHITE : badgeFill(lineColor(route));
-  const name = lineName(route);
+  const name = isBrief ? lineName(route).replace(/ (line|branch)$/i, '') : lineName(route);
   // It grows with its text, so that a circle stays round.
-  const size = SIZE * useTextScale();
+  const side = SIZES[size] * useTextScale();
   return (
     <View
       style={[
         styles.badge,
         name.length > 1 && styles.wide,
         styles[shape],
-        { minWidth: size, minHeight: size, backgroundColor, borderColor },
+        { minWidth: side, minHeight: side, backgroundColor, borderColor },
       ]}>
-      <AppText variant="badge" style={[styles.name, { color: readableOn(backgroundColor) }]}>
+      <AppText
+        variant={size === 'small' ? 'tag' : 'badge'}
+        style={[styles.name, { color: readableOn(backgroundColor) }]}>
         {name}
       </AppText>
     </View>

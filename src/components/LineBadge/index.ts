@@ -1,3 +1,4 @@
-export { LineBadge } from './LineBadge';
+export { LineBadge, MAX_SHORT_NAME } from './LineBadge';
 export { LineBadges } from './LineBadges';
+export { LinePicker } from './LinePicker';
 export { LineLabel } from './LineLabel';

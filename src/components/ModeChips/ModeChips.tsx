@@ -1,17 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useModeFilter } from '../../hooks/boards/useModeFilter';
-import { MODE_FILTERS } from '../../transit/modes';
+import { MODE_FILTERS, type ModeFilter } from '../../transit/modes';
 import { MODE_NAMES } from '../../wording/lines';
 import { Chip } from '../Chip';
 import { MODE_ICONS } from '../Icon';
 import { SideScroller } from '../SideScroller';
 
+export interface ModeChipsProps {
+  chosen: ModeFilter;
+  onChoose: (filter: ModeFilter) => void;
+}
+
 /** On the smallest phones the icons would push Bus out of sight. */
 const MIN_WIDTH_FOR_ICONS = 350;
 
-export function ModeChips(): ReactElement {
-  const [chosen, choose] = useModeFilter();
+export function ModeChips({ chosen, onChoose }: ModeChipsProps): ReactElement {
   const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   return (
     <SideScroller role="radiogroup" aria-label="Filter departures">
@@ -23,7 +26,7 @@ export function ModeChips(): ReactElement {
           icon={hasIcons ? MODE_ICONS[filter] : undefined}
           isOn={filter === chosen}
           style={styles.chip}
-          onPress={() => choose(filter)}
+          onPress={() => onChoose(filter)}
         />
       ))}
     </SideScroller>

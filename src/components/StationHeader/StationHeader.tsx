@@ -19,12 +19,8 @@ export interface StationHeaderProps {
 }
 
 /** A station's sign, beside the walk to it or, from further off, its distance. */
-export function StationHeader({
-  station,
-  walk: { metres, minutes },
-}: StationHeaderProps): ReactElement {
+export function StationHeader({ station, walk }: StationHeaderProps): ReactElement {
   const mainLine = itemAt(useRegion().timetable.routes, itemAt(station.routes, 0));
-  const units = useUnits();
   const isCramped = useRoom() === 'cramped';
   return (
     <Row wraps={isCramped} gap={10}>
@@ -35,14 +31,19 @@ export function StationHeader({
           lineColor={lineColor(mainLine)}
         />
       </View>
-      {metres !== null && (
-        <Row gap={1}>
-          {minutes !== null && <Icon name="walk" size={18} color="accentText" />}
-          <AppText variant="control" color="accentText">
-            {minutes === null ? distanceText(metres, units) : `${minutes} min`}
-          </AppText>
-        </Row>
-      )}
+      <WalkTime walk={walk} />
+    </Row>
+  );
+}
+
+export function WalkTime({ walk: { metres, minutes } }: { walk: WalkTo }): ReactElement | null {
+  const units = useUnits();
+  return metres === null ? null : (
+    <Row gap={1}>
+      {minutes !== null && <Icon name="walk" size={18} color="accentText" />}
+      <AppText variant="control" color="accentText">
+        {minutes === null ? distanceText(metres, units) : `${minutes} min`}
+      </AppText>
     </Row>
   );
 }

@@ -1,1 +1,1 @@
-export { StationHeader, spokenStation } from './StationHeader';
+export { StationHeader, spokenStation, WalkTime } from './StationHeader';

@@ -21,5 +21,5 @@ export function useBoard(
     () => buildBoard(timetable, schedule, now, liveCallsAt(schedule.station)),
     [timetable, schedule, now, liveCallsAt],
   );
-  return { lines: filterBoard(board, filter), now };
+  return { lines: useMemo(() => filterBoard(board, filter), [board, filter]), now };
 }

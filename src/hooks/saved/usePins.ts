@@ -13,6 +13,7 @@ import {
   pinKey,
   type PinnedStop,
 } from '../../transit/saved/pins';
+import type { Timetable } from '../../transit/timetable/Timetable';
 import type { Station } from '../../transit/timetable/types';
 import { useWatched } from '../app/useWatched';
 import { usePackageQuery } from '../region/usePackageQuery';
@@ -32,37 +33,26 @@ export function usePinnedStations(): PinnedStation[] | undefined {
   );
 }
 
-function useEveryPin(): PinnedStation[] | undefined {
-  const { region } = useRegion();
-  const pins = useWatched(useStores().pins).filter(pin => pin.regionId === region.id);
-  return usePackageQuery(
-    ['pins', pins],
-    async ({ timetable }) => {
-      const stations = await findPinnedStations(timetable, pins);
-      const schedules = await readSchedules(
-        timetable,
-        stations.filter(station => station !== null),
-      );
-      return pins.map((pin, at) => ({
-        pin,
-        schedule: schedules.find(({ station }) => station === stations[at]) ?? null,
-      }));
-    },
-    { keepsLast: true },
-  );
+/** The pins that stand for a station: one at most, unless an update has joined two. */
+export function usePinsOf(station: Station): PinnedStop[] {
+  return (useEveryPin() ?? [])
+    .filter(({ schedule }) => schedule?.station.index === station.index)
+    .map(({ pin }) => pin);
 }
 
-export function usePinToggle(station: Station): { isPinned: boolean; toggle: () => void } {
+/** A new pin starts with the lines that the station is narrowed to. */
+export function usePinToggle(
+  station: Station,
+  lines: string[],
+): { isPinned: boolean; toggle: () => void } {
   const { clock } = useServices();
   const { pins } = useStores();
-  const { region } = useRegion();
-  const ownKeys = (useEveryPin() ?? [])
-    .filter(({ schedule }) => schedule?.station.index === station.index)
-    .map(({ pin }) => pinKey(pin));
+  const { timetable } = useRegion();
+  const ownKeys = usePinsOf(station).map(pinKey);
   const isPinned = ownKeys.length > 0;
 
   const toggle = (): void => {
-    const pin = pinFor(station, region.id, clock.now());
+    const pin = { ...pinFor(timetable, station, clock.now()), lines };
     const others = pins.get().filter(other => ![...ownKeys, pinKey(pin)].includes(pinKey(other)));
     if (!isPinned && others.length >= MAX_PINS) {
       showToast(`You can pin up to ${MAX_PINS} stops. Unpin one first.`);
@@ -71,4 +61,45 @@ export function usePinToggle(station: Station): { isPinned: boolean; toggle: () 
     }
   };
   return { isPinned, toggle };
+}
+
+function useEveryPin(): PinnedStation[] | undefined {
+  const { region } = useRegion();
+  const everywhere = useWatched(useStores().pins);
+  const pins = useMemo(
+    () => everywhere.filter(pin => pin.regionId === region.id),
+    [everywhere, region],
+  );
+  // Asked for by key, so that a new choice of lines reads nothing.
+  const schedules = usePackageQuery(
+    ['pins', pins.map(pinKey)],
+    ({ timetable }) => readPinnedSchedules(timetable, pins),
+    { keepsLast: true },
+  );
+  return useMemo(
+    () =>
+      schedules &&
+      pins.flatMap(pin => {
+        const schedule = schedules.get(pinKey(pin));
+        return schedule === undefined ? [] : { pin, schedule };
+      }),
+    [pins, schedules],
+  );
+}
+
+async function readPinnedSchedules(
+  timetable: Timetable,
+  pins: readonly PinnedStop[],
+): Promise<Map<string, StationSchedule | null>> {
+  const stations = await findPinnedStations(timetable, pins);
+  const schedules = await readSchedules(
+    timetable,
+    stations.filter(station => station !== null),
+  );
+  return new Map(
+    pins.map((pin, at) => [
+      pinKey(pin),
+      schedules.find(({ station }) => station === stations[at]) ?? null,
+    ]),
+  );
 }

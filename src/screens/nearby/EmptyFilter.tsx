@@ -1,24 +1,21 @@
 import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Icon, MODE_ICONS } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
+import { MODE_ICONS } from '../../components/Icon';
 import { Message } from '../../components/Message';
+import { Notice } from '../../components/Notice';
+import { NearestStation } from '../../components/StationCard';
 import { useRegion } from '../../context/RegionContext';
 import { useUnits } from '../../context/UnitsContext';
 import { useModeFilter } from '../../hooks/boards/useModeFilter';
 import { useNextDepartureText } from '../../hooks/boards/useNextDepartureText';
-import { usePackageQuery } from '../../hooks/region/usePackageQuery';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { BOARD_MINUTES } from '../../transit/departures/board';
-import { metresToStation, NEARBY_METRES, type StationBoard } from '../../transit/departures/nearby';
+import { NEARBY_METRES, type StationBoard } from '../../transit/departures/nearby';
 import type { Position } from '../../transit/geo';
 import { passesFilter, type ModeFilter } from '../../transit/modes';
 import type { Instant } from '../../transit/time/units';
-import { anyStopIdOf } from '../../transit/timetable/stations';
 import { distanceText } from '../../wording/distances';
 import { departuresNoun, MODE_NAMES } from '../../wording/lines';
-import { facts } from '../../wording/phrases';
 
 export interface EmptyFilterProps {
   boards: StationBoard[];
@@ -37,14 +34,13 @@ export function EmptyFilter({ boards, now, filter, position }: EmptyFilterProps)
 
   const icon = filter === 'all' ? 'sign-direction' : MODE_ICONS[filter];
   const what = filter === 'all' ? 'stops' : MODE_NAMES[filter].toLowerCase();
-  const showAll = filter !== 'all' && (
-    <Button label="Show all" onPress={() => chooseFilter('all')} />
-  );
+  const showAll =
+    filter === 'all' ? undefined : { label: 'Show all', onPress: () => chooseFilter('all') };
 
   if (filter !== 'all' && !timetable.info.modes.includes(filter)) {
     return (
       <Message icon={icon} title={`The ${region.name} timetable has no ${what}`}>
-        {showAll}
+        {showAll && <Button {...showAll} />}
       </Message>
     );
   }
@@ -54,39 +50,21 @@ export function EmptyFilter({ boards, now, filter, position }: EmptyFilterProps)
     const title = `No ${departuresNoun(filter)} in the next ${BOARD_MINUTES} minutes`;
     return (
       <Message icon="clock-outline" title={title} body={next}>
-        {showAll}
+        {showAll && <Button {...showAll} />}
       </Message>
     );
   }
   return (
-    <Message icon={icon} title={`No ${what} within ${distanceText(NEARBY_METRES, units)}`}>
-      <NearestStation filter={filter} position={position} />
-      {showAll}
-    </Message>
+    <View style={styles.stack}>
+      <Notice
+        icon={icon}
+        tone="neutral"
+        text={`No ${what} within ${distanceText(NEARBY_METRES, units)}`}
+        action={showAll}
+      />
+      <NearestStation filter={filter} position={position} skipsPinned />
+    </View>
   );
 }
 
-function NearestStation({
-  filter,
-  position,
-}: Pick<EmptyFilterProps, 'filter' | 'position'>): ReactElement | null {
-  const navigation = useAppNavigation();
-  const units = useUnits();
-  const station = usePackageQuery(['nearest', position, filter], ({ timetable }) =>
-    timetable.nearestStation(position, filter),
-  );
-  return station ? (
-    <Card>
-      <ListRow
-        icon="map-marker-outline"
-        title={station.name}
-        caption={facts(
-          'Nearest',
-          `${distanceText(metresToStation(position, station), units)} away`,
-        )}
-        trailing={<Icon name="chevron-right" />}
-        onPress={() => navigation.navigate('Stop', { stopId: anyStopIdOf(station) })}
-      />
-    </Card>
-  ) : null;
-}
+const styles = StyleSheet.create({ stack: { gap: 8 } });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OfflineNotice, TimetableNotice } from '../../components/BoardNotices';
+import { NearerCityNotice } from '../../components/NearerCityNotice';
 import { Notice } from '../../components/Notice';
 import { useUnits } from '../../context/UnitsContext';
 import type { LocationReading } from '../../services/Locator';
@@ -19,6 +20,7 @@ export function NearbyNotices({ isOffline, reading }: NearbyNoticesProps): React
   const units = useUnits();
   return (
     <View style={styles.stack}>
+      <NearerCityNotice position={reading?.status === 'found' ? reading.position : null} />
       <FollowedTripCard />
       {isOffline && <OfflineNotice />}
       <TimetableNotice />

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { Heading } from '../../components/Heading';
 import { IconButton } from '../../components/IconButton';
 import { ModeChips } from '../../components/ModeChips';
 import { Screen } from '../../components/Screen';
 import { useRegion } from '../../context/RegionContext';
-import { useListFilter } from '../../hooks/boards/useModeFilter';
+import { useModeFilter } from '../../hooks/boards/useModeFilter';
 import { useZoneNote } from '../../hooks/region/useZoneNote';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { StationList } from './StationList';
@@ -12,7 +12,9 @@ import { StationList } from './StationList';
 export function NearbyScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { region } = useRegion();
-  const filter = useListFilter();
+  const [filter, chooseFilter] = useModeFilter();
+  // The chip lights up at once, however long the list takes to follow.
+  const listFilter = useDeferredValue(filter);
   const search = (
     <IconButton
       icon="magnify"
@@ -26,10 +28,10 @@ export function NearbyScreen(): ReactElement {
       header={
         <>
           <Heading title="Nearby" caption={useZoneNote() ?? region.name} trailing={search} />
-          <ModeChips />
+          <ModeChips chosen={filter} onChoose={chooseFilter} />
         </>
       }>
-      <StationList filter={filter} />
+      <StationList filter={listFilter} />
     </Screen>
   );
 }

@@ -36,7 +36,7 @@ export function NothingNearby({
     return <Waiting label="Finding stops near you" />;
   }
   if (!coversPosition(info.bounds, reading.position)) {
-    return <OutsideRegion position={reading.position} />;
+    return <OutsideRegion />;
   }
   if (timetableWarning(info, now)?.isUnusable) {
     return (

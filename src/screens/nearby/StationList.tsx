@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { GroupLabel } from '../../components/GroupLabel';
 import { useListSpacing } from '../../components/Screen';
+import { StationCard } from '../../components/StationCard';
 import { useIsFirstPass } from '../../hooks/app/useIsFirstPass';
 import { useLocation } from '../../hooks/app/useLocation';
 import { usePullToRefresh } from '../../hooks/app/usePullToRefresh';
@@ -12,7 +13,7 @@ import { firstScreenful, listItems, type Item } from './listItems';
 import { MissingPin } from './MissingPin';
 import { NearbyNotices } from './NearbyNotices';
 import { NothingNearby } from './NothingNearby';
-import { StationCard } from './StationCard';
+import { SlimStation } from './SlimStation';
 import { useNearby } from './useNearby';
 
 export const StationList = memo(function Stations({
@@ -24,7 +25,8 @@ export const StationList = memo(function Stations({
   const { reading, position, refresh } = useLocation(useIsFocused());
   const nearby = useNearby(position);
   const { live, boards, now } = nearby;
-  const items = listItems(nearby, filter);
+  const [openedKeys, setOpenedKeys] = useState<string[]>([]);
+  const items = listItems(nearby, filter, openedKeys);
   const topItems = firstScreenful(items);
   const hasStations = items.some(item => item.kind === 'station');
   const isFirstPass = useIsFirstPass(hasStations ? filter : 'no stations');
@@ -45,12 +47,20 @@ export const StationList = memo(function Stations({
         return <GroupLabel label="Near you" />;
       case 'missingPin':
         return <MissingPin name={item.name} />;
+      case 'slimStation':
+        return (
+          <SlimStation
+            board={item.board}
+            position={position}
+            onOpen={() => setOpenedKeys([...openedKeys, item.key])}
+          />
+        );
       case 'station':
         return (
           <StationCard
             schedule={item.schedule}
             filter={filter}
-            maxLines={item.maxLines}
+            maxRows={item.maxRows}
             position={position}
             liveCallsAt={live.callsAt}
           />
@@ -76,9 +86,17 @@ export const StationList = memo(function Stations({
       ListHeaderComponent={<NearbyNotices isOffline={live.isOffline} reading={reading} />}
       refreshControl={usePullToRefresh(() => Promise.all([refresh(), live.refresh()]))}
       initialNumToRender={topItems.length}
-      maxToRenderPerBatch={2}
+      maxToRenderPerBatch={4}
       windowSize={5}
-      {...useListSpacing()}
+      contentContainerStyle={useListSpacing().contentContainerStyle}
+      ItemSeparatorComponent={Gap}
     />
   );
 });
+
+/** Closer than other lists' cards, since many of these are slim rows. */
+function Gap(): ReactElement {
+  return <View style={styles.gap} />;
+}
+
+const styles = StyleSheet.create({ gap: { height: 8 } });

@@ -1,14 +1,14 @@
 import { firstScreenful } from './listItems';
 
-const linesDrawn = (...lineCounts) =>
-  firstScreenful(lineCounts.map(lineCount => ({ kind: 'station', lineCount }))).map(item =>
-    Math.min(item.lineCount, item.maxLines),
+const rowsDrawn = (...rowCounts) =>
+  firstScreenful(rowCounts.map(rowCount => ({ kind: 'station', rowCount }))).map(item =>
+    Math.min(item.rowCount, item.maxRows),
   );
 
 test("the first screenful ends inside a big station's card", () => {
-  expect(linesDrawn(20, 2)).toEqual([8]);
+  expect(rowsDrawn(20, 2)).toEqual([10]);
 });
 
 test('small stops share the first screenful', () => {
-  expect(linesDrawn(2, 1, 20, 2)).toEqual([2, 1, 3]);
+  expect(rowsDrawn(2, 1, 20, 2)).toEqual([2, 1, 5]);
 });

@@ -1,39 +1,58 @@
-import { filterBoards } from '../../transit/departures/nearby';
+import { filterBoards, type StationBoard } from '../../transit/departures/nearby';
+import { findRepeats } from '../../transit/departures/repeats';
+import { groupRows } from '../../transit/departures/rows';
 import type { StationSchedule } from '../../transit/departures/types';
 import type { ModeFilter } from '../../transit/modes';
 import { pinKey } from '../../transit/saved/pins';
+import { anyStopIdOf } from '../../transit/timetable/stations';
 import type { Nearby } from './useNearby';
 
 export type Item = { key: string } & (
   | { kind: 'pinnedLabel' | 'nearbyLabel' | 'nothingNearby' }
   | { kind: 'missingPin'; name: string }
-  | { kind: 'station'; schedule: StationSchedule; lineCount: number; maxLines?: number }
+  | { kind: 'slimStation'; board: StationBoard }
+  | { kind: 'station'; schedule: StationSchedule; rowCount: number; maxRows?: number }
 );
 
-/** About as many signs and lines as a tall phone shows. */
-const ROWS_ON_SCREEN = 9;
+/** About as many signs and rows as a tall phone shows. */
+const ROWS_ON_SCREEN = 11;
 
-export function listItems({ pinned, boards = [] }: Nearby, filter: ModeFilter): Item[] {
+/** `openedKeys` are the slim stations that the rider has opened. */
+export function listItems(
+  { pinned, boards = [] }: Nearby,
+  filter: ModeFilter,
+  openedKeys: readonly string[],
+): Item[] {
   const pins = pinned.map(({ pin, schedule }): Item => {
     const key = pinKey(pin);
-    // Only its card builds a pin's board, so its lines are a guess.
+    // Only its card builds a pin's board, so its rows are a guess.
     return schedule
-      ? { key, kind: 'station', schedule, lineCount: schedule.station.routes.length }
+      ? {
+          key,
+          kind: 'station',
+          schedule,
+          rowCount: pin.lines?.length || schedule.station.routes.length,
+        }
       : { key, kind: 'missingPin', name: pin.name };
   });
 
   const withDepartures = filterBoards(boards, filter);
+  const repeats = findRepeats(withDepartures);
+  const pinnedIndexes = pinned.map(({ schedule }) => schedule?.station.index);
   const others = withDepartures
-    .filter(
-      board =>
-        !pinned.some(({ schedule }) => schedule?.station.index === board.schedule.station.index),
-    )
-    .map(({ schedule, lines }): Item => ({
-      key: `station ${schedule.station.index}`,
-      kind: 'station',
-      schedule,
-      lineCount: lines.length,
-    }));
+    .filter(({ schedule }) => !pinnedIndexes.includes(schedule.station.index))
+    .map((board): Item => {
+      const { schedule, lines } = board;
+      const key = anyStopIdOf(schedule.station);
+      return repeats.has(board) && !openedKeys.includes(key)
+        ? { key, kind: 'slimStation', board }
+        : {
+            key,
+            kind: 'station',
+            schedule,
+            rowCount: groupRows(lines).flatMap(group => group.rows).length,
+          };
+    });
   const near: Item[] =
     withDepartures.length > 0 ? others : [{ key: 'nothing', kind: 'nothingNearby' }];
 
@@ -44,7 +63,7 @@ export function listItems({ pinned, boards = [] }: Nearby, filter: ModeFilter): 
   return [{ key: 'pinned', kind: 'pinnedLabel' }, ...pins, ...nearLabel, ...near];
 }
 
-/** The top of the list. It can end inside a card, since a big station's is several screens long. */
+/** The top of the list. It can end inside a card, since a big station's is longer than the screen. */
 export function firstScreenful(items: Item[]): Item[] {
   const shown: Item[] = [];
   let rowsLeft = ROWS_ON_SCREEN;
@@ -53,11 +72,12 @@ export function firstScreenful(items: Item[]): Item[] {
       break;
     }
     if (item.kind === 'station') {
-      shown.push({ ...item, maxLines: rowsLeft - 1 });
-      rowsLeft -= 1 + item.lineCount;
+      shown.push({ ...item, maxRows: rowsLeft - 1 });
+      rowsLeft -= item.rowCount;
     } else {
       shown.push(item);
     }
+    rowsLeft -= 1;
   }
   return shown;
 }

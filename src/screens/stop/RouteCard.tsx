@@ -1,40 +1,30 @@
-import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Divider } from '../../components/Divider';
 import { LineLabel } from '../../components/LineBadge';
 import { Row } from '../../components/Row';
 import { useFollowedLines } from '../../hooks/saved/useFollowedLines';
-import { groupBy } from '../../transit/collections';
 import { BOARD_MINUTES } from '../../transit/departures/board';
+import { splitDirection } from '../../transit/departures/rows';
 import type { LineBoard } from '../../transit/departures/types';
-import type { Instant } from '../../transit/time/units';
 import { lineName } from '../../transit/timetable/lineName';
 import type { Route } from '../../transit/timetable/types';
-import { platformText } from '../../wording/lines';
-import { facts } from '../../wording/phrases';
-import { DepartureButton } from './DepartureButton';
+import { DirectionTimes, type DirectionTimesProps } from './DirectionTimes';
 
-export interface RouteCardProps {
+export interface RouteCardProps extends Omit<DirectionTimesProps, 'departures'> {
   route: Route;
   /** One for each direction. */
   lines: LineBoard[];
-  walkMinutes: number | null;
-  now: Instant;
 }
 
-export function RouteCard({ route, lines, walkMinutes, now }: RouteCardProps): ReactElement {
+export function RouteCard({ route, lines, ...rest }: RouteCardProps): ReactElement {
   const followed = useFollowedLines();
   const isFollowed = followed.routes.includes(route);
-  const byDestination = groupBy(
-    lines.flatMap(line => line.departures),
-    ({ headsign, platform }) => facts(headsign, platformText(platform)),
-  );
 
   return (
-    <Card look="outlined">
+    <Card look="outlined" style={styles.card}>
       <Row wraps style={styles.title}>
         <LineLabel route={route} />
         <Button
@@ -51,27 +41,14 @@ export function RouteCard({ route, lines, walkMinutes, now }: RouteCardProps): R
           Nothing in the next {BOARD_MINUTES} minutes
         </AppText>
       )}
-      {Array.from(byDestination, ([destination, departures]) => (
-        <Fragment key={destination}>
-          <Divider />
-          <AppText variant="row">{destination}</AppText>
-          <View style={styles.times}>
-            {departures.map((departure, index) => (
-              <DepartureButton
-                key={index}
-                departure={departure}
-                walkMinutes={walkMinutes}
-                now={now}
-              />
-            ))}
-          </View>
-        </Fragment>
+      {lines.flatMap(splitDirection).map(({ key, departures }) => (
+        <DirectionTimes key={key} departures={departures} {...rest} />
       ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { gap: 8, paddingVertical: 10, paddingHorizontal: 14 },
   title: { justifyContent: 'space-between' },
-  times: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 14 },
 });

@@ -1,24 +1,54 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { MapWithSheet } from '../../components/MapWithSheet';
 import { useLocation } from '../../hooks/app/useLocation';
-import { useListFilter } from '../../hooks/boards/useModeFilter';
+import { useChosenLines } from '../../hooks/boards/useChosenLines';
 import { usePinToggle } from '../../hooks/saved/usePins';
 import type { StationSchedule } from '../../transit/departures/types';
-import { StopBoard, type StopBoardProps } from './StopBoard';
+import type { ModeFilter } from '../../transit/modes';
+import { lineName } from '../../transit/timetable/lineName';
+import { isSameKerb, KerbContext, type LineAtKerb } from './KerbButton';
+import { StopBoard } from './StopBoard';
 import { useStopScene } from './useStopScene';
 
-export function StopDetail({ schedule }: { schedule: StationSchedule }): ReactElement {
-  const { station } = schedule;
-  const { position } = useLocation(useIsFocused());
-  const { isPinned, toggle } = usePinToggle(station);
+export interface StopDetailProps {
+  schedule: StationSchedule;
+  /** The chip and the chosen lines that it opens with. */
+  firstFilter?: ModeFilter;
+  firstLines?: string[];
+}
 
+export function StopDetail({
+  schedule,
+  firstFilter = 'all',
+  firstLines,
+}: StopDetailProps): ReactElement {
+  const { station, boardings } = schedule;
+  const { position } = useLocation(useIsFocused());
+  const [lines, chooseLines] = useChosenLines(station, firstLines);
+  const { isPinned, toggle } = usePinToggle(station, lines);
+  const [kerb, showKerb] = useState<LineAtKerb | null>(null);
+
+  const picked = useMemo(
+    () =>
+      boardings.filter(boarding =>
+        kerb ? isSameKerb(boarding, kerb) : lines.includes(lineName(boarding.route)),
+      ),
+    [boardings, kerb, lines],
+  );
+  const { scene, kerbs } = useStopScene(schedule, picked, position);
+
+  const narrow = (names: string[]): void => {
+    showKerb(null);
+    chooseLines(names);
+  };
   return (
     <MapWithSheet
-      scene={useStopScene(schedule, position)}
+      scene={scene}
+      landmarks={kerbs}
       mapLabel={`Map of ${station.name}`}
-      mapShare={0.2}
+      mapShare={kerbs ? 0.28 : 0.16}
       action={
         <IconButton
           icon={isPinned ? 'pin' : 'pin-outline'}
@@ -27,12 +57,15 @@ export function StopDetail({ schedule }: { schedule: StationSchedule }): ReactEl
           onPress={toggle}
         />
       }>
-      <FilteredBoard schedule={schedule} position={position} />
+      <KerbContext value={kerbs ? { shown: kerb, show: showKerb } : null}>
+        <StopBoard
+          schedule={schedule}
+          position={position}
+          firstFilter={firstFilter}
+          chosenLines={lines}
+          onChooseLines={narrow}
+        />
+      </KerbContext>
     </MapWithSheet>
   );
-}
-
-/** Reads the chip down here, so that a tap on one leaves the map and the sheet alone. */
-function FilteredBoard(props: Omit<StopBoardProps, 'filter'>): ReactElement {
-  return <StopBoard {...props} filter={useListFilter()} />;
 }

@@ -14,7 +14,7 @@ export function StopScreen({ route: { params } }: ScreenProps<'Stop'>): ReactEle
     return <Screen />;
   }
   return schedules[0] ? (
-    <StopDetail schedule={schedules[0]} />
+    <StopDetail schedule={schedules[0]} firstFilter={params.filter} firstLines={params.lines} />
   ) : (
     <Gone title="This stop is not in the current timetable" />
   );

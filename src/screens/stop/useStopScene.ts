@@ -1,55 +1,99 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniq, uniqBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
 import { usePackageQuery } from '../../hooks/region/usePackageQuery';
-import type { MapPath, MapScene } from '../../services/StreetMap';
+import type { MapScene } from '../../services/StreetMap';
 import { lineColor, useColors, visibleOn } from '../../theme';
 import { itemAt } from '../../transit/collections';
+import { groupByKerb } from '../../transit/departures/kerbs';
 import type { StationSchedule } from '../../transit/departures/types';
-import { boundsOf, widened, type Position } from '../../transit/geo';
+import { boundsOf, widened, type Point, type Position } from '../../transit/geo';
+import { lineName } from '../../transit/timetable/lineName';
 import type { Timetable } from '../../transit/timetable/Timetable';
+import type { Place } from '../../transit/timetable/types';
+import type { Visit } from '../../transit/timetable/visits';
 
 const SURROUNDINGS_METRES = 120;
 
-/** A station's stops, the lines through them, and the rider. */
-export function useStopScene(schedule: StationSchedule, rider: Position | null): MapScene {
+/** Close enough to tell the two sides of a street apart. */
+const AROUND_KERBS_METRES = 35;
+
+interface Way {
+  boarding: Visit;
+  points: Point[];
+  /** From the stop on, which shows the direction. */
+  onward: Point[];
+}
+
+/**
+ * A station's stops, the lines through them, and the rider. Several kerbs are each named by their
+ * lines. If the rider has picked some boardings, only those are drawn, from where they leave.
+ */
+export function useStopScene(
+  { station, boardings }: StationSchedule,
+  picked: readonly Visit[],
+  rider: Position | null,
+): { scene: MapScene; kerbs: Place[] | undefined } {
   const colors = useColors();
-  const { station } = schedule;
-  const paths = usePackageQuery(['stopPaths', station.index], ({ timetable }) =>
-    readPaths(timetable, schedule),
+  const ways = usePackageQuery(['stopWays', station.index], ({ timetable }) =>
+    readWays(timetable, boardings),
+  );
+  const hasKerbs = groupByKerb(boardings).length > 1;
+  const bounds = useMemo(
+    () => widened(boundsOf(station.stops), hasKerbs ? AROUND_KERBS_METRES : SURROUNDINGS_METRES),
+    [station, hasKerbs],
   );
 
   return useMemo(() => {
-    const stops = station.stops.map(position => ({
-      position,
-      radius: 6,
-      fill: colors.card,
-      ring: colors.text,
-    }));
+    const drawn = picked.length > 0 ? picked : boardings;
+    const colorOf = ({ route }: Visit): string => visibleOn(colors.mapLand, lineColor(route));
+    const paths = (ways ?? [])
+      .filter(({ boarding }) => drawn.includes(boarding))
+      .map(({ boarding, points, onward }) => ({
+        points: picked.length > 0 ? onward : points,
+        color: colorOf(boarding),
+        isDashed: false,
+      }));
+    const markers = [
+      ...station.stops.map(position => ({
+        position,
+        radius: 6,
+        fill: colors.card,
+        ring: colors.text,
+      })),
+      ...uniqBy(picked, ({ stop }) => stop).map(boarding => ({
+        position: boarding.stop,
+        radius: 9,
+        fill: colorOf(boarding),
+        ring: colors.text,
+      })),
+      ...(rider ? [{ position: rider, radius: 7, fill: colors.accent, ring: colors.card }] : []),
+    ];
     return {
-      bounds: widened(boundsOf(station.stops), SURROUNDINGS_METRES),
-      paths: (paths ?? []).map(path => ({ ...path, color: visibleOn(colors.mapLand, path.color) })),
-      markers: rider
-        ? [...stops, { position: rider, radius: 7, fill: colors.accent, ring: colors.card }]
-        : stops,
+      scene: { bounds, paths, markers },
+      kerbs: hasKerbs ? groupByKerb(drawn).map(namedKerb) : undefined,
     };
-  }, [station, paths, rider, colors]);
+  }, [station, boardings, picked, ways, bounds, hasKerbs, rider, colors]);
 }
 
-/** For each line and direction, the way that most of its trips take. */
-async function readPaths(timetable: Timetable, { boardings }: StationSchedule): Promise<MapPath[]> {
+function namedKerb(boardings: Visit[]): Place {
+  const { lat, lon } = itemAt(boardings, 0).stop;
+  return { lat, lon, name: uniq(boardings.map(({ route }) => lineName(route))).join(', ') };
+}
+
+/** For each line, direction and stop, the way that most of its trips take. */
+async function readWays(timetable: Timetable, boardings: readonly Visit[]): Promise<Way[]> {
   const busiestFirst = [...boardings].sort(
     (a, b) => b.pattern.tripStarts.length - a.pattern.tripStarts.length,
   );
-  const ways = uniqBy(
+  const usual = uniqBy(
     busiestFirst,
-    ({ route, pattern }) => `${route.id} ${pattern.direction ?? ''}`,
+    ({ route, pattern, stop }) => `${route.id} ${pattern.direction ?? ''} ${stop.id}`,
   );
   const shapes = await timetable.shapes(
-    ways.map(({ pattern }) => itemAt(pattern.variants, 0).shape),
+    usual.map(({ pattern }) => itemAt(pattern.variants, 0).shape),
   );
-  return ways.map(({ route }, at) => ({
-    points: itemAt(shapes, at).points,
-    color: lineColor(route),
-    isDashed: false,
-  }));
+  return usual.map((boarding, at) => {
+    const { points, callPoints } = itemAt(shapes, at);
+    return { boarding, points, onward: points.slice(itemAt(callPoints, boarding.call)) };
+  });
 }

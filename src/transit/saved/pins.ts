@@ -1,8 +1,9 @@
-import { minBy } from 'es-toolkit/array';
+import { minBy, uniq } from 'es-toolkit/array';
 import { boundsAround, metresBetween } from '../geo';
 import { searchWords } from '../search/words';
 import type { Instant } from '../time/units';
-import { anyStopIdOf, placeOf } from '../timetable/stations';
+import { lineName } from '../timetable/lineName';
+import { anyStopIdOf, placeOf, routesAt } from '../timetable/stations';
 import type { Timetable } from '../timetable/Timetable';
 import type { Place, Station } from '../timetable/types';
 
@@ -15,13 +16,21 @@ const SAME_STATION_METRES = 200;
 export interface PinnedStop extends Place {
   regionId: string;
   stopId: string;
+  /** The names of all its lines, which tell namesakes apart while their region is not open. */
+  servedBy?: string[];
   /** The names of the lines that the rider has narrowed it to. With none, all are shown. */
   lines?: string[];
   createdAt: Instant;
 }
 
-export function pinFor(station: Station, regionId: string, now: Instant): PinnedStop {
-  return { regionId, stopId: anyStopIdOf(station), ...placeOf(station), createdAt: now };
+export function pinFor({ info, routes }: Timetable, station: Station, now: Instant): PinnedStop {
+  return {
+    regionId: info.region.id,
+    stopId: anyStopIdOf(station),
+    ...placeOf(station),
+    servedBy: uniq(routesAt(station, routes).map(lineName)),
+    createdAt: now,
+  };
 }
 
 export function pinKey({ regionId, stopId, name }: PinnedStop): string {

@@ -1,0 +1,1 @@
+export { DepartureRow } from './DepartureRow';

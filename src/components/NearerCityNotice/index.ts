@@ -1,0 +1,1 @@
+export { NearerCityNotice } from './NearerCityNotice';

@@ -1,0 +1,2 @@
+export { NearestStation } from './NearestStation';
+export { StationCard } from './StationCard';

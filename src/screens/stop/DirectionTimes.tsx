@@ -1,0 +1,117 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { ClockTime, Countdown } from '../../components/DepartureTime';
+import { Row } from '../../components/Row';
+import { Tappable } from '../../components/Tappable';
+import { useRegion } from '../../context/RegionContext';
+import { useRoom } from '../../theme';
+import { itemAt } from '../../transit/collections';
+import { commonestHeadsign } from '../../transit/departures/rows';
+import type { Departure } from '../../transit/departures/types';
+import type { Instant } from '../../transit/time/units';
+import { destinationNotes, marksOf } from '../../wording/departures';
+import { splitHeadsign } from '../../wording/headsigns';
+import { facts } from '../../wording/phrases';
+import { DepartureButton } from './DepartureButton';
+import { KerbButton } from './KerbButton';
+
+export interface DirectionTimesProps {
+  /** Of one line in one direction, soonest first. */
+  departures: Departure[];
+  /** Keeps to one row of times until the rider asks for the rest. */
+  isFolded: boolean;
+  walkMinutes: number | null;
+  now: Instant;
+}
+
+const COLUMNS = { wide: 5, narrow: 4, cramped: 2 };
+
+export function DirectionTimes({
+  departures,
+  isFolded,
+  walkMinutes,
+  now,
+}: DirectionTimesProps): ReactElement {
+  const { zone } = useRegion();
+  const [isOpened, setIsOpened] = useState(false);
+  const columns = COLUMNS[useRoom()];
+  // Just under a whole share, so that rounding never pushes the last column to the next row.
+  const cell = [styles.cell, { minWidth: `${99.8 / columns}%` as const }];
+  const hidesSome = isFolded && !isOpened && departures.length > columns;
+  const shown = hidesSome ? departures.slice(0, columns - 1) : departures;
+  const hiddenCount = departures.length - shown.length;
+
+  const first = itemAt(departures, 0);
+  const headsign = commonestHeadsign(departures);
+  const { destination, detail } = splitHeadsign(headsign);
+  const notes = destinationNotes(shown, headsign, zone);
+  // What holds for every time is said once, and the rest under each.
+  const shared = marksOf(first).filter(mark => shown.every(each => marksOf(each).includes(mark)));
+
+  return (
+    <View>
+      <Row gap={0}>
+        <Row wraps style={styles.words}>
+          <AppText variant="row" style={styles.shrinks}>
+            {destination}
+          </AppText>
+          <AppText variant="note" color="caption" style={styles.shrinks}>
+            {facts(detail, ...shared)}
+          </AppText>
+        </Row>
+        <KerbButton departure={first} />
+      </Row>
+      <View style={styles.times}>
+        {shown.map((departure, index) => (
+          <DepartureButton
+            key={index}
+            departure={departure}
+            walkMinutes={walkMinutes}
+            now={now}
+            style={cell}>
+            <Countdown
+              departure={departure}
+              walkMinutes={walkMinutes}
+              size={index === 0 ? 'large' : 'medium'}
+            />
+            <Row gap={1}>
+              <ClockTime departure={departure} />
+              {departure.headsign !== headsign && <AppText variant="tag">*</AppText>}
+            </Row>
+            {marksOf(departure)
+              .filter(mark => !shared.includes(mark))
+              .map(mark => (
+                <AppText key={mark} variant="note" color="caption">
+                  {mark}
+                </AppText>
+              ))}
+          </DepartureButton>
+        ))}
+        {hidesSome && (
+          <Tappable
+            aria-label={`Show ${hiddenCount} more to ${headsign}`}
+            onPress={() => setIsOpened(true)}
+            style={[cell, styles.more]}>
+            <AppText variant="control" color="accentText">
+              {hiddenCount} more
+            </AppText>
+          </Tappable>
+        )}
+      </View>
+      {notes !== '' && (
+        <AppText variant="note" color="secondary">
+          * {notes}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1, alignItems: 'baseline', rowGap: 0 },
+  shrinks: { flexShrink: 1 },
+  times: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', rowGap: 4 },
+  cell: { alignItems: 'flex-start' },
+  more: { alignSelf: 'stretch', justifyContent: 'center' },
+});
