@@ -91,12 +91,21 @@ describe('adding a city', () => {
     expect(text(LONDON)).toBeNull();
   });
 
-  test('and then another keeps both, and uses the last', async () => {
+  test('while another is downloading keeps both, and uses the one tapped last', async () => {
     const first = await startDownloading(phone, LONDON);
     const last = await startDownloading(phone, SINGAPORE);
     await happen(first.proceed);
     await happen(last.proceed);
     expect(button(`Use ${LONDON}`)).toBeOnTheScreen();
+    expect(button('Use Tinytown')).toBeOnTheScreen();
+  });
+
+  test('uses it if the rider leaves, comes back and taps it again', async () => {
+    const download = await startDownloading(phone, LONDON);
+    await tap('Back');
+    await tap('Add a city');
+    await tap(/^London/);
+    await happen(download.proceed);
     expect(button('Use Tinytown')).toBeOnTheScreen();
   });
 

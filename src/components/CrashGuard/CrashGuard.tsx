@@ -1,7 +1,6 @@
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { Button } from '../Button';
-import { Message } from '../Message';
-import { Screen, ScreenScroll } from '../Screen';
+import { MessageScreen } from '../Message';
 
 export interface CrashGuardProps extends PropsWithChildren {
   onGoBack?: () => void;
@@ -21,18 +20,14 @@ export class CrashGuard extends Component<CrashGuardProps, { hasCrashed: boolean
       return children;
     }
     return (
-      <Screen>
-        <ScreenScroll>
-          <Message
-            icon="alert-circle-outline"
-            tone="danger"
-            title="Something went wrong"
-            body="Your pins, lines and timetables are safe.">
-            <Button label="Try again" onPress={() => this.setState({ hasCrashed: false })} />
-            {onGoBack && <Button label="Go back" look="card" onPress={onGoBack} />}
-          </Message>
-        </ScreenScroll>
-      </Screen>
+      <MessageScreen
+        icon="alert-circle-outline"
+        tone="danger"
+        title="Something went wrong"
+        body="Your pins, lines and timetables are safe.">
+        <Button label="Try again" onPress={() => this.setState({ hasCrashed: false })} />
+        {onGoBack && <Button label="Go back" look="card" onPress={onGoBack} />}
+      </MessageScreen>
     );
   }
 }

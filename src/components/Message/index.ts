@@ -1,1 +1,2 @@
 export { Message } from './Message';
+export { MessageScreen } from './MessageScreen';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { Message } from '../../components/Message';
-import { Screen, ScreenScroll } from '../../components/Screen';
+import { MessageScreen } from '../../components/Message';
 import { useStores } from '../../context/StoresContext';
 import { useWatched } from '../../hooks/app/useWatched';
 import { useSetting } from '../../hooks/saved/useSetting';
@@ -19,24 +18,20 @@ export function UnreadablePackage({ installed, onRetry }: UnreadablePackageProps
   const [, select] = useSetting('selectedRegionId');
   const others = useWatched(stores.packages.installed).filter(({ id }) => id !== installed.id);
   return (
-    <Screen>
-      <ScreenScroll>
-        <Message
-          icon="database-alert-outline"
-          tone="danger"
-          title={`The ${installed.name} timetable cannot be opened`}
-          body="If this keeps happening, remove it and download it again. Your pins and followed lines are kept.">
-          <Button label="Try again" onPress={onRetry} />
-          {others.map(({ id, name }) => (
-            <Button key={id} label={`Switch to ${name}`} look="card" onPress={() => select(id)} />
-          ))}
-          <Button
-            label="Remove it"
-            look="card"
-            onPress={() => reportFailedSave(removeRegion(stores, installed.id))}
-          />
-        </Message>
-      </ScreenScroll>
-    </Screen>
+    <MessageScreen
+      icon="database-alert-outline"
+      tone="danger"
+      title={`The ${installed.name} timetable cannot be opened`}
+      body="If this keeps happening, remove it and download it again. Your pins and followed lines are kept.">
+      <Button label="Try again" onPress={onRetry} />
+      <Button
+        label="Remove it"
+        look="card"
+        onPress={() => reportFailedSave(removeRegion(stores, installed.id))}
+      />
+      {others.map(({ id, name }) => (
+        <Button key={id} label={`Switch to ${name}`} look="card" onPress={() => select(id)} />
+      ))}
+    </MessageScreen>
   );
 }

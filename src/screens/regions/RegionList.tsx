@@ -39,8 +39,8 @@ export function RegionList({ currentId, onChosen }: RegionListProps): ReactEleme
 
   const choose = async (entry: CatalogEntry): Promise<void> => {
     // The app opens on the first city to arrive, so at first run only the last choice may arrive.
-    if (installed.length === 0 && lastChoice.current && lastChoice.current !== entry.id) {
-      packages.downloads.cancel(lastChoice.current);
+    if (installed.length === 0) {
+      entries.filter(other => other !== entry).forEach(({ id }) => packages.downloads.cancel(id));
     }
     lastChoice.current = entry.id;
     const isOnPhone = isDownloaded(entry) || (await packages.add(entry));

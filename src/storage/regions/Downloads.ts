@@ -23,38 +23,53 @@ export interface DownloadControls {
   onProgress: (share: number) => void;
 }
 
+type Work = (controls: DownloadControls) => Promise<void>;
+
 type DownloadsById = Readonly<Record<string, Download | undefined>>;
 
 /** Each region's last download since the app started, unless it succeeded. */
 export class Downloads implements Watchable<DownloadsById> {
   private readonly byId = new Observable<DownloadsById>({});
-  private readonly running = new Map<string, AbortController>();
+  private readonly latest = new Map<
+    string,
+    { controller: AbortController; result: Promise<boolean> }
+  >();
 
   readonly get = this.byId.get;
   readonly subscribe = this.byId.subscribe;
 
-  /** False if the work failed or was canceled, or if the region is being downloaded already. */
-  async run(
-    entry: CatalogEntry,
-    work: (controls: DownloadControls) => Promise<void>,
-  ): Promise<boolean> {
-    if (this.running.has(entry.id)) {
-      return false;
+  /** False if the work failed or was canceled. It joins a download of the region that is running. */
+  run(entry: CatalogEntry, work: Work): Promise<boolean> {
+    const latest = this.latest.get(entry.id);
+    if (latest && this.get()[entry.id]?.status === 'running') {
+      return latest.result;
     }
     const controller = new AbortController();
-    const { signal } = controller;
+    const result = this.attempt(entry, work, controller.signal);
+    this.latest.set(entry.id, { controller, result });
+    return result;
+  }
+
+  /** Stops a download, or dismisses its failure. */
+  cancel(regionId: string): void {
+    const download = this.get()[regionId];
+    if (download) {
+      this.latest.get(regionId)?.controller.abort();
+      this.show(download.entry, { status: 'canceled' });
+    }
+  }
+
+  private async attempt(entry: CatalogEntry, work: Work, signal: AbortSignal): Promise<boolean> {
     // Canceled work winds down in its own time, when the next download may already be running.
     const report = (state?: DownloadState): void => {
       if (!signal.aborted) {
-        this.report(entry, state);
+        this.show(entry, state);
       }
     };
-
-    this.running.set(entry.id, controller);
     report({ status: 'running', share: 0 });
     try {
       await work({ signal, onProgress: share => report({ status: 'running', share }) });
-      report();
+      report(undefined);
       return !signal.aborted;
     } catch (error) {
       const failure = error instanceof DownloadError ? error.failure : 'interrupted';
@@ -63,19 +78,7 @@ export class Downloads implements Watchable<DownloadsById> {
     }
   }
 
-  /** Stops a download, or dismisses its failure. */
-  cancel(regionId: string): void {
-    const download = this.get()[regionId];
-    if (download) {
-      this.running.get(regionId)?.abort();
-      this.report(download.entry, { status: 'canceled' });
-    }
-  }
-
-  private report(entry: CatalogEntry, state?: DownloadState): void {
-    if (state?.status !== 'running') {
-      this.running.delete(entry.id);
-    }
+  private show(entry: CatalogEntry, state?: DownloadState): void {
     this.byId.set({ ...this.get(), [entry.id]: state && { ...state, entry } });
   }
 }
