@@ -29,7 +29,7 @@ test('a failure to load search and the planner behind Nearby leaves Nearby alone
   expect(stations()[0]).toMatch('Market');
 });
 
-test('Try again reads afresh', async () => {
+test('Try again after a crash reads the package afresh', async () => {
   const phone = await launch(town, { prepare: watchReads });
   failReads(phone);
   await tap('Find a stop');
@@ -72,7 +72,7 @@ describe('a package that is damaged on the phone', () => {
     expect(heading('Nearby')).toBeOnTheScreen();
   });
 
-  test('does not get the next city blamed while that one opens', async () => {
+  test('is no longer reported once it is removed, while the next city is still opening', async () => {
     const phone = await launchDamaged([london]);
     holdNext(phone.databases, 'open');
     await tap('Remove it');

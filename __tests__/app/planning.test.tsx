@@ -93,7 +93,7 @@ test.each([
   expect(options()).toEqual(before);
 });
 
-test('Earlier does not pass itself off as a deadline', async () => {
+test('Earlier is captioned as earlier trips, not as a deadline', async () => {
   await launch();
   await planTo('Harbour');
   await tap('Earlier');

@@ -42,7 +42,7 @@ test('an app that the phone starts in the background calls no operator', async (
   expect(http.requests).toEqual([]);
 });
 
-test('it shows departures once the rider opens it', async () => {
+test('an app that the phone started in the background shows departures once it is opened', async () => {
   AppState.currentState = 'background';
   await launch();
   await bringBack();

@@ -8,7 +8,7 @@ let documents;
 let keptOutOfBackup;
 let files;
 
-/** On a real folder, and as strict as the stricter platform. A download's body is its URL. */
+/** The native module, on a real folder. It refuses what either platform does. A download's body is its URL. */
 function nativeFileSystem() {
   return {
     RNFSDocumentDirectoryPath: documents,

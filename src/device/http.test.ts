@@ -111,7 +111,7 @@ test('an answer that declares too many bytes is dropped before its body comes', 
   expect(network.abortRequest).toHaveBeenCalledWith(REQUEST_ID);
 });
 
-test('an answer of undeclared length is held to the limit too', async () => {
+test('an answer of undeclared length is held to the size limit', async () => {
   const { http, sendHeaders, sendBody } = setUp();
   const body = http.get(REQUEST);
   sendHeaders(200);
@@ -128,7 +128,7 @@ test('a body that is still coming at the time limit is dropped', async () => {
   expect(network.abortRequest).toHaveBeenCalledWith(REQUEST_ID);
 });
 
-test("the phone's own timeout is a timeout too", async () => {
+test('a request that the phone times out is reported as a timeout', async () => {
   const { http, breakOff } = setUp();
   const body = http.get(REQUEST);
   breakOff({ timedOut: true });

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { KeyValueStore } from '../services/KeyValueStore';
 
-/** On the library's default store, whose folder it marks to stay out of iCloud backups. */
+/** Uses AsyncStorage's default store, because its folder is marked to stay out of iCloud backups. */
 export const keyValues: KeyValueStore = {
   get: key => AsyncStorage.getItem(key),
   set: (key, value) => AsyncStorage.setItem(key, value),

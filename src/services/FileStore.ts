@@ -2,7 +2,7 @@
 export interface FileStore {
   /**
    * Streams a URL into a file, creating its folder. Rejects on any status but 200, a stall, a full
-   * disk or the signal, and may then leave part of the file behind.
+   * disk or an abort, and may then leave part of the file behind.
    */
   download(
     url: string,

@@ -27,7 +27,7 @@ export interface Services {
   backgroundTasks: BackgroundTasks;
   /** Opens this app's page in the phone's settings. */
   openSystemSettings: () => Promise<void>;
-  /** As the phone's own settings have them now. */
+  /** The clock and units that the phone is set to now. */
   readPhoneFormats: () => Formats;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Null in a build with no Maps key, where mounting Google's map would crash the app. */

@@ -23,7 +23,7 @@ export function visibleOn(background: string, color: string): string {
   return shadedFor(background, color, MIN_SHAPE_CONTRAST);
 }
 
-/** Black on a mid green or red passes the ratio and is still hard to read, so those deepen for white. */
+/** Darkens a mid green or red until it takes white text. Black would pass the ratio but read badly. */
 export function badgeFill(color: string): string {
   return contrast(color, WHITE) >= NEARLY_READABLE
     ? shadedFor(WHITE, color, MIN_TEXT_CONTRAST)

@@ -5,5 +5,5 @@ export const space = { gutter: 18, betweenCards: 14, inCard: 16, betweenChips: 6
 /** The least size of anything that can be tapped. */
 export const TOUCH_TARGET = 44;
 
-/** It floats on the bottom inset, or on its margin where the phone has none. */
+/** The tab bar floats above the home bar, or `minMargin` from the edge on a phone without one. */
 export const tabBar = { height: 56, minMargin: 12 } as const;

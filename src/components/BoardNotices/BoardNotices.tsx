@@ -11,7 +11,7 @@ export function OfflineNotice(): ReactElement {
   return <Notice icon="cloud-off-outline" text="Timetable times – offline" />;
 }
 
-/** Nothing, until the region's timetable is about to end. */
+/** Offers an update when the region's timetable is about to end. Otherwise it draws nothing. */
 export function TimetableNotice(): ReactElement | null {
   const { region, timetable } = useRegion();
   const warning = timetableWarning(timetable.info, useNow(HOUR));

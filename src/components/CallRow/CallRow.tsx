@@ -12,7 +12,7 @@ export interface CallRowProps {
   /** The line begins or ends at this row. */
   isFirst?: boolean;
   isLast?: boolean;
-  /** A stop that matters to this rider. */
+  /** Emphasises the stop where the rider gets on or off. */
   isKey?: boolean;
   trailing?: ReactNode;
 }

@@ -13,7 +13,7 @@ export interface ChipProps extends Pick<TappableProps, 'style'> {
   onPress: () => void;
 }
 
-/** Only its colours change when it is on, so the chips beside it never move. */
+/** A chip changes only its colours when chosen, so the chips beside it never move. */
 export function Chip({ label, icon, role, isOn, onPress, style }: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isOn ? 'accentText' : 'secondary';

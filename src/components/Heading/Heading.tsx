@@ -11,7 +11,7 @@ export interface HeadingProps {
   trailing?: ReactNode;
 }
 
-/** A fixed header must leave room for what is under it. */
+/** Limits large text, so that a fixed header leaves room for the content under it. */
 const MAX_CAPTION_SCALE = 1.4;
 
 export function Heading({

@@ -4,7 +4,7 @@ import { space, useRoom } from '../../theme';
 import { Screen, type ScreenProps } from './Screen';
 import { ScreenScroll } from './ScreenScroll';
 
-/** A scrolling screen named after a stop. Where that name could fill it, the header scrolls too. */
+/** A screen whose title can be long. On a small phone or with large text, the header scrolls away. */
 export function LongTitleScreen({ header, children }: ScreenProps): ReactElement {
   const isFixed = useRoom() === 'wide';
   return (

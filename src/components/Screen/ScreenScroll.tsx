@@ -4,7 +4,7 @@ import { space } from '../../theme';
 import { useContentStyle } from './useContentStyle';
 
 export interface ScreenScrollProps extends ScrollViewProps {
-  /** The footer then keeps clear of the bars. */
+  /** Leaves out the padding for the home and tab bars, which the ScreenFooter below adds. */
   isAboveFooter?: boolean;
 }
 

@@ -3,7 +3,7 @@ import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { tabBar } from '../../theme';
 
-/** How much of the screen's end lies under the home bar and, on a tab, the tab bar. */
+/** The height that the home bar and, on a tab, the tab bar cover at the bottom of the screen. */
 export function useBarsHeight(): number {
   const { bottom } = useSafeAreaInsets();
   const isTab = useContext(TabBarLayoutContext) !== undefined;

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { space } from '../../theme';
 import { useContentStyle } from './useContentStyle';
 
-/** The same spacing for a virtualised list, which leaves `gap` out of its measurements. */
+/** `useContentStyle` for a FlatList, with separators because it leaves `gap` out of its measurements. */
 export function useListSpacing(): {
   contentContainerStyle: ViewStyle;
   ItemSeparatorComponent: () => ReactElement;

@@ -46,7 +46,7 @@ function Panel({ color, style }: { color: string; style: StyleProp<ViewStyle> })
   );
 }
 
-// In points, so that a stripe stays clear of a name that takes several lines.
+// Stripes have a fixed height, so that they do not grow into a name that takes several lines.
 const stripes = StyleSheet.create({
   top: { top: 0, height: 6 },
   rule: { top: 6, height: 1.5 },

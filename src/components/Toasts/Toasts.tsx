@@ -9,14 +9,14 @@ const config: ToastConfig = {
   message: ({ text1 = '', isVisible }) => <ToastMessage text={text1} isVisible={isVisible} />,
 };
 
-/** Below the back button and its neighbours, which stay within reach. */
+/** Toasts sit below the header's buttons, so that those can still be tapped. */
 const TOP_OFFSET = TOUCH_TARGET + 24;
 
 export function Toasts(): ReactElement {
   return <Toast config={config} topOffset={useSafeAreaInsets().top + TOP_OFFSET} />;
 }
 
-/** The library keeps the last toast mounted after it has slid away. */
+/** The library keeps the last toast mounted off screen, so screen readers must go by `isVisible`. */
 function ToastMessage({ text, isVisible }: { text: string; isVisible: boolean }): ReactElement {
   useEffect(() => {
     if (isVisible) {
