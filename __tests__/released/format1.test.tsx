@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { screen } from '@testing-library/react-native';
-import { launchFresh } from '../support/app';
+import { launchFresh, setConnection } from '../support/app';
 import { alderport } from '../support/cities';
 import {
   departures,
@@ -34,6 +34,13 @@ beforeEach(async () => {
 describe('a format 1 package', () => {
   test('gives boards', () => {
     expect(departures()).toContain('14 to Plover Fields in 6 minutes, scheduled');
+  });
+
+  test('is replaced on Wi-Fi by a format 2 package for the same days', async () => {
+    await setConnection('unmetered');
+    const { entry } = phone.hosted[0];
+    expect(entry).toMatchObject({ formatVersion: 2, firstDay: '2027-01-07' });
+    expect([...phone.disk.keys()]).toEqual([expect.stringContaining(entry.packageVersion)]);
   });
 
   test('plans a trip with a change', async () => {

@@ -38,7 +38,7 @@ export const catalogEntrySchema = v.object({
 /** A region and the package that the file host has for it. */
 export type CatalogEntry = v.InferOutput<typeof catalogEntrySchema>;
 
-export const catalogSchema = v.object({ regions: v.array(v.looseObject({ id: v.string() })) });
+const catalogSchema = v.object({ regions: v.array(v.unknown()) });
 
 /** Both parts are checked slugs, so a catalogue cannot point outside its folder or ours. */
 export function packageFileName({ id, packageVersion }: CatalogEntry): string {
@@ -47,8 +47,7 @@ export function packageFileName({ id, packageVersion }: CatalogEntry): string {
 
 /** Entries that this version of the app cannot understand are passed over. */
 export function parseCatalog(json: unknown): CatalogEntry[] {
-  const { regions } = v.parse(v.object({ regions: v.array(v.unknown()) }), json);
-  return regions.flatMap(region => {
+  return v.parse(catalogSchema, json).regions.flatMap(region => {
     const entry = v.safeParse(catalogEntrySchema, region);
     return entry.success ? [entry.output] : [];
   });

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useRegion } from '../../context/RegionContext';
+import { useMissingTimetables } from '../../hooks/boards/useMissingTimetables';
 import { useNextDepartureText } from '../../hooks/boards/useNextDepartureText';
 import { BOARD_MINUTES } from '../../transit/departures/board';
 import type { StationSchedule } from '../../transit/departures/types';
@@ -23,13 +24,15 @@ export function EmptyBoardNote({ schedule, filter, now }: EmptyBoardNoteProps): 
     now,
   );
   const { info } = useRegion().timetable;
+  const missing = useMissingTimetables([schedule], filter, now);
   const isUnusable = timetableWarning(info, now)?.isUnusable;
   const when = next ? `in the next ${BOARD_MINUTES} minutes. ${next}` : 'here';
+  const reason = missing
+    ? `${missing}. Services may well be running.`
+    : `No ${departuresNoun(filter)} ${when}`;
   return (
     <AppText variant="small" color="secondary">
-      {isUnusable
-        ? 'No times until the timetable is updated'
-        : `No ${departuresNoun(filter)} ${when}`}
+      {isUnusable ? 'No times until the timetable is updated' : reason}
     </AppText>
   );
 }

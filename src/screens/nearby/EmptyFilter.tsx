@@ -7,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { NearestStation } from '../../components/StationCard';
 import { useRegion } from '../../context/RegionContext';
 import { useUnits } from '../../context/UnitsContext';
+import { useMissingTimetables } from '../../hooks/boards/useMissingTimetables';
 import { useModeFilter } from '../../hooks/boards/useModeFilter';
 import { useNextDepartureText } from '../../hooks/boards/useNextDepartureText';
 import { BOARD_MINUTES } from '../../transit/departures/board';
@@ -31,12 +32,23 @@ export function EmptyFilter({ boards, now, filter, position }: EmptyFilterProps)
   const [, chooseFilter] = useModeFilter();
   const schedules = useMemo(() => boards.map(board => board.schedule), [boards]);
   const next = useNextDepartureText(schedules, filter, now);
+  const missing = useMissingTimetables(schedules, filter, now);
 
   const icon = filter === 'all' ? 'sign-direction' : MODE_ICONS[filter];
   const what = filter === 'all' ? 'stops' : MODE_NAMES[filter].toLowerCase();
   const showAll =
     filter === 'all' ? undefined : { label: 'Show all', onPress: () => chooseFilter('all') };
 
+  if (missing) {
+    return (
+      <Message
+        icon="calendar-alert"
+        title="No timetable for today"
+        body={`${missing}. Services may well be running.`}>
+        {showAll && <Button {...showAll} />}
+      </Message>
+    );
+  }
   if (filter !== 'all' && !timetable.info.modes.includes(filter)) {
     return (
       <Message icon={icon} title={`The ${region.name} timetable has no ${what}`}>

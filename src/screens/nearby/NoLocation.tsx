@@ -20,9 +20,8 @@ export function NoLocation({ status, onLocate }: NoLocationProps): ReactElement 
   const navigation = useAppNavigation();
   const { locator, openSystemSettings } = useServices();
 
-  // After a refusal the phone no longer asks, and only its settings can change the answer.
   const turnOn = async (): Promise<unknown> =>
-    (await locator.requestPermission()) === 'granted' ? onLocate() : openSystemSettings();
+    (await locator.requestPermission()) === 'blocked' ? openSystemSettings() : onLocate();
 
   return (
     <Message icon="crosshairs-off" title="Pick a stop" body={REASONS[status]}>
