@@ -7,6 +7,8 @@ import { parseDefinition } from '../../tools/region/definition';
 import { buildStreets } from '../../tools/streets/buildStreets';
 import { drawnExtract } from '../osm/drawnExtract';
 import { STATIONS } from './alderport/stations';
+import { toXy } from './alderport/town/plane';
+import { isNorthOfRiver } from './alderport/town/waters';
 import { SAMPLE_POSITION, SAMPLE_REGIONS, sampleCity, tinyLondon } from '.';
 
 const rowsOf = (csv: string) => Papa.parse<Record<string, string>>(csv, { header: true }).data;
@@ -54,6 +56,23 @@ describe('the layout of Alderport', () => {
       calls.find(call => call.trip_id === tripId && call.stop_id === 'airport-r1-0').arrival_time;
     expect(arrivalOf('r1-0-daily-0807')).toBe('08:24:00');
     expect(arrivalOf('r1-0-daily-0800')).toBe('08:29:00');
+  });
+
+  test('any two stations on one bank and within the walking limit have a way between them', async () => {
+    const stations = Object.values(STATIONS);
+    const cutOff = [];
+    for (const from of stations) {
+      const walks = await ground.walksFrom([from]);
+      const near = stations.filter(
+        to =>
+          metresBetween(from, to) <= 1200 &&
+          isNorthOfRiver(toXy(from)) === isNorthOfRiver(toXy(to)),
+      );
+      cutOff.push(
+        ...near.filter(to => walks.metresTo(to) === null).map(to => `${from.name} to ${to.name}`),
+      );
+    }
+    expect(cutOff).toEqual([]);
   });
 
   test('nobody can walk between the ferry piers', async () => {

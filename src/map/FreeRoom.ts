@@ -61,11 +61,15 @@ export class FreeRoom {
 
   private mark({ x, y }: Spot, radius: number, state: number): void {
     const reach = radius + HALF_TEXT_HEIGHT;
-    const first = Math.max(this.columnOf(x - reach), 0);
-    const end = Math.min(this.columnOf(x + reach) + 1, this.columns);
-    const lastRow = first < end ? this.rowOf(y + reach) : -1;
+    const lastRow = this.rowOf(y + reach);
     for (let row = Math.max(this.rowOf(y - reach), 0); row <= lastRow; row++) {
-      this.cells.fill(state, row * this.columns + first, row * this.columns + end);
+      const down = this.box.y + (row + 0.5) * CELL - y;
+      const across = Math.sqrt(Math.max(reach * reach - down * down, 0));
+      const first = Math.max(this.columnOf(x - across), 0);
+      const end = Math.min(this.columnOf(x + across) + 1, this.columns);
+      if (first < end) {
+        this.cells.fill(state, row * this.columns + first, row * this.columns + end);
+      }
     }
   }
 

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { itemAt } from '../transit/collections';
-import { holds, type Box, type Spot } from '../transit/map/world';
+import { holds, zoomOf, type Box, type Spot } from '../transit/map/world';
 import { inWorld, middleOf, onScreen, type Camera } from './camera';
 import { roomForText, type SceneDrawing } from './drawScene';
 import { FreeRoom, type Strip } from './FreeRoom';
@@ -23,7 +23,10 @@ const STEP = 12;
 const MIN_STRAIGHTNESS = 0.992;
 
 /** How far to the side a name goes when the trip runs along its street. */
-const ASIDE = 16;
+const ASIDE = 13;
+
+/** In a wider view, a name at the side would seem to be the next street's. */
+const MIN_ZOOM_FOR_ASIDE = 15.3;
 
 const MIN_POINTS_BETWEEN_REPEATS = 320;
 
@@ -42,11 +45,11 @@ export class Labeller {
     this.camera = camera;
     this.box = roomForText(scene.view);
     this.room = new FreeRoom(this.box);
-    scene.ink.forEach(spot => this.room.takeAround(spot, 2));
-    scene.markers.forEach(marker => this.room.takeAround(marker, marker.radius));
     scene.names.forEach(name =>
       this.room.take({ ...middleOf(name), length: name.width, angle: 0 }),
     );
+    scene.ink.forEach(spot => this.room.takeAround(spot, 2));
+    scene.markers.forEach(marker => this.room.takeAround(marker, marker.radius));
 
     // Names would otherwise jump about as the map is dragged.
     for (const last of lastLabels.filter(label => label.camera.grain === camera.grain)) {
@@ -66,7 +69,10 @@ export class Labeller {
         ? [{ ...itemAt(line, 0), length, angle: 0 }]
         : this.stripsAlong(line, length);
     if (!this.writeOnFirstFree(kind, text, strips)) {
-      const covered = strips.filter(strip => line.length === 1 || this.room.isCovered(strip));
+      const isClose = zoomOf(this.camera.grain) >= MIN_ZOOM_FOR_ASIDE;
+      const covered = strips.filter(
+        strip => line.length === 1 || (isClose && this.room.isCovered(strip)),
+      );
       this.writeOnFirstFree(kind, text, covered.flatMap(besides));
     }
   }

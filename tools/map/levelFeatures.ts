@@ -1,10 +1,12 @@
+import { sumBy } from 'es-toolkit/math';
 import type { Feature, Geometry } from 'geojson';
 import type { TileTags } from '../../src/storage/package/openBaseMap';
-import { groupBy, itemAt } from '../../src/transit/collections';
+import { groupBy, itemAt, neighbours } from '../../src/transit/collections';
 import { LEVELS, type Layer } from '../../src/transit/map/BaseMap';
 import { grainAt } from '../../src/transit/map/world';
 import { breadthOf, type MapFeatures } from './collectFeatures';
 import { joinLines } from './joinLines';
+import { distance, type Xy } from './plane';
 
 export type Level = (typeof LEVELS)[number];
 
@@ -16,7 +18,10 @@ export interface LayerTags extends TileTags {
 const CLOSEST_ZOOM = 17;
 
 /** An area that is smaller than this even in a level's closest view is a speck. */
-const MIN_AREA_POINTS = 12;
+const MIN_AREA_POINTS = 14;
+
+/** About 35 m. Shorter paths mostly lead to a door. */
+const MIN_PATH_DEGREES = 0.00035;
 
 /** What one level of tiles holds, as GeoJSON. */
 export function levelFeatures({ areas, lines, names }: MapFeatures, level: Level): Feature[] {
@@ -44,10 +49,15 @@ function joinedLines(lines: MapFeatures['lines'], zoom: number): Feature[] {
     }));
   const streets = groupBy(drawn, ({ tags }) => `${tags.layer} ${tags.name ?? ''}`);
   return [...streets.values()].flatMap(ways =>
-    joinLines(ways.map(({ line }) => line)).map(coordinates =>
-      feature(itemAt(ways, 0).tags, { type: 'LineString', coordinates }),
-    ),
+    joinLines(ways.map(({ line }) => line))
+      .filter(line => !isStub(itemAt(ways, 0).tags, line))
+      .map(coordinates => feature(itemAt(ways, 0).tags, { type: 'LineString', coordinates })),
   );
+}
+
+function isStub({ layer }: LayerTags, line: Xy[]): boolean {
+  const isMinor = layer === 'path' || layer === 'lane';
+  return isMinor && sumBy(neighbours(line), ends => distance(...ends)) < MIN_PATH_DEGREES;
 }
 
 function feature(properties: LayerTags, geometry: Geometry): Feature {

@@ -16,6 +16,13 @@ type Hop = [StationId, StationId];
 /** Neighbouring stations further apart than this have fields between them. */
 const MAX_LANE_METRES = 2400;
 
+/** With no lane of their own, these would be too far round to walk. */
+const SHORT_CUTS: Hop[] = [
+  ['church-street-west', 'heron-way'],
+  ['dyers-lane', 'brickfields'],
+  ['harbour-street', 'glassworks'],
+];
+
 const QUAY_WIDTH = 25;
 
 const BRIDGE_NAMES: Partial<Record<StationId, string>> = {
@@ -42,8 +49,7 @@ export function mainRoads(): Street[] {
   const ranked = [
     ...hopsOf(NIGHT_BUS_LINES).map(hop => ({ hop, highway: 'primary' })),
     ...hopsOf([...BUS_LINES, ...OTHER_LINES]).map(hop => ({ hop, highway: 'secondary' })),
-    ...neighbouringStations().map(hop => ({ hop, highway: 'tertiary' })),
-    { hop: ['exhibition-centre', 'airport'] satisfies Hop, highway: 'secondary' },
+    ...[...neighbouringStations(), ...SHORT_CUTS].map(hop => ({ hop, highway: 'tertiary' })),
   ];
   const roads = uniqBy(ranked, ({ hop }) => [...hop].sort().join()).map(({ hop, highway }, at) => ({
     tags: crossesRiver(hop)
