@@ -2,7 +2,7 @@ import { fireEvent } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 import { openStores } from '../../src/storage/stores';
 import { happen, launch, restart } from '../support/app';
-import { town, townWith } from '../support/cities';
+import { london, town, townWith } from '../support/cities';
 import {
   button,
   departures,
@@ -16,6 +16,7 @@ import {
   stations,
   tap,
   text,
+  toggle,
 } from '../support/rider';
 
 const stationNames = () => stations().map(station => station.split(',')[0]);
@@ -88,6 +89,49 @@ test.each([
   await happen(() => fireEvent(button('Mill'), eventName, event));
   await restart();
   expect(stationNames().slice(0, 2)).toEqual(['Mill', 'Chapel']);
+});
+
+test('Undo puts an unpinned stop back in its place', async () => {
+  await launch();
+  await pin('Mill');
+  await pin('Orchard');
+  await tap('Edit');
+  await tap('Unpin Mill');
+  await tap('Undo');
+  await restart();
+  expect(stationNames().slice(0, 2)).toEqual(['Mill', 'Orchard']);
+});
+
+describe('the list of pins', () => {
+  beforeEach(async () => {
+    await launch(town, { others: [london] });
+    await pin('Junction');
+    await openTab('Settings');
+  });
+
+  test("shows each one's lines", async () => {
+    await tap('Pinned stops');
+    expect(button('Junction')).toHaveTextContent(/Red.*Blue/);
+  });
+
+  test("names the lines of another city's pins too", async () => {
+    await tap('Use London (sample)');
+    await tap('Pinned stops');
+    expect(button('Junction')).toHaveTextContent(/Red, Blue/);
+  });
+});
+
+test.each([
+  ['before', [() => toggle('Only 7'), () => tap('Pin stop')]],
+  ['after', [() => tap('Pin stop'), () => toggle('Only 7')]],
+])('a pin remembers the line that was chosen %s pinning', async (_, steps) => {
+  await launch();
+  await openStation('Market');
+  for (const step of steps) {
+    await step();
+  }
+  await restart();
+  expect(departures()).toEqual(['7 to Hill in 8 minutes, scheduled']);
 });
 
 test("Plan's search offers the pins", async () => {

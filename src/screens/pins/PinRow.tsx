@@ -10,6 +10,7 @@ import { useStores } from '../../context/StoresContext';
 import { useWatched } from '../../hooks/app/useWatched';
 import { useRoom } from '../../theme';
 import type { PinnedStop } from '../../transit/saved/pins';
+import { PinLines } from './PinLines';
 
 export interface PinRowProps {
   pin: PinnedStop;
@@ -42,6 +43,7 @@ export function PinRow({ pin, onMove, onUnpin }: PinRowProps): ReactElement {
           <AppText variant="fact" color="caption">
             {region?.name ?? 'City not downloaded'}
           </AppText>
+          <PinLines pin={pin} />
         </View>
       </Tappable>
       <IconButton icon="pin-off-outline" label={`Unpin ${pin.name}`} onPress={onUnpin} />
@@ -58,5 +60,5 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   grip: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  words: { flex: 1 },
+  words: { flex: 1, gap: 3 },
 });

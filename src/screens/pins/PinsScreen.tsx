@@ -1,14 +1,16 @@
-import { useMemo, type ReactElement } from 'react';
+import { without } from 'es-toolkit/array';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { BackButton } from '../../components/BackButton';
 import { Heading } from '../../components/Heading';
 import { Message } from '../../components/Message';
-import { Screen, useListSpacing } from '../../components/Screen';
+import { Notice } from '../../components/Notice';
+import { Screen, ScreenFooter, useListSpacing } from '../../components/Screen';
 import { useStores } from '../../context/StoresContext';
 import { useWatched } from '../../hooks/app/useWatched';
 import { reportFailedSave } from '../../lib/toast';
-import { MAX_PINS, pinKey } from '../../transit/saved/pins';
+import { MAX_PINS, pinKey, type PinnedStop } from '../../transit/saved/pins';
 import { facts } from '../../wording/phrases';
 import { HOLD_MILLISECONDS, PinRow } from './PinRow';
 
@@ -18,6 +20,8 @@ const OPAQUE = { opacity: 1 };
 export function PinsScreen(): ReactElement {
   const store = useStores().pins;
   const pins = useWatched(store);
+  const [unpinned, setUnpinned] = useState<{ pin: PinnedStop; index: number }[]>([]);
+  const latest = unpinned.at(-1);
   const caption = facts(
     `${pins.length} of ${MAX_PINS}`,
     pins.length > 1 && 'Hold and drag to reorder',
@@ -30,6 +34,17 @@ export function PinsScreen(): ReactElement {
     if (to >= 0 && to < pins.length) {
       reportFailedSave(store.update(current => reorderItems(current, from, to)));
     }
+  };
+
+  const unpin = (pin: PinnedStop, index: number): void => {
+    setUnpinned([...unpinned, { pin, index }]);
+    reportFailedSave(store.update(current => without(current, pin)));
+  };
+
+  const putBack = (pin: PinnedStop, index: number): void => {
+    const others = without(pins, pin);
+    setUnpinned(unpinned.slice(0, -1));
+    reportFailedSave(store.update(() => [...others.slice(0, index), pin, ...others.slice(index)]));
   };
 
   return (
@@ -52,12 +67,24 @@ export function PinsScreen(): ReactElement {
           <PinRow
             pin={item}
             onMove={places => move(index, index + places)}
-            onUnpin={() =>
-              reportFailedSave(store.update(current => current.filter(pin => pin !== item)))
-            }
+            onUnpin={() => unpin(item, index)}
           />
         )}
       />
+      {latest && (
+        <ScreenFooter>
+          <Notice
+            icon="pin-off-outline"
+            tone="accent"
+            text={`Unpinned ${latest.pin.name}`}
+            action={{
+              label: 'Undo',
+              look: 'primary',
+              onPress: () => putBack(latest.pin, latest.index),
+            }}
+          />
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }
