@@ -10,6 +10,8 @@ import {
   departures,
   heading,
   openStation,
+  openTab,
+  pin,
   pullToRefresh,
   searchFor,
   stations,
@@ -133,6 +135,20 @@ describe('location', () => {
     await launch(town, { others: [london], position: london.position });
     await tap('Switch to London (sample)');
     expect(stations()[0]).toMatch('Oxford Circus');
+  });
+
+  test('the offer of a nearer city stands above the pins', async () => {
+    await launch(town, { others: [london], position: london.position });
+    await pin('Market');
+    const [first] = screen.getAllByLabelText(/^(Switch to|Market)/);
+    expect(first).toHaveAccessibleName('Switch to London (sample)');
+  });
+
+  test('Plan offers the nearer city too', async () => {
+    await launch(london, { others: [town], position: town.position });
+    await openTab('Plan');
+    await tap('Switch to Tinytown');
+    expect(button(/^To:/)).toBeOnTheScreen();
   });
 
   test('outside every downloaded city, the list is offered', async () => {

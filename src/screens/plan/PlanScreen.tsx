@@ -6,6 +6,7 @@ import { GroupLabel } from '../../components/GroupLabel';
 import { Heading } from '../../components/Heading';
 import { Message } from '../../components/Message';
 import { ModeSwitches } from '../../components/ModeSwitches';
+import { NearerCityNotice } from '../../components/NearerCityNotice';
 import { Row } from '../../components/Row';
 import { Screen, ScreenFooter, ScreenScroll } from '../../components/Screen';
 import { usePlan, type PlanState } from '../../context/PlanContext';
@@ -45,6 +46,7 @@ export function PlanScreen(): ReactElement {
   return (
     <Screen header={<Heading title="Plan" caption="On this phone, with or without signal" />}>
       <ScreenScroll isAboveFooter>
+        <NearerCityNotice position={position} />
         {plannerSupported ? (
           <>
             <TripEnds reading={reading} />
