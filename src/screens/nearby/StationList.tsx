@@ -9,6 +9,7 @@ import { useLocation } from '../../hooks/app/useLocation';
 import { usePullToRefresh } from '../../hooks/app/usePullToRefresh';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { ModeFilter } from '../../transit/modes';
+import { MODE_NAMES } from '../../wording/lines';
 import { firstScreenful, listItems, type Item } from './listItems';
 import { MissingPin } from './MissingPin';
 import { NearbyNotices } from './NearbyNotices';
@@ -81,6 +82,7 @@ export const StationList = memo(function Stations({
   return (
     <FlatList
       ref={list}
+      aria-label={`${MODE_NAMES[filter]} nearby`}
       data={isFirstPass ? topItems : items}
       renderItem={renderItem}
       ListHeaderComponent={<NearbyNotices isOffline={live.isOffline} reading={reading} />}
