@@ -10,24 +10,29 @@ import { SNAP } from './useMapLayout';
 
 export const [FocusContext, useSetFocus] = requiredContext<(area: Bounds) => void>('Focus');
 
+/** For a control in the sheet: frames an area on the map, and moves the sheet off the map. */
+export function useShowOnMap(): (area: Bounds) => void {
+  const sheet = useBottomSheet();
+  const setFocus = useSetFocus();
+  return area => {
+    setFocus(area);
+    if (sheet.animatedIndex.get() > SNAP.halfway) {
+      sheet.snapToIndex(SNAP.halfway);
+    }
+  };
+}
+
 export interface ShowOnMapProps extends PropsWithChildren {
   /** Such as "the walk to Mill". */
   subject: string;
   path: Point[];
 }
 
-/** A tap on the card inside frames a path on the map, and moves the sheet off the map. */
+/** A tap on the card inside shows a path on the map. */
 export function ShowOnMap({ subject, path, children }: ShowOnMapProps): ReactElement {
   const styles = useStyles();
-  const sheet = useBottomSheet();
-  const setFocus = useSetFocus();
-
-  function show(): void {
-    setFocus(boundsOf(path.map(toPosition)));
-    if (sheet.animatedIndex.get() > SNAP.halfway) {
-      sheet.snapToIndex(SNAP.halfway);
-    }
-  }
+  const showOnMap = useShowOnMap();
+  const show = (): void => showOnMap(boundsOf(path.map(toPosition)));
 
   // A screen reader would read a card that is a button in one breath, so only the corner is one.
   return (

@@ -1,2 +1,2 @@
 export { MapWithSheet } from './MapWithSheet';
-export { ShowOnMap } from './ShowOnMap';
+export { ShowOnMap, useShowOnMap } from './ShowOnMap';

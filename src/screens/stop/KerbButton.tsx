@@ -1,11 +1,13 @@
-import { useBottomSheet } from '@gorhom/bottom-sheet';
 import { createContext, use, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { useShowOnMap } from '../../components/MapWithSheet';
 import { Tappable } from '../../components/Tappable';
 import { stopsAtKerb } from '../../transit/departures/kerbs';
 import type { Departure } from '../../transit/departures/types';
+import { boundsAround } from '../../transit/geo';
 import { lineTowards } from '../../transit/timetable/lineName';
+import { AROUND_KERBS_METRES } from './useStopScene';
 
 export type LineAtKerb = Pick<Departure, 'route' | 'stop'>;
 
@@ -22,7 +24,7 @@ export function isSameKerb(a: LineAtKerb, b: LineAtKerb): boolean {
 /** Uncovers the map, and points out on it where a bus or tram leaves from. */
 export function KerbButton({ departure }: { departure: Departure }): ReactElement | null {
   const kerbs = use(KerbContext);
-  const sheet = useBottomSheet();
+  const showOnMap = useShowOnMap();
   if (!kerbs || !stopsAtKerb(departure.route)) {
     return null;
   }
@@ -30,7 +32,7 @@ export function KerbButton({ departure }: { departure: Departure }): ReactElemen
   const isShown = kerbs.shown !== null && isSameKerb(kerbs.shown, departure);
   const toggle = (): void => {
     kerbs.show(isShown ? null : departure);
-    sheet.collapse();
+    showOnMap(boundsAround(departure.stop, AROUND_KERBS_METRES));
   };
   return (
     <Tappable

@@ -37,7 +37,7 @@ export function StopDetail({
       ),
     [boardings, kerb, lines],
   );
-  const { scene, kerbs } = useStopScene(schedule, picked, position);
+  const { scene, kerbs } = useStopScene(schedule, picked);
 
   const narrow = (names: string[]): void => {
     showKerb(null);
@@ -48,7 +48,7 @@ export function StopDetail({
       scene={scene}
       landmarks={kerbs}
       mapLabel={`Map of ${station.name}`}
-      mapShare={kerbs ? 0.28 : 0.16}
+      mapShare={kerbs ? 0.28 : 0.2}
       action={
         <IconButton
           icon={isPinned ? 'pin' : 'pin-outline'}

@@ -6,7 +6,7 @@ import { lineColor, useColors, visibleOn } from '../../theme';
 import { itemAt } from '../../transit/collections';
 import { groupByKerb } from '../../transit/departures/kerbs';
 import type { StationSchedule } from '../../transit/departures/types';
-import { boundsOf, widened, type Point, type Position } from '../../transit/geo';
+import { boundsOf, widened, type Point } from '../../transit/geo';
 import { lineName } from '../../transit/timetable/lineName';
 import type { Timetable } from '../../transit/timetable/Timetable';
 import type { Place } from '../../transit/timetable/types';
@@ -15,7 +15,7 @@ import type { Visit } from '../../transit/timetable/visits';
 const SURROUNDINGS_METRES = 120;
 
 /** Close enough to tell the two sides of a street apart. */
-const AROUND_KERBS_METRES = 35;
+export const AROUND_KERBS_METRES = 35;
 
 interface Way {
   boarding: Visit;
@@ -25,13 +25,12 @@ interface Way {
 }
 
 /**
- * A station's stops, the lines through them, and the rider. Several kerbs are each named by their
+ * A station's stops and the lines through them. Several kerbs are each named by their
  * lines. If the rider has picked some boardings, only those are drawn, from where they leave.
  */
 export function useStopScene(
   { station, boardings }: StationSchedule,
   picked: readonly Visit[],
-  rider: Position | null,
 ): { scene: MapScene; kerbs: Place[] | undefined } {
   const colors = useColors();
   const ways = usePackageQuery(['stopWays', station.index], ({ timetable }) =>
@@ -66,13 +65,12 @@ export function useStopScene(
         fill: colorOf(boarding),
         ring: colors.text,
       })),
-      ...(rider ? [{ position: rider, radius: 7, fill: colors.accent, ring: colors.card }] : []),
     ];
     return {
       scene: { bounds, paths, markers },
       kerbs: hasKerbs ? groupByKerb(drawn).map(namedKerb) : undefined,
     };
-  }, [station, boardings, picked, ways, bounds, hasKerbs, rider, colors]);
+  }, [station, boardings, picked, ways, bounds, hasKerbs, colors]);
 }
 
 function namedKerb(boardings: Visit[]): Place {
