@@ -1,4 +1,5 @@
 import { strToU8 } from 'fflate';
+import Pbf from 'pbf';
 import { encodeFeed } from '../../dev/live/encodeFeed';
 import { createLiveFeed } from '../../src/api/createLiveFeed';
 import { HttpError } from '../../src/services/Http';
@@ -104,6 +105,25 @@ export const alertsFile = (...alerts) =>
     alerts.map((content, index) => ({ id: `alert-${index}`, alert: content })),
   );
 
+/** For fields that the bindings lack: a message as an object keyed by field number. */
+export function encodeFields(fields) {
+  const pbf = new Pbf();
+  writeFields(fields, pbf);
+  return pbf.finish();
+}
+
+function writeFields(fields, pbf) {
+  for (const [field, value] of Object.entries(fields)) {
+    if (typeof value === 'object') {
+      pbf.writeMessage(Number(field), writeFields, value);
+    } else if (typeof value === 'string') {
+      pbf.writeStringField(Number(field), value);
+    } else {
+      pbf.writeVarintField(Number(field), value);
+    }
+  }
+}
+
 /** `trip` is a trip id or a whole descriptor. */
 export const update = (trip, ...stopTimeUpdate) => ({
   trip: typeof trip === 'string' ? { tripId: trip } : trip,
@@ -111,6 +131,10 @@ export const update = (trip, ...stopTimeUpdate) => ({
 });
 
 export const leaves = (stopId, time, day) => ({ stopId, departure: { time: at(time, day) } });
+
+export const arrives = (stopId, time) => ({ stopId, arrival: { time: at(time) } });
+
+export const skips = stopId => ({ stopId, scheduleRelationship: STOP.skipped });
 
 export const late = (stopId, minutes) => ({ stopId, departure: { delay: minutes * 60 } });
 

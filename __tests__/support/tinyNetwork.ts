@@ -38,6 +38,7 @@ export const at = (time, day = '2027-01-08') => Date.parse(`${day}T${time}-05:00
  * - `tables`: further GTFS tables, as lists of rows.
  * - `osm`: the features of an extract, placed in metres: `{ tags, at: [0, 50] }`,
  *   `{ tags, line: [[0, 0], [90, 0]] }` or `{ tags, members: [{ role: 'outer', line }] }`.
+ * - `otherFeeds`: `{ y: { trips } }` adds feeds beside this one, which is named `x`.
  * - `definition`, `places` and `firstDay` go to the builder.
  */
 export async function tinyRegion(network) {
@@ -52,13 +53,17 @@ export function tinyPackage({
   definition = {},
   places = [],
   osm,
+  otherFeeds = {},
   firstDay = '2027-01-04',
   ...network
 }) {
   return buildPackage(
     {
       definition: parseDefinition('tiny.json', { ...defaultDefinition('tiny'), ...definition }),
-      feeds: [{ name: 'x', open: async () => memorySource('x.zip', tinyGtfs(network)) }],
+      feeds: Object.entries({ x: network, ...otherFeeds }).map(([name, feed]) => ({
+        name,
+        open: async () => memorySource(`${name}.zip`, tinyGtfs(feed)),
+      })),
       extracts: osm && [drawnExtract('tiny', osm.map(tinyFeature))],
       places,
       firstDay: parseDay(firstDay),

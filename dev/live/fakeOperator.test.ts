@@ -20,7 +20,9 @@ async function heardAt(sample, stopId, fates = {}) {
   const clock = { now: () => NOW };
   const operator = fakeOperator(timetable, clock);
   Object.entries(fates).forEach(([tripId, fate]) => operator.setTrip(tripId, fate));
-  const http = { get: ({ url }) => operator[operatorRequest(url).file]() };
+  const http = {
+    getIfChanged: async ({ url }) => ({ body: await operator[operatorRequest(url).file]() }),
+  };
   const feed = createLiveFeed(timetable, { http, clock, config: { feedSettings: {} } });
 
   const stations = await timetable.stationsByStopId([`${sample.definition.id}:${stopId}`]);

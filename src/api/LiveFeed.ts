@@ -5,9 +5,12 @@ import type { Route } from '../transit/timetable/types';
 export type FeedTrouble = 'slow' | 'offline';
 
 export interface LiveDepartures {
-  /** From every operator that answered, and the known cancellations of those that did not. */
+  /** Those of an operator that did not answer have lapsed: see `isInForce`. */
   calls: LiveCall[];
+  /** The worst of any operator's. */
   trouble: FeedTrouble | null;
+  /** The lines at the asked stops whose feed is `offline`. */
+  offlineRoutes: Route[];
 }
 
 export interface LiveAlerts {

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { collapseAlerts } from '../transit/live/collapseAlerts';
 import { coverageOf } from '../transit/live/coverage';
 import type { FeedContext } from '../transit/live/FeedContext';
+import { RunIndex } from '../transit/live/RunIndex';
 import { StationFinder } from '../transit/live/StationFinder';
 import { Pacer } from '../transit/Pacer';
 import { knownSources, type LiveSource } from '../transit/region/liveSource';
@@ -12,10 +13,15 @@ import { DepartureService } from './live/DepartureService';
 import type { LiveServices } from './live/Endpoint';
 import { FeedDirectory } from './live/FeedDirectory';
 import { feedRequest } from './live/feedRequest';
+import { KnownCancellations, type CancellationStore } from './live/KnownCancellations';
 import type { LiveAlerts, LiveFeed } from './LiveFeed';
 
 /** Make one for each open package and share it: it holds the operators' last answers. */
-export function createLiveFeed(timetable: Timetable, services: LiveServices): LiveFeed {
+export function createLiveFeed(
+  timetable: Timetable,
+  services: LiveServices,
+  cancellationStore?: CancellationStore,
+): LiveFeed {
   const { region, calendar, liveSources } = timetable.info;
   const pacer = new Pacer();
   // Side by side, eight feeds would each take a full slice of the thread between two frames, and
@@ -29,12 +35,21 @@ export function createLiveFeed(timetable: Timetable, services: LiveServices): Li
       .filter(source => source.provides === provides)
       .map(source => {
         const coverage = coverageOf(source, timetable.routes);
-        return { source, coverage, timetable, stations, pacer };
+        return {
+          source,
+          coverage,
+          timetable,
+          stations,
+          runs: new RunIndex(timetable, pacer),
+          pacer,
+        };
       });
 
   const departureContexts = region.liveSupport === 'live' ? contextsFor('departures') : [];
-  const directory = new FeedDirectory(departureContexts, services, queue);
-  const departures = new DepartureService(calendar, stations, directory, services.clock, queue);
+  const cancellations = new KnownCancellations(services.clock, cancellationStore);
+  const shared = { services, queue, cancellations };
+  const directory = new FeedDirectory(departureContexts, shared);
+  const departures = new DepartureService(calendar, stations, directory, shared);
 
   const alertFeeds = (region.alertsSupported ? contextsFor('alerts') : []).flatMap(context => {
     const request = feedRequest(context.source, services.config.feedSettings);

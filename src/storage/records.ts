@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { KeyValueStore } from '../services/KeyValueStore';
+import { cancellationSchema } from './cancellationSchema';
 import { followedTripFromFormat1 } from './followedTripMigration';
 import { followedTripSchema } from './followedTripSchema';
 import {
@@ -33,6 +34,7 @@ const DEFINITIONS = {
   }),
   packages: define({ schema: v.array(installedPackageSchema), empty: [] }),
   alerts: define({ isCache: true, schema: v.array(cachedAlertsSchema), empty: [] }),
+  cancellations: define({ isCache: true, schema: v.array(cancellationSchema), empty: [] }),
 };
 
 type RecordName = keyof typeof DEFINITIONS;

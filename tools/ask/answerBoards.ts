@@ -36,7 +36,7 @@ export async function answerDepartures(
   const recordings = await Promise.all(
     request.tripUpdates.map(saved => readRecording(timetable, saved)),
   );
-  const liveFeed = recordedLiveFeed(timetable, recordings, () => request.time);
+  const liveFeed = await recordedLiveFeed(timetable, recordings, () => request.time);
   const { calls, trouble } = await liveFeed.getDepartures(stopIdsOf(schedule.station));
   const board = buildBoard(timetable, schedule, request.time, calls);
   const departures = filterBoard(board, request.filter)

@@ -27,6 +27,7 @@ import { checkCrowding } from './checkCrowding';
 import { buildTransferRules, buildFootpaths } from './footpaths';
 import { Numbering } from './Numbering';
 import { buildPatterns, type BuiltPatterns } from './patterns';
+import { sparePlatformsOf } from './sparePlatforms';
 import { buildStations, countDailyCalls, type BuiltStation } from './stations';
 import { regionTimeZone } from './timeZone';
 
@@ -113,6 +114,7 @@ export async function buildContents(
       modes: MODES.filter(mode => routes.some(route => modesOf(route).includes(mode))),
       bounds: boundsOf(stops),
       liveSources: definition.liveSources,
+      sparePlatforms: sparePlatformsOf(feeds, stops),
       patternCount: built.patterns.length,
     },
   };

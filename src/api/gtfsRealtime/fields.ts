@@ -1,5 +1,5 @@
 import type Pbf from 'pbf';
-import type { Instant } from '../../transit/time/units';
+import { DAY, type Instant } from '../../transit/time/units';
 
 // pbf believes every length that it reads, and would loop for minutes over a damaged one.
 
@@ -25,6 +25,11 @@ export function readText(pbf: Pbf): string {
 export function readInstant(pbf: Pbf): Instant | null {
   const seconds = pbf.readVarint();
   return seconds > 0 && seconds < LAST_INSTANT ? seconds : null;
+}
+
+export function readDelay(pbf: Pbf): number | null {
+  const seconds = pbf.readVarint(true);
+  return Math.abs(seconds) < DAY ? seconds : null;
 }
 
 export function checkLength(isSound: boolean): void {

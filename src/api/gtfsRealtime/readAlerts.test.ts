@@ -1,5 +1,4 @@
-import Pbf from 'pbf';
-import { alertsFile } from '../../../__tests__/support/liveNetwork';
+import { alertsFile, encodeFields } from '../../../__tests__/support/liveNetwork';
 import { currentPeriod } from '../../transit/live/notice';
 import { Pacer } from '../../transit/Pacer';
 import { readAlerts } from './readAlerts';
@@ -9,23 +8,9 @@ async function noticeOf(alert) {
   return notice;
 }
 
-/** For fields that the bindings lack: a message as an object keyed by field number. */
-function writeFields(fields, pbf) {
-  for (const [field, value] of Object.entries(fields)) {
-    if (typeof value === 'object') {
-      pbf.writeMessage(Number(field), writeFields, value);
-    } else if (typeof value === 'string') {
-      pbf.writeStringField(Number(field), value);
-    } else {
-      pbf.writeVarintField(Number(field), value);
-    }
-  }
-}
-
 async function noticeOfFields(alert, header = { 1: '2.0' }) {
-  const pbf = new Pbf();
-  writeFields({ 1: header, 2: { 1: 'id', 5: alert } }, pbf);
-  const [notice] = await readAlerts(pbf.finish(), new Pacer());
+  const file = encodeFields({ 1: header, 2: { 1: 'id', 5: alert } });
+  const [notice] = await readAlerts(file, new Pacer());
   return notice;
 }
 

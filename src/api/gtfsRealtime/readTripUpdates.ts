@@ -1,14 +1,10 @@
 import type Pbf from 'pbf';
-import type {
-  StopEvent,
-  StopUpdate,
-  TripDescriptor,
-  TripUpdate,
-} from '../../transit/live/tripUpdate';
+import type { StopUpdate, TripDescriptor, TripUpdate } from '../../transit/live/tripUpdate';
 import type { Pacer } from '../../transit/Pacer';
-import { DAY, HOUR, MINUTE, parseDay } from '../../transit/time/units';
-import { readInstant, readMessage, readText } from './fields';
+import { HOUR, MINUTE, parseDay } from '../../transit/time/units';
+import { readDelay, readInstant, readMessage, readText } from './fields';
 import { readFeedMessage, type FeedMessage } from './readFeedMessage';
+import { readStopUpdates } from './readStopUpdates';
 
 const TRIP_UPDATE_FIELD = 3;
 
@@ -20,11 +16,6 @@ const TRIP_RELATIONSHIPS: Partial<Record<number, TripDescriptor['relationship']>
   6: 'duplicated',
   7: 'deleted',
   8: 'new',
-};
-
-const STOP_RELATIONSHIPS: Partial<Record<number, StopUpdate['relationship']>> = {
-  1: 'skipped',
-  2: 'noData',
 };
 
 export function readTripUpdates(bytes: Uint8Array, pacer: Pacer): Promise<FeedMessage<TripUpdate>> {
@@ -91,66 +82,6 @@ function readCopyField(field: number, copy: NonNullable<TripUpdate['copy']>, pbf
   } else if (field === 3) {
     copy.startSeconds = readTimeOfDay(pbf);
   }
-}
-
-/** Damage that shows only now costs one trip its predictions, and leaves the others alone. */
-function readStopUpdates(pbf: Pbf, tripUpdateStart: number): StopUpdate[] {
-  pbf.pos = tripUpdateStart;
-  try {
-    return readMessage<StopUpdate[]>(pbf, collectStopUpdate, []);
-  } catch {
-    return [];
-  }
-}
-
-function collectStopUpdate(field: number, updates: StopUpdate[], pbf: Pbf): void {
-  if (field === 2) {
-    updates.push(
-      readMessage<StopUpdate>(pbf, readStopUpdateField, {
-        stopId: '',
-        sequence: null,
-        arrival: null,
-        departure: null,
-        relationship: 'scheduled',
-        assignedStopId: '',
-      }),
-    );
-  }
-}
-
-function readStopUpdateField(field: number, update: StopUpdate, pbf: Pbf): void {
-  if (field === 1) {
-    update.sequence = pbf.readVarint();
-  } else if (field === 2) {
-    update.arrival = readMessage(pbf, readEventField, { time: null, delay: null });
-  } else if (field === 3) {
-    update.departure = readMessage(pbf, readEventField, { time: null, delay: null });
-  } else if (field === 4) {
-    update.stopId = readText(pbf);
-  } else if (field === 5) {
-    update.relationship = STOP_RELATIONSHIPS[pbf.readVarint()] ?? 'scheduled';
-  } else if (field === 6) {
-    readMessage(pbf, readStopPropertyField, update);
-  }
-}
-
-function readStopPropertyField(field: number, update: StopUpdate, pbf: Pbf): void {
-  if (field === 1) {
-    update.assignedStopId = readText(pbf);
-  }
-}
-
-function readEventField(field: number, event: StopEvent, pbf: Pbf): void {
-  if (field === 1) {
-    event.delay = readDelay(pbf);
-  } else if (field === 2) {
-    event.time = readInstant(pbf);
-  }
-}
-
-function readDelay(pbf: Pbf): number | null {
-  const seconds = pbf.readVarint(true);
-  return Math.abs(seconds) < DAY ? seconds : null;
 }
 
 function readTimeOfDay(pbf: Pbf): number | null {

@@ -1,17 +1,14 @@
-import { uniqBy } from 'es-toolkit/array';
-import type { LimitFunction } from 'p-limit';
+import { partition, uniq } from 'es-toolkit/array';
 import { groupBy } from '../../transit/collections';
-import { withoutPredictions } from '../../transit/departures/mergeLive';
+import { asLapsed } from '../../transit/departures/mergeLive';
 import type { StationFinder } from '../../transit/live/StationFinder';
 import type { CanceledRun, LiveCall } from '../../transit/live/types';
-import { MINUTE, type Instant } from '../../transit/time/units';
-import { runIdOf } from '../../transit/timetable/runId';
+import { MINUTE } from '../../transit/time/units';
 import { departureAt, runsUnderWay } from '../../transit/timetable/runs';
 import type { Calendar } from '../../transit/timetable/types';
 import type { Visit } from '../../transit/timetable/visits';
 import type { DepartureOptions, FeedTrouble, LiveDepartures } from '../LiveFeed';
-import type { DepartureFeed } from './DepartureFeed';
-import type { LiveServices } from './Endpoint';
+import type { DepartureFeed, SharedByFeeds } from './DepartureFeed';
 import type { FeedDirectory, StationFeed } from './FeedDirectory';
 
 /** Two screens that refresh twice a minute stay well under London's 50 requests a minute. */
@@ -20,14 +17,16 @@ const MAX_STOP_REQUESTS = 8;
 /** Any working feed has a train that is on its way and this near. */
 const DUE_SOON_SECONDS = 15 * MINUTE;
 
+/** Each feed that can speak about some stations, with those stations. */
+type Serving = Map<DepartureFeed, StationFeed[]>;
+
 /** Gathers live times for some stops from all of the feeds that serve them. */
 export class DepartureService {
   constructor(
     private readonly calendar: Calendar,
     private readonly stations: StationFinder,
     private readonly directory: FeedDirectory,
-    private readonly clock: LiveServices['clock'],
-    private readonly queue: LimitFunction,
+    private readonly shared: SharedByFeeds,
   ) {}
 
   async get(
@@ -35,73 +34,96 @@ export class DepartureService {
     { undisclosed = [] }: DepartureOptions = {},
   ): Promise<LiveDepartures> {
     const asked = new Set(stopIds);
-    const serving = groupBy(
-      (await this.feedsOf(stopIds)).filter(({ visits }) =>
-        visits.some(({ stop }) => asked.has(stop.id)),
-      ),
-      ({ feed }) => feed,
+    const serving = await this.feedsOf(stopIds);
+    const secret = await this.feedsOf(undisclosed);
+    const [byStop, whole] = partition(
+      Array.from(serving, ([feed, stations]) => ({
+        feed,
+        visits: stations.flatMap(({ visits }) => visits.filter(({ stop }) => asked.has(stop.id))),
+      })).filter(({ feed, visits }) => visits.length > 0 || tellsOfDiversions(feed)),
+      ({ feed }) => feed.namesStop,
     );
-    const secret = new Set((await this.feedsOf(undisclosed)).map(({ feed }) => feed));
-    const whole = Array.from(serving).filter(([feed]) => !feed.namesStop);
-    const byStop = Array.from(serving).filter(([feed]) => feed.namesStop && !secret.has(feed));
+    const allowed = byStop.filter(({ feed }) => !secret.has(feed)).slice(0, MAX_STOP_REQUESTS);
 
-    const wanted = [...whole, ...byStop.slice(0, MAX_STOP_REQUESTS)];
-    const troubles = await Promise.all(wanted.map(([feed, served]) => this.refresh(feed, served)));
-    const failing = wanted.filter((_, index) => troubles[index]).map(([feed]) => feed);
+    const heard = await Promise.all(
+      [...whole, ...allowed].map(async ({ feed, visits }) => ({
+        feed,
+        visits,
+        trouble: await this.refresh(feed, visits),
+      })),
+    );
+    const failing = heard.filter(({ trouble, visits }) => trouble && visits.length > 0);
+    const offline = failing.filter(({ trouble }) => trouble === 'offline');
+    const calls = await this.callsAt(
+      asked,
+      serving,
+      failing.map(({ feed }) => feed),
+    );
+    // The board does not wait for this. It fails only when the package is closed meanwhile.
+    whole.forEach(
+      ({ feed }) => void this.shared.queue(() => feed.noteCancellations()).catch(() => undefined),
+    );
     return {
-      calls: await this.cached(stopIds, failing),
-      trouble: troubles.includes('offline') ? 'offline' : (troubles.find(Boolean) ?? null),
+      calls,
+      trouble: (offline[0] ?? failing[0])?.trouble ?? null,
+      offlineRoutes: uniq(offline.flatMap(({ visits }) => visits.map(visit => visit.route))),
     };
   }
 
+  async cached(stopIds: readonly string[]): Promise<LiveCall[]> {
+    return this.callsAt(new Set(stopIds), await this.feedsOf(stopIds), []);
+  }
+
+  canceledRuns(): Promise<CanceledRun[]> {
+    const { queue, cancellations } = this.shared;
+    return queue(() => cancellations.current().map(({ routeId, runId }) => ({ routeId, runId })));
+  }
+
   /** A failing feed's predictions give way to the timetable. What it said was gone stays gone. */
-  async cached(
-    stopIds: readonly string[],
-    failing: readonly DepartureFeed[] = [],
+  private callsAt(
+    asked: ReadonlySet<string>,
+    serving: Serving,
+    failing: readonly DepartureFeed[],
   ): Promise<LiveCall[]> {
-    const asked = new Set(stopIds);
-    const feeds = await this.feedsOf(stopIds);
-    return this.queue(async () => {
+    return this.shared.queue(async () => {
       const calls: LiveCall[][] = [];
-      for (const { feed, station, visits } of feeds) {
-        const cached = await feed.cachedCalls(station, visits);
-        calls.push(failing.includes(feed) ? withoutPredictions(cached) : cached);
+      for (const [feed, stations] of serving) {
+        const known = await feed.callsAt(stations);
+        calls.push(failing.includes(feed) ? asLapsed(known) : known);
       }
       return calls.flat().filter(call => asked.has(call.stopId));
     });
   }
 
-  canceledRuns(): Promise<CanceledRun[]> {
-    return this.queue(() => {
-      const calls = this.directory.all().flatMap(feed => feed.matchedCalls());
-      const runs = calls.flatMap(({ status, route, tripId, runCall }) =>
-        runCall && (status === 'canceled' || status === 'deleted')
-          ? { routeId: route.id, runId: runIdOf(tripId, runCall.run) }
-          : [],
-      );
-      return uniqBy(runs, run => run.runId);
+  private feedsOf(stopIds: readonly string[]): Promise<Serving> {
+    return this.shared.queue(async () => {
+      const feeds = await this.directory.feedsOf(await this.stations.find(stopIds));
+      return groupBy(feeds, ({ feed }) => feed);
     });
   }
 
-  private feedsOf(stopIds: readonly string[]): Promise<StationFeed[]> {
-    return this.queue(async () => this.directory.feedsOf(await this.stations.find(stopIds)));
-  }
-
   /** An empty or frozen feed is trouble only while trains are running: at night it is the truth. */
-  private async refresh(feed: DepartureFeed, served: StationFeed[]): Promise<FeedTrouble | null> {
+  private async refresh(
+    feed: DepartureFeed,
+    visits: readonly Visit[],
+  ): Promise<FeedTrouble | null> {
     const trouble = await feed.endpoint.refresh();
-    const now = this.clock.now();
-    if (trouble || feed.isLive(now)) {
+    if (trouble || feed.isLive()) {
       return trouble;
     }
-    const visits = served.flatMap(station => station.visits);
-    return visits.some(visit => this.isDueSoon(visit, now)) ? 'offline' : null;
+    return visits.some(visit => this.isDueSoon(visit)) ? 'offline' : null;
   }
 
-  private isDueSoon({ pattern, call }: Visit, now: Instant): boolean {
+  private isDueSoon({ pattern, call }: Visit): boolean {
+    const now = this.shared.services.clock.now();
     return runsUnderWay(this.calendar, pattern, now, now).some(run => {
       const wait = departureAt(run, call) - now;
       return wait >= 0 && wait <= DUE_SOON_SECONDS;
     });
   }
+}
+
+/** Such a file is wanted even where its lines never call: their trains can be all that is running. */
+function tellsOfDiversions({ namesStop, context }: DepartureFeed): boolean {
+  return !namesStop && context.source.listsEveryTrain === true;
 }

@@ -1,20 +1,17 @@
 import { uniq } from 'es-toolkit/array';
-import type { LimitFunction } from 'p-limit';
 import { getOrCreate, groupBy } from '../../transit/collections';
 import type { FeedContext } from '../../transit/live/FeedContext';
+import type { StationVisits } from '../../transit/live/types';
 import { feedOf } from '../../transit/timetable/ids';
 import type { Station } from '../../transit/timetable/types';
 import { readVisits, type Visit } from '../../transit/timetable/visits';
-import { DepartureFeed } from './DepartureFeed';
-import type { LiveServices } from './Endpoint';
+import { DepartureFeed, type SharedByFeeds } from './DepartureFeed';
 import { feedRequest } from './feedRequest';
 import { DEPARTURE_ADAPTERS } from './formats';
 
-/** A feed that can speak about a station, and the timetable's visits that it speaks for. */
-export interface StationFeed {
-  station: Station;
+/** A feed that can speak about a station. */
+export interface StationFeed extends StationVisits {
   feed: DepartureFeed;
-  visits: Visit[];
 }
 
 /** Knows which addresses have a station's live times. */
@@ -24,13 +21,8 @@ export class FeedDirectory {
 
   constructor(
     private readonly contexts: readonly FeedContext[],
-    private readonly services: LiveServices,
-    private readonly queue: LimitFunction,
+    private readonly shared: SharedByFeeds,
   ) {}
-
-  all(): DepartureFeed[] {
-    return Array.from(this.byUrl.values());
-  }
 
   async feedsOf(stations: readonly Station[]): Promise<StationFeed[]> {
     const feeds: StationFeed[] = [];
@@ -57,7 +49,7 @@ export class FeedDirectory {
   }
 
   private addressesOf(context: FeedContext, station: Station, covered: Visit[]): StationFeed[] {
-    const { source, coverage } = context;
+    const { source } = context;
     const adapter = DEPARTURE_ADAPTERS[source.format];
     if (!adapter) {
       return [];
@@ -65,18 +57,18 @@ export class FeedDirectory {
     const { pathFor } = adapter;
     // A whole file counts even with no visits, since its trains can be diverted to any station.
     const visitsByPath = pathFor
-      ? groupBy(covered, visit => pathFor(visit, coverage.get(visit.route) ?? ''))
+      ? groupBy(covered, visit => pathFor(visit, context))
       : new Map([['', covered]]);
 
     return Array.from(visitsByPath).flatMap(([path, visits]) => {
-      const request = feedRequest(source, this.services.config.feedSettings, path);
+      const request = feedRequest(source, this.shared.services.config.feedSettings, path);
       if (!request) {
         return [];
       }
       const feed = getOrCreate(
         this.byUrl,
         request.url,
-        () => new DepartureFeed(adapter, context, request, this.services, this.queue),
+        () => new DepartureFeed(adapter, context, request, this.shared),
       );
       return [{ station, feed, visits }];
     });

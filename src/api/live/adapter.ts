@@ -1,15 +1,16 @@
+import type { Cancellation } from '../../transit/live/cancellations';
 import type { FeedContext } from '../../transit/live/FeedContext';
-import type { LiveCall } from '../../transit/live/types';
+import type { LiveCall, StationVisits } from '../../transit/live/types';
 import type { Instant } from '../../transit/time/units';
-import type { Station } from '../../transit/timetable/types';
 import type { Visit } from '../../transit/timetable/visits';
 
 /** One answer from an operator about departures. */
 export interface DepartureSnapshot {
   madeAt: Instant;
   isEmpty: boolean;
-  /** `visits` are those of the station's that this answer speaks for. */
-  callsAt(station: Station, visits: readonly Visit[]): Promise<LiveCall[]>;
+  callsAt(stations: readonly StationVisits[]): Promise<LiveCall[]>;
+  /** Only a file that comes whole can list them all. */
+  cancellations?(): Promise<Cancellation[]>;
 }
 
 /** Rejects when the body is garbled. */
@@ -17,7 +18,7 @@ export type Reader<T> = (body: Uint8Array, context: FeedContext, fetchedAt: Inst
 
 export interface DepartureAdapter {
   /** For a service that is asked stop by stop: what follows the source's address. */
-  pathFor?: (visit: Visit, lineCode: string) => string;
+  pathFor?: (visit: Visit, context: FeedContext) => string;
   read: Reader<DepartureSnapshot>;
 }
 

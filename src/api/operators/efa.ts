@@ -1,13 +1,14 @@
 import { minBy } from 'es-toolkit/array';
 import * as v from 'valibot';
-import { groupBy, itemAt } from '../../transit/collections';
+import { groupBy } from '../../transit/collections';
+import { callOfRun } from '../../transit/live/callOfRun';
 import type { FeedContext } from '../../transit/live/FeedContext';
-import { LIVE_SECONDS, runsAround } from '../../transit/live/liveWindow';
-import type { Notice } from '../../transit/live/notice';
+import { LIVE_SECONDS } from '../../transit/live/liveWindow';
+import type { DueRun } from '../../transit/live/RunIndex';
 import type { LiveCall } from '../../transit/live/types';
 import { MINUTE, type Instant } from '../../transit/time/units';
 import { gtfsIdOf } from '../../transit/timetable/ids';
-import { departureAt, headsignAt, tripNumberOf, type Run } from '../../transit/timetable/runs';
+import { departureAt, headsignAt } from '../../transit/timetable/runs';
 import { canBoard, sharedDirection, type Visit } from '../../transit/timetable/visits';
 import type { DepartureAdapter } from '../live/adapter';
 import { listSchema, readJson, readRows, textSchema, utcTimeSchema } from './json';
@@ -29,29 +30,7 @@ const eventSchema = v.object({
   }),
 });
 
-const alertsSchema = v.object({ infos: v.object({ current: listSchema(v.unknown()) }) });
-
-const infoSchema = v.object({
-  id: v.string(),
-  priority: textSchema,
-  timestamps: v.object({
-    validity: listSchema(
-      v.object({ from: v.nullish(utcTimeSchema, null), to: v.nullish(utcTimeSchema, null) }),
-    ),
-  }),
-  infoLinks: v.looseTuple([v.object({ title: textSchema, content: textSchema })]),
-  affected: v.object({
-    lines: listSchema(v.object({ number: textSchema })),
-    stops: listSchema(v.object({ id: v.string() })),
-  }),
-});
-
 type StopEvent = v.InferOutput<typeof eventSchema>;
-
-interface DueRun {
-  visit: Visit;
-  run: Run;
-}
 
 const SKIPPED_STOP = ['STOP_CANCELLED', 'DEPARTURE_CANCELLED'];
 
@@ -64,49 +43,29 @@ export const efaDepartures: DepartureAdapter = {
     return {
       madeAt: fetchedAt,
       isEmpty: events.length === 0,
-      callsAt: (_, visits) => matchEvents(context, events, visits.filter(canBoard), fetchedAt),
+      callsAt: stations =>
+        matchEvents(
+          context,
+          events,
+          stations.flatMap(({ visits }) => visits.filter(canBoard)),
+          fetchedAt,
+        ),
     };
   },
 };
 
-export async function readEfaAlerts(body: Uint8Array, context: FeedContext): Promise<Notice[]> {
-  const { coverage, pacer } = context;
-  const { infos } = await readJson(body, alertsSchema, pacer);
-  const routesByName = groupBy(Array.from(coverage.keys()), route => squashed(route.shortName));
-
-  return pacer.map(await readRows(infos.current, infoSchema, pacer), info => {
-    const { lines, stops } = info.affected;
-    const routes = lines.flatMap(line => routesByName.get(squashed(line.number)) ?? []);
-    return {
-      id: info.id,
-      header: info.infoLinks[0].title,
-      body: info.infoLinks[0].content,
-      severity: /high/i.test(info.priority) ? 'warning' : 'info',
-      shownDuring: info.timestamps.validity,
-      selectors:
-        lines.length > 0
-          ? routes.map(route => ({ routeId: gtfsIdOf(route.id) }))
-          : stops.map(stop => ({ stopId: stop.id })),
-    };
-  });
-}
-
 /** By line and planned minute. Both directions can leave in that minute, so the stop decides next. */
 async function matchEvents(
-  context: FeedContext,
+  { runs, pacer }: FeedContext,
   events: readonly StopEvent[],
   visits: readonly Visit[],
   madeAt: Instant,
 ): Promise<LiveCall[]> {
-  const { timetable, pacer } = context;
-  const dueRuns = await pacer.map(visits, visit =>
-    runsAround(timetable.info.calendar, visit.pattern, madeAt).map(run => ({ visit, run })),
-  );
-  const byMinute = groupBy(dueRuns.flat(), due => minuteOf(departureAt(due.run, due.visit.call)));
+  const dueRuns = await runs.dueAt(visits, madeAt);
+  const byMinute = groupBy(dueRuns, due => minuteOf(departureAt(due.run, due.visit.call)));
 
   const taken = new Set<DueRun | undefined>();
-  const calls: (LiveCall | null)[] = [];
-  for (const event of events) {
+  const calls = await pacer.map(events, event => {
     const lineVisits = visits.filter(visit => isLineOf(event, visit));
     const due = minBy(
       (byMinute.get(minuteOf(event.departureTimePlanned)) ?? []).filter(
@@ -115,52 +74,58 @@ async function matchEvents(
       other => (isStopOf(event, other.visit) ? 0 : 2) + (isBoundLike(event, other) ? 0 : 1),
     );
     taken.add(due);
-    calls.push(await callOf(context, event, due, lineVisits, madeAt));
-    await pacer.yieldIfDue();
-  }
+    return callOf(event, due, lineVisits, madeAt);
+  });
   return calls.filter(call => call !== null);
 }
 
-async function callOf(
-  { timetable }: FeedContext,
+function callOf(
   event: StopEvent,
   due: DueRun | undefined,
   lineVisits: readonly Visit[],
   madeAt: Instant,
-): Promise<LiveCall | null> {
+): LiveCall | null {
   const status = statusOf(event);
-  const leavesAt = status === 'live' ? event.departureTimeEstimated : null;
-  const stopVisits = lineVisits.filter(visit => isStopOf(event, visit));
-  const visit = due?.visit ?? stopVisits[0] ?? lineVisits[0];
+  if (status !== 'live') {
+    return due ? callOfRun(due, status, madeAt) : null;
+  }
+  const call = due ? callOfRun(due, status, madeAt) : extraCall(event, lineVisits, madeAt);
+  const leavesAt = event.departureTimeEstimated;
+  const platform = event.location.properties?.platform || null;
   // An event with no estimate only repeats the timetable.
-  if (!visit || (status === 'live' ? leavesAt === null : !due)) {
+  return call && leavesAt !== null
+    ? { ...call, arrivalAt: leavesAt, departureAt: leavesAt, platform }
+    : null;
+}
+
+function extraCall(
+  event: StopEvent,
+  lineVisits: readonly Visit[],
+  madeAt: Instant,
+): Omit<LiveCall, 'arrivalAt' | 'departureAt' | 'platform'> | null {
+  const stopVisits = lineVisits.filter(visit => isStopOf(event, visit));
+  const visit = stopVisits[0] ?? lineVisits[0];
+  if (!visit) {
     return null;
   }
   return {
     stopId: visit.stop.id,
     route: visit.route,
-    tripId: due
-      ? itemAt(await timetable.tripNames([tripNumberOf(due.run)]), 0).id
-      : `${visit.route.id} ${event.location.id} ${event.departureTimePlanned}`,
-    runCall: due ? { run: due.run, call: visit.call } : null,
-    status,
-    arrivalAt: leavesAt,
-    departureAt: leavesAt,
-    direction: due ? visit.pattern.direction : sharedDirection(stopVisits),
-    headsign: due ? headsignAt(due.run, visit.call) : event.transportation.destination.name,
-    platform: event.location.properties?.platform || null,
+    tripId: `${visit.route.id} ${event.location.id} ${event.departureTimePlanned}`,
+    runCall: null,
+    status: 'live',
+    direction: sharedDirection(stopVisits),
+    headsign: event.transportation.destination.name,
     liveUntil: madeAt + LIVE_SECONDS,
-    replacesTimetable: false,
   };
 }
 
 function statusOf({ isCancelled, realtimeStatus }: StopEvent): LiveCall['status'] {
-  if (realtimeStatus.includes('TRIP_CANCELLED')) {
+  const isSkipped = realtimeStatus.some(status => SKIPPED_STOP.includes(status));
+  if (realtimeStatus.includes('TRIP_CANCELLED') || (isCancelled && !isSkipped)) {
     return 'canceled';
   }
-  return isCancelled || realtimeStatus.some(status => SKIPPED_STOP.includes(status))
-    ? 'skipped'
-    : 'live';
+  return isSkipped ? 'skipped' : 'live';
 }
 
 function isLineOf({ transportation }: StopEvent, { route }: Visit): boolean {
@@ -177,7 +142,7 @@ function isBoundLike({ transportation }: StopEvent, { run, visit }: DueRun): boo
 }
 
 /** `RE 1` and `RE1` are one line. */
-function squashed(lineName: string): string {
+export function squashed(lineName: string): string {
   return lineName.replace(/\s/g, '');
 }
 

@@ -53,8 +53,8 @@ const STATUSES = new Map<string, { label: string; severity: Notice['severity'] }
 ]);
 
 export const mtrDepartures: DepartureAdapter = {
-  pathFor: ({ stop }, lineCode) =>
-    `?line=${encodeURIComponent(lineCode)}&sta=${stationCodeOf(stop.id)}&lang=EN`,
+  pathFor: ({ stop, route }, { coverage }) =>
+    `?line=${encodeURIComponent(coverage.get(route) ?? '')}&sta=${stationCodeOf(stop.id)}&lang=EN`,
   read: async (body, context, fetchedAt) => {
     const schedule = await readJson(body, scheduleSchema, context.pacer);
     const stated = parseLocalTime(context.timetable.info.zone, schedule.curr_time);
@@ -67,7 +67,8 @@ export const mtrDepartures: DepartureAdapter = {
     return {
       madeAt,
       isEmpty: trains.length === 0,
-      callsAt: async (_, visits) => {
+      callsAt: async stations => {
+        const visits = stations.flatMap(station => station.visits);
         const calls: (LiveCall | null)[] = [];
         for (const train of trains) {
           calls.push(await callOf(context, train, visits, madeAt));
@@ -98,7 +99,7 @@ export async function readMtrAlerts(body: Uint8Array, context: FeedContext): Pro
 }
 
 async function callOf(
-  { source, timetable }: FeedContext,
+  { timetable }: FeedContext,
   { time, dest, plat, direction }: Train,
   visits: readonly Visit[],
   madeAt: Instant,
@@ -125,7 +126,6 @@ async function callOf(
     headsign: way?.destination.name ?? dest,
     platform: plat || null,
     liveUntil: madeAt + LIVE_SECONDS,
-    replacesTimetable: source.listsEveryTrain ?? false,
   };
 }
 

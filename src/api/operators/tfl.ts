@@ -5,6 +5,7 @@ import type { FeedContext } from '../../transit/live/FeedContext';
 import { LIVE_SECONDS } from '../../transit/live/liveWindow';
 import type { Notice } from '../../transit/live/notice';
 import type { LiveCall } from '../../transit/live/types';
+import type { LiveSource } from '../../transit/region/liveSource';
 import type { Instant } from '../../transit/time/units';
 import { gtfsIdOf } from '../../transit/timetable/ids';
 import type { NamedStop } from '../../transit/timetable/types';
@@ -50,7 +51,7 @@ const SEVERE_STATUSES = [1, 2, 3, 4, 5, 6, 11, 16];
 const WARNING_STATUSES = [7, 8, 9, 14, 15, 17];
 
 export const tflDepartures: DepartureAdapter = {
-  pathFor: ({ stop }) => `/${encodeURIComponent(naptanOf(stop))}/Arrivals`,
+  pathFor: ({ stop }, { source }) => `/${encodeURIComponent(naptanOf(stop, source))}/Arrivals`,
   read: async (body, context, fetchedAt) => {
     const rows = await readJson(body, v.array(v.unknown()), context.pacer);
     const arrivals = await readRows(rows, arrivalSchema, context.pacer);
@@ -61,7 +62,8 @@ export const tflDepartures: DepartureAdapter = {
     return {
       madeAt,
       isEmpty: arrivals.length === 0,
-      callsAt: async (_, visits) => {
+      callsAt: async stations => {
+        const visits = stations.flatMap(station => station.visits);
         const calls: LiveCall[] = [];
         for (const trains of platforms.values()) {
           calls.push(...(await platformCalls(context, trains, visits, madeAt)));
@@ -100,7 +102,7 @@ async function platformCalls(
   const byDestination = groupBy(trains, train => train.destinationNaptanId);
   const ways = new Map<string, Visit>();
   for (const naptanId of byDestination.keys()) {
-    const way = await findWay(timetable, boardings, stop => naptanOf(stop) === naptanId);
+    const way = await findWay(timetable, boardings, stop => naptanOf(stop, source) === naptanId);
     if (way) {
       ways.set(naptanId, way.visit);
     }
@@ -129,7 +131,6 @@ async function platformCalls(
         train.towards,
       platform: /Platform (\d+\w?|[A-Z])$/.exec(train.platformName)?.[1] ?? null,
       liveUntil: madeAt + LIVE_SECONDS,
-      replacesTimetable: source.listsEveryTrain ?? false,
     };
   });
 }
@@ -140,11 +141,16 @@ function vehicleOf({ vehicleId, naptanId, expectedArrival }: Arrival): string {
 }
 
 /** Platform `9400ZZLUBST1` is in station `940GZZLUBST`, and `9100LIVSTLLA` in `910GLIVSTLL`. */
-function naptanOf({ id, platform }: Pick<NamedStop, 'id' | 'platform'>): string {
+function naptanOf(
+  { id, platform }: Pick<NamedStop, 'id' | 'platform'>,
+  { stationCodes }: LiveSource,
+): string {
   const code = gtfsIdOf(id);
-  const isRailPlatform = code.startsWith('9100') && platform !== null && code.endsWith(platform);
-  const station = isRailPlatform ? code.slice(0, -platform.length) : code.replace(/\d{1,2}$/, '');
-  return station.replace(/^(9[14]0)0/, '$1G');
+  // A rail station's own code can end in a digit, as Clapham Junction's `CLPHMJ1` does.
+  const suffix = code.startsWith('9100') ? platform : /\d{1,2}$/.exec(code)?.[0];
+  const station = suffix && code.endsWith(suffix) ? code.slice(0, -suffix.length) : code;
+  const naptanId = station.replace(/^(9[14]0)0/, '$1G');
+  return stationCodes?.[naptanId] ?? naptanId;
 }
 
 function severityOf(status: number): Notice['severity'] {

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { DepartureOptions } from '../../api/LiveFeed';
 import { useRegion } from '../../context/RegionContext';
 import { groupBy } from '../../transit/collections';
-import { withoutPredictions } from '../../transit/departures/mergeLive';
+import { asLapsed } from '../../transit/departures/mergeLive';
 import type { LiveCall } from '../../transit/live/types';
 import type { Station } from '../../transit/timetable/types';
 import { useIsOffline } from '../app/useIsOffline';
@@ -34,7 +34,7 @@ export function useLiveCalls(
     queryKey: [key, 'live', stopIds, options, isPhoneOffline],
     queryFn: async () =>
       isPhoneOffline
-        ? { calls: withoutPredictions(await liveFeed.cachedDepartures(stopIds)), trouble: null }
+        ? { calls: asLapsed(await liveFeed.cachedDepartures(stopIds)), trouble: null }
         : liveFeed.getDepartures(stopIds, options),
     enabled: isWanted && stopIds.length > 0,
     placeholderData: (previous, query) => (query?.queryKey[0] === key ? previous : undefined),

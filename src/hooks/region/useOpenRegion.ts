@@ -14,7 +14,7 @@ type Opening =
 /** Opens a package. The one before it stays in use until then, so an update never blanks the screen. */
 export function useOpenRegion(installed: InstalledPackage): Opening {
   const services = useServices();
-  const { packages } = useStores();
+  const { packages, cancellations } = useStores();
   const [opening, setOpening] = useState<Opening>({ status: 'opening' });
 
   useEffect(() => {
@@ -25,7 +25,7 @@ export function useOpenRegion(installed: InstalledPackage): Opening {
         const parts = await openPackage(database);
         const { region, zone } = parts.timetable.info;
         const key = `${packageFileName(installed)} ${installed.downloadedAt}`;
-        const liveFeed = createLiveFeed(parts.timetable, services);
+        const liveFeed = createLiveFeed(parts.timetable, services, cancellations);
         return { status: 'open', database, value: { ...parts, key, region, zone, liveFeed } };
       } catch (error) {
         await database.close();
@@ -40,7 +40,7 @@ export function useOpenRegion(installed: InstalledPackage): Opening {
       // One package's failure says nothing about the next.
       setOpening(last => (last.status === 'unreadable' ? { status: 'opening' } : last));
     };
-  }, [installed, packages, services]);
+  }, [installed, packages, cancellations, services]);
 
   useEffect(() => () => close(opening), [opening]);
   return opening;

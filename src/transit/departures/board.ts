@@ -5,8 +5,9 @@ import { passesFilter, type ModeFilter } from '../modes';
 import { DAY, MINUTE, type Instant } from '../time/units';
 import type { Timetable } from '../timetable/Timetable';
 import { expectedAt } from './countdown';
-import { mergeLive, withoutTwins } from './mergeLive';
+import { mergeLive } from './mergeLive';
 import { scheduledDepartures } from './schedule';
+import { withoutTwins } from './twins';
 import type { Departure, LineBoard, StationSchedule } from './types';
 
 export const BOARD_MINUTES = 90;

@@ -64,17 +64,17 @@ test('a stale prediction gives way to the timetable', async () => {
 
 test('a skipped stop is marked', async () => {
   const stopsWith = await openRide('Red: A 08:00, B 08:10, C 08:20');
-  expect(stopsWith({ B: { status: 'canceled' } })).toContain('B 08:10 canceled');
+  expect(stopsWith({ B: { status: 'skipped' } })).toContain('B 08:10 canceled');
 });
 
 test('the stop after a skipped one is kept', async () => {
   const stopsWith = await openRide('Red: A 08:00, B 08:10, C 08:20');
-  expect(stopsWith({ B: { status: 'canceled' } })).toContain('C 08:20');
+  expect(stopsWith({ B: { status: 'skipped' } })).toContain('C 08:20');
 });
 
-test("a deleted trip's stop is not marked as canceled", async () => {
+test('a deleted run has no stops', async () => {
   const stopsWith = await openRide('Red: A 08:00, B 08:10');
-  expect(stopsWith({ A: { status: 'deleted' } })).toContain('A 08:00');
+  expect(stopsWith({ A: { status: 'deleted' } })).toEqual([]);
 });
 
 test("a live time for a loop's first visit leaves the second alone", async () => {
@@ -97,4 +97,10 @@ test('a train that the timetable lacks lists its own live calls in order', async
     A: { tripId: 'extra', departureAt: at('08:05') },
   };
   expect(stopsWith(live)).toEqual(['A 08:05 live', 'C 08:25 live']);
+});
+
+test('a train that the timetable lacks keeps its stops when they are no longer live', async () => {
+  const stopsWith = await openRide('Red: A 08:00, B 08:10', { run: null, liveTripId: 'extra' });
+  const lapsed = { tripId: 'extra', departureAt: at('08:05'), liveUntil: NOW - 1 };
+  expect(stopsWith({ A: lapsed })).toEqual(['A 08:05']);
 });

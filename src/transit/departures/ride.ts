@@ -71,7 +71,7 @@ export async function readRide(timetable: Timetable, reference: RideReference): 
   };
 }
 
-/** A run's stops in order, with live times where there are any. */
+/** A run's stops in order, with live times where there are any. A deleted run has none. */
 export function callsOfRun(
   run: Run,
   stops: readonly NamedStop[],
@@ -81,6 +81,9 @@ export function callsOfRun(
   const own = liveCalls.filter(
     live => live.runCall && isSameRun(live.runCall.run, run) && isInForce(live, now),
   );
+  if (own.some(live => live.status === 'deleted')) {
+    return [];
+  }
   return range(stops.length)
     .filter(call => servesRiders(run.pattern, call))
     .map(call => {
@@ -96,7 +99,7 @@ export function callsOfRun(
     });
 }
 
-/** The coming stops of a train that only live data knows. */
+/** The coming stops of a train that only live data knows. Its last known times outlast the signal. */
 export function callsOfLiveTrip(
   tripId: string | null,
   stops: readonly NamedStop[],
@@ -104,7 +107,7 @@ export function callsOfLiveTrip(
   now: Instant,
 ): RideCall[] {
   return liveCalls
-    .filter(live => live.tripId === tripId && isInForce(live, now))
+    .filter(live => (live.liveTripId ?? live.tripId) === tripId)
     .flatMap(live => {
       const stop = stops.find(({ id }) => id === live.stopId);
       const time = liveTime(live);
@@ -113,7 +116,7 @@ export function callsOfLiveTrip(
             {
               stop,
               scheduledAt: time,
-              estimatedAt: time,
+              estimatedAt: isInForce(live, now) ? time : null,
               isCanceled: false,
               platform: live.platform,
             },

@@ -2,6 +2,7 @@ import type { Pacer } from '../Pacer';
 import type { LiveSource } from '../region/liveSource';
 import type { Timetable } from '../timetable/Timetable';
 import type { Coverage } from './coverage';
+import type { RunIndex } from './RunIndex';
 import type { StationFinder } from './StationFinder';
 
 /** What it takes to make sense of one source's answers. */
@@ -10,5 +11,6 @@ export interface FeedContext {
   coverage: Coverage;
   timetable: Timetable;
   stations: StationFinder;
+  runs: RunIndex;
   pacer: Pacer;
 }

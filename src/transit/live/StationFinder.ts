@@ -3,7 +3,7 @@ import type { Pacer } from '../Pacer';
 import type { Timetable } from '../timetable/Timetable';
 import type { Station } from '../timetable/types';
 
-const IDS_PER_BREATH = 300;
+const IDS_PER_QUERY = 300;
 
 /** Finds stations by their stops' ids, asking the package about each id only once. */
 export class StationFinder {
@@ -17,7 +17,7 @@ export class StationFinder {
   /** In the order asked. Unknown ids are passed over. */
   async find(stopIds: readonly string[]): Promise<Station[]> {
     const unread = uniq(stopIds).filter(id => !this.byStopId.has(id));
-    for (const ids of chunk(unread, IDS_PER_BREATH)) {
+    for (const ids of chunk(unread, IDS_PER_QUERY)) {
       const stations = await this.timetable.stationsByStopId(ids);
       ids.forEach(id => this.remember(id, null));
       for (const station of stations) {
@@ -29,6 +29,12 @@ export class StationFinder {
       await this.pacer.yieldIfDue();
     }
     return uniq(stopIds.flatMap(id => this.byStopId.get(id) ?? []));
+  }
+
+  /** Reads some stops, and then gives the name of the station of each. Null for an unknown one. */
+  async readNames(stopIds: readonly string[]): Promise<(stopId: string) => string | null> {
+    await this.find(stopIds);
+    return stopId => this.byStopId.get(stopId)?.name ?? null;
   }
 
   private remember(id: string, station: Station | null): void {

@@ -1,139 +1,155 @@
-import { uniq } from 'es-toolkit/array';
-import { lastOf } from '../collections';
+import { getOrCreate, groupBy, itemAt } from '../collections';
 import type { Instant } from '../time/units';
 import { feedOf, gtfsIdOf, qualifiedId } from '../timetable/ids';
-import { tripNumbersOf } from '../timetable/runs';
-import type { Route, Station } from '../timetable/types';
-import { canBoard, findWay, sharedDirection, type Visit } from '../timetable/visits';
+import type { Route } from '../timetable/types';
+import type { Visit } from '../timetable/visits';
 import type { FeedContext } from './FeedContext';
+import { findTrips } from './findTrips';
+import { headingAlongLine, headingToEnd, type LineWay } from './heading';
 import { LIVE_SECONDS, LOOK_BACK_SECONDS } from './liveWindow';
-import { timeOf, type StopUpdate, type TripUpdate } from './tripUpdate';
+import { livePlatform, type Platform, type Platforms } from './platforms';
+import { patternsOf } from './RunIndex';
+import type { TrackedRun } from './trackRuns';
+import {
+  isRemoved,
+  isStale,
+  lastStopMade,
+  listsWholeTrip,
+  ownTripId,
+  timeOf,
+  type StopUpdate,
+  type TripUpdate,
+} from './tripUpdate';
 import type { LiveCall } from './types';
 
 /** A train's call that no run of the timetable accounts for. */
-export interface ExtraCall {
-  /** Null where the feed names none. */
-  route: Route | null;
+interface ExtraCall {
   update: TripUpdate;
   stopUpdate: StopUpdate;
+  platform: Platform;
+  time: Instant;
 }
 
-/** Where a train goes from a stop, as far as that is known. */
-interface Heading {
-  goesOn: boolean;
-  direction: number | null;
-  destination: string | null;
+interface Stations {
+  visits: readonly Visit[];
+  platforms: Platforms;
 }
 
-/** Such a call is shown from its own times. */
-export async function describeExtraCall(
+/** The calls of trains that match no run, or that have left theirs, shown from their own times. */
+export async function extraCalls(
   context: FeedContext,
-  extra: ExtraCall,
-  { station, visits }: { station: Station; visits: readonly Visit[] },
+  { updates, trains }: { updates: readonly TripUpdate[]; trains: readonly TrackedRun[] },
+  { visits, platforms }: Stations,
   madeAt: Instant,
-): Promise<LiveCall | null> {
-  const { update, stopUpdate } = extra;
-  const time = timeOf(stopUpdate);
-  if (stopUpdate.relationship !== 'scheduled' || !time || time < madeAt - LOOK_BACK_SECONDS) {
-    return null;
-  }
-  const route = extra.route ?? (await routeOfTrip(context, visits, update.trip.tripId));
-  if (!route) {
-    return null;
-  }
+): Promise<LiveCall[]> {
+  const { source, pacer } = context;
+  const routeIds = new Set(visits.map(({ route }) => gtfsIdOf(route.id))).add('');
+  const mayCallHere = ({ trip }: TripUpdate): boolean =>
+    routeIds.has(trip.routeId) ||
+    trip.relationship !== 'scheduled' ||
+    source.listsEveryTrain === true;
+  const running = updates.filter(
+    update => mayCallHere(update) && !isRemoved(update) && !isStale(update, madeAt),
+  );
 
-  const feed = feedOf(route.id);
-  const stopId = qualifiedId(feed, stopUpdate.stopId);
-  const ownVisits = visits.filter(visit => visit.route.id === route.id && visit.stop.id === stopId);
-  const heading =
-    (await headingOfLine(context, extra, ownVisits)) ??
-    (await listedHeading(context, extra, ownVisits, feed));
-
-  return {
-    stopId,
-    route,
-    tripId: ownTripId(feed, update),
-    runCall: null,
-    status: 'live',
-    arrivalAt: stopUpdate.arrival?.time ?? time,
-    departureAt: heading.goesOn ? time : null,
-    direction: heading.direction,
-    headsign: heading.destination ?? (route.longName || route.shortName),
-    platform: platformOf(station, stopUpdate),
-    liveUntil: madeAt + LIVE_SECONDS,
-    replacesTimetable: context.source.listsEveryTrain ?? false,
-  };
+  const placedOf = new Map(trains.map(({ update, placed }) => [update, placed]));
+  const extras = await pacer.map(running, update =>
+    update
+      .stopUpdates()
+      .filter(stop => platforms.has(stop.stopId) && !placedOf.get(update)?.includes(stop))
+      .flatMap(stopUpdate => {
+        const platform = platforms.get(stopUpdate.stopId);
+        const time = stopUpdate.relationship === 'scheduled' ? timeOf(stopUpdate) : null;
+        return platform && time && time >= madeAt - LOOK_BACK_SECONDS
+          ? { update, stopUpdate, platform, time }
+          : [];
+      }),
+  );
+  return describeAll(
+    context,
+    await withRoutes(context, extras.flat(), visits),
+    { visits, platforms },
+    madeAt,
+  );
 }
 
-/** Some feeds list only a train's next stop. If its line never ends there, the train goes on too. */
-async function headingOfLine(
-  { source, timetable }: FeedContext,
-  { update, stopUpdate }: ExtraCall,
+/** A train with no route takes that of its trip. With no known trip either, it is ignored. */
+async function withRoutes(
+  context: FeedContext,
+  extras: readonly ExtraCall[],
   visits: readonly Visit[],
-): Promise<Heading | null> {
-  if (source.listsEveryTrain || update.stopUpdates().length > 1 || !stopUpdate.departure) {
-    return null;
-  }
-  const { direction } = update.trip;
-  const sameWay = visits.filter(({ pattern }) => pattern.direction === direction);
-  const ways = sameWay.length > 0 ? sameWay : visits;
-  if (ways.length === 0 || !ways.every(canBoard)) {
-    return null;
-  }
-  const ends = await timetable.namedStops(ways.map(({ pattern }) => lastOf(pattern.stops)));
-  const [end = null, ...otherEnds] = uniq(ends.map(({ name }) => name));
-  return {
-    goesOn: true,
-    direction: sharedDirection(ways),
-    destination: otherEnds.length === 0 ? end : null,
-  };
+): Promise<{ extra: ExtraCall; route: Route }[]> {
+  const { coverage, timetable } = context;
+  const routesById = groupBy(Array.from(coverage.keys()), route => coverage.get(route));
+  const routeless = extras.map(({ update }) => update).filter(({ trip }) => trip.routeId === '');
+  const trips = await findTrips(context, patternsOf(visits), routeless);
+  return extras.flatMap(extra => {
+    const { routeId, tripId } = extra.update.trip;
+    const trip = trips.get(tripId);
+    const route =
+      routesById.get(routeId)?.[0] ?? (trip && itemAt(timetable.routes, trip.pattern.route));
+    return route ? { extra, route } : [];
+  });
 }
 
-/** The train ends at the last stop that it lists. */
-async function listedHeading(
-  { timetable, stations }: FeedContext,
-  { update, stopUpdate }: ExtraCall,
+async function describeAll(
+  context: FeedContext,
+  extras: readonly { extra: ExtraCall; route: Route }[],
+  { visits, platforms }: Stations,
+  madeAt: Instant,
+): Promise<LiveCall[]> {
+  const { source, stations, pacer } = context;
+  const endOf = ({ update, stopUpdate }: ExtraCall): StopUpdate =>
+    lastStopMade(update) ?? stopUpdate;
+  const idOf = ({ stopId }: StopUpdate, route: Route): string =>
+    qualifiedId(feedOf(route.id), stopId);
+  const nameOf = await stations.readNames(
+    extras.map(({ extra, route }) => idOf(endOf(extra), route)),
+  );
+  const waysAt = await readWays(context, visits, madeAt);
+
+  return pacer.map(extras, ({ extra, route }) => {
+    const { update, stopUpdate, platform, time } = extra;
+    const ways = waysAt(platform, route);
+    const end = endOf(extra);
+    // An added trip has no timetable to go by, so it ends where it arrives and does not leave.
+    const isEndKnown =
+      listsWholeTrip(update, source) || (update.trip.relationship === 'added' && !end.departure);
+    const heading =
+      (isEndKnown ? null : headingAlongLine(update, stopUpdate, ways)) ??
+      headingToEnd(update, stopUpdate, ways, { stopUpdate: end, name: nameOf(idOf(end, route)) });
+    const arrivalAt = stopUpdate.arrival?.time ?? time;
+    return {
+      stopId: platform.stop.id,
+      route,
+      tripId: ownTripId(update, route),
+      runCall: null,
+      status: 'live',
+      arrivalAt,
+      departureAt: heading.goesOn ? Math.max(arrivalAt, time) : null,
+      direction: heading.direction,
+      headsign: heading.destination ?? (route.longName || route.shortName),
+      platform: livePlatform(platforms, stopUpdate),
+      liveUntil: madeAt + LIVE_SECONDS,
+    };
+  });
+}
+
+/** A line's ways through a platform, or through its station where the line does not use that one. */
+async function readWays(
+  { runs }: FeedContext,
   visits: readonly Visit[],
-  feed: string,
-): Promise<Heading> {
-  const made = update.stopUpdates().filter(({ relationship }) => relationship !== 'skipped');
-  const [end] = await stations.find([qualifiedId(feed, lastOf(made).stopId)]);
-  const onwardIds = made.slice(made.indexOf(stopUpdate) + 1).map(onward => onward.stopId);
-  const direction =
-    sharedDirection(visits) ??
-    (await findWay(timetable, visits, ({ id }) => onwardIds.includes(gtfsIdOf(id))))?.visit.pattern
-      .direction;
-  return {
-    goesOn: onwardIds.length > 0,
-    direction: direction ?? null,
-    destination: end?.name ?? null,
+  madeAt: Instant,
+): Promise<(platform: Platform, route: Route) => LineWay[]> {
+  const running = groupBy(await runs.around(patternsOf(visits), madeAt), ({ pattern }) => pattern);
+  const byStation = new Map<Platform['visits'], LineWay[]>();
+  return (platform, route) => {
+    const ways = getOrCreate(byStation, platform.visits, () =>
+      platform.visits.flatMap(
+        visit => running.get(visit.pattern)?.map(listed => ({ ...visit, listed })) ?? [],
+      ),
+    ).filter(way => way.route.id === route.id);
+    const here = ways.filter(way => way.stop === platform.stop);
+    return here.length > 0 ? here : ways;
   };
-}
-
-/** A package has no index of trip ids, so this looks among the trips that call at the station. */
-async function routeOfTrip(
-  { timetable, pacer }: FeedContext,
-  visits: readonly Visit[],
-  tripId: string,
-): Promise<Route | null> {
-  for (const { pattern, route } of visits) {
-    const names = await timetable.tripNames(tripNumbersOf(pattern));
-    if (names.some(({ id }) => gtfsIdOf(id) === tripId)) {
-      return route;
-    }
-    await pacer.yieldIfDue();
-  }
-  return null;
-}
-
-/** An id for a train that has none in the timetable. */
-export function ownTripId(feed: string, { copy, trip, entityId }: TripUpdate): string {
-  // Every run of a headway trip has the same trip id.
-  const tripId = trip.relationship === 'unscheduled' ? '' : trip.tripId;
-  return qualifiedId(feed, copy?.tripId || tripId || entityId);
-}
-
-export function platformOf({ stops }: Station, update: StopUpdate): string | null {
-  const stopId = update.assignedStopId || update.stopId;
-  return stops.find(({ id }) => gtfsIdOf(id) === stopId)?.platform ?? null;
 }

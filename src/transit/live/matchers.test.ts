@@ -1,4 +1,11 @@
-import { late, leaves, liveNetwork, TRIP, update } from '../../../__tests__/support/liveNetwork';
+import {
+  arrives,
+  late,
+  leaves,
+  liveNetwork,
+  TRIP,
+  update,
+} from '../../../__tests__/support/liveNetwork';
 import { at } from '../../../__tests__/support/tinyNetwork';
 import { parseDay } from '../time/units';
 
@@ -54,6 +61,16 @@ test("early on Saturday, an undated update for a daily 25:10 is for Friday's run
   live.publish(update('Owl-25:10', late('A', 2)));
   const { calls } = await live.feed.getDepartures(['x:A']);
   expect(calls.map(call => call.runCall.run.serviceDay)).toEqual([parseDay('2027-01-08')]);
+});
+
+test("Saturday's 00:20 is the run that the timetable calls Friday's 24:20", async () => {
+  const live = await liveNetwork({ trips: ['Owl: A 24:20, B 24:30'] });
+  live.now = at('00:15', '2027-01-09');
+  const trip = { tripId: 'Owl-24:20', startDate: '20270109', startTime: '00:20:00' };
+  live.publish(
+    update(trip, leaves('A', '00:22', '2027-01-09'), leaves('B', '00:32', '2027-01-09')),
+  );
+  expect(await live.board('A')).toEqual(['00:22 live']);
 });
 
 test('a start time picks one run of a headway trip', async () => {
@@ -120,6 +137,11 @@ test('an origin time does not match a train that is further on than the run coul
   expect(await boardBy('originTime', train)).toContain('08:30 scheduled');
 });
 
+test('a train does not wait for the time of a run that is merely the nearest', async () => {
+  const train = update({ tripId: '?', routeId: 'Red' }, arrives('A', '08:08'));
+  expect(await boardBy('nearestTime', train)).toEqual(['08:08 live', '08:30 scheduled']);
+});
+
 describe('of two trains near one run', () => {
   async function departures() {
     const live = await liveNetwork({ trips, source: { match: 'nearestTime' } });
@@ -129,14 +151,14 @@ describe('of two trains near one run', () => {
     return live.departures('A');
   }
 
-  test('the nearer takes it', async () => {
+  test('the nearer train takes the run', async () => {
     expect((await departures()).filter(row => row.runCall)).toMatchObject([
       { liveTripId: 'x:123', estimatedAt: at('08:11') },
       { liveTripId: null },
     ]);
   });
 
-  test('the other is extra', async () => {
+  test('the further train is shown as an extra one', async () => {
     expect((await departures()).filter(row => !row.runCall)).toMatchObject([
       { liveTripId: 'x:one' },
     ]);

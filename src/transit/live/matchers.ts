@@ -1,196 +1,179 @@
 import { groupBy, itemAt } from '../collections';
-import { DAY, HOUR, MINUTE, type Instant } from '../time/units';
-import { localDay, serviceDayStart } from '../time/zone';
+import { HOUR, MINUTE, type Instant } from '../time/units';
 import { gtfsIdOf } from '../timetable/ids';
-import { departureAt, tripNumberOf, tripNumbersOf, type Run } from '../timetable/runs';
-import type { Timetable } from '../timetable/Timetable';
-import type { Pattern } from '../timetable/types';
-import { readStopIds } from '../timetable/visits';
-import { timeOf, type StopUpdate, type TripDescriptor, type TripUpdate } from './tripUpdate';
+import { departureAt, type Run } from '../timetable/runs';
+import type { NamedRun, PatternRuns } from './RunIndex';
+import { startOf, timeOf, type FeedTime, type StopUpdate, type TripUpdate } from './tripUpdate';
 
 // The ways of finding a live trip in the timetable. docs/live-data.md says who needs which.
 
 /** A run that an update may be about. */
-export interface Pairing {
+export interface Candidate extends NamedRun {
   update: TripUpdate;
-  run: Run;
-  /** Seconds between the two. Of rival pairings, the closest wins. */
+  /** Seconds between the two. Of rivals, the closest wins. */
   gap: number;
-  /** The run's times are only a guide, so a delay has nothing to count from. */
+  /** The run only stands in for the train, which does not keep to its times. */
   isLoose?: boolean;
 }
 
-export type Matcher = (pattern: Pattern, runs: readonly Run[]) => Pairing[] | Promise<Pairing[]>;
-
-export interface MatchInput {
-  timetable: Timetable;
-  updates: readonly TripUpdate[];
-  madeAt: Instant;
-}
+/** Indexes a file's updates, and then gives the candidates among any pattern's runs. */
+export type Matcher = (
+  updates: readonly TripUpdate[],
+  feed: FeedTime,
+) => (listed: PatternRuns) => Candidate[];
 
 /** Any further off, and another day's run of the same trip is nearer. */
 const SAME_DAY_SECONDS = 12 * HOUR;
 const HEADWAY_TOLERANCE_SECONDS = 5 * MINUTE;
 const ORIGIN_TOLERANCE_SECONDS = 2 * MINUTE;
+const PLANNED_TIME_TOLERANCE_SECONDS = 30;
 
 /** A train any further from a run only shares its origin time: it set out from somewhere else. */
 const SAME_TRAIN_SECONDS = { early: 10 * MINUTE, late: 20 * MINUTE };
 
-export function byTripId(input: MatchInput): Matcher {
-  const updates = groupBy(input.updates, update => update.trip.tripId);
-  return async (_, runs) => {
-    const names = await input.timetable.tripNames(runs.map(tripNumberOf));
-    return runs.flatMap((run, index) => {
-      const { id } = itemAt(names, index);
-      return (updates.get(gtfsIdOf(id)) ?? []).flatMap(update => {
-        const hasHeadway = runs.some(
-          (other, at) => other.trip !== run.trip && names[at]?.id === id,
-        );
-        const gap = gapBetween(input, update, run);
-        const isNear = gap <= (hasHeadway ? HEADWAY_TOLERANCE_SECONDS : SAME_DAY_SECONDS);
-        const isSameDay = (update.trip.startDay ?? run.serviceDay) === run.serviceDay;
-        return isNear && isSameDay ? [{ update, run, gap, isLoose: hasHeadway && gap > 0 }] : [];
-      });
-    });
-  };
-}
-
-export function byTrainNumber(input: MatchInput): Matcher {
-  const updates = groupBy(input.updates, update => update.entityId);
-  return async (_, runs) => {
-    const names = await input.timetable.tripNames(runs.map(tripNumberOf));
-    return runs.flatMap((run, index) =>
-      (updates.get(itemAt(names, index).shortName) ?? [])
-        .map(update => ({ update, run, gap: gapBetween(input, update, run) }))
-        .filter(({ gap }) => gap <= SAME_DAY_SECONDS),
+export const byTripId: Matcher = (updates, feed) => {
+  const byId = groupBy(updates, update => update.trip.tripId);
+  return ({ runs }) =>
+    Array.from(groupBy(runs, ({ name }) => name.id)).flatMap(([id, namesakes]) =>
+      (byId.get(gtfsIdOf(id)) ?? []).flatMap(update => amongRunsOfTrip(update, namesakes, feed)),
     );
-  };
-}
+};
 
-export function byStartTime(input: MatchInput): Matcher {
-  const updates = groupBy(input.updates, ({ trip }) => wayKey(trip.routeId, trip.direction));
-  return (pattern, runs) =>
-    (updates.get(wayKey(routeIdOf(input, pattern), pattern.direction)) ?? []).flatMap(update => {
-      const start = startOf(input, update.trip);
-      return start === null ? [] : within(0, update, runs, run => run.start - start);
+export const byTrainNumber: Matcher = (updates, feed) => {
+  const byNumber = groupBy(updates, update => update.entityId);
+  return ({ runs }) =>
+    runs.flatMap(named =>
+      (byNumber.get(named.name.shortName) ?? []).flatMap(update =>
+        amongRunsOfTrip(update, [named], feed),
+      ),
+    );
+};
+
+export const byStartTime: Matcher = (updates, feed) => {
+  const byWay = groupBy(updates, ({ trip }) => wayKey(trip.routeId, trip.direction));
+  return listed =>
+    (byWay.get(wayOf(listed)) ?? []).flatMap(update => {
+      const start = startOf(update.trip, feed);
+      return start === null ? [] : within(0, update, listed.runs, run => run.start - start);
     });
-}
+};
 
 /** New York's `078350_1..S03R` starts 783.50 minutes into the day, southbound. */
-export function byOriginTime(input: MatchInput): Matcher {
-  const trains = input.updates.flatMap(update => {
+export const byOriginTime: Matcher = (updates, feed) => {
+  const trains = updates.flatMap(update => {
     const [, origin, letter] = /^(-?\d+)_[^.]+\.+([NS])/.exec(update.trip.tripId) ?? [];
+    const startSeconds = origin ? (Number(origin) * MINUTE) / 100 : null;
     // Around midnight the feed and the timetable can count one train from different days.
-    const start = origin
-      ? startOf(input, { startDay: null, startSeconds: (Number(origin) * MINUTE) / 100 })
-      : null;
+    const start = startOf({ startDay: null, startSeconds }, feed);
     const way = wayKey(update.trip.routeId, letter === 'N' ? 0 : 1);
     return start === null ? [] : [{ update, start, way }];
   });
   const byWay = groupBy(trains, train => train.way);
-  return async (pattern, runs) => {
-    const rivals = byWay.get(wayKey(routeIdOf(input, pattern), pattern.direction)) ?? [];
-    const pairings = rivals.flatMap(({ update, start }) =>
-      within(ORIGIN_TOLERANCE_SECONDS, update, runs, run => run.start - start),
-    );
-    const stopIds = pairings.length > 0 ? await readStopIds(input.timetable, pattern) : [];
-    return pairings.filter(({ update, run }) => {
-      const shared = firstSharedCall(update, stopIds, timeOf);
-      const delay = shared ? shared.time - departureAt(run, shared.call) : Infinity;
-      return delay >= -SAME_TRAIN_SECONDS.early && delay <= SAME_TRAIN_SECONDS.late;
-    });
-  };
-}
+  return listed =>
+    (byWay.get(wayOf(listed)) ?? [])
+      .flatMap(({ update, start }) =>
+        within(ORIGIN_TOLERANCE_SECONDS, update, listed.runs, run => run.start - start),
+      )
+      .filter(({ update, run }) => {
+        const shared = firstSharedCall(update, listed, timeOf);
+        const delay = shared ? shared.time - departureAt(run, shared.call) : Infinity;
+        return delay >= -SAME_TRAIN_SECONDS.early && delay <= SAME_TRAIN_SECONDS.late;
+      });
+};
+
+export const byPlannedTime = byTimeAtStop(plannedTimeOf, PLANNED_TIME_TOLERANCE_SECONDS);
+
+export const byNearestTime: Matcher = (updates, feed) => {
+  const match = byTimeAtStop(timeOf, HEADWAY_TOLERANCE_SECONDS)(updates, feed);
+  return listed => match(listed).map(loosely);
+};
 
 /** By line, and by the time at the first of the train's stops that the pattern has. */
-export function byTimeAtStop(
-  input: MatchInput,
-  toleranceSeconds: number,
-  timeAt: (stopUpdate: StopUpdate) => Instant | null,
-): Matcher {
-  const updates = groupBy(input.updates, update => update.trip.routeId);
-  return async (pattern, runs) => {
-    const stopIds = await readStopIds(input.timetable, pattern);
-    return (updates.get(routeIdOf(input, pattern)) ?? []).flatMap(update => {
-      const shared = firstSharedCall(update, stopIds, timeAt);
-      return shared
-        ? within(toleranceSeconds, update, runs, run => departureAt(run, shared.call) - shared.time)
-        : [];
-    });
+function byTimeAtStop(timeAt: typeof timeOf, toleranceSeconds: number): Matcher {
+  return updates => {
+    const byRoute = groupBy(updates, update => update.trip.routeId);
+    return listed =>
+      (byRoute.get(gtfsIdOf(listed.route.id)) ?? []).flatMap(update => {
+        const shared = firstSharedCall(update, listed, timeAt);
+        return shared
+          ? within(
+              toleranceSeconds,
+              update,
+              listed.runs,
+              run => departureAt(run, shared.call) - shared.time,
+            )
+          : [];
+      });
   };
 }
 
-/** A duplicated trip is a new run with the calls of any trip, on whatever day that one runs. */
-export function asCopies(input: MatchInput): Matcher {
-  return async pattern => {
-    if (input.updates.length === 0) {
-      return [];
-    }
-    const names = await input.timetable.tripNames(tripNumbersOf(pattern));
-    return input.updates.flatMap(update => {
-      const trip = names.findIndex(({ id }) => gtfsIdOf(id) === update.trip.tripId);
-      const start = update.copy && startOf(input, update.copy);
-      if (trip < 0 || start === null) {
-        return [];
-      }
-      const serviceDay = localDay(input.timetable.info.zone, start);
-      return [{ update, run: { pattern, trip, serviceDay, start }, gap: 0 }];
-    });
-  };
+/** A trip has one run a day, unless it is a headway trip. */
+function amongRunsOfTrip(
+  update: TripUpdate,
+  runs: readonly NamedRun[],
+  feed: FeedTime,
+): Candidate[] {
+  const gapTo = (run: Run): number => gapBetween(update, run, feed);
+  const hasHeadway = runs.some(({ run }) => run.trip !== itemAt(runs, 0).run.trip);
+  return hasHeadway
+    ? within(HEADWAY_TOLERANCE_SECONDS, update, runs, gapTo).map(loosely)
+    : within(SAME_DAY_SECONDS, update, runs, gapTo);
+}
+
+/**
+ * By the instant of the start, so that Saturday's 00:20 is Friday's 24:20. With no start time, by the
+ * service day, and then from the prediction to the run's span.
+ */
+function gapBetween(update: TripUpdate, run: Run, feed: FeedTime): number {
+  const start = startOf(update.trip, feed);
+  if (start !== null) {
+    return start - run.start;
+  }
+  if ((update.trip.startDay ?? run.serviceDay) !== run.serviceDay) {
+    return Infinity;
+  }
+  const [first] = update.stopUpdates();
+  const time = (first && timeOf(first)) ?? feed.madeAt;
+  return Math.max(0, run.start - time, time - run.start - run.pattern.longestSeconds);
+}
+
+function within(
+  toleranceSeconds: number,
+  update: TripUpdate,
+  runs: readonly NamedRun[],
+  offsetOf: (run: Run) => number,
+): Candidate[] {
+  return runs
+    .filter(({ run }) => Math.abs(offsetOf(run)) <= toleranceSeconds)
+    .map(({ run, name }) => ({ update, run, name, gap: Math.abs(offsetOf(run)) }));
+}
+
+function loosely(candidate: Candidate): Candidate {
+  return { ...candidate, isLoose: candidate.gap > 0 };
 }
 
 function firstSharedCall(
   update: TripUpdate,
-  stopIds: readonly string[],
-  timeAt: (stopUpdate: StopUpdate) => Instant | null,
+  { stopIds }: PatternRuns,
+  timeAt: typeof timeOf,
 ): { call: number; time: Instant } | null {
   for (const stopUpdate of update.stopUpdates()) {
     const call = stopIds.indexOf(stopUpdate.stopId);
-    const time = timeAt(stopUpdate);
-    if (call >= 0 && time !== null) {
+    const time = call >= 0 ? timeAt(stopUpdate) : null;
+    if (time !== null) {
       return { call, time };
     }
   }
   return null;
 }
 
-function within(
-  toleranceSeconds: number,
-  update: TripUpdate,
-  runs: readonly Run[],
-  offsetOf: (run: Run) => number,
-): Pairing[] {
-  return runs
-    .filter(run => Math.abs(offsetOf(run)) <= toleranceSeconds)
-    .map(run => ({ update, run, gap: Math.abs(offsetOf(run)) }));
+function plannedTimeOf({ departure, arrival }: StopUpdate): Instant | null {
+  const event = departure ?? arrival;
+  return event?.time ? event.time - (event.delay ?? 0) : null;
 }
 
-/** By the start where the update has one, and otherwise from its prediction to the run's span. */
-function gapBetween(input: MatchInput, update: TripUpdate, run: Run): number {
-  const start = startOf(input, update.trip);
-  if (start !== null) {
-    return Math.abs(start - run.start);
-  }
-  const [first] = update.stopUpdates();
-  const time = (first && timeOf(first)) ?? input.madeAt;
-  return Math.max(0, run.start - time, time - run.start - run.pattern.longestSeconds);
-}
-
-/** With no date, a start is on the day that puts it nearest to the feed's own time. */
-function startOf(
-  { timetable, madeAt }: MatchInput,
-  { startDay, startSeconds }: Pick<TripDescriptor, 'startDay' | 'startSeconds'>,
-): Instant | null {
-  if (startSeconds === null) {
-    return null;
-  }
-  const { zone } = timetable.info;
-  const day = startDay ?? localDay(zone, madeAt - startSeconds + DAY / 2);
-  return serviceDayStart(zone, day) + startSeconds;
-}
-
-function routeIdOf({ timetable }: MatchInput, pattern: Pattern): string {
-  return gtfsIdOf(itemAt(timetable.routes, pattern.route).id);
+function wayOf({ route, pattern }: PatternRuns): string {
+  return wayKey(gtfsIdOf(route.id), pattern.direction);
 }
 
 function wayKey(routeId: string, direction: number | null): string {

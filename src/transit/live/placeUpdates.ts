@@ -1,80 +1,84 @@
+import type { Platforms } from './platforms';
 import type { StopUpdate } from './tripUpdate';
+
+/** For each call of a run, what the feed says about it, if anything. */
+export type PlacedUpdates = (StopUpdate | null)[];
 
 /** What is known about a run's calls. */
 export interface CallFacts {
-  /** The feed's own stop id for each call. */
-  stopIds: readonly string[];
-  /** The ids of the other platforms of a stop's station. */
-  platformsBeside: (stopId: string) => readonly string[];
-  /** Each call's `stop_sequence`. These are slow to read, and seldom needed. */
-  readSequences: () => Promise<readonly number[]>;
+  /** The feed's own stop id for each call. Null where its ids are not to be believed. */
+  stopIds: readonly (string | null)[];
+  /** Each call's `stop_sequence`. May be empty unless `needsSequences`. */
+  sequences: readonly number[];
+  platforms: Platforms;
+}
+
+/** Whether an update has a sequence number, and a stop id that does not settle its call. */
+export function needsSequences(
+  updates: readonly StopUpdate[],
+  stopIds: CallFacts['stopIds'],
+): boolean {
+  const isSettled = (stopId: string): boolean =>
+    stopIds.includes(stopId) && stopIds.indexOf(stopId) === stopIds.lastIndexOf(stopId);
+  return updates.some(update => update.sequence !== null && !isSettled(update.stopId));
 }
 
 /**
  * Finds the call that each stop update is about. The stop's id comes first, because real feeds'
  * sequence numbers disagree with their own timetables.
  */
-export async function placeUpdates(
-  updates: readonly StopUpdate[],
-  facts: CallFacts,
-): Promise<Map<number, StopUpdate>> {
-  const placed = new Map<number, StopUpdate>();
+export function placeUpdates(updates: readonly StopUpdate[], facts: CallFacts): PlacedUpdates {
+  const placed: PlacedUpdates = facts.stopIds.map(() => null);
   const strays: StopUpdate[] = [];
   let previous = -1;
-
-  for (const update of updates) {
-    const calls = callsAt(update.stopId, facts);
-    let call = calls[0];
-    if (calls.length > 1) {
-      const sequences = update.sequence === null ? [] : await facts.readSequences();
-      call = chooseVisit(calls, previous, at => sequences[at] === update.sequence);
-    }
-    if (call !== undefined) {
-      placed.set(call, update);
+  updates.forEach(update => {
+    const call = findCall(update, previous, facts);
+    if (call >= 0) {
+      placed[call] ??= update;
       previous = call;
     } else if (update.sequence !== null) {
       strays.push(update);
     }
-  }
-
+  });
   if (strays.length > 0) {
-    placeBySequence(strays, await facts.readSequences(), placed);
+    placeBySequence(strays, facts.sequences, placed);
   }
   return placed;
 }
 
-function callsAt(stopId: string, { stopIds, platformsBeside }: CallFacts): number[] {
-  const id = stopIds.includes(stopId)
-    ? stopId
-    : (platformsBeside(stopId).find(other => stopIds.includes(other)) ?? stopId);
-  const calls: number[] = [];
-  for (let call = stopIds.indexOf(id); call >= 0; call = stopIds.indexOf(id, call + 1)) {
-    calls.push(call);
+/** Of a loop's visits to a stop, the sequence number tells which is meant, or else the order. */
+function findCall(update: StopUpdate, previous: number, facts: CallFacts): number {
+  const { stopIds, sequences } = facts;
+  const stopId = timetabledStopId(update.stopId, facts);
+  const numbered = update.sequence === null ? -1 : sequences.indexOf(update.sequence);
+  if (numbered >= 0 && stopIds[numbered] === stopId) {
+    return numbered;
   }
-  return calls;
+  const next = stopIds.indexOf(stopId, previous + 1);
+  return next >= 0 ? next : stopIds.indexOf(stopId);
 }
 
-function chooseVisit(
-  calls: readonly number[],
-  previous: number,
-  hasSequence: (call: number) => boolean,
-): number | undefined {
-  return calls.find(hasSequence) ?? calls.find(call => call > previous);
+/** A train that has moved to another platform still makes its call at the station. */
+function timetabledStopId(stopId: string, { stopIds, platforms }: CallFacts): string {
+  const platform = platforms.get(stopId);
+  return platform && !stopIds.includes(stopId)
+    ? (platform.siblingIds.find(id => stopIds.includes(id)) ?? stopId)
+    : stopId;
 }
 
 /** A stop that the run lacks may be a track of its own, but only sound numbers can say so. */
 function placeBySequence(
   strays: readonly StopUpdate[],
   sequences: readonly number[],
-  placed: Map<number, StopUpdate>,
+  placed: PlacedUpdates,
 ): void {
-  const numbersAgree = Array.from(placed).every(
-    ([call, update]) => sequences[call] === update.sequence,
+  const numbersAgree = placed.every(
+    (update, call) => !update || sequences[call] === update.sequence,
   );
   for (const update of strays) {
     const call = sequences.findIndex(sequence => sequence === update.sequence);
-    if (call >= 0 && !placed.has(call) && (numbersAgree || update.stopId === '')) {
-      placed.set(call, update);
+    if (call >= 0 && (numbersAgree || update.stopId === '')) {
+      placed[call] ??= update;
     }
   }
 }

@@ -1,4 +1,5 @@
 import {
+  arrives,
   late,
   leaves,
   liveNetwork,
@@ -102,11 +103,11 @@ test.each(['canceled', 'deleted'])('a %s trip is gone from every stop', async re
 
 test('a replacement makes only the calls that it lists', async () => {
   const trip = { tripId: RED, scheduleRelationship: TRIP.replacement };
-  expect(await boardsAfter(update(trip, leaves('A', '08:12'), leaves('C', '08:28')))).toEqual([
-    '08:12 live',
-    '',
-    '08:28 live',
-  ]);
+  expect(
+    await boardsAfter(
+      update(trip, leaves('A', '08:12'), leaves('C', '08:28'), arrives('D', '08:38')),
+    ),
+  ).toEqual(['08:12 live', '', '08:28 live']);
 });
 
 describe.each([
@@ -140,6 +141,27 @@ describe.each([
 
   test('is skipped while its time is still ahead', async () => {
     expect(await statusAt('08:00', [SKIP_B, ...ONWARD])).toBe('skipped');
+  });
+});
+
+describe('at a layover from 08:20 to 08:30', () => {
+  async function boardsGiven(stopUpdate) {
+    const live = await liveNetwork({ trips: ['Red: A 08:10, B 08:20/08:30, C 08:40, D 08:50'] });
+    live.publish(update(RED, stopUpdate));
+    return [...(await live.board('B')), ...(await live.board('C'))];
+  }
+
+  test.each(['08:15', '08:28'])('a vehicle that arrives at %s leaves on time', async time => {
+    expect(await boardsGiven(arrives('B', time))).toEqual(['08:30 live', '08:40 live']);
+  });
+
+  test('a vehicle that arrives after it is due out leaves at once', async () => {
+    expect(await boardsGiven(arrives('B', '08:33'))).toEqual(['08:33 live', '08:43 live']);
+  });
+
+  test('a vehicle never leaves before it arrives', async () => {
+    const backwards = { ...arrives('B', '08:33'), ...leaves('B', '08:30') };
+    expect(await boardsGiven(backwards)).toEqual(['08:33 live', '08:43 live']);
   });
 });
 

@@ -1,7 +1,8 @@
 import type { RunCall } from '../departures/types';
 import type { Instant } from '../time/units';
 import type { RunId } from '../timetable/runId';
-import type { Route } from '../timetable/types';
+import type { Route, Station } from '../timetable/types';
+import type { Visit } from '../timetable/visits';
 
 /** What an operator says about one vehicle at one stop. */
 export interface LiveCall {
@@ -9,6 +10,8 @@ export interface LiveCall {
   route: Route;
   /** The timetable's id for a matched run; otherwise one that this vehicle keeps at every stop. */
   tripId: string;
+  /** For a matched run, the `tripId` that the train has at any stop where it is not matched. */
+  liveTripId?: string;
   /** Null for a train that the timetable lacks. */
   runCall: RunCall | null;
   /**
@@ -16,18 +19,23 @@ export interface LiveCall {
    * - `skipped`: it runs, but does not call here.
    * - `canceled`: the whole run is off.
    * - `deleted`: the same, but GTFS-Realtime forbids telling riders that it is canceled.
+   * - `unlisted`: a feed that lists every train has none for this run. One may come under another name.
    */
-  status: 'live' | 'passed' | 'skipped' | 'canceled' | 'deleted';
+  status: 'live' | 'passed' | 'skipped' | 'canceled' | 'deleted' | 'unlisted';
   arrivalAt: Instant | null;
   /** Null where nobody can board, as at the last stop. */
   departureAt: Instant | null;
   direction: number | null;
   headsign: string;
   platform: string | null;
-  /** When the prediction stops being live. A cancellation stays in force after it. */
+  /** When a `live` or `unlisted` call lapses. The others stay in force. */
   liveUntil: Instant;
-  /** The feed lists every coming train, so the line's timetable rows up to this one are void. */
-  replacesTimetable: boolean;
+}
+
+/** A station, and those of the timetable's visits to it that a feed speaks for. */
+export interface StationVisits {
+  station: Station;
+  visits: readonly Visit[];
 }
 
 /** A run of the timetable that will not run at all. */

@@ -6,11 +6,20 @@ import type { Pattern } from './types';
 
 const PATTERNS_PER_QUERY = 64;
 
-/** By pattern index. In a large city this is megabytes, so it is read a piece at a time. */
-export async function readAllPatterns(timetable: Timetable, pacer: Pacer): Promise<Pattern[]> {
+/** By pattern index. */
+export function readAllPatterns(timetable: Timetable, pacer: Pacer): Promise<Pattern[]> {
+  return readPatterns(timetable, range(timetable.info.patternCount), pacer);
+}
+
+/** In the order asked. In a large city this is megabytes, so it is read a piece at a time. */
+export async function readPatterns(
+  timetable: Timetable,
+  indexes: readonly number[],
+  pacer: Pacer,
+): Promise<Pattern[]> {
   const patterns: Pattern[] = [];
-  for (const indexes of chunk(range(timetable.info.patternCount), PATTERNS_PER_QUERY)) {
-    patterns.push(...(await timetable.patterns(indexes)));
+  for (const some of chunk(indexes, PATTERNS_PER_QUERY)) {
+    patterns.push(...(await timetable.patterns(some)));
     await pacer.yieldIfDue();
   }
   return patterns;
