@@ -94,9 +94,11 @@ function placeEntries({ commonNouns, ...place }: MappedPlace): Entry[] {
   return onePerName({ ...place, keywords: commonNouns });
 }
 
-/** The first entry is found by words of all the names, and each other entry ranks its own name whole. */
+/** Each name ranks by itself. The first also has the others' words, for text that mixes two names. */
 function onePerName(entry: Entry): Entry[] {
   const { lat, lon, names, importance } = entry;
+  const others = names.slice(1);
+  const keywords = [...entry.keywords, ...others.flatMap(mainWords)];
   const otherName = (name: string): Entry => ({
     kind: 'otherName',
     lat,
@@ -105,5 +107,5 @@ function onePerName(entry: Entry): Entry[] {
     keywords: [],
     importance: importance - 1,
   });
-  return [entry, ...names.slice(1).map(otherName)];
+  return [{ ...entry, names: names.slice(0, 1), keywords }, ...others.map(otherName)];
 }

@@ -74,7 +74,7 @@ export class Lookup {
         return resultFor(station);
       }
       const { lat, lon } = positionAt(entries, entry);
-      const otherName = nameEntry === entry ? undefined : nameOf(nameEntry);
+      const otherName = nameOf(entry).includes(nameOf(nameEntry)) ? undefined : nameOf(nameEntry);
       return { name: nameOf(entry), otherName, kind: kindOf(entry), lat, lon };
     });
   }

@@ -2,9 +2,9 @@ import { itemAt } from '../collections';
 import type { Lookup, LookupOptions } from './Lookup';
 import type { Match } from './Matcher';
 import type { ScoredResult } from './SearchResult';
-import { wordsOf, type Token } from './tokens';
+import { CORNER_MARK, wordsOf, type Token } from './tokens';
 
-const JOINER = /^([&@+/]|and|at)$/i;
+const CORNER_WORD = /^(and|at)$/i;
 
 /** Added to the mean of the two streets' scores. */
 const CORNER_POINTS = 12;
@@ -18,7 +18,9 @@ export async function findCorners(
   subject: readonly Token[],
   options: LookupOptions,
 ): Promise<ScoredResult[]> {
-  const joinerAt = subject.findIndex(({ text }) => JOINER.test(text));
+  const joinerAt = subject.findIndex(
+    ({ text }) => CORNER_MARK.test(text) || CORNER_WORD.test(text),
+  );
   if (joinerAt < 1 || joinerAt === subject.length - 1) {
     return [];
   }

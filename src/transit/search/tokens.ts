@@ -7,6 +7,8 @@ export interface Token {
   words: string[];
 }
 
+export const CORNER_MARK = /^[&@+/]$/;
+
 const TOKEN = /1\/2\b|[,&@+/]|[^\s,&@+/]+/g;
 
 export function tokensOf(typed: string): Token[] {

@@ -1,6 +1,6 @@
 import { parseHouseNumber, parseRange, plainNumber, type HouseNumber } from './houseNumber';
 import { essentialWords } from './spacings';
-import { wordsOf, type Token } from './tokens';
+import { CORNER_MARK, wordsOf, type Token } from './tokens';
 
 export interface TypedAddress {
   number: HouseNumber;
@@ -14,6 +14,9 @@ const DIRECTIONS = ['north', 'south', 'east', 'west'];
 
 /** The ways to read text as a number and a street, likeliest first. */
 export function addressesIn(tokens: readonly Token[]): TypedAddress[] {
+  if (tokens.some(({ text }) => CORNER_MARK.test(text))) {
+    return [];
+  }
   // A number of one token comes first, since "9 e 86th st" is seldom house 9E.
   const splits = [1, 2].flatMap(count => [
     { numberTokens: tokens.slice(0, count), street: tokens.slice(count), isNumberFirst: true },

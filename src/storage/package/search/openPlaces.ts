@@ -65,7 +65,7 @@ function houseReader(database: Database, origin: GridPoint): SearchIndex['readHo
     // SQLite takes the other columns from the row that has the maximum.
     const rows = await selectRows<HouseRow>(
       database,
-      `SELECT street, styles, data, max(from_value) FROM search_houses
+      `SELECT street, styles, size, data, max(from_value) FROM search_houses
        WHERE street IN (${streets.join()}) AND from_value <= CAST(? AS INTEGER) GROUP BY street`,
       [value],
     );

@@ -22,6 +22,8 @@ test.each([
   ['a long form', 'hauptbahnhof', 'Essen Hbf'],
   ['a short form', 'hbf', 'Berlin Hauptbahnhof'],
   ['a joined short form', 'friedrichstraße', 'Friedrichstr.'],
+  ['St. for Sankt', 'st. alban', 'Sankt Alban'],
+  ['Sankt for St.', 'sankt korbin', 'St. Korbin'],
   ['a space too many', 'sky tree', 'Tokyo Skytree'],
   ['a space too few', 'grandcentral', 'Grand Central'],
   ['a word that the name lacks', 'jamaica station', 'Jamaica'],

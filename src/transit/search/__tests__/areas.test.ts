@@ -1,0 +1,58 @@
+import { metres } from '../../../../__tests__/support/tinyNetwork';
+import { house, lyingAt, place, search, townWith } from './support';
+
+const highStreet = (east, tags) =>
+  ['5', '7', '9'].map((number, at) => house(number, 'High Street', [east + at * 20, 0], tags));
+
+const twoTowns = townWith(
+  place('Oldbury', { place: 'town' }, [0, 500]),
+  place('Riverside', { place: 'neighbourhood' }, [0, 300]),
+  place('New Cross', { place: 'village' }, [6500, 300]),
+  ...highStreet(0, { 'addr:postcode': '10118', 'addr:state': 'NY' }),
+  ...highStreet(6500, { 'addr:postcode': '10550', 'addr:state': 'NY' }),
+  place('Bean There', { amenity: 'cafe' }, [100, 100]),
+  place('Bean There', { amenity: 'cafe' }, [6400, 100]),
+  place('Corner Books', { shop: 'books' }, [2000, 100]),
+);
+
+test.each([
+  ['an address', '5 high st 10118', 'Riverside'],
+  ['a station', 'yard', 'Riverside'],
+  ['a place outside every neighbourhood', 'corner books', 'Oldbury'],
+  ['a neighbourhood', 'riverside', 'Oldbury'],
+])('%s says where it is', async (_, text, area) => {
+  expect(await search(twoTowns, text)).toMatchObject([{ area }]);
+});
+
+test.each([
+  ['its town', '5 high st new cross'],
+  ['its postcode', '5 High St, 10550'],
+  ['its town, state and postcode', '5 High Street, New Cross, NY 10550'],
+  ['a ZIP+4 code', '5 High Street, NY 10550-0110'],
+  ['a line for each part', '5 High Street\nNew Cross\n10550'],
+  ['the postcode before the town', 'High Street 5, 10550 New Cross'],
+])('an address with %s is found there, and not near the rider', async (_, text) => {
+  expect(await search(twoTowns, text, { near: metres(0) })).toMatchObject([
+    { ignored: [], ...lyingAt(6500, 0) },
+  ]);
+});
+
+test("a place typed with its town is that town's", async () => {
+  expect(await search(twoTowns, 'bean there new cross')).toMatchObject([lyingAt(6400, 100)]);
+});
+
+test('a result outside the typed town says that it ignores the town', async () => {
+  expect(await search(twoTowns, 'corner books, New Cross')).toMatchObject([
+    { name: 'Corner Books', ignored: ['New', 'Cross'] },
+  ]);
+});
+
+test.each([
+  ['5 High St Apt 4B, New Cross', ['Apt', '4B']],
+  ['5 High St #4, New Cross', ['#4']],
+  ['Flat 2, 5 High St, New Cross', ['Flat', '2']],
+  ['2/5 High St, New Cross', ['2']],
+  ['5 High St, New Cross, USA', ['USA']],
+])('"%s" finds the house, and says that it ignores %j', async (text, ignored) => {
+  expect(await search(twoTowns, text)).toMatchObject([{ ignored, ...lyingAt(6500, 0) }]);
+});
