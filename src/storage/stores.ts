@@ -14,14 +14,14 @@ export interface Stores extends Omit<Records, 'packages' | 'followedTrip'> {
   clear: () => Promise<void>;
 }
 
-const opened = new WeakMap<Services, Stores>();
+const opened = new WeakMap<Services, Promise<Stores>>();
 
 /** The app and a background update can share a process, and then they must share the stores. */
-export async function openStores(services: Services): Promise<Stores> {
-  const loaded = opened.get(services) ?? (await loadStores(services));
-  // The other may have finished loading in the meantime.
-  const stores = opened.get(services) ?? loaded;
+export function openStores(services: Services): Promise<Stores> {
+  const stores = opened.get(services) ?? loadStores(services);
   opened.set(services, stores);
+  // After a failure, the next caller tries again.
+  stores.catch(() => opened.delete(services));
   return stores;
 }
 
@@ -57,8 +57,7 @@ async function loadStores(services: Services): Promise<Stores> {
     clear: async () => {
       // The files go first, for a full disk. The settings go with them, so that Welcome shows next.
       await Promise.all([records.settings.reset(), packages.removeAll()]);
-      await follower.stop();
-      await clearRecords(records, services.keyValues);
+      await follower.stop().finally(() => clearRecords(records, services.keyValues));
     },
   };
 }
