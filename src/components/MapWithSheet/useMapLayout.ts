@@ -11,6 +11,9 @@ export const SNAP = { lowered: 0, halfway: 1, raised: 2 };
 const BUTTON_MARGIN = 12;
 const MAP_MARGIN = 30;
 
+/** Room for the zoom buttons and the credit under them. */
+const MIN_MAP_HEIGHT = 124;
+
 /** Room for the handle, a title and a footer. */
 const LOWERED_HEIGHT = 190;
 
@@ -28,7 +31,8 @@ export function useMapLayout(mapShare: number, isLowered: boolean): MapLayout {
   const { top, bottom } = useSafeAreaInsets();
   const buttonsTop = top + BUTTON_MARGIN;
   const underButtons = buttonsTop + TOUCH_TARGET + BUTTON_MARGIN;
-  const halfway = Math.round((height - underButtons) * (1 - mapShare));
+  const room = height - underButtons;
+  const halfway = Math.round(room - Math.max(room * mapShare, MIN_MAP_HEIGHT));
   const lowered = Math.min(LOWERED_HEIGHT + bottom, halfway - TOUCH_TARGET);
   // The map goes on behind the sheet's round corners.
   const mapHeight = height - (isLowered ? lowered : halfway) + radius.sheet;

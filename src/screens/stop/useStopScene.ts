@@ -12,7 +12,7 @@ import type { Timetable } from '../../transit/timetable/Timetable';
 import type { Place } from '../../transit/timetable/types';
 import type { Visit } from '../../transit/timetable/visits';
 
-const SURROUNDINGS_METRES = 120;
+const SURROUNDINGS_METRES = 80;
 
 /** Close enough to tell the two sides of a street apart. */
 export const AROUND_KERBS_METRES = 35;
