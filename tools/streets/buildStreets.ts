@@ -13,7 +13,7 @@ import { readGround } from './readGround';
 import type { Street } from './Street';
 import { dropDoubles, dropStubs, joinEndToEnd } from './thinOut';
 
-/** Merging leaves new stubs behind, and the first stubs would keep junctions from merging well. */
+/** Together these leave a quarter of the nodes. Each makes new work for the others, so some run twice. */
 const THINNING = [
   dropStubs,
   joinEndToEnd,

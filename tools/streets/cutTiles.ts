@@ -21,7 +21,8 @@ import {
 import { Numbering } from '../package/Numbering';
 import { lineOf, type Street } from './Street';
 
-const SIMPLIFY_METRES = 5;
+/** How far a straight edge may lie from the bends that it replaces. */
+const SIMPLIFY_METRES = 8;
 /** So that a length takes one byte. */
 const MAX_EDGE_METRES = 255;
 const TILE_DEGREES = TILE_STEPS / STEPS_PER_DEGREE;

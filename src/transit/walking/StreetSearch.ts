@@ -1,7 +1,8 @@
+import { minBy } from 'es-toolkit/array';
 import FlatQueue from 'flatqueue';
 import { getOrCreate } from '../collections';
 import { toPoint, type Point } from '../geo';
-import { spotOf, type Join } from './joins';
+import { metresAlong, spotOf, type Join } from './joins';
 import { NEIGHBOURS, NONE, type StreetTile, type Tiles } from './StreetTile';
 
 /** A node's id in a search is its tile's `firstId` plus its index. No tile has this many. */
@@ -24,6 +25,9 @@ export interface Step {
   street: string;
 }
 
+/** Metres to add for taking an edge after another, so far into a walk. */
+export type Penalty = (tile: StreetTile, lastEdge: number, edge: number, walked: number) => number;
+
 /** Dijkstra's search from some doors. It goes only as far as it has been asked to. */
 export class StreetSearch {
   private readonly queue = new FlatQueue<number>();
@@ -33,14 +37,16 @@ export class StreetSearch {
   constructor(
     private readonly tiles: Tiles,
     private readonly entries: readonly Join[],
-    /** What turning into another street counts as, after so many metres. */
-    private readonly turnMetres?: (walked: number) => number,
+    private readonly penalty?: Penalty,
   ) {
-    for (const entry of entries) {
-      for (const node of nodesOf(entry)) {
-        this.offer(this.enter(entry.tile), node, metresVia(entry, node), NONE, entry.edge);
-      }
+    for (const { tile, edge, start, end, toStart, toEnd } of entries) {
+      this.offer(this.enter(tile), start, toStart, NONE, edge);
+      this.offer(this.enter(tile), end, toEnd, NONE, edge);
     }
+  }
+
+  get isFinished(): boolean {
+    return this.queue.length === 0;
   }
 
   /** Finds every way of up to so many metres. */
@@ -63,9 +69,11 @@ export class StreetSearch {
     if (!reached) {
       return Infinity;
     }
-    return Math.min(
-      ...nodesOf(exit).map(node => reached.metres[node]! + metresVia(exit, node)),
-      ...this.entries.map(entry => metresAlong(entry, exit)),
+    const { metres } = reached;
+    const byNodes = Math.min(metres[exit.start]! + exit.toStart, metres[exit.end]! + exit.toEnd);
+    return this.entries.reduce(
+      (least, entry) => Math.min(least, metresAlong(entry, exit)),
+      byNodes,
     );
   }
 
@@ -87,7 +95,7 @@ export class StreetSearch {
   /** Adds a step for each node from the exit back, and returns where the way entered the streets. */
   private traceBack(exit: Join, metres: number, steps: Step[]): Join {
     let reached = this.enter(exit.tile);
-    let node = nodesOf(exit).find(end => reached.metres[end]! + metresVia(exit, end) === metres)!;
+    let node = reached.metres[exit.start]! + exit.toStart === metres ? exit.start : exit.end;
     for (;;) {
       const { tile, edges, previous } = reached;
       const edge = edges[node]!;
@@ -97,7 +105,7 @@ export class StreetSearch {
       const id = previous[node]!;
       if (id === NONE) {
         const onEdge = this.entries.filter(entry => entry.tile === tile && entry.edge === edge);
-        return onEdge.find(entry => metresVia(entry, node) === reached.metres[node])!;
+        return minBy(onEdge, entry => (node === entry.start ? entry.toStart : entry.toEnd))!;
       }
       node = id % IDS_PER_TILE;
       reached = this.entered[(id - node) / IDS_PER_TILE]!;
@@ -107,14 +115,13 @@ export class StreetSearch {
   private walkOnFrom(reached: Reached, node: number, walked: number): void {
     const { tile, metres } = reached;
     const { firstArcs, nextArcs, heads, borders } = tile.links;
-    const { lengths, streets } = tile.columns;
+    const { lengths } = tile.columns;
+    const { penalty } = this;
     const id = reached.firstId + node;
     const cameBy = reached.edges[node]!;
-    const turn = cameBy === NONE ? 0 : (this.turnMetres?.(walked) ?? 0);
     for (let arc = firstArcs[node]!; arc !== NONE; arc = nextArcs[arc]!) {
       const edge = arc >> 1;
-      const turns = turn > 0 && streets[edge] !== streets[cameBy];
-      const further = walked + lengths[edge]! + (turns ? turn : 0);
+      const further = walked + lengths[edge]! + (penalty ? penalty(tile, cameBy, edge, walked) : 0);
       if (further < metres[heads[arc]!]!) {
         this.offer(reached, heads[arc]!, further, id, edge);
       }
@@ -153,22 +160,4 @@ export class StreetSearch {
       return reached;
     });
   }
-}
-
-function nodesOf({ tile, edge }: Join): [start: number, end: number] {
-  const start = tile.columns.starts[edge]!;
-  return [start, start + tile.columns.spans[edge]!];
-}
-
-/** The way between a join's position and a node of its edge. */
-function metresVia({ tile, edge, share, gap }: Join, node: number): number {
-  const { starts, lengths } = tile.columns;
-  return gap + lengths[edge]! * (node === starts[edge] ? share : 1 - share);
-}
-
-/** The way between two positions that join the same edge, which passes no node. */
-function metresAlong(entry: Join, { tile, edge, share, gap }: Join): number {
-  return entry.tile === tile && entry.edge === edge
-    ? entry.gap + Math.abs(share - entry.share) * tile.columns.lengths[edge]! + gap
-    : Infinity;
 }

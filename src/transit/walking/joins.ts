@@ -10,8 +10,6 @@ import {
 } from './StreetTile';
 
 const METRES_PER_STEP = METRES_PER_DEGREE / STEPS_PER_DEGREE;
-/** Nearly every stop has a street this near, and looking no further is ten times as quick. */
-const KERB_METRES = 20;
 
 /** A spot where a door or a stop joins the streets. */
 export interface Join {
@@ -22,30 +20,49 @@ export interface Join {
   share: number;
   /** The metres from the position to the spot. */
   gap: number;
+  /** The edge's two nodes, and the metres from the position to each by way of the spot. */
+  start: number;
+  end: number;
+  toStart: number;
+  toEnd: number;
 }
 
 /** The nearest way on the ground, and the others that are almost as near. None off the map. */
-export function joinsOf(tiles: Tiles, position: Position): Join[] {
-  return (
-    joinsWithin(KERB_METRES, tiles, position) ?? joinsWithin(OFF_MAP_METRES, tiles, position) ?? []
-  );
+export function joinsOf(
+  tiles: Tiles,
+  position: Position,
+  close = closeJoinsOf(tiles, position),
+): Join[] {
+  const reach = Math.min(leastGap(close), OFF_MAP_METRES) + JOIN_SLACK_METRES;
+  const joins = joinsWithin(reach, tiles, position);
+  const nearest = leastGap(joins);
+  return nearest <= OFF_MAP_METRES
+    ? joins.filter(({ gap }) => gap <= nearest + JOIN_SLACK_METRES)
+    : [];
 }
 
-function joinsWithin(metres: number, tiles: Tiles, position: Position): Join[] | null {
-  const reach = metres + JOIN_SLACK_METRES;
+/** The joins that count however near the nearest way is. They are quicker to find than all. */
+export function closeJoinsOf(tiles: Tiles, position: Position): Join[] {
+  return joinsWithin(JOIN_SLACK_METRES, tiles, position);
+}
+
+function leastGap(joins: readonly Join[]): number {
+  return joins.reduce((least, { gap }) => Math.min(least, gap), Infinity);
+}
+
+function joinsWithin(reach: number, tiles: Tiles, position: Position): Join[] {
   const joins: Join[] = [];
-  for (const key of tileKeysIn(boundsAround(position, reach))) {
+  tileKeysIn(boundsAround(position, reach)).forEach(key => {
     const tile = tiles.get(key);
     if (tile) {
       addJoins(joins, tile, position, reach);
     }
-  }
-  const nearest = joins.reduce((least, { gap }) => Math.min(least, gap), Infinity);
-  return nearest <= metres ? joins.filter(({ gap }) => gap <= nearest + JOIN_SLACK_METRES) : null;
+  });
+  return joins;
 }
 
 function addJoins(joins: Join[], tile: StreetTile, position: Position, reach: number): void {
-  const { xs, ys, starts, spans, offGround } = tile.columns;
+  const { xs, ys, starts, spans, lengths, offGround } = tile.columns;
   const scale = longitudeScale(position.lat);
   const x = position.lon * STEPS_PER_DEGREE - tile.west;
   const y = position.lat * STEPS_PER_DEGREE - tile.south;
@@ -53,11 +70,9 @@ function addJoins(joins: Join[], tile: StreetTile, position: Position, reach: nu
   const west = x - steps / scale;
   const east = x + steps / scale;
   const south = y - steps;
-  const edgesUpTo = (north: number): number =>
-    firstIndexWhere(starts.length, edge => ys[starts[edge]!]! > north);
 
-  const last = edgesUpTo(y + steps);
-  for (let edge = edgesUpTo(south - MAX_RISE_STEPS); edge < last; edge++) {
+  const last = countEdgesSouthOf(y + steps, tile);
+  for (let edge = countEdgesSouthOf(south - MAX_RISE_STEPS, tile); edge < last; edge++) {
     const start = starts[edge]!;
     const end = start + spans[edge]!;
     const startX = xs[start]!;
@@ -72,9 +87,15 @@ function addJoins(joins: Join[], tile: StreetTile, position: Position, reach: nu
     const share = shareAlong(toX, toY, run, rise);
     const gap = Math.hypot(toX - share * run, toY - share * rise) * METRES_PER_STEP;
     if (gap <= reach && !offGround.includes(edge)) {
-      joins.push({ position, tile, edge, share, gap });
+      const toStart = gap + lengths[edge]! * share;
+      const toEnd = gap + lengths[edge]! * (1 - share);
+      joins.push({ position, tile, edge, share, gap, start, end, toStart, toEnd });
     }
   }
+}
+
+function countEdgesSouthOf(y: number, { columns: { starts, ys } }: StreetTile): number {
+  return firstIndexWhere(starts.length, edge => ys[starts[edge]!]! > y);
 }
 
 /** Where a line from the origin to (run, rise) comes nearest to (x, y), from 0 to 1. */
@@ -83,9 +104,15 @@ export function shareAlong(x: number, y: number, run: number, rise: number): num
   return Math.min(Math.max(share, 0), 1);
 }
 
-export function spotOf({ tile, edge, share }: Join): Point {
-  const start = tile.columns.starts[edge]!;
+export function spotOf({ tile, start, end, share }: Join): Point {
   const [lat, lon] = tile.pointAt(start);
-  const [endLat, endLon] = tile.pointAt(start + tile.columns.spans[edge]!);
+  const [endLat, endLon] = tile.pointAt(end);
   return [lat + share * (endLat - lat), lon + share * (endLon - lon)];
+}
+
+/** The way between two positions that join the same edge, which passes no node. Else Infinity. */
+export function metresAlong(from: Join, to: Join): number {
+  return from.edge === to.edge && from.tile === to.tile
+    ? from.gap + Math.abs(to.share - from.share) * to.tile.columns.lengths[to.edge]! + to.gap
+    : Infinity;
 }
