@@ -178,7 +178,8 @@ test('a change card gives the walk and the time to spare', async () => {
   const trips = ['Red: Market 08:05, Junction 08:15', 'Blue: Annex 08:25, Harbour 08:35'];
   await launch(townWith({ trips, stops: { Annex: [6200, 0] } }));
   await openTripTo('Harbour');
-  expect(text('Walk 4 min east to Annex')).toBeOnTheScreen();
+  expect(text('Walk 4 min to Annex')).toBeOnTheScreen();
+  expect(text('250 m east')).toBeOnTheScreen();
   expect(text('6 min to spare')).toBeOnTheScreen();
 });
 

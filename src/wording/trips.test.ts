@@ -74,7 +74,7 @@ test.each([
 
 test.each([
   ['Take the 08:20 Red, then the Blue', [ride('Red'), ride('Blue')]],
-  ['Walk 6 min north to Mill for the 08:20 Red', [WALK, ride('Red')]],
+  ['Walk 6 min to Mill for the 08:20 Red', [WALK, ride('Red')]],
   ['Take the 08:20 Red', [walkTo('Market'), ride('Red')]],
   ['Walk from here', [WALK]],
 ])('the way on after a missed change can be "%s"', (way, legs) => {

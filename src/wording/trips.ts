@@ -1,14 +1,7 @@
 import { MAX_COUNTDOWN_MINUTES } from '../transit/departures/countdown';
-import { compassPoint } from '../transit/geo';
 import type { SteppedRequest } from '../transit/planner/followUps';
 import { ridesOf } from '../transit/planner/ridesOf';
-import type {
-  Itinerary,
-  PlanOutcome,
-  PlanRequest,
-  TripLabel,
-  WalkLeg,
-} from '../transit/planner/types';
+import type { Itinerary, PlanOutcome, PlanRequest, TripLabel } from '../transit/planner/types';
 import {
   clockTime,
   dayAndTime,
@@ -21,6 +14,7 @@ import { MINUTE, type Instant } from '../transit/time/units';
 import type { TimeZone } from '../transit/time/zone';
 import { lineName } from '../transit/timetable/lineName';
 import { counted, facts, clauses } from './phrases';
+import { leadsElsewhere, walkText } from './walks';
 
 export const LABEL_NAMES: Record<TripLabel, string> = {
   fastest: 'Fastest',
@@ -109,17 +103,6 @@ export function hasLeft({ departAt }: Itinerary, now: Instant): boolean {
 export function boardingText(itinerary: Itinerary, zone: TimeZone): string | null {
   const [first] = ridesOf(itinerary);
   return first ? `Catch the ${clockTime(zone, first.depart)} from ${first.from.name}` : null;
-}
-
-/** "Walk 4 min east to Annex". Inside one station its signs show the way. */
-export function walkText(walk: WalkLeg): string {
-  const { from, to, depart, arrive } = walk;
-  const where = leadsElsewhere(walk) ? ` ${compassPoint(from, to)} to ${to.name}` : '';
-  return `Walk ${minutesBetween(depart, arrive)} min${where}`;
-}
-
-function leadsElsewhere({ from, to }: WalkLeg): boolean {
-  return from.name !== to.name;
 }
 
 /** The next way on after a missed change, and what it costs against the plan. */

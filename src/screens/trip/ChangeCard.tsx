@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { useRegion } from '../../context/RegionContext';
 import { useServices } from '../../context/ServicesContext';
+import { useUnits } from '../../context/UnitsContext';
 import { usePlanOutcome } from '../../hooks/planning/usePlanner';
 import { useSetting } from '../../hooks/saved/useSetting';
 import { itemAt } from '../../transit/collections';
@@ -17,7 +18,8 @@ import type { PlanRequest } from '../../transit/planner/types';
 import { minutesBetween } from '../../transit/time/format';
 import { MINUTE } from '../../transit/time/units';
 import { spareText } from '../../wording/following';
-import { walkText, wayOnText } from '../../wording/trips';
+import { wayOnText } from '../../wording/trips';
+import { directionsText, walkText } from '../../wording/walks';
 
 export interface ChangeCardProps {
   request: PlanRequest;
@@ -30,6 +32,7 @@ export interface ChangeCardProps {
 export function ChangeCard(props: ChangeCardProps): ReactElement {
   const { change, state } = props;
   const { from, walk } = change;
+  const units = useUnits();
   return (
     <Card look="tinted" style={styles.card}>
       <Row>
@@ -44,6 +47,11 @@ export function ChangeCard(props: ChangeCardProps): ReactElement {
           {spareText(change)}
         </AppText>
       </Row>
+      {walk && (
+        <AppText variant="small" color="secondary">
+          {directionsText(walk, units)}
+        </AppText>
+      )}
       {state.arriveAt !== null && <IfMissed {...props} />}
     </Card>
   );
