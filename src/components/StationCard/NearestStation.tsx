@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useLiveCalls } from '../../hooks/live/useLiveCalls';
 import { usePackageQuery } from '../../hooks/region/usePackageQuery';
 import { usePinnedStations } from '../../hooks/saved/usePins';
-import { readSchedules } from '../../transit/departures/schedule';
+import { readNearest } from '../../transit/departures/nearby';
 import type { Position } from '../../transit/geo';
 import { stopIdsOf } from '../../transit/timetable/stations';
 import { MODE_NAMES } from '../../wording/lines';
@@ -23,11 +23,9 @@ export function NearestStation({
   look,
   skipsPinned,
 }: NearestStationProps): ReactElement | null {
-  const [schedule] =
-    usePackageQuery(['nearest', position, filter], async ({ timetable }) => {
-      const station = await timetable.nearestStation(position, filter);
-      return readSchedules(timetable, station ? [station] : []);
-    }) ?? [];
+  const schedule = usePackageQuery(['nearest', position, filter], async ({ timetable, ground }) =>
+    readNearest(timetable, await ground.walksFrom([position]), filter),
+  );
   const live = useLiveCalls(schedule ? stopIdsOf(schedule.station) : [], useIsFocused());
   const isPinned = usePinnedStations()?.some(
     pinned => pinned.schedule?.station.index === schedule?.station.index,

@@ -1,12 +1,13 @@
 import { itemAt } from '../collections';
 import { boundsAround, metresBetween, metresToBounds, type Bounds, type Position } from '../geo';
 import type { LiveCall } from '../live/types';
-import type { ModeFilter } from '../modes';
+import { passesFilter, type ModeFilter } from '../modes';
 import type { Instant } from '../time/units';
 import type { Timetable } from '../timetable/Timetable';
 import type { Station } from '../timetable/types';
 import type { Walks } from '../walking/Ground';
 import { metresToNearest } from '../walking/reach';
+import { WALK_RANGE_METRES } from '../walking/rule';
 import { buildBoard, filterBoard } from './board';
 import { readSchedules } from './schedule';
 import type { LineBoard, StationSchedule } from './types';
@@ -33,18 +34,42 @@ export function coversPosition(regionBounds: Bounds, position: Position): boolea
 
 /** The stations within a kilometre of the rider that can be walked to, shortest walk first. */
 export async function readNearby(timetable: Timetable, walks: Walks): Promise<StationSchedule[]> {
+  return readSchedules(timetable, await walkableStations(timetable, walks, NEARBY_METRES));
+}
+
+/** The station of a chip with the shortest walk or, where none can be walked to, the closest. */
+export async function readNearest(
+  timetable: Timetable,
+  walks: Walks,
+  filter: ModeFilter,
+): Promise<StationSchedule | null> {
+  const served = (await walkableStations(timetable, walks, WALK_RANGE_METRES)).filter(station =>
+    station.routes.some(route => passesFilter(itemAt(timetable.routes, route), filter)),
+  );
+  const onFoot = (await readSchedules(timetable, served)).find(({ boardings }) =>
+    boardings.some(({ route }) => passesFilter(route, filter)),
+  );
+  if (onFoot) {
+    return onFoot;
+  }
+  const closest = await timetable.nearestStation(itemAt(walks.doors, 0), filter);
+  return closest && itemAt(await readSchedules(timetable, [closest]), 0);
+}
+
+async function walkableStations(
+  timetable: Timetable,
+  walks: Walks,
+  straightMetres: number,
+): Promise<Station[]> {
   const position = itemAt(walks.doors, 0);
-  const stations = (await timetable.stationsWithin(boundsAround(position, NEARBY_METRES)))
-    .filter(station => metresToStation(position, station) <= NEARBY_METRES)
+  return (await timetable.stationsWithin(boundsAround(position, straightMetres)))
+    .filter(station => metresToStation(position, station) <= straightMetres)
     .flatMap(station => {
       const metres = metresToNearest(walks, station.stops);
       return metres === null ? [] : { station, metres };
     })
-    .sort((a, b) => a.metres - b.metres);
-  return readSchedules(
-    timetable,
-    stations.map(({ station }) => station),
-  );
+    .sort((a, b) => a.metres - b.metres)
+    .map(({ station }) => station);
 }
 
 export function buildBoards(
