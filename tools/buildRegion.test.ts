@@ -1,11 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { tinyGtfs } from '../__tests__/support/tinyNetwork';
+import { street } from '../__tests__/support/streets';
+import { tinyFeature, tinyGtfs } from '../__tests__/support/tinyNetwork';
+import { drawnExtract } from '../dev/osm/drawnExtract';
 import { ONE_TRIP, scratchFolder, startCommand, zipOf } from './__tests__/support';
 
 const scratch = scratchFolder();
 const out = scratchFolder();
 
-const FEED = zipOf(tinyGtfs({ trips: ONE_TRIP }));
+const FEED = zipOf(tinyGtfs({ trips: ONE_TRIP, stops: { A: [0, 0] } }));
 const BROKEN_FEED = zipOf({ ...tinyGtfs({ trips: ONE_TRIP }), 'stops.txt': '' });
 
 async function build(zip, ...options) {
@@ -39,6 +41,16 @@ test('a failed build leaves the previous output whole', async () => {
   const before = output();
   await build(BROKEN_FEED);
   expect(output()).toEqual(before);
+});
+
+test('a truncated extract ends the command with one line', async () => {
+  const bytes = await drawnExtract('town', [tinyFeature(street('Quay', [0, 0], [90, 0]))]).open();
+  const whole = scratch.write('whole.osm.pbf', bytes);
+  const cut = scratch.write('cut.osm.pbf', bytes.subarray(0, -9));
+  expect(await build(FEED, '--osm', cut, '--osm', whole)).toEqual({
+    status: 1,
+    lastLine: 'Error: cut.osm.pbf: is cut short, as by a download that did not finish',
+  });
 });
 
 test.each([

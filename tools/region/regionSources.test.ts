@@ -40,6 +40,41 @@ describe("a definition's sources", () => {
   });
 });
 
+describe("a definition's extracts", () => {
+  const definition = () =>
+    definitionWith({ feeds: [FERRY], extracts: [host.url('state.osm.pbf')] });
+  const contentsOf = ({ extracts }) =>
+    Promise.all(extracts.map(async extract => String(await extract.open())));
+
+  beforeEach(() => {
+    folder.write('ferry.zip', feedZip(''));
+    host.answers = [sends('downloaded')];
+  });
+
+  test('an extract is downloaded like a feed', async () => {
+    const sources = await downloadedSources(definition(), folder.path(), silentReporter);
+    expect(await contentsOf(sources)).toEqual(['downloaded']);
+  });
+
+  test('a given extract is used in place of a download', async () => {
+    const osm = [elsewhere.write('town.osm.pbf', 'given')];
+    const sources = await downloadedSources(definition(), folder.path(), silentReporter, osm);
+    expect([await contentsOf(sources), host.requests]).toEqual([['given'], []]);
+  });
+
+  test('in a folder of sources, the extract is named after the region', async () => {
+    folder.write('tiny.osm.pbf', 'in the folder');
+    const sources = sourcesInFolder(definition(), folder.path(), silentReporter);
+    expect(await contentsOf(sources)).toEqual(['in the folder']);
+  });
+
+  test('a folder of sources with no extract gives a warning', () => {
+    const reporter = recordingReporter();
+    sourcesInFolder(definition(), folder.path(), reporter);
+    expect(reporter.warnings).toEqual([expect.stringContaining('so the region has no streets')]);
+  });
+});
+
 describe('sources in a folder', () => {
   const sources = () =>
     sourcesInFolder(definitionWith({ feeds: [bus()] }), folder.path(), silentReporter);
