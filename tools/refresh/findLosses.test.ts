@@ -79,6 +79,14 @@ test('a package that has ended is compared by its last week', async () => {
   ]);
 });
 
+test('streets that are gone are a loss', async () => {
+  const next = await town();
+  const last = { ...next, ground: { ...next.ground, hasStreets: true } };
+  expect(await findLosses(last, next, parseDay('2027-01-04'))).toEqual([
+    'the region has no streets left',
+  ]);
+});
+
 test('an operator whose feed has run out is a loss', async () => {
   const ferry = end => ({
     tables: {

@@ -30,12 +30,17 @@ export async function findLosses(
   next: RegionPackage,
   from: Day,
 ): Promise<string[]> {
-  const [lastInfo, nextInfo] = [last.timetable.info, next.timetable.info];
-  const countLast = await departureCounter(last.timetable);
-  const countNext = await departureCounter(next.timetable);
+  const losses = await lostService(last.timetable, next.timetable, from);
+  const hasLostStreets = last.ground.hasStreets && !next.ground.hasStreets;
+  return hasLostStreets ? [...losses, 'the region has no streets left'] : losses;
+}
+
+async function lostService(last: Timetable, next: Timetable, from: Day): Promise<string[]> {
+  const countLast = await departureCounter(last);
+  const countNext = await departureCounter(next);
 
   const lossOf = (feed: FeedInfo, mode: Mode, period: Period): string[] => {
-    const had = countLast(feed, mode, sameWeekdaysBy(lastInfo.lastDay, period));
+    const had = countLast(feed, mode, sameWeekdaysBy(last.info.lastDay, period));
     const has = countNext(feed, mode, period);
     const counts = `${has.toLocaleString('en')} of its ${had.toLocaleString('en')}`;
     return had > 0 && has <= had * period.share
@@ -44,9 +49,9 @@ export async function findLosses(
         ]
       : [];
   };
-  const periods = periodsFrom(from, lastInfo, nextInfo);
-  return lastInfo.feeds.flatMap(feed =>
-    isRunning(feed, lastInfo) && !isRunning(feed, nextInfo)
+  const periods = periodsFrom(from, last.info, next.info);
+  return last.info.feeds.flatMap(feed =>
+    isRunning(feed, last.info) && !isRunning(feed, next.info)
       ? [`${feed.operator} has no service left`]
       : MODES.flatMap(mode => periods.flatMap(period => lossOf(feed, mode, period)).slice(0, 1)),
   );
