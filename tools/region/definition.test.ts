@@ -5,7 +5,8 @@ const [FEED] = feedSettings().feeds;
 const SOURCE = { format: 'gtfsRealtime', provides: 'alerts', url: 'https://operator.invalid/' };
 
 test.each([
-  ['a misspelt field', { modeRule: [] }, 'modeRule'],
+  ['a misspelt field', { modeRule: [] }, 'modeRule: There is no such field'],
+  ['a field missing', { modeRules: [{}] }, 'modeRules.0.mode: This field is missing'],
   [
     'an unknown encoding',
     feedSettings({ encoding: 'ansi' }),

@@ -19,6 +19,7 @@ test.each([
   ['a plain point', collection(MUSEUM)],
   ['a file with a byte-order mark', `\ufeff${collection(MUSEUM)}`],
   ['a point with a height', collection(point('Museum', 10.75, 59.91, 12))],
+  ['a point with its numbers as text', collection(point('Museum', '10.75', '59.91'))],
   ['a name with spaces around it', collection(point(' Museum\n', 10.75, 59.91))],
 ])('%s gives a place', async (_, text) => {
   expect(await read(text)).toEqual([{ name: 'Museum', lat: 59.91, lon: 10.75 }]);

@@ -16,11 +16,17 @@ const SAME_PLACE_METRES = 100;
 
 const collectionSchema = v.object({ features: v.array(v.unknown()) });
 
+/** Converters from CSV often leave numbers as text. */
+const numberSchema = v.union([v.number(), v.pipe(v.string(), v.decimal(), v.transform(Number))]);
+
 const namedPointSchema = v.object({
   properties: v.object({ name: v.pipe(v.string(), v.transform(oneLine), v.nonEmpty()) }),
   geometry: v.object({
     type: v.literal('Point'),
-    coordinates: v.tuple([longitudeSchema, latitudeSchema]),
+    coordinates: v.tuple([
+      v.pipe(numberSchema, longitudeSchema),
+      v.pipe(numberSchema, latitudeSchema),
+    ]),
   }),
 });
 
