@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { bringBack, launch, pass, restart, sendToBackground, setConnection } from '../support/app';
 import { town, townWith } from '../support/cities';
-import { button, followTripTo, heading, returnTo, tap, text } from '../support/rider';
+import { button, followTripTo, heading, openTripTo, returnTo, tap, text } from '../support/rider';
 import { at } from '../support/tinyNetwork';
 import { CHANGE, END, ON_TIME, warningsOn } from '../support/warnings';
 
@@ -121,6 +121,21 @@ describe('a followed trip', () => {
     await returnTo('Plan');
     await followTripTo('Hill');
     expect(warningsOn(phone)).toEqual({ 'Get off at Hill': at('08:28') });
+  });
+
+  test('is named before and after another takes its place', async () => {
+    await returnTo('Plan');
+    await openTripTo('Hill');
+    expect(text('This takes the place of your followed trip to Harbour.')).toBeOnTheScreen();
+    await tap('Follow trip');
+    expect(text(/trip to Harbour is no longer followed/)).toBeOnTheScreen();
+  });
+
+  test('that is stopped and followed again loses no warning to a late cancel', async () => {
+    await tap('Stop following');
+    await tap('Follow trip');
+    await pass(1);
+    expect(warningsOn(phone)).toEqual(ON_TIME);
   });
 
   test.each(['unmetered', 'offline'])(
