@@ -55,6 +55,7 @@ const runReport = v.object({
   arriveDelay: v.number(),
   hasDeparted: v.boolean(),
   hasArrived: v.boolean(),
+  passedAt: v.array(v.number()),
   skipsFrom: v.boolean(),
   skipsTo: v.boolean(),
   divertedLeg: v.nullable(ride),

@@ -18,13 +18,14 @@ export interface LiveView {
 
 export type MatchedCall = LiveCall & { runCall: RunCall };
 
-/** What is known about a leg's own run at some stops. */
+/** What is known about a leg's own run at some stops. An unlisted run may well come anyway. */
 export async function callsOfRun(
   { runId }: RideLeg,
   stopIds: readonly string[],
   { liveFeed, now }: LiveView,
 ): Promise<MatchedCall[]> {
   return (await liveFeed.cachedDepartures(stopIds))
-    .filter((call): call is MatchedCall => call.runCall !== null && isInForce(call, now))
+    .filter((call): call is MatchedCall => call.runCall !== null)
+    .filter(call => call.status !== 'unlisted' && isInForce(call, now))
     .filter(({ tripId, runCall }) => standsFor(runId, runIdOf(tripId, runCall.run)));
 }

@@ -27,15 +27,15 @@ function expectedLeg(planned: RideLeg, report: RunReport, readyAt: Instant): Rid
   const leg = report.divertedLeg ?? planned;
   const heldUp = Math.max(readyAt - leg.depart - report.departDelay, 0);
   const depart = leg.depart + report.departDelay + heldUp;
-  // Stops in between take the arrival's delay, which live data keeps up to date.
+  // Stops still ahead take the arrival's delay, which live data keeps up to date.
   const delayed = (time: Instant): Instant => Math.max(time + report.arriveDelay + heldUp, depart);
   return {
     ...leg,
     depart,
     arrive: delayed(leg.arrive),
-    intermediateStops: leg.intermediateStops.map(stop => ({
+    intermediateStops: leg.intermediateStops.map((stop, index) => ({
       ...stop,
-      arrive: delayed(stop.arrive),
+      arrive: report.passedAt[index] ?? delayed(stop.arrive),
     })),
   };
 }

@@ -70,6 +70,13 @@ describe('a delay', () => {
     expect((await after(fates)).summary).toBe('Red A 08:10 D 08:40');
   });
 
+  test('does not bring back a stop that is behind the train', async () => {
+    const trip = await followOn({ trips }, 'A', 'D');
+    await trip.hear('08:21', { 'Red-08:10': lateBy(0) });
+    await trip.hear('08:22', { 'Red-08:10': lateBy(20) });
+    expect(trip.state().progress.stopsLeft).toMatchObject([{ name: 'C' }, { name: 'D' }]);
+  });
+
   test('is taken to have held at a departure that the app slept through', async () => {
     expect((await after({ '08:25': lateBy(7) })).summary).toBe('Red A 08:17 D 08:47');
   });

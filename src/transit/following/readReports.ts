@@ -98,12 +98,17 @@ function withTimes(known: RunReport, leg: RideLeg, ends: EndCalls, now: Instant)
   const depart = known.hasDeparted
     ? knownDepart
     : byNowIfPassed(boarding, boarding?.departureAt ?? knownDepart + arrive - knownArrive);
+  const arriveDelay = Math.max(arrive, depart) - leg.arrive;
+  const stopTimes = leg.intermediateStops.map(
+    (stop, index) => known.passedAt[index] ?? Math.max(stop.arrive + arriveDelay, depart),
+  );
 
   return {
     ...known,
     departDelay: depart - leg.depart,
-    arriveDelay: Math.max(arrive, depart) - leg.arrive,
+    arriveDelay,
     hasDeparted: known.hasDeparted || isPast(boarding, depart),
     hasArrived: isPast(alighting, arrive),
+    passedAt: alighting?.status === 'live' ? stopTimes.filter(time => time < now) : known.passedAt,
   };
 }

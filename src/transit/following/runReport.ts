@@ -1,4 +1,5 @@
 import type { RideLeg } from '../planner/types';
+import type { Instant } from '../time/units';
 import type { RunId } from '../timetable/runId';
 
 /** All that live data has said about the run of one leg. It outlasts the feed that said it. */
@@ -11,6 +12,8 @@ export interface RunReport {
   /** The vehicle is known to be past those stops, so later delays no longer move them. */
   hasDeparted: boolean;
   hasArrived: boolean;
+  /** The same for the stops in between: when it was at each that is behind it, in order. */
+  passedAt: Instant[];
   skipsFrom: boolean;
   skipsTo: boolean;
   /** The same leg to another stop, when the vehicle will not let the rider off at their own. */
@@ -25,6 +28,7 @@ export const AS_TIMETABLED: RunReport = {
   arriveDelay: 0,
   hasDeparted: false,
   hasArrived: false,
+  passedAt: [],
   skipsFrom: false,
   skipsTo: false,
   divertedLeg: null,
