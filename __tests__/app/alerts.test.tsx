@@ -3,6 +3,7 @@ import { HttpError } from '../../src/services/Http';
 import { DAY, HOUR } from '../../src/transit/time/units';
 import { launch, restart, setConnection } from '../support/app';
 import { alderport, london, singapore, townWith } from '../support/cities';
+import { alertAbout, alertsFile } from '../support/liveNetwork';
 import {
   button,
   departures,
@@ -14,6 +15,7 @@ import {
   tap,
   text,
 } from '../support/rider';
+import { at } from '../support/tinyNetwork';
 
 const SIGNAL_FAULT = 'Delays after a signal fault at Larkfield';
 const FLOODING = 'Flooding near Hazelmere';
@@ -30,6 +32,63 @@ test('a line that no feed covers gets no all-clear', async () => {
   await follow('Red', 'Market');
   await openTab('Alerts');
   expect(heading('Alerts are not available for your lines')).toBeOnTheScreen();
+});
+
+test('a line that is followed offline gets no all-clear until it has been checked', async () => {
+  await launch(alderport, { location: 'denied' });
+  await findStop('Deepdale');
+  await tap('Back');
+  await setConnection('offline');
+  await follow('M1', 'Southfields');
+  await openTab('Alerts');
+  expect(heading('M1 not checked yet')).toBeOnTheScreen();
+
+  await setConnection('unmetered');
+  expect(text(SIGNAL_FAULT)).toBeOnTheScreen();
+});
+
+describe('an alert on a followed line', () => {
+  async function publish(activePeriod) {
+    const phone = await launch(townWith({ definition: { alertsSupported: true } }));
+    const closure = alertAbout([{ routeId: 'Red' }], 'Mill is closed', { activePeriod });
+    phone.operator.alerts = async () => alertsFile(closure);
+    await follow('Red', 'Market');
+    await openTab('Alerts');
+  }
+
+  test('with no start keeps the time that it was first seen through a restart', async () => {
+    await publish([]);
+    await restart(at('09:00'));
+    await openTab('Alerts');
+    expect(text('First seen 08:00, until further notice')).toBeOnTheScreen();
+  });
+
+  test('gives the year of a date in another year', async () => {
+    await publish([{ start: at('05:00', '2025-03-03'), end: at('23:00', '2028-02-01') }]);
+    expect(text('From 05:00 on Mon 3 Mar 2025 to 23:00 on Tue 1 Feb 2028')).toBeOnTheScreen();
+  });
+
+  test('that starts in 20 minutes is listed as upcoming', async () => {
+    await publish([{ start: at('08:20') }]);
+    expect(text('Mill is closed')).toBeOnTheScreen();
+    expect(text('Upcoming')).toBeOnTheScreen();
+  });
+
+  test('that is upcoming is counted apart at a stop', async () => {
+    await publish([{ start: at('08:20') }]);
+    await openTab('Nearby');
+    await openStation('Market');
+    expect(text('1 upcoming alert on these lines')).toBeOnTheScreen();
+  });
+
+  test('stops being upcoming when it starts, offline too', async () => {
+    await publish([{ start: at('08:20') }]);
+    await setConnection('offline');
+    await restart(at('08:20'));
+    await openTab('Alerts');
+    expect(text('Mill is closed')).toBeOnTheScreen();
+    expect(text('Upcoming')).toBeNull();
+  });
 });
 
 test('alerts come newest first, each with its severity and period', async () => {

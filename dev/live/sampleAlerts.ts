@@ -9,6 +9,7 @@ interface SampleAlert {
   severity: realtime.Alert.SeverityLevel;
   header: string;
   body: string;
+  /** Negative for one that has yet to start. */
   hoursAgo: number;
   hoursLeft?: number;
 }
@@ -50,6 +51,15 @@ const ALERTS: Partial<Record<string, SampleAlert[]>> = {
       hoursAgo: 5,
       hoursLeft: 28,
     },
+    {
+      id: 'm1-track-work',
+      about: [{ routeId: 'm1' }],
+      severity: INFO,
+      header: 'Track work at Southfields',
+      body: 'Trains will use one platform, and may wait outside the station.',
+      hoursAgo: -62,
+      hoursLeft: 68,
+    },
   ],
   'sample-london': [
     {
@@ -84,7 +94,7 @@ const ALERTS: Partial<Record<string, SampleAlert[]>> = {
   ],
 };
 
-/** Their periods count from the top of the hour, so they are in force at any time. */
+/** Their periods count from the top of the hour, so they are listed at any time. */
 export function sampleAlerts(regionId: string, now: Instant): realtime.IFeedEntity[] {
   const hour = now - (now % HOUR);
   return (ALERTS[regionId] ?? []).map(

@@ -54,9 +54,9 @@ export const followedLineSchema: v.GenericSchema<FollowedLine> = v.object({
   createdAt: v.number(),
 });
 
-export const cachedAlertsSchema: v.GenericSchema<CachedAlerts> = v.object({
+export const cachedAlertsSchema: v.GenericSchema<unknown, CachedAlerts> = v.object({
   regionId: v.string(),
-  fetchedAt: v.nullable(v.number()),
+  checkedAt: v.optional(v.record(v.string(), v.number()), {}),
   alerts: v.array(
     v.object({
       id: v.string(),
@@ -67,6 +67,7 @@ export const cachedAlertsSchema: v.GenericSchema<CachedAlerts> = v.object({
       body: v.string(),
       severity: v.picklist(['info', 'warning', 'severe']),
       activeFrom: v.number(),
+      hasNoStart: v.optional(v.boolean()),
       activeTo: v.nullable(v.number()),
       fetchedAt: v.number(),
     }),

@@ -116,6 +116,7 @@ const FORMAT_1 = {
 
 const OPENED = {
   ...FORMAT_1,
+  alerts: FORMAT_1.alerts.map(cached => omit(cached, ['fetchedAt'])),
   followedTrip: {
     ...omit(FORMAT_1.followedTrip, ['news']),
     reports: { 'x:t': { arriveDelay: 60 } },

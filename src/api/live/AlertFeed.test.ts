@@ -8,6 +8,7 @@ const NETWORK = {
   source: { provides: 'alerts' },
 };
 const RED = [{ routeId: 'Red' }];
+const BLUE = [{ routeId: 'Blue' }];
 const BOTH = ['x:Red', 'x:Blue'];
 
 async function liveWith(...alerts) {
@@ -77,13 +78,59 @@ test('one text under seven ids is one alert', async () => {
   expect(await alertsFrom(...repeats)).toMatchObject([{ header: 'Snow', routeIds: BOTH }]);
 });
 
-test('a period includes its start and not its end', async () => {
+test('one text on two lines keeps the severity of each', async () => {
   const alerts = await alertsFrom(
-    alertAbout(RED, 'Ended', during(['07:00', '08:00'])),
-    alertAbout(RED, 'Begun', during(['08:00', '09:00'])),
-    alertAbout(RED, 'Later', during(['08:01'])),
+    alertAbout(RED, 'Snow', { severityLevel: 2 }),
+    alertAbout(BLUE, 'Snow', { severityLevel: 4 }),
   );
-  expect(alerts.map(alert => alert.header)).toEqual(['Begun']);
+  expect(alerts).toMatchObject([
+    { routeIds: ['x:Red'], severity: 'info' },
+    { routeIds: ['x:Blue'], severity: 'severe' },
+  ]);
+});
+
+test('one text on two lines keeps the period of each', async () => {
+  const alerts = await alertsFrom(
+    alertAbout(RED, 'Works', during(['07:00', '09:00'])),
+    alertAbout(BLUE, 'Works', during(['07:00', '18:00'])),
+  );
+  expect(alerts.map(alert => alert.activeTo)).toEqual([at('09:00'), at('18:00')]);
+});
+
+test('a text that is posted twice for one line is one alert over both periods', async () => {
+  const alerts = await alertsFrom(
+    alertAbout(RED, 'Delays', during(['07:00', '09:00'])),
+    alertAbout(RED, 'Delays', during(['07:30', '10:00'])),
+  );
+  expect(alerts).toMatchObject([{ activeFrom: at('07:00'), activeTo: at('10:00') }]);
+});
+
+test('two closures of one line with the same text are not joined across the gap', async () => {
+  const alerts = await alertsFrom(
+    alertAbout(RED, 'Closed', during(['07:00', '09:00'])),
+    alertAbout(RED, 'Closed', during(['22:00', '23:00'])),
+  );
+  expect(alerts).toHaveLength(2);
+});
+
+test('an alert is gone at the end of its period', async () => {
+  expect(await alertsFrom(alertAbout(RED, 'Ended', during(['07:00', '08:00'])))).toEqual([]);
+});
+
+test('an alert is listed from a week before it starts', async () => {
+  const nextFriday = time => ({ activePeriod: [{ start: at(time, '2027-01-15') }] });
+  const alerts = await alertsFrom(
+    alertAbout(RED, 'In a week', nextFriday('08:00')),
+    alertAbout(RED, 'Later', nextFriday('08:01')),
+  );
+  expect(alerts.map(alert => alert.header)).toEqual(['In a week']);
+});
+
+test('between two periods, the next one is given', async () => {
+  const periods = during(['11:00', '12:00'], ['05:00', '06:00'], ['08:20', '09:00']);
+  expect(await alertsFrom(alertAbout(RED, 'Works', periods))).toMatchObject([
+    { activeFrom: at('08:20'), activeTo: at('09:00') },
+  ]);
 });
 
 test('of several periods, the current one is given', async () => {
@@ -93,20 +140,9 @@ test('of several periods, the current one is given', async () => {
   ]);
 });
 
-test('the newest comes first', async () => {
-  const alerts = await alertsFrom(
-    alertAbout(RED, 'Old', during(['05:00'])),
-    alertAbout(RED, 'New', during(['07:00'])),
-  );
-  expect(alerts.map(alert => alert.header)).toEqual(['New', 'Old']);
-});
-
-test('an alert with no period dates from when it was first seen', async () => {
-  const live = await liveWith(alertAbout(RED, 'Delays'));
-  await live.feed.getAlerts(BOTH);
-  live.now = at('08:05');
-  expect((await live.feed.getAlerts(BOTH)).alerts).toMatchObject([
-    { activeFrom: at('08:00'), fetchedAt: at('08:05') },
+test('an alert with no period dates from its fetch, and is marked so', async () => {
+  expect(await alertsFrom(alertAbout(RED, 'Delays'))).toMatchObject([
+    { activeFrom: at('08:00'), hasNoStart: true },
   ]);
 });
 

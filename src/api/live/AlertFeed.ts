@@ -22,8 +22,6 @@ export class AlertFeed {
   private readonly endpoint: Endpoint;
   private notices: Notice[] = [];
   private wordings = new Map<Notice, Wording>();
-  /** By id. An alert with no start of its own would otherwise be the newest at every refresh. */
-  private firstSeen = new Map<string, Instant>();
 
   constructor(
     private readonly context: FeedContext,
@@ -61,9 +59,6 @@ export class AlertFeed {
   private async receive(body: Uint8Array, fetchedAt: Instant): Promise<void> {
     this.notices = await ALERT_READERS[this.context.source.format](body, this.context, fetchedAt);
     this.wordings = new Map();
-    this.firstSeen = new Map(
-      this.notices.map(({ id }) => [id, this.firstSeen.get(id) ?? fetchedAt]),
-    );
   }
 
   private async alertsFor(routes: readonly Route[]): Promise<ServiceAlert[]> {
@@ -86,7 +81,8 @@ export class AlertFeed {
           ...reach,
           ...getOrCreate(this.wordings, notice, () => wordingOf(notice)),
           severity: notice.severity,
-          activeFrom: period.from ?? this.firstSeen.get(notice.id) ?? now,
+          activeFrom: period.from ?? this.endpoint.heardAt,
+          hasNoStart: period.from === null,
           activeTo: period.to,
           fetchedAt: this.endpoint.heardAt,
         });

@@ -4,7 +4,8 @@ import { useRegion } from '../../context/RegionContext';
 import { useServices } from '../../context/ServicesContext';
 import type { Tone } from '../../theme';
 import type { ServiceAlert } from '../../transit/live/types';
-import { timeInSentence } from '../../transit/time/format';
+import { isUpcoming } from '../../transit/saved/cachedAlerts';
+import { periodText } from '../../wording/alerts';
 import { AppText } from '../AppText';
 import { Card, type CardProps } from '../Card';
 import { Icon } from '../Icon';
@@ -31,15 +32,12 @@ export function AlertCard({ alert, look }: AlertCardProps): ReactElement {
   const now = useServices().clock.now();
   const [isOpen, setIsOpen] = useState(false);
   const isLong = alert.body.length > MAX_OPEN_BODY_LENGTH;
-  const until =
-    alert.activeTo === null
-      ? 'until further notice'
-      : `to ${timeInSentence(zone, alert.activeTo, now)}`;
 
   return (
     <Card look={look} style={styles.card}>
       <Row wraps>
         <Tag {...SEVERITIES[alert.severity]} />
+        {isUpcoming(alert, now) && <Tag label="Upcoming" tone="accent" />}
         <LineBadges routes={timetable.routes.filter(route => alert.routeIds.includes(route.id))} />
       </Row>
       <AppText variant="row">{alert.header}</AppText>
@@ -47,7 +45,7 @@ export function AlertCard({ alert, look }: AlertCardProps): ReactElement {
         <AppText color="secondary">{alert.body}</AppText>
       )}
       <AppText variant="fact" color="caption">
-        From {timeInSentence(zone, alert.activeFrom, now)} {until}
+        {periodText(alert, zone, now)}
       </AppText>
       {isLong && (
         <Tappable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.more}>

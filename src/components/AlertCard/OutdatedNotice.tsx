@@ -5,12 +5,9 @@ import { timeInSentence } from '../../transit/time/format';
 import type { Instant } from '../../transit/time/units';
 import { Notice } from '../Notice';
 
-export function OutdatedNotice({ fetchedAt }: { fetchedAt: Instant | null }): ReactElement {
+export function OutdatedNotice({ fetchedAt }: { fetchedAt: Instant }): ReactElement {
   const { zone } = useRegion();
   const now = useServices().clock.now();
-  const text =
-    fetchedAt === null
-      ? 'Alerts could not be fetched'
-      : `Alerts fetched ${timeInSentence(zone, fetchedAt, now)} – may be outdated`;
+  const text = `Alerts fetched ${timeInSentence(zone, fetchedAt, now)} – may be outdated`;
   return <Notice icon="cloud-off-outline" text={text} />;
 }

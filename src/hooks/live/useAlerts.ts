@@ -1,12 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { minBy, uniq } from 'es-toolkit/array';
+import { partition, uniq } from 'es-toolkit/array';
 import { useRegion } from '../../context/RegionContext';
 import { useServices } from '../../context/ServicesContext';
 import { useStores } from '../../context/StoresContext';
 import type { ServiceAlert } from '../../transit/live/types';
 import {
   alertsForRoutes,
+  isUpcoming,
+  lastChecked,
   withFreshAlerts,
   type CachedAlerts,
 } from '../../transit/saved/cachedAlerts';
@@ -17,8 +19,12 @@ import { useIsOffline } from '../app/useIsOffline';
 import { LIVE_REFRESH_MILLISECONDS } from './useLiveCalls';
 
 export interface Alerts {
-  alerts: ServiceAlert[];
+  current: ServiceAlert[];
+  upcoming: ServiceAlert[];
+  /** The oldest check that these come from. */
   fetchedAt: Instant | null;
+  /** Routes that have a feed, but whose alerts have never been heard. */
+  unchecked: Route[];
   mayBeOutdated: boolean;
   isLoading: boolean;
   refresh: () => Promise<unknown>;
@@ -36,7 +42,7 @@ export function useAlerts(routes: readonly Route[]): Alerts {
   const stored = (): CachedAlerts =>
     store.get().find(({ regionId }) => regionId === region.id) ?? {
       regionId: region.id,
-      fetchedAt: null,
+      checkedAt: {},
       alerts: [],
     };
 
@@ -60,10 +66,17 @@ export function useAlerts(routes: readonly Route[]): Alerts {
 
   const cached = (isOffline ? undefined : data?.cached) ?? stored();
   const alerts = alertsForRoutes(cached.alerts, routeIds, now);
+  const [upcoming, current] = partition(alerts, alert => isUpcoming(alert, now));
+  const covered = routes.filter(route => liveFeed.hasAlertsFor(route));
+  const checkTimes = [
+    ...covered.flatMap(({ id }) => lastChecked(cached, id) ?? []),
+    ...alerts.map(alert => alert.fetchedAt),
+  ];
   return {
-    alerts,
-    // The region's last fetch may have been for other lines.
-    fetchedAt: minBy(alerts, alert => alert.fetchedAt)?.fetchedAt ?? cached.fetchedAt,
+    current,
+    upcoming,
+    fetchedAt: checkTimes.length > 0 ? Math.min(...checkTimes) : null,
+    unchecked: covered.filter(({ id }) => lastChecked(cached, id) === null),
     mayBeOutdated: isOffline || data?.isWhole === false,
     isLoading,
     refresh: refetch,

@@ -1,4 +1,4 @@
-import { uniq, uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -11,11 +11,12 @@ import { useRegion } from '../../context/RegionContext';
 import { useFollowedLines } from '../../hooks/saved/useFollowedLines';
 import { feedOf } from '../../transit/timetable/ids';
 import { lineName } from '../../transit/timetable/lineName';
+import { lineList } from '../../wording/alerts';
 
 export function FollowedLines(): ReactElement {
   const { routes, toggle } = useFollowedLines();
   const { liveFeed } = useRegion();
-  const uncovered = uniq(routes.filter(route => !liveFeed.hasAlertsFor(route)).map(lineName));
+  const uncovered = routes.filter(route => !liveFeed.hasAlertsFor(route));
   return (
     <>
       <GroupLabel label="Your lines" />
@@ -34,7 +35,7 @@ export function FollowedLines(): ReactElement {
         ))}
         {uncovered.length > 0 && (
           <AppText variant="small" color="secondary">
-            Whistlestop cannot get alerts for {uncovered.join(', ')}.
+            Whistlestop cannot get alerts for {lineList(uncovered)}.
           </AppText>
         )}
       </Card>

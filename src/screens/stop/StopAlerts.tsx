@@ -6,7 +6,7 @@ import type { ServiceAlert } from '../../transit/live/types';
 import { passesFilter, type ModeFilter } from '../../transit/modes';
 import { concernsRoutes } from '../../transit/saved/cachedAlerts';
 import type { Route, Station } from '../../transit/timetable/types';
-import { counted } from '../../wording/phrases';
+import { alertCountText } from '../../wording/alerts';
 
 export interface StopAlertsProps {
   station: Station;
@@ -16,16 +16,20 @@ export interface StopAlertsProps {
 
 /** Folded at first, so that they never bury the departures. Those about this station come first. */
 export function StopAlerts({ station, routes, filter }: StopAlertsProps): ReactElement | null {
-  const { alerts, fetchedAt, mayBeOutdated } = useAlerts(routes);
+  const { current, upcoming, fetchedAt, mayBeOutdated } = useAlerts(routes);
   const [isOpen, setIsOpen] = useState(false);
 
   const routeIds = routes.filter(route => passesFilter(route, filter)).map(route => route.id);
   const ownIds = station.stops.flatMap(stop => [stop.id, stop.parentStationId]);
   const namesStation = (alert: ServiceAlert): number =>
     Number(alert.stopIds.some(id => ownIds.includes(id)));
-  const shown = alerts
-    .filter(alert => concernsRoutes(alert, routeIds))
-    .sort((a, b) => namesStation(b) - namesStation(a));
+  const forChip = (alerts: ServiceAlert[]): ServiceAlert[] =>
+    alerts
+      .filter(alert => concernsRoutes(alert, routeIds))
+      .sort((a, b) => namesStation(b) - namesStation(a));
+  const inForce = forChip(current);
+  const shown = [...inForce, ...forChip(upcoming)];
+  const tone = inForce.some(alert => alert.severity === 'severe') ? 'danger' : 'warning';
   if (shown.length === 0) {
     return null;
   }
@@ -34,11 +38,11 @@ export function StopAlerts({ station, routes, filter }: StopAlertsProps): ReactE
     <>
       <Notice
         icon="alert-outline"
-        tone={shown.some(alert => alert.severity === 'severe') ? 'danger' : 'warning'}
-        text={`${counted(shown.length, 'alert')} on these lines`}
+        tone={inForce.length > 0 ? tone : 'neutral'}
+        text={alertCountText(inForce.length, shown.length - inForce.length)}
         action={{ label: isOpen ? 'Hide' : 'Read', onPress: () => setIsOpen(!isOpen) }}
       />
-      {isOpen && mayBeOutdated && <OutdatedNotice fetchedAt={fetchedAt} />}
+      {isOpen && mayBeOutdated && fetchedAt !== null && <OutdatedNotice fetchedAt={fetchedAt} />}
       {isOpen && shown.map(alert => <AlertCard key={alert.id} alert={alert} look="outlined" />)}
     </>
   );

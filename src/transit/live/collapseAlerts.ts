@@ -4,10 +4,26 @@ import type { ServiceAlert } from './types';
 
 const WORST_FIRST = ['severe', 'warning', 'info'] as const;
 
-/** Operators publish one text under many ids. Riders get it once, and the newest first. */
+/**
+ * Operators publish one text under many ids. Repeats that are in force together on the same lines
+ * become one. Different lines share an alert only if its severity and period are the same for all.
+ */
 export function collapseAlerts(alerts: readonly ServiceAlert[]): ServiceAlert[] {
-  const byText = groupBy(alerts, ({ header, body }) => `${header}\n${body}`);
-  return Array.from(byText.values(), merge).sort((a, b) => b.activeFrom - a.activeFrom);
+  const byLines = mergeRepeats(alerts, ({ routeIds, activeFrom, fetchedAt }) => [
+    [...routeIds].sort(),
+    Math.max(activeFrom, fetchedAt),
+  ]);
+  return mergeRepeats(byLines, alert => [alert.severity, alert.activeFrom, alert.activeTo]);
+}
+
+function mergeRepeats(
+  alerts: readonly ServiceAlert[],
+  mustShare: (alert: ServiceAlert) => unknown,
+): ServiceAlert[] {
+  const groups = groupBy(alerts, alert =>
+    JSON.stringify([alert.header, alert.body, mustShare(alert)]),
+  );
+  return Array.from(groups.values(), merge);
 }
 
 function merge(repeats: readonly ServiceAlert[]): ServiceAlert {

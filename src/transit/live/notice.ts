@@ -1,5 +1,5 @@
 import { minBy } from 'es-toolkit/array';
-import type { Instant } from '../time/units';
+import { DAY, type Instant } from '../time/units';
 import type { ServiceAlert } from './types';
 
 /** The start is included and the end is not. Null is an open end. */
@@ -24,9 +24,9 @@ export interface Notice {
   header: string;
   body: string;
   severity: ServiceAlert['severity'];
-  /** When riders are told. With none, for as long as the feed has it. */
+  /** When it is in force. With none, for as long as the feed has it. */
   shownDuring: Period[];
-  /** When service is affected, where that differs. */
+  /** When service is affected, where that differs. Riders are then told only during `shownDuring`. */
   appliesDuring?: Period[];
   /** Any one is enough. */
   selectors: Selector[];
@@ -34,16 +34,25 @@ export interface Notice {
 
 const ALWAYS: Period = { from: null, to: null };
 
-/** The period to print on a notice, or null when it is not to be shown now. */
+/** What starts within this time is listed, as upcoming. */
+const UPCOMING_SECONDS = 7 * DAY;
+
+/** The period to print on a notice, which is the current one or else the next. Null hides the notice. */
 export function currentPeriod(notice: Notice, now: Instant): Period | null {
   const { shownDuring, appliesDuring = [] } = notice;
-  const hasNotEnded = ({ to }: Period): boolean => to === null || now < to;
-  const shown =
-    shownDuring.length === 0
-      ? ALWAYS
-      : shownDuring.find(period => (period.from ?? now) <= now && hasNotEnded(period));
-  if (shown && appliesDuring.length > 0) {
-    return minBy(appliesDuring.filter(hasNotEnded), ({ from }) => from ?? 0) ?? null;
+  const firstNotOver = (periods: readonly Period[]): Period | null =>
+    minBy(
+      periods.filter(({ to }) => to === null || now < to),
+      ({ from }) => from ?? 0,
+    ) ?? null;
+
+  const shown = shownDuring.length === 0 ? ALWAYS : firstNotOver(shownDuring);
+  if (!shown) {
+    return null;
   }
-  return shown ?? null;
+  const wait = (shown.from ?? now) - now;
+  if (appliesDuring.length > 0) {
+    return wait <= 0 ? firstNotOver(appliesDuring) : null;
+  }
+  return wait <= UPCOMING_SECONDS ? shown : null;
 }

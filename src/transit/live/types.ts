@@ -54,6 +54,8 @@ export interface ServiceAlert {
   body: string;
   severity: 'info' | 'warning' | 'severe';
   activeFrom: Instant;
+  /** Its operator gave no start, so `activeFrom` is when it was first seen. */
+  hasNoStart?: boolean;
   activeTo: Instant | null;
   fetchedAt: Instant;
 }

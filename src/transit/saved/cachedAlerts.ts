@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { partition, uniq } from 'es-toolkit/array';
 import { groupBy, itemAt } from '../collections';
 import type { ServiceAlert } from '../live/types';
 import type { Instant } from '../time/units';
@@ -6,8 +6,8 @@ import type { Instant } from '../time/units';
 /** A region's alerts as last heard, kept for when there is no signal. */
 export interface CachedAlerts {
   regionId: string;
-  /** When every operator that was asked last answered. */
-  fetchedAt: Instant | null;
+  /** When each route's operator last answered about it, by the route's id. */
+  checkedAt: Record<string, Instant>;
   alerts: ServiceAlert[];
 }
 
@@ -33,9 +33,25 @@ export function withFreshAlerts(
   });
   return {
     regionId: cached.regionId,
-    fetchedAt: heard.isWhole && answered.length > 0 ? now : cached.fetchedAt,
-    alerts: joinVersions([...heard.alerts, ...notReplaced]),
+    checkedAt: { ...cached.checkedAt, ...Object.fromEntries(answered.map(id => [id, now])) },
+    alerts: joinVersions([
+      ...heard.alerts.map(alert => asFirstSeen(alert, cached)),
+      ...notReplaced,
+    ]),
   };
+}
+
+/** An alert with no start of its own would otherwise be the newest at every refresh. */
+function asFirstSeen(alert: ServiceAlert, cached: CachedAlerts): ServiceAlert {
+  const earlier = alert.hasNoStart && cached.alerts.find(({ id }) => id === alert.id);
+  return earlier ? { ...alert, activeFrom: Math.min(earlier.activeFrom, alert.activeFrom) } : alert;
+}
+
+/** Null for a route that has never been checked. Version 1.0.0 kept the time only on its alerts. */
+export function lastChecked({ checkedAt, alerts }: CachedAlerts, routeId: string): Instant | null {
+  return (
+    checkedAt[routeId] ?? alerts.find(alert => alert.routeIds.includes(routeId))?.fetchedAt ?? null
+  );
 }
 
 /** Each alert once, as first listed, for the routes of all its versions. */
@@ -51,15 +67,24 @@ export function concernsRoutes(alert: ServiceAlert, routeIds: readonly string[])
   return alert.routeIds.length === 0 || alert.routeIds.some(id => routeIds.includes(id));
 }
 
-/** Newest first. */
+export function isUpcoming({ activeFrom, hasNoStart }: ServiceAlert, now: Instant): boolean {
+  return !hasNoStart && activeFrom > now;
+}
+
+/** Those in force, newest first, and then the upcoming ones, soonest first. */
 export function alertsForRoutes(
   alerts: readonly ServiceAlert[],
   routeIds: readonly string[],
   now: Instant,
 ): ServiceAlert[] {
-  return alerts
-    .filter(alert => concernsRoutes(alert, routeIds) && !hasEnded(alert, now))
-    .sort((a, b) => b.activeFrom - a.activeFrom);
+  const [upcoming, current] = partition(
+    alerts.filter(alert => concernsRoutes(alert, routeIds) && !hasEnded(alert, now)),
+    alert => isUpcoming(alert, now),
+  );
+  return [
+    ...current.sort((a, b) => b.activeFrom - a.activeFrom),
+    ...upcoming.sort((a, b) => a.activeFrom - b.activeFrom),
+  ];
 }
 
 function hasEnded({ activeTo }: ServiceAlert, now: Instant): boolean {

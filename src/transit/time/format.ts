@@ -31,12 +31,14 @@ export function dateText(day: Day): string {
   return `${date.getUTCDate()} ${itemAt(MONTHS, date.getUTCMonth())}`;
 }
 
-/** "Today", "Tomorrow" or "Sat 12 Dec". */
+/** "Today", "Tomorrow" or "Sat 12 Dec", with the year when it is not this one. */
 export function dayText(zone: TimeZone, instant: Instant, now: Instant): string {
   const day = localDay(zone, instant);
+  const today = localDay(zone, now);
+  const yearOf = (each: Day): number => toDate(each * DAY).getUTCFullYear();
+  const year = yearOf(day) === yearOf(today) ? '' : ` ${yearOf(day)}`;
   return (
-    NEAR_DAYS.get(day - localDay(zone, now)) ??
-    `${itemAt(WEEKDAYS, weekdayOf(day))} ${dateText(day)}`
+    NEAR_DAYS.get(day - today) ?? `${itemAt(WEEKDAYS, weekdayOf(day))} ${dateText(day)}${year}`
   );
 }
 
