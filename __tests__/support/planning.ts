@@ -19,7 +19,7 @@ export async function planOn(network, from, to, request = {}) {
     walkSpeedMps: 1.3,
     ...request,
   };
-  const planner = await Planner.load(region, at('08:00'), 1.3);
+  const planner = await Planner.load(region, at('08:00'));
   return { planner, request: whole, zone: timetable.info.zone, outcome: await planner.plan(whole) };
 }
 

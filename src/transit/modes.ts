@@ -18,6 +18,10 @@ export function modesOf({ mode, replaces }: LineKind): Mode[] {
   return replaces ? [mode, replaces] : [mode];
 }
 
+export function isAmong(kind: LineKind, modes: readonly Mode[]): boolean {
+  return modesOf(kind).some(mode => modes.includes(mode));
+}
+
 export function passesFilter(kind: LineKind, filter: ModeFilter): boolean {
   return filter === 'all' || modesOf(kind).includes(filter);
 }

@@ -18,7 +18,7 @@ export class Answerer {
         if (!this.parts.timetable.info.region.plannerSupported) {
           return { kind: 'noRoute', cause: 'plannerNotSupported', itineraries: [] };
         }
-        this.planner ??= await Planner.load(this.parts, request.time, request.walkSpeedMps);
+        this.planner ??= await Planner.load(this.parts, request.time);
         return answerPlan(this.planner, request);
       case 'departures':
         return answerDepartures(this.parts.timetable, request);

@@ -36,6 +36,7 @@ function describeLeg(leg: Leg, index: number, legs: readonly Leg[]): object {
     arrive: isoInstant(leg.arrive),
     routeId: ride?.route.id ?? null,
     tripId: ride?.tripId ?? null,
+    staysAboard: ride?.staysAboard ?? false,
     fromStopId: (ride?.from ?? before?.to)?.id ?? null,
     toStopId: (ride?.to ?? after?.from)?.id ?? null,
     intermediateStopIds: ride?.intermediateStops.map(stop => stop.id) ?? [],

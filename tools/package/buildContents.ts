@@ -6,12 +6,7 @@ import { MODES, modesOf } from '../../src/transit/modes';
 import { DAY, isoDay, type Day } from '../../src/transit/time/units';
 import { serviceDayStart } from '../../src/transit/time/zone';
 import { lineName } from '../../src/transit/timetable/lineName';
-import type {
-  TransferRule,
-  Footpaths,
-  Route,
-  TimetableInfo,
-} from '../../src/transit/timetable/types';
+import type { TransferRule, Route, TimetableInfo } from '../../src/transit/timetable/types';
 import type { StreetTile } from '../../src/transit/walking/StreetTile';
 import { InputError } from '../cli/InputError';
 import type { Reporter } from '../cli/Reporter';
@@ -24,12 +19,13 @@ import { buildSearch, type SearchContents } from '../search/buildSearch';
 import type { ListedPlace } from '../search/collectPlaces';
 import { buildStreets } from '../streets/buildStreets';
 import { checkCrowding } from './checkCrowding';
-import { buildTransferRules, buildFootpaths } from './footpaths';
+import { buildFootpaths, type NorthwardFootpaths } from './footpaths';
 import { Numbering } from './Numbering';
 import { buildPatterns, type BuiltPatterns } from './patterns';
 import { sparePlatformsOf } from './sparePlatforms';
 import { buildStations, countDailyCalls, type BuiltStation } from './stations';
 import { regionTimeZone } from './timeZone';
+import { buildTransferRules } from './transferRules';
 
 /** Everything that goes into a package. */
 export interface PackageContents extends BuiltPatterns {
@@ -37,7 +33,7 @@ export interface PackageContents extends BuiltPatterns {
   routes: Route[];
   stations: BuiltStation[];
   search: SearchContents;
-  footpaths: Footpaths;
+  footpaths: NorthwardFootpaths;
   transferRules: TransferRule[];
   streetTiles: StreetTile[];
   baseMap: BuiltMap | null;
@@ -84,7 +80,7 @@ export async function buildContents(
   const stations = buildStations(stopNumbering, transfers, built.patterns, countDailyCalls(trips));
   const osm = await readExtracts(context.extracts, stops, context.reporter);
   const { streetTiles, ground } = buildStreets(osm, stops, context.reporter);
-  const footpaths = await buildFootpaths(stops, ground);
+  const footpaths = await buildFootpaths(stations, ground);
 
   return {
     ...built,

@@ -1,12 +1,7 @@
 import fc from 'fast-check';
 import { unpackColumns } from '../../src/storage/package/columnBytes';
-import {
-  blobBytes,
-  decodeShape,
-  decodePatternColumns,
-  decodeTripNames,
-} from '../../src/storage/package/decode';
-import { PATTERN_COLUMNS } from '../../src/storage/package/format';
+import { blobBytes, decodeShape, decodeTripNames } from '../../src/storage/package/decode';
+import { toPattern } from '../../src/storage/package/patternRows';
 import { toColumn } from '../../src/transit/timetable/columns';
 import { packColumns, encodeShape, encodePatternColumns, encodeTripNames } from './encode';
 
@@ -22,9 +17,6 @@ const anyColumn = size =>
   fc
     .constantFrom(1, 255, 256, 65_535, 65_536, 2 ** 32 - 1)
     .chain(max => fc.array(fc.integer({ min: 0, max }), size));
-
-const patternWith = columns =>
-  Object.fromEntries(PATTERN_COLUMNS.map(name => [name, toColumn(columns[name] ?? [])]));
 
 test('any bytes come back from base64', () => {
   forAny(fc.uint8Array({ size: 'medium' }), bytes => {
@@ -45,17 +37,38 @@ test('unpacking columns copies nothing', () => {
   expect(unpackColumns(['stops'], buffer).stops.buffer).toBe(buffer);
 });
 
-test("any pattern's columns come back", () => {
-  const column = anyColumn({ minLength: 3, maxLength: 3 });
-  const anyPattern = fc.record(Object.fromEntries(PATTERN_COLUMNS.map(name => [name, column])));
-  forAny(anyPattern.map(patternWith), pattern => {
-    expect(decodePatternColumns(asBlob(encodePatternColumns(pattern)))).toEqual(pattern);
+/** Stores a pattern of three calls and two trips, each with its own times, and reads it again. */
+function storedAndRead({ arrivals, departures = arrivals, tripStarts = [0, 0] }) {
+  const byCall = toColumn([0, 0, 0]);
+  const byTrip = toColumn([0, 1]);
+  const data = encodePatternColumns({
+    ...{ stops: byCall, canBoard: byCall, canAlight: byCall },
+    ...{ tripProfiles: byTrip, tripServices: byTrip, tripVariants: byTrip },
+    arrivals: toColumn(arrivals),
+    departures: toColumn(departures),
+    tripStarts: toColumn(tripStarts),
+  });
+  return toPattern({
+    data: asBlob(data),
+    longest_seconds: Math.max(...arrivals, ...departures),
+    profile_count: 2,
+    ...{ variants: '[]', booked_calls: '[]', joins: '[]' },
+  });
+}
+
+test("a pattern's times come back, however far apart they are", () => {
+  const anyGap = fc.constantFrom(0, 90, 254, 255, 256, 510, 65_535, 65_536, 200_000);
+  const row = fc.tuple(anyGap, anyGap).map(([first, second]) => [0, first, first + second]);
+  const twoRows = fc.tuple(row, row).map(rows => rows.flat());
+  const tripStarts = row.map(times => times.slice(1));
+  forAny(fc.record({ arrivals: twoRows, departures: twoRows, tripStarts }), times => {
+    const pattern = storedAndRead(times);
+    expect(Object.keys(times).map(name => [...pattern[name]])).toEqual(Object.values(times));
   });
 });
 
 test('departures that equal the arrivals are held once', () => {
-  const pattern = patternWith({ arrivals: [0, 600], departures: [0, 600] });
-  const { arrivals, departures } = decodePatternColumns(asBlob(encodePatternColumns(pattern)));
+  const { arrivals, departures } = storedAndRead({ arrivals: [0, 60, 120, 0, 90, 180] });
   expect(departures).toBe(arrivals);
 });
 

@@ -1,12 +1,16 @@
 import polyline from '@mapbox/polyline';
+import { chunk } from 'es-toolkit/array';
 import { sum } from 'es-toolkit/math';
 import { gzipSync, strToU8 } from 'fflate';
 import { paddedBytes } from '../../src/storage/package/columnBytes';
 import type { StoredShape } from '../../src/storage/package/decode';
-import { PATTERN_COLUMNS } from '../../src/storage/package/format';
+import { carryOf, FOOTPATH_COLUMNS, PATTERN_COLUMNS } from '../../src/storage/package/format';
+import { offsetsOf } from '../../src/transit/timetable/columns';
 import type { Column, Shape, Pattern, TripName } from '../../src/transit/timetable/types';
+import { toFootpathLength } from '../../src/transit/walking/footpathLengths';
+import type { NorthwardFootpaths } from './footpaths';
 
-// The counterpart of src/storage/package/decode.ts.
+// The counterpart of the readers in src/storage/package.
 
 export function packColumns<Name extends string>(
   names: readonly Name[],
@@ -26,11 +30,51 @@ export function packColumns<Name extends string>(
   return bytes;
 }
 
-/** Most vehicles leave the second they arrive, and then the departures are left out. */
 export function encodePatternColumns(pattern: Pattern): Uint8Array {
+  const hopsOf = (times: Column): Column =>
+    toSteps(chunk([...times], pattern.stops.length), Uint8Array);
+  // Most vehicles leave the second they arrive, and then the departures are left out.
   const dwells = pattern.departures.some((time, index) => time !== pattern.arrivals[index]);
-  const departures = dwells ? pattern.departures : new Uint8Array(0);
-  return packColumns(PATTERN_COLUMNS, { ...pattern, departures });
+  return packColumns(PATTERN_COLUMNS, {
+    ...pattern,
+    arrivals: hopsOf(pattern.arrivals),
+    departures: dwells ? hopsOf(pattern.departures) : new Uint8Array(0),
+    tripStarts: toSteps([[...pattern.tripStarts]], Uint16Array),
+  });
+}
+
+export function encodeFootpaths(northward: NorthwardFootpaths): Uint8Array {
+  const bothWays = northward.map(({ length }) => ({ length }));
+  northward.forEach(footpaths =>
+    footpaths.slice(1).forEach(({ stop }) => bothWays[stop]!.length++),
+  );
+  return packColumns(FOOTPATH_COLUMNS, {
+    offsets: offsetsOf(bothWays),
+    targetSteps: toSteps(
+      northward.map((footpaths, south) => footpaths.map(({ stop }) => stop - south)),
+      Uint8Array,
+    ),
+    lengths: Uint8Array.from(northward.flat(), ({ metres }) => toFootpathLength(metres)),
+  });
+}
+
+/** Rows of rising numbers as the steps from each to the next, starting from zero. */
+function toSteps(
+  rows: readonly number[][],
+  Steps: Uint8ArrayConstructor | Uint16ArrayConstructor,
+): Column {
+  const carry = carryOf(Steps);
+  const steps: number[] = [];
+  for (const row of rows) {
+    row.forEach((total, at) => {
+      let step = total - (row[at - 1] ?? 0);
+      for (; step >= carry; step -= carry) {
+        steps.push(carry);
+      }
+      steps.push(step);
+    });
+  }
+  return new Steps(steps);
 }
 
 /** The JSON is kept to ASCII, because decoding UTF-8 on Hermes would double the time to read it. */

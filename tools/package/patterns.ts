@@ -47,9 +47,24 @@ export function buildPatterns(trips: readonly FeedTrip[], context: PatternContex
     .flatMap(group => separateOvertakers(group, context.dayStart))
     .flatMap(splitToFitRows);
 
+  const placeOfTrip = new Map(
+    groups.flatMap((group, pattern) => group.map(({ name }, trip) => [name.id, { pattern, trip }])),
+  );
+  const joinsOf = (group: readonly FeedTrip[]): Pattern['joins'] =>
+    group.flatMap(({ goesOnAs }, trip) =>
+      goesOnAs
+        .flatMap(id => placeOfTrip.get(id) ?? [])
+        .map((next): Pattern['joins'][number] => [trip, next.pattern, next.trip]),
+    );
+
   let firstTripNumber = 0;
   const patterns = groups.map((group, index) => {
-    const pattern = { index, firstTripNumber, ...describe(group, context, shapeOf) };
+    const pattern = {
+      index,
+      firstTripNumber,
+      joins: joinsOf(group),
+      ...describe(group, context, shapeOf),
+    };
     firstTripNumber += group.length;
     return pattern;
   });
@@ -60,7 +75,7 @@ function describe(
   trips: readonly FeedTrip[],
   { stops, routes, serviceOf }: PatternContext,
   shapeOf: (trip: FeedTrip) => number,
-): Omit<Pattern, 'index' | 'firstTripNumber'> {
+): Omit<Pattern, 'index' | 'firstTripNumber' | 'joins'> {
   const { route, direction, stopList } = itemAt(trips, 0);
   const profiles = new Numbering(trips.map(trip => trip.times));
   const variantTexts = trips.map(trip =>
@@ -76,6 +91,7 @@ function describe(
     stops: toColumn(stopList.stops.map(stop => stops.indexOf(stop))),
     canBoard: toColumn(stopList.canBoard.map(Number)),
     canAlight: toColumn(stopList.canAlight.map(Number)),
+    bookedCalls: stopList.mustBook.flatMap((mustBook, call) => (mustBook ? call : [])),
     arrivals: toColumn(profiles.values().flatMap(({ arrivals }) => arrivals)),
     departures: toColumn(profiles.values().flatMap(({ departures }) => departures)),
     tripStarts: toColumn(trips.map(trip => trip.start)),

@@ -13,11 +13,12 @@ export const PACKAGE_SCHEMA = `
   CREATE INDEX stops_by_lat ON stops (lat);
   CREATE TABLE patterns (
     idx INTEGER PRIMARY KEY, route INTEGER NOT NULL, direction INTEGER, first_trip INTEGER NOT NULL,
-    longest_seconds INTEGER NOT NULL, variants TEXT NOT NULL, data BLOB NOT NULL
+    longest_seconds INTEGER NOT NULL, profile_count INTEGER NOT NULL, variants TEXT NOT NULL,
+    booked_calls TEXT NOT NULL, joins TEXT NOT NULL, data BLOB NOT NULL
   );
   CREATE TABLE trip_names (idx INTEGER PRIMARY KEY, data BLOB NOT NULL);
-  CREATE TABLE courses (idx INTEGER PRIMARY KEY, data TEXT NOT NULL);
-  CREATE TABLE change_rules (from_stop INTEGER NOT NULL, to_stop INTEGER NOT NULL, min_seconds INTEGER);
+  CREATE TABLE shapes (idx INTEGER PRIMARY KEY, data TEXT NOT NULL);
+  CREATE TABLE transfer_rules (from_stop INTEGER NOT NULL, to_stop INTEGER NOT NULL, min_seconds INTEGER);
   CREATE TABLE street_tiles (idx INTEGER PRIMARY KEY, names TEXT NOT NULL, data BLOB NOT NULL);
   CREATE TABLE map_tiles (
     idx INTEGER PRIMARY KEY, x INTEGER NOT NULL, y INTEGER NOT NULL, data BLOB NOT NULL

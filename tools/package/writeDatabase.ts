@@ -1,11 +1,7 @@
 import { chunk, uniq } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import initSqlJs, { type Database, type SqlValue } from 'sql.js';
-import {
-  FOOTPATH_COLUMNS,
-  PACKAGE_FORMAT_VERSION,
-  TRIP_NAMES_PER_BLOCK,
-} from '../../src/storage/package/format';
+import { PACKAGE_FORMAT_VERSION, TRIP_NAMES_PER_BLOCK } from '../../src/storage/package/format';
 import { ENTRY_COLUMNS } from '../../src/storage/package/search/format';
 import { itemAt } from '../../src/transit/collections';
 import { modesOf } from '../../src/transit/modes';
@@ -13,7 +9,13 @@ import type { Station } from '../../src/transit/timetable/types';
 import { STREET_COLUMNS } from '../../src/transit/walking/StreetTile';
 import { SEARCH_SCHEMA, searchRows } from '../search/searchRows';
 import type { PackageContents } from './buildContents';
-import { encodeShape, encodePatternColumns, encodeTripNames, packColumns } from './encode';
+import {
+  encodeFootpaths,
+  encodeShape,
+  encodePatternColumns,
+  encodeTripNames,
+  packColumns,
+} from './encode';
 import { PACKAGE_SCHEMA } from './schema';
 
 /** Small enough for Android's cursor, and for the app to decode one between two frames. */
@@ -72,15 +74,22 @@ function rowsOf(contents: PackageContents): Record<string, SqlValue[][]> {
       pattern.direction,
       pattern.firstTripNumber,
       pattern.longestSeconds,
-      json(pattern.variants.map(({ headsigns, shape }) => ({ headsigns, course: shape }))),
+      pattern.arrivals.length / pattern.stops.length,
+      json(pattern.variants),
+      json(pattern.bookedCalls),
+      json(pattern.joins),
       encodePatternColumns(pattern),
     ]),
     trip_names: chunk(tripNames, TRIP_NAMES_PER_BLOCK).map((names, block) => [
       block,
       encodeTripNames(names),
     ]),
-    courses: shapes.map((shape, index) => [index, encodeShape(shape)]),
-    change_rules: contents.transferRules.map(({ from, to, minSeconds }) => [from, to, minSeconds]),
+    shapes: shapes.map((shape, index) => [index, encodeShape(shape)]),
+    transfer_rules: contents.transferRules.map(({ from, to, minSeconds }) => [
+      from,
+      to,
+      minSeconds,
+    ]),
     ...searchRows(search),
     street_tiles: contents.streetTiles.map(({ key, names, columns }) => [
       key,
@@ -94,7 +103,7 @@ function rowsOf(contents: PackageContents): Record<string, SqlValue[][]> {
       data,
     ]),
     blobs: [
-      ...blobParts('footpaths', packColumns(FOOTPATH_COLUMNS, contents.footpaths)),
+      ...blobParts('footpaths', encodeFootpaths(contents.footpaths)),
       ...blobParts('search', packColumns(ENTRY_COLUMNS, search.entries)),
     ],
   };

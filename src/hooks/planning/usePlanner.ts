@@ -1,6 +1,5 @@
 import { useRegion } from '../../context/RegionContext';
 import { useServices } from '../../context/ServicesContext';
-import { useStores } from '../../context/StoresContext';
 import { Planner } from '../../transit/planner/Planner';
 import type { PlanOutcome, PlanRequest } from '../../transit/planner/types';
 import { usePackageQuery, type PackageQueryOptions } from '../region/usePackageQuery';
@@ -8,13 +7,11 @@ import { usePackageQuery, type PackageQueryOptions } from '../region/usePackageQ
 export function usePlanner({ enabled = true, isAhead }: PackageQueryOptions = {}):
   Planner | undefined {
   const { clock } = useServices();
-  const { settings } = useStores();
   const { region } = useRegion();
-  return usePackageQuery(
-    ['planner'],
-    (parts, signal) => Planner.load(parts, clock.now(), settings.get().walkSpeedMps, signal),
-    { enabled: enabled && region.plannerSupported, isAhead },
-  );
+  return usePackageQuery(['planner'], (parts, signal) => Planner.load(parts, clock.now(), signal), {
+    enabled: enabled && region.plannerSupported,
+    isAhead,
+  });
 }
 
 /** Undefined while the search runs. It is canceled when its screen closes, and its result forgotten. */

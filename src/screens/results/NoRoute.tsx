@@ -21,6 +21,7 @@ export function NoRoute({ cause, request }: NoRouteProps): ReactElement {
 
   const explanations: Record<NoRouteCause, string> = {
     outsideTimetable: `The timetable on this phone runs from ${dateText(firstDay)} to ${dateText(lastDay)}.`,
+    operatorOutsideTimetable: 'An operator that you may need has no timetable for that day.',
     noStopNearOrigin: 'There is no stop within walking range of the start.',
     noStopNearDestination: 'There is no stop within walking range of the destination.',
     modesSwitchedOff: 'This trip needs a mode that you have switched off.',

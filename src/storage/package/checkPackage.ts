@@ -40,7 +40,6 @@ async function checkTimetable(timetable: Timetable, pacer: Pacer): Promise<void>
   // A table that was cut short lacks the rows of the last pattern.
   await checkPattern(timetable, lastOf(patterns));
   await anyStation(timetable);
-  await timetable.readFootpaths(pacer);
 }
 
 async function checkPattern(timetable: Timetable, pattern: Pattern): Promise<void> {

@@ -1,14 +1,10 @@
 import polyline from '@mapbox/polyline';
 import { gunzipSync, strFromU8 } from 'fflate';
-import type { Column, Shape, TripName } from '../../transit/timetable/types';
-import { unpackColumns } from './columnBytes';
-import { PATTERN_COLUMNS } from './format';
+import type { Shape, TripName } from '../../transit/timetable/types';
 
 // Reads the values that a package holds as bytes or packed text. tools/package/encode.ts writes them.
 
 declare function atob(base64: string): string;
-
-type PatternColumns = Record<(typeof PATTERN_COLUMNS)[number], Column>;
 
 /** SQLite hands BLOBs over as base64. `atob` is native, and skips Android's line breaks. */
 export function blobBytes(base64: string): Uint8Array {
@@ -19,14 +15,6 @@ export function blobBytes(base64: string): Uint8Array {
     bytes[index] = text.charCodeAt(index);
   }
   return bytes;
-}
-
-export function decodePatternColumns(base64: string): PatternColumns {
-  const columns = unpackColumns(PATTERN_COLUMNS, blobBytes(base64).buffer);
-  if (columns.departures.length === 0) {
-    columns.departures = columns.arrivals;
-  }
-  return columns;
 }
 
 export function decodeTripNames(base64: string): TripName[] {

@@ -16,4 +16,12 @@ export const PATTERN_COLUMNS = [
   'tripVariants',
 ] as const;
 
-export const FOOTPATH_COLUMNS = ['southEnds', 'northEnds', 'offsets'] as const;
+export const FOOTPATH_COLUMNS = ['offsets', 'targetSteps', 'lengths'] as const;
+
+/**
+ * Rising numbers are stored as the steps between them. A step with every bit set only carries its
+ * amount into the next, so that most steps fit in one byte.
+ */
+export function carryOf({ BYTES_PER_ELEMENT }: { BYTES_PER_ELEMENT: number }): number {
+  return 2 ** (8 * BYTES_PER_ELEMENT) - 1;
+}

@@ -4,18 +4,20 @@ import type { RegionPackage } from '../../transit/RegionPackage';
 import type { Route, TimetableInfo } from '../../transit/timetable/types';
 import { barrierGround, type Barrier } from './format1/barrierGround';
 import { openFormat1Places } from './format1/openPlaces';
+import { FORMAT_1_TIMETABLE } from './format1/timetableFormat';
 import { openBaseMap } from './openBaseMap';
 import { openStreets } from './openStreets';
 import { openTimetable } from './openTimetable';
 import { selectRows } from './rows';
 import { openPlaces } from './search/openPlaces';
+import { CURRENT_TIMETABLE } from './timetableFormat';
 
 interface Meta {
   formatVersion: number;
   info: TimetableInfo & { barriers: Barrier[] };
   routes: Route[];
   streetTiles: number[];
-  mapBounds?: Bounds | null;
+  mapBounds: Bounds | null;
 }
 
 /** Opens a package of any released format, so that updating the app never costs a timetable. */
@@ -23,13 +25,18 @@ export async function openPackage(database: Database): Promise<RegionPackage> {
   const { formatVersion, info, routes, streetTiles, mapBounds } = await readMeta(database);
   switch (formatVersion) {
     case 1:
+      return {
+        timetable: openTimetable(database, FORMAT_1_TIMETABLE, info, routes),
+        places: openFormat1Places(database),
+        ground: barrierGround(info.barriers),
+        baseMap: null,
+      };
     case 2:
       return {
-        timetable: openTimetable(database, info, routes),
-        places: formatVersion === 1 ? openFormat1Places(database) : openPlaces(database),
-        ground:
-          formatVersion === 1 ? barrierGround(info.barriers) : openStreets(database, streetTiles),
-        baseMap: mapBounds ? openBaseMap(database, mapBounds) : null,
+        timetable: openTimetable(database, CURRENT_TIMETABLE, info, routes),
+        places: openPlaces(database),
+        ground: openStreets(database, streetTiles),
+        baseMap: mapBounds && openBaseMap(database, mapBounds),
       };
     default:
       throw new Error('The package is in a format that this version cannot read');

@@ -6,11 +6,9 @@ import {
   tinyNetwork,
   tinyPackage,
 } from '../../../__tests__/support/tinyNetwork';
-import { buildFootpaths } from '../../../tools/package/footpaths';
 import { sqlJsDatabase } from '../../../tools/sqlite/sqlJsDatabase';
 import { boundsAround } from '../../transit/geo';
 import { CanceledError, Pacer } from '../../transit/Pacer';
-import { openGround } from '../../transit/walking/openGround';
 import { openPackage } from './openPackage';
 
 const TOWN = {
@@ -101,15 +99,24 @@ describe('stations', () => {
 
 describe("the planner's network", () => {
   test('footpaths that fill several rows come back whole', async () => {
-    const ids = range(400).map(index => `S${index}`);
+    const ids = range(500).map(index => `S${index}`);
     const timetable = await tinyNetwork({
       trips: [`Red: ${ids.map(id => `${id} 08:00`).join(', ')}`],
       stops: Object.fromEntries(ids.map((id, north) => [id, [0, north]])),
     });
-    const { stopPositions } = await timetable.readNetwork(new Pacer());
-    const footpaths = await timetable.readFootpaths(new Pacer());
-    const built = await buildFootpaths(stopPositions, openGround());
-    expect(Object.values(footpaths).map(String)).toEqual(Object.values(built).map(String));
+    const { offsets, targets } = (await timetable.readNetwork(new Pacer())).footpaths;
+    const lists = ids.map((_, stop) => targets.subarray(offsets[stop], offsets[stop + 1]).join());
+    expect(new Set(lists)).toEqual(new Set([range(500).join()]));
+  });
+
+  test('a footpath links stops that have hundreds of others numbered between them', async () => {
+    const between = range(300).map(index => [`S${index}`, [2000 * (index + 1), index]]);
+    const timetable = await tinyNetwork({
+      trips: ['Red: A 08:00, B 08:10', `Blue: ${between.map(([id]) => `${id} 08:00`).join(', ')}`],
+      stops: { A: [0, -1], B: [0, 400], ...Object.fromEntries(between) },
+    });
+    const { offsets, targets } = (await timetable.readNetwork(new Pacer())).footpaths;
+    expect([...targets.subarray(0, offsets[1])]).toEqual([0, 301]);
   });
 
   test('reading it can be canceled', async () => {

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit/math';
 import type { RunCall } from '../departures/types';
-import { rideLeg } from '../planner/itinerary';
+import { rideLeg } from '../planner/rideLeg';
 import type { RideLeg } from '../planner/types';
 import { arrivalAt } from '../timetable/runs';
 import { callsOfRun, type LiveView } from './LiveView';

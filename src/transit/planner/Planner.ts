@@ -1,13 +1,13 @@
 import { Pacer, type CancelSignal } from '../Pacer';
 import type { RegionPackage } from '../RegionPackage';
-import type { Instant } from '../time/units';
+import { MINUTE, type Instant } from '../time/units';
 import { buildItinerary } from './itinerary';
-import { awardLabels } from './labels';
+import { DEFAULT_WINDOW_MINUTES } from './limits';
 import { LoadedNetwork } from './network/LoadedNetwork';
 import { findNoRouteCause } from './noRouteCause';
-import { outlineOf } from './outline';
-import { findJourneys } from './raptor/findJourneys';
-import { toQuery } from './toQuery';
+import { findWindow } from './raptor/findWindow';
+import { awardLabels, fastestJourney, shortlist } from './shortlist';
+import { doorsOf, toQuery, type PlanInputs } from './toQuery';
 import { TRIP_LABELS, type Itinerary, type PlanOutcome, type PlanRequest } from './types';
 
 /** Plans trips from one region's package and nothing else. docs/planner.md explains how. */
@@ -17,39 +17,46 @@ export class Planner {
     private readonly loaded: LoadedNetwork,
   ) {}
 
-  /** Reads the network and readies it for the time and walking speed that will likely be asked. */
-  static async load(
-    parts: RegionPackage,
-    now: Instant,
-    walkSpeedMps: number,
-    signal?: CancelSignal,
-  ): Promise<Planner> {
+  /** Reads the network, and readies it for the time that will likely be asked. */
+  static async load(parts: RegionPackage, now: Instant, signal?: CancelSignal): Promise<Planner> {
     const pacer = new Pacer(signal);
     const loaded = await LoadedNetwork.read(parts.timetable, pacer);
-    await loaded.viewsAround(now, walkSpeedMps, pacer);
+    await loaded.periodAround(now, [], pacer);
     return new Planner(parts, loaded);
   }
 
   async plan(request: PlanRequest, signal?: CancelSignal): Promise<PlanOutcome> {
-    const { parts, loaded } = this;
-    const { timetable } = parts;
-    const query = await toQuery(request, parts, loaded, new Pacer(signal));
+    const inputs = await this.inputsFor(request, new Pacer(signal));
+    const query = toQuery(inputs);
     if (query.directWalkSeconds === 0) {
       return { kind: 'alreadyThere' };
     }
 
-    const journeys = await findJourneys(query);
-    if (journeys.length === 0) {
-      return { kind: 'noRoute', cause: await findNoRouteCause(request, query, timetable.info) };
+    const { fastestOnly, windowMinutes = DEFAULT_WINDOW_MINUTES } = request;
+    const window = await findWindow(query, windowMinutes * MINUTE);
+    const fastest = await fastestJourney(window);
+    if (!fastest) {
+      return { kind: 'noRoute', cause: await findNoRouteCause(inputs) };
     }
 
+    const winners = fastestOnly
+      ? awardLabels([fastest], ['fastest'])
+      : awardLabels(await shortlist(window, fastest), TRIP_LABELS);
     const itineraries: Itinerary[] = [];
-    const winners = awardLabels(journeys, query.fastestOnly ? ['fastest'] : TRIP_LABELS);
     for (const [journey, labels] of winners) {
-      await query.pacer.yieldIfDue();
-      const outline = outlineOf(journey, query, timetable, loaded.network.patterns);
-      itineraries.push(await buildItinerary(timetable, request, outline, labels));
+      await inputs.pacer.yieldIfDue();
+      itineraries.push(await buildItinerary(inputs, window.query, journey, labels));
     }
     return { kind: 'trips', itineraries };
+  }
+
+  private async inputsFor(request: PlanRequest, pacer: Pacer): Promise<PlanInputs> {
+    const { parts, loaded } = this;
+    const period = await loaded.periodAround(request.time, request.avoid ?? [], pacer);
+    const fromOrigin = await parts.ground.walksFrom(doorsOf(request.origin));
+    await pacer.yieldIfDue();
+    const fromDestination = await parts.ground.walksFrom(doorsOf(request.destination));
+    await pacer.yieldIfDue();
+    return { request, parts, network: loaded.network, period, fromOrigin, fromDestination, pacer };
   }
 }

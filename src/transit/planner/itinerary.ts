@@ -1,34 +1,22 @@
-import { range, sum } from 'es-toolkit/math';
 import { lastOf } from '../collections';
 import { toPoint } from '../geo';
-import type { Instant } from '../time/units';
-import { runIdOf } from '../timetable/runId';
-import {
-  arrivalAt,
-  departureAt,
-  headsignAt,
-  servesRiders,
-  tripNumberOf,
-  variantOf,
-} from '../timetable/runs';
-import { placeOf } from '../timetable/stations';
-import type { Timetable } from '../timetable/Timetable';
-import type { Place } from '../timetable/types';
-import { ordinaryWalkMetres } from '../walking/rule';
-import type { TimedRide, TripOutline } from './outline';
-import type { Itinerary, Leg, PlanRequest, RideLeg, TripLabel, WalkLeg } from './types';
+import { frequencyOf } from './frequency';
+import { toRun } from './network/timedPatterns';
+import { outlineOf, type OutlinedRide } from './outline';
+import type { Journey, Query } from './raptor/query';
+import { rideLeg } from './rideLeg';
+import type { PlanInputs } from './toQuery';
+import type { Frequency, Itinerary, Leg, RideLeg, TripLabel } from './types';
+import { changeWalk, firstWalk, lastWalk, wholeWalk } from './walkLegs';
 
-/** Adds names, stops and paths. Only the trips that are shown pay for reading them. */
 export async function buildItinerary(
-  timetable: Timetable,
-  request: PlanRequest,
-  outline: TripOutline,
+  inputs: PlanInputs,
+  query: Query,
+  journey: Journey,
   labels: TripLabel[],
 ): Promise<Itinerary> {
-  const rides = await Promise.all(outline.rides.map(ride => rideLeg(timetable, ride)));
   const legs =
-    rides.length > 0 ? withWalks(rides, request, outline) : [walkAllTheWay(request, outline)];
-  const walks = legs.filter(leg => leg.kind === 'walk');
+    journey.rides.length > 0 ? await legsOf(inputs, query, journey) : [wholeWalk(inputs, query)];
   return {
     id: legs
       .map(
@@ -39,86 +27,56 @@ export async function buildItinerary(
     labels,
     departAt: legs[0]!.depart,
     arriveAt: lastOf(legs).arrive,
-    changes: Math.max(rides.length - 1, 0),
-    walkSeconds: sum(walks.map(walk => walk.arrive - walk.depart)),
+    changes: journey.changes,
+    walkSeconds: journey.walkSeconds,
     legs,
   };
 }
 
-export async function rideLeg(
-  timetable: Timetable,
-  { run, boardCall, alightCall, changeSeconds }: Omit<TimedRide, 'walkSeconds'>,
-): Promise<RideLeg> {
-  const { pattern } = run;
-  const calls = range(alightCall + 1)
-    .slice(boardCall)
-    .filter(call => servesRiders(pattern, call));
-  const [stops, [name], [shape]] = await Promise.all([
-    timetable.namedStops(calls.map(call => pattern.stops[call]!)),
-    timetable.tripNames([tripNumberOf(run)]),
-    timetable.shapes([variantOf(run).shape]),
-  ]);
-  const { points, callPoints } = shape!;
-  const from = stops[0]!;
-  const to = lastOf(stops);
-  return {
-    kind: 'ride',
-    route: timetable.routes[pattern.route]!,
-    tripId: name!.id,
-    runId: runIdOf(name!.id, run),
-    staysAboard: false,
-    headsign: headsignAt(run, boardCall),
-    from,
-    to,
-    depart: departureAt(run, boardCall),
-    arrive: arrivalAt(run, alightCall),
-    changeSeconds,
-    intermediateStops: stops
-      .map((stop, at) => ({ ...stop, arrive: arrivalAt(run, calls[at]!) }))
-      .slice(1, -1),
-    shapeSlice: [
-      toPoint(from),
-      ...points.slice(callPoints[boardCall], callPoints[alightCall]! + 1),
-      toPoint(to),
-    ],
-  };
-}
+async function legsOf(inputs: PlanInputs, query: Query, journey: Journey): Promise<Leg[]> {
+  const rides = outlineOf(inputs, journey);
+  const legsByRide = await Promise.all(
+    rides.map((ride, at) => rideLegs(inputs, ride, frequencyOf(inputs, query.usable, rides, at))),
+  );
 
-function withWalks(rides: RideLeg[], request: PlanRequest, outline: TripOutline): Leg[] {
-  const { firstWalkSeconds, lastWalkSeconds } = outline;
-  const first = rides[0]!;
-  const legs: Leg[] = [
-    walkLeg(request.origin, first.from, first.depart - firstWalkSeconds, firstWalkSeconds),
-  ];
-  rides.forEach((ride, at) => {
+  const legs: Leg[] = [firstWalk(inputs, rides[0]!, legsByRide[0]![0]!)];
+  for (const [at, ownLegs] of legsByRide.entries()) {
     const next = rides[at + 1];
-    const seconds = next ? outline.rides[at + 1]!.walkSeconds : lastWalkSeconds;
-    legs.push(ride, walkLeg(ride.to, next?.from ?? request.destination, ride.arrive, seconds));
-  });
+    legs.push(
+      ...ownLegs,
+      next
+        ? await changeWalk(
+            inputs,
+            rides[at]!,
+            next,
+            lastOf(ownLegs).to,
+            legsByRide[at + 1]![0]!.from,
+          )
+        : lastWalk(inputs, rides[at]!, lastOf(ownLegs)),
+    );
+  }
   return legs.filter(leg => leg.kind === 'ride' || leg.arrive > leg.depart);
 }
 
-function walkAllTheWay(
-  { origin, destination, mode, time }: PlanRequest,
-  { firstWalkSeconds }: TripOutline,
-): WalkLeg {
-  return walkLeg(
-    origin,
-    destination,
-    mode === 'arriveBy' ? time - firstWalkSeconds : time,
-    firstWalkSeconds,
+function rideLegs(
+  { parts: { timetable }, network, period }: PlanInputs,
+  ride: OutlinedRide,
+  frequency: Frequency,
+): Promise<RideLeg[]> {
+  const { changeSeconds, isTimedChange } = ride;
+  return Promise.all(
+    ride.stretches.map(async (stretch, at) => {
+      const { pattern } = stretch;
+      const run = toRun(
+        timetable.info.calendar,
+        network.patterns[pattern]!,
+        period.listed[pattern]!,
+        stretch.run,
+      );
+      const leg = await rideLeg(timetable, { ...stretch, run, changeSeconds: 0 });
+      return at === 0
+        ? { ...leg, changeSeconds, isTimedChange, frequency }
+        : { ...leg, staysAboard: true };
+    }),
   );
-}
-
-function walkLeg(from: Place, to: Place, depart: Instant, seconds: number): WalkLeg {
-  return {
-    kind: 'walk',
-    from: placeOf(from),
-    to: placeOf(to),
-    depart,
-    arrive: depart + seconds,
-    metres: ordinaryWalkMetres(from, to),
-    streets: [],
-    shapeSlice: [toPoint(from), toPoint(to)],
-  };
 }

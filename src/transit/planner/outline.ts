@@ -1,67 +1,53 @@
 import { lastOf } from '../collections';
-import { runsStarting, type Run } from '../timetable/runs';
-import type { Timetable } from '../timetable/Timetable';
-import type { Pattern } from '../timetable/types';
-import { findChange } from './network/graph';
-import { inRealTime, type Journey, type Query } from './raptor/query';
-import { alightingStop, boardingStop, changeSeconds, mirrorRide } from './raptor/rides';
-import { trimWaits } from './trimWaits';
+import type { Instant } from '../time/units';
+import { MIN_CHANGE_SECONDS } from './limits';
+import { mirrorRide } from './network/mirror';
+import { arrivalOf, departureOf, type Stretch } from './network/timedPatterns';
+import type { Journey } from './raptor/query';
+import type { PlanInputs } from './toQuery';
 
-/** A ride in real time, on a run of the timetable. */
-export interface TimedRide {
-  run: Run;
-  boardCall: number;
-  alightCall: number;
+/** A ride in real time, before it has any names. */
+export interface OutlinedRide {
+  stretches: Stretch[];
+  fromStop: number;
+  toStop: number;
+  depart: Instant;
+  arrive: Instant;
+  walkSecondsBefore: number;
+  walkSecondsAfter: number;
+  /** The least time that the change onto it needs. Zero for the first ride. */
   changeSeconds: number;
-  /** The walk from the ride before. */
-  walkSeconds: number;
+  isTimedChange: boolean;
 }
 
-/** All that a search decides about a trip. */
-export interface TripOutline {
-  rides: TimedRide[];
-  /** With no rides, this is the whole trip. */
-  firstWalkSeconds: number;
-  lastWalkSeconds: number;
-}
+/** A journey's rides, brought back from the mirror if it was found there. */
+export function outlineOf({ request, period }: PlanInputs, journey: Journey): OutlinedRide[] {
+  const { patterns, stops } = period.forward;
+  const isMirrored = request.mode === 'arriveBy';
+  const rides = isMirrored
+    ? journey.rides.map(ride => mirrorRide(ride, patterns)).reverse()
+    : journey.rides;
+  const walks = isMirrored ? [...journey.walks].reverse() : journey.walks;
 
-/** Takes the needless waits out of a journey, and brings it back from the mirror if it is there. */
-export function outlineOf(
-  journey: Journey,
-  query: Query,
-  { routes, info }: Timetable,
-  patterns: readonly Pattern[],
-): TripOutline {
-  if (journey.rides.length === 0) {
-    return { rides: [], firstWalkSeconds: journey.seconds, lastWalkSeconds: 0 };
-  }
-  const { ahead: view, firstWalks, lastWalks } = inRealTime(query);
-  const trimmed = trimWaits(query, journey.rides, pattern => routes[patterns[pattern]!.route]!.id);
-  const rides = query.isMirrored ? trimmed.map(ride => mirrorRide(ride, view)).reverse() : trimmed;
-
-  const firstStop = boardingStop(view, rides[0]!);
-  const lastStop = alightingStop(view, lastOf(rides));
-  return {
-    firstWalkSeconds: firstWalks.find(({ stop }) => stop === firstStop)!.seconds,
-    lastWalkSeconds: lastWalks.find(({ stop }) => stop === lastStop)!.seconds,
-    rides: rides.map((ride, at) => {
-      const start = view.runs[ride.pattern]!.starts[ride.run]!;
-      return {
-        run: runsStarting(info.calendar, patterns[ride.pattern]!, start, start)[0]!,
-        boardCall: ride.boardCall,
-        alightCall: ride.alightCall,
-        changeSeconds: at === 0 ? 0 : changeSeconds(view, rides[at - 1]!, ride),
-        walkSeconds:
-          at === 0
-            ? 0
-            : view.changes.walkSeconds[
-                findChange(
-                  view.changes,
-                  alightingStop(view, rides[at - 1]!),
-                  boardingStop(view, ride),
-                )
-              ]!,
-      };
-    }),
-  };
+  const outline: OutlinedRide[] = [];
+  rides.forEach((stretches, at) => {
+    const first = stretches[0]!;
+    const last = lastOf(stretches);
+    const fromStop = stops.nodesOfPattern[first.pattern]![first.boardCall]!;
+    const before = outline[at - 1];
+    const minimum =
+      before && (stops.minimumsFrom.get(before.toStop)?.get(fromStop) ?? MIN_CHANGE_SECONDS);
+    outline.push({
+      stretches,
+      fromStop,
+      toStop: stops.nodesOfPattern[last.pattern]![last.alightCall]!,
+      depart: departureOf(patterns.at(first.pattern), first.run, first.boardCall),
+      arrive: arrivalOf(patterns.at(last.pattern), last.run, last.alightCall),
+      walkSecondsBefore: walks[at]!,
+      walkSecondsAfter: walks[at + 1]!,
+      changeSeconds: minimum === undefined ? 0 : Math.max(minimum, walks[at]!),
+      isTimedChange: minimum === 0,
+    });
+  });
+  return outline;
 }

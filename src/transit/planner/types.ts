@@ -76,12 +76,25 @@ export interface RideLeg {
   arrive: Instant;
   /** The least time that the change onto this ride needs. Zero for the first ride. */
   changeSeconds: number;
+  /** The vehicle waits for the one before it. */
+  isTimedChange?: boolean;
+  /** On the first leg of a ride, unless version 1.0.0 planned it. */
+  frequency?: Frequency;
   intermediateStops: (NamedStop & { arrive: Instant })[];
   shapeSlice: Point[];
 }
 
+/** How else a ride can be made. */
+export interface Frequency {
+  /** Other lines that link the same two stops in time. */
+  otherRoutes: Route[];
+  /** When the next few runs of any of its lines leave, within a day. */
+  nextDepartures: Instant[];
+}
+
 export type NoRouteCause =
   | 'outsideTimetable'
+  | 'operatorOutsideTimetable'
   | 'noStopNearOrigin'
   | 'noStopNearDestination'
   | 'modesSwitchedOff'

@@ -3,7 +3,6 @@ import type { Mode } from '../modes';
 import type { Pacer } from '../Pacer';
 import type {
   Shape,
-  Footpaths,
   Network,
   Pattern,
   Route,
@@ -35,7 +34,6 @@ export interface Timetable {
   shapes(indexes: readonly number[]): Promise<Shape[]>;
   tripNames(tripNumbers: readonly number[]): Promise<TripName[]>;
 
-  /** These read megabytes, a piece at a time. */
+  /** Reads megabytes, a piece at a time. */
   readNetwork(pacer: Pacer): Promise<Network>;
-  readFootpaths(pacer: Pacer): Promise<Footpaths>;
 }

@@ -38,6 +38,12 @@ export function runsStarting(
   return runs;
 }
 
+/** The run of a trip that starts at an instant. */
+export function runOf(calendar: Calendar, pattern: Pattern, trip: number, start: Instant): Run {
+  const day = calendar.dayStarts.indexOf(start - pattern.tripStarts[trip]!);
+  return { pattern, trip, serviceDay: calendar.firstDay + day, start };
+}
+
 /** The runs that may be on their way at some time in a period. */
 export function runsUnderWay(
   calendar: Calendar,

@@ -109,6 +109,8 @@ export interface Pattern {
   /** 1 where riders may get on or off. Nobody boards at the last call or alights at the first. */
   canBoard: Column;
   canAlight: Column;
+  /** The calls where getting on must be booked ahead. */
+  bookedCalls: number[];
 
   /** Seconds after a trip's start, at `profile * stops.length + call`. */
   arrivals: Column;
@@ -119,6 +121,9 @@ export interface Pattern {
   tripProfiles: Column;
   tripServices: Column;
   tripVariants: Column;
+
+  /** The trips that riders can stay aboard for. */
+  joins: [trip: number, nextPattern: number, nextTrip: number][];
 }
 
 /** What can differ between a pattern's trips, apart from times. */
@@ -144,26 +149,28 @@ export interface TripName {
   shortName: string;
 }
 
-/** Every pair of stops that a walk links, shortest first. Each stop is also linked to itself. */
+/** For each stop, every stop that a walk reaches, itself included. */
 export interface Footpaths {
-  southEnds: Column;
-  northEnds: Column;
-  /** Where each stop's own footpaths start, once they are laid out stop by stop. */
+  /** A stop's footpaths lie from `offsets[stop]` up to `offsets[stop + 1]`. */
   offsets: Column;
+  targets: Column;
+  /** In the steps of `toFootpathLength`. */
+  lengths: Column;
 }
 
 /** The feed's own word on changing from one stop to another. */
 export interface TransferRule {
   from: number;
   to: number;
-  /** Null forbids the change. */
+  /** In place of the usual two minutes. Zero is a timed transfer, and null forbids the change. */
   minSeconds: number | null;
 }
 
 /** All that the planner holds in memory. */
 export interface Network {
   /** By stop index, which runs from south to north. */
-  stopPositions: Position[];
+  stops: (Position & { station: number })[];
   patterns: Pattern[];
+  footpaths: Footpaths;
   transferRules: TransferRule[];
 }

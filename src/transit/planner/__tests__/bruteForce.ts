@@ -1,55 +1,71 @@
+import { uniqBy } from 'es-toolkit/array';
 import { metres } from '../../../../__tests__/support/tinyNetwork';
 import { metresBetween } from '../../geo';
 
+const DAY_MINUTES = 1440;
+
 /**
  * The planner's rules with none of its tricks: list every trip that can be made, then pick.
- * Times are minutes after midnight. Each answer is [minutes from the asked time, changes, walk].
+ * Times are in minutes. Each answer is [minutes from the asked time, changes, walk].
  */
 export function bruteForce(network, request) {
-  const scores = everyTrip(network, request)
-    .filter(trip =>
-      request.mode === 'departAt' ? trip.depart >= request.minute : trip.arrive <= request.minute,
-    )
-    .map(({ depart, arrive, rides, walk }) => [
-      request.mode === 'departAt' ? arrive - request.minute : request.minute - depart,
-      rides - 1,
-      walk,
-    ]);
-  const direct = walkBetween(request.from, request.to, request.walkSpeedMps);
-  if (direct < Infinity) {
-    scores.push([direct, 0, direct]);
-  }
-  if (scores.length === 0) {
+  const trips = inWindow(
+    everyTrip(network, request).map(trip => asAsked(trip, request)),
+    request,
+  );
+  if (trips.length === 0) {
     return {};
   }
-
-  const fastest = best(scores, [0, 1, 2]);
-  const inWindow = scores.filter(([minutes]) => minutes <= fastest[0] + request.windowMinutes);
+  const shortlist = [
+    best(trips, ({ end, changes, walk }) => [end, changes, walk]),
+    best(trips, ({ end, changes, walk }) => [end + 20 * changes, changes, walk]),
+    best(trips, ({ end, changes, walk }) => [end + 10 * changes + 5 * walk, walk, end]),
+  ].map(({ end, changes, walk }) => [end, changes, walk]);
   return {
-    fastest,
-    fewestChanges: best(inWindow, [1, 0, 2]),
-    leastWalking: best(inWindow, [2, 0, 1]),
+    fastest: best(shortlist, ([end, changes, walk]) => [end, changes, walk]),
+    fewestChanges: best(shortlist, ([end, changes, walk]) => [changes, end, walk]),
+    leastWalking: best(shortlist, ([end, changes, walk]) => [walk, end, changes]),
   };
 }
 
-function everyTrip({ stops, runs, rules }, { from, to, modes, walkSpeedMps }) {
+/** `start` and `end` count from the asked time, backwards for arrive by. */
+function asAsked({ depart, arrive, rides, walk }, { mode, minute }) {
+  const [start, end] =
+    mode === 'departAt' ? [depart - minute, arrive - minute] : [minute - arrive, minute - depart];
+  return { start, end, changes: rides - 1, walk };
+}
+
+function inWindow(ridden, { from, to, walkSpeedMps, windowMinutes }) {
+  const walk = walkBetween(from, to, walkSpeedMps);
+  const startingFrom = first =>
+    [...ridden, { start: first, end: first + walk, changes: 0, walk }].filter(
+      ({ start, end }) => start >= first && end <= DAY_MINUTES,
+    );
+  const all = startingFrom(0);
+  if (all.length === 0) {
+    return [];
+  }
+  const fastest = best(all, ({ start, end }) => [end, -start]);
+  return startingFrom(Math.max(fastest.start - windowMinutes, 0)).filter(
+    ({ end }) => end <= fastest.end + windowMinutes,
+  );
+}
+
+function everyTrip({ stops, runs, rules }, { from, to, modes, walkSpeedMps, avoidedRuns }) {
   const walk = (a, b) => walkBetween(a, b, walkSpeedMps);
   const walks = stops.map(a => stops.map(b => walk(a, b)));
   const lastWalks = stops.map(stop => walk(stop, to));
-  const rides = runs
-    .filter(run => modes.includes(run.mode))
-    .flatMap(({ calls }) =>
-      calls.flatMap((on, index) => calls.slice(index + 1).map(off => ({ on, off }))),
-    )
-    .filter(({ on, off }) => on.flag !== 'no-pickup' && off.flag !== 'no-drop-off');
+  const rides = everyRide(
+    runs.filter(run => modes.includes(run.mode) && !avoidedRuns.includes(run.id)),
+  );
 
   const withOneMoreRide = trip =>
     rides
-      .filter(({ on }) => leaves(on) > trip.minute && walks[trip.stop][on.stop] < Infinity)
+      .filter(({ on }) => leaves(on) >= trip.minute && walks[trip.stop][on.stop] < Infinity)
       .flatMap(({ on, off }) => {
         const change = walks[trip.stop][on.stop];
-        const rule = rules.findLast(({ leave, board }) => leave === trip.stop && board === on.stop);
-        const isInTime = trip.minute + Math.max(2, change, rule?.minutes ?? 0) <= leaves(on);
+        const rule = rules.find(({ leave, board }) => leave === trip.stop && board === on.stop);
+        const isInTime = trip.minute + Math.max(change, rule?.minutes ?? 2) <= leaves(on);
         return isInTime
           ? {
               ...trip,
@@ -73,7 +89,10 @@ function everyTrip({ stops, runs, rules }, { from, to, modes, walkSpeedMps }) {
   });
   let trips = [];
   for (let count = 1; count <= 5; count++) {
-    underWay = distinct(underWay.filter(trip => trip.walk < Infinity));
+    underWay = uniqBy(
+      underWay.filter(trip => trip.walk < Infinity),
+      trip => Object.values(trip).join(),
+    );
     trips = trips.concat(underWay);
     underWay = underWay.flatMap(withOneMoreRide);
   }
@@ -86,14 +105,34 @@ function everyTrip({ stops, runs, rules }, { from, to, modes, walkSpeedMps }) {
     .filter(trip => trip.walk < Infinity);
 }
 
+function everyRide(runs) {
+  const callsAfter = (run, index) => {
+    const next = runs.find(({ id }) => id === run.goesOnAs);
+    return [...run.calls.slice(index + 1), ...(next ? callsAfter(next, 0) : [])];
+  };
+  return runs
+    .flatMap(run =>
+      run.calls
+        .slice(0, -1)
+        .flatMap((on, index) => callsAfter(run, index).map(off => ({ on, off }))),
+    )
+    .filter(
+      ({ on, off }) => !['no-pickup', 'must-book'].includes(on.flag) && off.flag !== 'no-drop-off',
+    );
+}
+
 function walkBetween(a, b, speed) {
   const walked = metresBetween(metres(...a), metres(...b)) * 1.25;
   return walked <= 1500 ? Math.ceil(walked / speed / 60) : Infinity;
 }
 
-const distinct = trips => [...new Map(trips.map(trip => [JSON.stringify(trip), trip])).values()];
+/** The item whose figures are least, each figure breaking the ties of the one before. */
+function best(items, figuresOf) {
+  const isBetter = (a, b) =>
+    (figuresOf(a)
+      .map((figure, at) => figure - figuresOf(b)[at])
+      .find(Boolean) ?? 0) < 0;
+  return items.reduce((least, item) => (isBetter(item, least) ? item : least));
+}
 
-const best = (scores, order) =>
-  scores.reduce((a, b) => ((order.map(part => b[part] - a[part]).find(Boolean) ?? 0) < 0 ? b : a));
-
-const leaves = call => call.minute + call.dwell;
+export const leaves = call => call.minute + call.dwell;

@@ -14,7 +14,7 @@ test('exactly two minutes is enough for a change', async () => {
   expect(await fastest({ trips }, 'A', 'C')).toBe('Red A 08:00 B 08:10 > Blue B 08:12 C 08:20');
 });
 
-test('a second less is not', async () => {
+test('a change of less than two minutes is not made', async () => {
   const trips = [FEEDER, 'Blue: B 08:11:59, C 08:20', 'Blue: B 08:30, C 08:40'];
   expect(await fastest({ trips }, 'A', 'C')).toBe('Red A 08:00 B 08:10 > Blue B 08:30 C 08:40');
 });
@@ -63,7 +63,7 @@ describe('along a chain of six lines', () => {
     expect(await fastest({ trips }, 'A', 'F')).toMatch(/^L0 A 08:00 .* F 08:45$/);
   });
 
-  test('five are not', async () => {
+  test('a trip with five changes is not offered', async () => {
     expect(await fastest({ trips }, 'A', 'G')).toBe('no route');
   });
 });
@@ -83,4 +83,26 @@ test('the rider is not left overnight at a change', async () => {
   expect(await fastest({ trips }, 'A', 'C', { time: at('23:30') })).toMatch(
     /^Red A Tomorrow 05:40/,
   );
+});
+
+describe('a timed transfer', () => {
+  const timed = (from_stop_id, to_stop_id) => ({
+    'transfers.txt': [{ from_stop_id, to_stop_id, transfer_type: 1 }],
+  });
+
+  test('needs no two minutes', async () => {
+    const network = { trips: [FEEDER, 'Blue: B 08:10, D 08:20'], tables: timed('B', 'B') };
+    expect(await fastest(network, 'A', 'D')).toBe('Red A 08:00 B 08:10 > Blue B 08:10 D 08:20');
+  });
+
+  test('still needs its walk', async () => {
+    const network = {
+      trips: [FEEDER, 'Blue: C 08:10, D 08:20', 'Blue: C 08:11, D 08:21'],
+      stops: { B: [0, 0], C: [30, 0] },
+      tables: timed('B', 'C'),
+    };
+    expect(await fastest(network, 'A', 'D')).toBe(
+      'Red A 08:00 B 08:10 > walk 1 > Blue C 08:11 D 08:21',
+    );
+  });
 });

@@ -19,7 +19,7 @@ test('a trip may arrive exactly 24 hours after the asked time', async () => {
   expect(await fastest({ trips }, 'A', 'B')).toBe('Red A Tomorrow 07:00 B Tomorrow 08:00');
 });
 
-test('it may not arrive later', async () => {
+test('a trip that arrives more than 24 hours after the asked time is not offered', async () => {
   const trips = [['Red: A 07:00, B 08:00:01', { service_id: 'saturday' }]];
   expect(await fastest({ trips }, 'A', 'B')).toBe('no route');
 });

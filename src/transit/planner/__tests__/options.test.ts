@@ -40,30 +40,66 @@ test('of two stops for the same run, the nearer is used', async () => {
   });
 });
 
-test('a trip exactly an hour after the fastest can take a label', async () => {
-  const trips = [...ONE_CHANGE, 'Direct: A 20:01, Z 21:40'];
+test('a change is worth 20 minutes', async () => {
+  const trips = [...ONE_CHANGE, 'Direct: A 20:01, Z 21:00'];
   expect((await options({ trips }, 'A', 'Z', EVENING)).fewestChanges).toBe(
-    'Direct A 20:01 Z 21:40',
+    'Direct A 20:01 Z 21:00',
   );
 });
 
-test('a trip a second later cannot', async () => {
-  const trips = [...ONE_CHANGE, 'Direct: A 20:01, Z 21:40:01'];
+test('a trip that loses more than 20 minutes to save a change is not offered', async () => {
+  const trips = [...ONE_CHANGE, 'Direct: A 20:01, Z 21:00:01'];
   expect(Object.keys(await options({ trips }, 'A', 'Z', EVENING))).toEqual([ALL_LABELS]);
 });
 
-describe('with a direct trip only the next morning', () => {
-  const trips = [...ONE_CHANGE, 'Direct: A 06:00, Z 06:30'];
+describe('with a quick line 14 minutes from the door and a slow one beside it', () => {
+  const leastWalkingWith = async (slowTrip, { slowMetres = 50, ...request } = {}) => {
+    const network = {
+      trips: ['Quick: Far 10:14, Z 10:30', slowTrip],
+      stops: { Far: [850, 0], Near: [0, slowMetres] },
+    };
+    return (await options(network, [0, 0], 'Z', request)).leastWalking;
+  };
 
-  test('no night is lost to save one change', async () => {
-    expect(Object.keys(await options({ trips }, 'A', 'Z', EVENING))).toEqual([ALL_LABELS]);
+  test('a minute on foot is worth five on board', async () => {
+    expect(await leastWalkingWith('Slow: Near 10:14, Z 10:35', { slowMetres: 800 })).toMatch(
+      'Slow',
+    );
   });
 
-  test('a window of 24 hours offers it', async () => {
-    const { fewestChanges } = await options({ trips }, 'A', 'Z', {
-      ...EVENING,
-      windowMinutes: 1440,
-    });
-    expect(fewestChanges).toBe('Direct A Tomorrow 06:00 Z Tomorrow 06:30');
+  test('a trip that loses more than five minutes for each that it saves on foot is not offered', async () => {
+    expect(
+      await leastWalkingWith('Slow: Near 10:14, Z 10:35:01', { slowMetres: 800 }),
+    ).toBeUndefined();
   });
+
+  test('a trip may arrive an hour after the fastest', async () => {
+    expect(await leastWalkingWith('Slow: Near 10:14, Z 11:30')).toMatch('Slow');
+  });
+
+  test('a trip that arrives more than an hour after the fastest is not offered', async () => {
+    expect(await leastWalkingWith('Slow: Near 10:14, Z 11:30:01')).toBeUndefined();
+  });
+
+  test('a trip may leave an hour before the fastest', async () => {
+    expect(await leastWalkingWith('Slow: Near 09:01, Z 10:40')).toMatch('Slow');
+  });
+
+  test('a trip that leaves more than an hour before the fastest is not offered', async () => {
+    expect(await leastWalkingWith('Slow: Near 09:00:59, Z 10:40')).toBeUndefined();
+  });
+
+  test('a request can widen the window', async () => {
+    expect(await leastWalkingWith('Slow: Near 08:10, Z 10:40', { windowMinutes: 1440 })).toMatch(
+      'Slow',
+    );
+  });
+});
+
+test('nobody is sent on trains to save a minute of a short walk', async () => {
+  const network = {
+    trips: ['Red: A 08:05, B 08:20', 'Blue: B 08:25, Z 08:40'],
+    stops: { A: [50, 0], Z: [220, 0] },
+  };
+  expect(await options(network, [0, 0], [270, 0])).toEqual({ [ALL_LABELS]: 'walk 5' });
 });

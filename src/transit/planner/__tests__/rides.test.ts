@@ -36,6 +36,10 @@ test('does not board where there is no pick-up', async () => {
   );
 });
 
+test('no plan boards where the pick-up must be booked', async () => {
+  expect(await fastest({ trips: ['Red: A 08:00 must-book, B 08:10'] }, 'A', 'B')).toBe('no route');
+});
+
 test('does not get off where there is no drop-off', async () => {
   expect(await fastest({ trips: ['Red: A 08:00, B 08:10 no-drop-off, C 08:20'] }, 'A', 'B')).toBe(
     'no route',

@@ -9,7 +9,7 @@ describe('the first walk', () => {
     expect(await fastest(network, [1199, 0], 'B')).toBe('walk 20 > Red A 08:30 B 08:40');
   });
 
-  test('cannot be longer', async () => {
+  test('cannot be longer than 1,500 m', async () => {
     expect(await fastest(network, [1201, 0], 'B')).toBe('no route');
   });
 

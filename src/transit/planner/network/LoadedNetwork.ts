@@ -1,140 +1,106 @@
-import { range } from 'es-toolkit/math';
 import type { Pacer } from '../../Pacer';
 import { HOUR, type Instant } from '../../time/units';
+import { readRunIds, standsFor } from '../../timetable/runId';
+import { runsUnderWay, type Run } from '../../timetable/runs';
 import type { Timetable } from '../../timetable/Timetable';
-import type { Network } from '../../timetable/types';
+import type { Network, Pattern } from '../../timetable/types';
 import { HORIZON_SECONDS } from '../limits';
-import { mapPatterns, type Changes, type PatternCalls, type PatternMap } from './graph';
-import { mirrorPattern, mirrorRuns, mirrorSpan, type Direction, type Mirrored } from './mirror';
-import { listRuns, type RunList } from './runLists';
-import { serviceSpans, type ServiceSpan } from './serviceSpans';
-import { assignCells, sketchChanges, sketchPattern, type Cells } from './sketch';
-import { timeChanges } from './transfers';
+import type { AvoidedRun } from '../types';
+import { layerOfCells } from './cells';
+import { layerOfStops, type Layer } from './layers';
+import { MirroredPatterns, mirrorLayer } from './mirror';
+import { linkRuns, withRuns, type ListedPattern, type TimedPatterns } from './timedPatterns';
 
 /** Runs are listed this far around the asked time, so that nearby times need no new lists. */
 const SPARE_BEFORE = 3 * HOUR;
 const SPARE_AFTER = 18 * HOUR;
 
-/** The network in one direction of time, for some days and one walking speed. */
+/** The network in one direction of time. */
 export interface View {
-  map: PatternMap;
-  changes: Changes;
-  runs: RunList[];
-  spans: ServiceSpan[];
-  sketch: { map: PatternMap; changes: Changes };
+  stops: Layer;
+  cells: Layer;
+  patterns: TimedPatterns;
 }
 
-interface Walking {
-  speedMps: number;
-  changes: Mirrored<Changes>;
-  sketch: Changes;
-}
-
-interface Period {
-  /** The asked times that it can serve. */
+/** Every run within the horizon of any time from `from` to `to`, but for the avoided ones. */
+export interface Period {
   from: Instant;
   to: Instant;
-  runs: Mirrored<RunList[]>;
-  spans: Mirrored<ServiceSpan[]>;
+  avoided: string;
+  listed: ListedPattern[];
+  forward: View;
+  backward: View;
 }
 
-/** The network in memory. It keeps the last walking speed and period that it was prepared for. */
+/** The network in memory. It keeps the last period that it was asked for. */
 export class LoadedNetwork {
-  readonly stopSlots: Uint32Array;
-  private walking: Walking | null = null;
+  private readonly mirroredLayers: Omit<View, 'patterns'>;
   private period: Period | null = null;
 
   private constructor(
     readonly network: Network,
-    readonly cells: Cells,
     private readonly timetable: Timetable,
-    private readonly maps: Mirrored<PatternMap>,
-    private readonly sketchMaps: Mirrored<PatternMap>,
+    private readonly layers: Omit<View, 'patterns'>,
   ) {
-    this.stopSlots = Uint32Array.from(range(network.stopPositions.length));
+    this.mirroredLayers = { stops: mirrorLayer(layers.stops), cells: mirrorLayer(layers.cells) };
   }
 
   static async read(timetable: Timetable, pacer: Pacer): Promise<LoadedNetwork> {
     const network = await timetable.readNetwork(pacer);
-    const cells = assignCells(network.stopPositions);
-    const sketchPatterns = await pacer.map(network.patterns, pattern =>
-      sketchPattern(pattern, cells),
-    );
-    const maps = await mapBothWays(network.patterns, network.stopPositions.length, pacer);
-    return new LoadedNetwork(
-      network,
-      cells,
-      timetable,
-      maps,
-      await mapBothWays(sketchPatterns, cells.count, pacer),
-    );
+    const stops = layerOfStops(network);
+    await pacer.yieldIfDue();
+    const cells = await layerOfCells(network, pacer);
+    return new LoadedNetwork(network, timetable, { stops, cells });
   }
 
-  /** Views that hold every run within the horizon of a time, before it and after. */
-  async viewsAround(time: Instant, speedMps: number, pacer: Pacer): Promise<Mirrored<View>> {
-    const { changes, sketch } = await this.walkingAt(speedMps, pacer);
-    const { runs, spans } = await this.periodAround(time, pacer);
-    const view = (direction: Direction): View => ({
-      map: this.maps[direction],
-      changes: changes[direction],
-      runs: runs[direction],
-      spans: spans[direction],
-      sketch: { map: this.sketchMaps[direction], changes: sketch },
-    });
-    return { forward: view('forward'), backward: view('backward') };
-  }
-
-  private async walkingAt(speedMps: number, pacer: Pacer): Promise<Walking> {
-    if (this.walking?.speedMps !== speedMps) {
-      // Riders seldom change their speed, so the footpaths are read again instead of being kept.
-      const footpaths = await this.timetable.readFootpaths(pacer);
-      const changes = await timeChanges(footpaths, this.network, speedMps, pacer);
-      this.walking = {
-        speedMps,
-        changes,
-        sketch: await sketchChanges(changes.forward, this.cells, pacer),
-      };
+  async periodAround(time: Instant, avoid: readonly AvoidedRun[], pacer: Pacer): Promise<Period> {
+    const { period } = this;
+    const avoided = avoid.map(({ runId }) => runId).join();
+    if (period?.avoided === avoided && time >= period.from && time <= period.to) {
+      return period;
     }
-    return this.walking;
-  }
 
-  private async periodAround(time: Instant, pacer: Pacer): Promise<Period> {
-    if (!this.period || time < this.period.from || time > this.period.to) {
-      const { patterns } = this.network;
-      const from = time - SPARE_BEFORE;
-      const to = time + SPARE_AFTER;
-      const forward = await pacer.map(patterns, pattern =>
-        listRuns(
-          this.timetable.info.calendar,
-          pattern,
-          from - HORIZON_SECONDS,
-          to + HORIZON_SECONDS,
-        ),
-      );
-      const backward = await pacer.map(patterns, pattern =>
-        mirrorRuns(forward[pattern.index]!, pattern),
-      );
-      const spansByPattern = await pacer.map(patterns, pattern =>
-        serviceSpans(pattern, forward[pattern.index]!),
-      );
-      const spans = spansByPattern.flat();
-      this.period = {
-        from,
-        to,
-        runs: { forward, backward },
-        spans: { forward: spans, backward: spans.map(mirrorSpan) },
-      };
-    }
+    const from = time - SPARE_BEFORE;
+    const to = time + SPARE_AFTER;
+    const listed = await this.listRuns(from - HORIZON_SECONDS, to + HORIZON_SECONDS, avoid, pacer);
+    this.period = {
+      from,
+      to,
+      avoided,
+      listed,
+      forward: { ...this.layers, patterns: { at: index => listed[index]! } },
+      backward: { ...this.mirroredLayers, patterns: new MirroredPatterns(listed) },
+    };
     return this.period;
   }
-}
 
-async function mapBothWays(
-  patterns: PatternCalls[],
-  stopCount: number,
-  pacer: Pacer,
-): Promise<Mirrored<PatternMap>> {
-  const backward = mapPatterns(await pacer.map(patterns, mirrorPattern), stopCount);
-  await pacer.yieldIfDue();
-  return { forward: mapPatterns(patterns, stopCount), backward };
+  private async listRuns(
+    from: Instant,
+    to: Instant,
+    avoid: readonly AvoidedRun[],
+    pacer: Pacer,
+  ): Promise<ListedPattern[]> {
+    const { timetable } = this;
+    const { patterns } = this.network;
+    const runsOf = (pattern: Pattern): Run[] =>
+      runsUnderWay(timetable.info.calendar, pattern, from, to);
+    const listed = await pacer.map(patterns, pattern => withRuns(pattern, runsOf(pattern)));
+
+    for (const pattern of patterns) {
+      const unwanted = avoid.filter(
+        ({ routeId }) => routeId === timetable.routes[pattern.route]!.id,
+      );
+      if (unwanted.length > 0) {
+        const runs = runsOf(pattern);
+        const ids = await readRunIds(timetable, runs);
+        const others = runs.filter(
+          (_, at) => !unwanted.some(({ runId }) => standsFor(runId, ids[at]!)),
+        );
+        listed[pattern.index] = withRuns(pattern, others);
+        await pacer.yieldIfDue();
+      }
+    }
+    await linkRuns(patterns, listed, pacer);
+    return listed;
+  }
 }

@@ -1,56 +1,83 @@
 import type { Column } from '../../timetable/types';
-import type { PatternCalls } from './graph';
-import type { RunList } from './runLists';
-import type { ServiceSpan } from './serviceSpans';
+import type { Layer } from './layers';
+import type { ListedPattern, Stretch, TimedPattern, TimedPatterns } from './timedPatterns';
 
 // In the mirror every instant is negated and vehicles run backwards, so "the latest departure"
 // becomes "the earliest arrival". The searches never know which side they are on.
 
-/** Something as it is, and as it looks with time running backwards. */
-export interface Mirrored<T> {
-  forward: T;
-  backward: T;
-}
-
-export type Direction = keyof Mirrored<unknown>;
-
-export function mirrorPattern(pattern: PatternCalls): PatternCalls {
-  const { longestSeconds } = pattern;
-  const arrivals = mirrorTimes(pattern.departures, longestSeconds);
+export function mirrorLayer(layer: Layer): Layer {
   return {
-    stops: pattern.stops.slice().reverse(),
-    canBoard: pattern.canAlight.slice().reverse(),
-    canAlight: pattern.canBoard.slice().reverse(),
-    arrivals,
-    departures:
-      pattern.arrivals === pattern.departures
-        ? arrivals
-        : mirrorTimes(pattern.arrivals, longestSeconds),
-    longestSeconds,
+    ...layer,
+    nodesOfPattern: layer.nodesOfPattern.map(reversed),
+    minimumsFrom: layer.minimumsTo,
+    minimumsTo: layer.minimumsFrom,
   };
 }
 
-export function mirrorRuns({ starts, rows }: RunList, pattern: PatternCalls): RunList {
-  const lastRow = pattern.arrivals.length - pattern.stops.length;
-  return {
-    starts: starts.map(start => -start - pattern.longestSeconds).reverse(),
-    rows: rows.map(row => lastRow - row).reverse(),
-  };
-}
+/** Most searches in the mirror ride few patterns, so each is mirrored when it is first wanted. */
+export class MirroredPatterns {
+  private readonly mirrored: (TimedPattern | undefined)[];
 
-export function mirrorSpan({ pattern, from, to }: ServiceSpan): ServiceSpan {
-  return { pattern, from: -to, to: -from };
-}
-
-export function mirrorCall(call: number, pattern: PatternCalls): number {
-  return pattern.stops.length - 1 - call;
-}
-
-function mirrorTimes(times: Column, longestSeconds: number): Column {
-  const mirrored = times.slice();
-  const last = times.length - 1;
-  for (let index = 0; index <= last; index++) {
-    mirrored[last - index] = longestSeconds - times[index]!;
+  constructor(private readonly patterns: readonly ListedPattern[]) {
+    this.mirrored = new Array<TimedPattern | undefined>(patterns.length);
   }
-  return mirrored;
+
+  at(index: number): TimedPattern {
+    return (this.mirrored[index] ??= mirrorPattern(this.patterns[index]!, this.patterns));
+  }
+}
+
+export function mirrorRide(stretches: readonly Stretch[], patterns: TimedPatterns): Stretch[] {
+  return stretches.map(stretch => mirrorStretch(stretch, patterns.at(stretch.pattern))).reverse();
+}
+
+function mirrorStretch(stretch: Stretch, pattern: TimedPattern): Stretch {
+  const lastCall = pattern.canBoard.length - 1;
+  return {
+    pattern: stretch.pattern,
+    run: mirrorRun(stretch.run, pattern),
+    boardCall: lastCall - stretch.alightCall,
+    alightCall: lastCall - stretch.boardCall,
+  };
+}
+
+function mirrorPattern(pattern: ListedPattern, all: readonly TimedPattern[]): TimedPattern {
+  const { longestSeconds } = pattern;
+  const lastRow = pattern.arrivals.length - pattern.canBoard.length;
+  const arrivals = reversedFrom(longestSeconds, pattern.departures);
+  const hasDwells = pattern.arrivals !== pattern.departures;
+  return {
+    canBoard: reversed(pattern.canAlight),
+    canAlight: reversed(pattern.canBoard),
+    arrivals,
+    departures: hasDwells ? reversedFrom(longestSeconds, pattern.arrivals) : arrivals,
+    longestSeconds,
+    starts: reversedFrom(-longestSeconds, pattern.starts),
+    rows: reversedFrom(lastRow, pattern.rows),
+    continuations: pattern.predecessors
+      .map(({ run, otherPattern, otherRun }) => ({
+        run: mirrorRun(run, pattern),
+        otherPattern,
+        otherRun: mirrorRun(otherRun, all[otherPattern]!),
+      }))
+      .reverse(),
+  };
+}
+
+function mirrorRun(run: number, { starts }: TimedPattern): number {
+  return starts.length - 1 - run;
+}
+
+function reversed(values: Column): Column {
+  return values.slice().reverse();
+}
+
+/** Each value taken from a total, last first. */
+function reversedFrom<Values extends Column | Float64Array>(total: number, values: Values): Values {
+  const result = values.slice() as Values;
+  const last = values.length - 1;
+  for (let at = 0; at <= last; at++) {
+    result[last - at] = total - values[at]!;
+  }
+  return result;
 }

@@ -1,79 +1,58 @@
-import type { Ride } from './rides';
+import type { ThroughRun } from '../network/throughRides';
 
-/** One way of getting to a stop. */
-export interface BagLabel {
+/** The rest of a trip, from some stop to the destination. */
+export interface Tail {
+  /** How long before the search's horizon the rider must be at the stop. */
   seconds: number;
+  cost: number;
   walkSeconds: number;
-  /** Null where the last step was on foot. */
-  ride: Ride | null;
-  previous: BagLabel | null;
+  arrival: number;
+  /** The ride that starts here, as the mirror sees it. Null where the next step is on foot. */
+  ride: { last: ThroughRun; boardCall: number; alightCall: number } | null;
+  rest: Tail | null;
 }
 
-/** A link in a stop's list of labels, newest first. */
-export interface BagEntry extends BagLabel {
-  round: number;
-  older: BagEntry | undefined;
+/** Whatever comes before them, the first makes a trip that ranks no lower than the second's. */
+export function ranksAsHigh(a: Tail, b: Tail): boolean {
+  return (a.cost - b.cost || a.walkSeconds - b.walkSeconds || a.arrival - b.arrival) <= 0;
 }
 
-/** For each stop, the labels that no other beats on both time and walking: a Pareto set. */
+/** For each stop, the tails that no other beats on both time and rank: a Pareto set. */
 export class StopBags {
-  /** By stop: the last round that gave it a label. */
-  readonly lastRounds: Uint8Array;
-  round = 1;
-  private readonly newest: (BagEntry | undefined)[];
-  private readonly touched: Int32Array;
-  private touchedCount = 0;
+  /** By stop: the tails of the current round. */
+  readonly fresh: (Tail[] | undefined)[];
+  /** The stops that have any. */
+  marked: number[] = [];
+  private readonly all = new Map<number, Tail[]>();
 
   constructor(stopCount: number) {
-    this.lastRounds = new Uint8Array(stopCount);
-    this.newest = new Array<BagEntry | undefined>(stopCount);
-    this.touched = new Int32Array(stopCount);
+    this.fresh = new Array<Tail[] | undefined>(stopCount);
   }
 
   startRound(): void {
-    this.round++;
-    this.touchedCount = 0;
+    this.marked.forEach(stop => (this.fresh[stop] = undefined));
+    this.marked = [];
   }
 
-  /** Keeps a label unless the stop has one as good, which never has more rides. */
-  offer(
-    stop: number,
-    seconds: number,
-    walkSeconds: number,
-    ride: Ride | null,
-    previous: BagLabel | null,
-  ): void {
-    const { round } = this;
-    const older = this.lastRounds[stop] === 0 ? undefined : this.newest[stop];
-    for (let other = older; other; other = other.older) {
-      if (other.seconds <= seconds && other.walkSeconds <= walkSeconds) {
-        return;
-      }
+  /** Keeps a tail unless the stop has one as good, which never has more rides. */
+  offer(stop: number, tail: Tail): void {
+    const known = this.all.get(stop) ?? [];
+    if (known.some(other => beats(other, tail))) {
+      return;
     }
+    known.push(tail);
+    this.all.set(stop, known);
 
-    const entry: BagEntry = { seconds, walkSeconds, ride, previous, round, older };
-    for (let kept = entry; kept.older;) {
-      if (seconds <= kept.older.seconds && walkSeconds <= kept.older.walkSeconds) {
-        kept.older = kept.older.older;
-      } else {
-        kept = kept.older;
-      }
+    const fresh = this.fresh[stop]?.filter(other => !beats(tail, other));
+    if (fresh) {
+      fresh.push(tail);
+    } else {
+      this.marked.push(stop);
     }
-    this.newest[stop] = entry;
-    if (this.lastRounds[stop] !== round) {
-      this.lastRounds[stop] = round;
-      this.touched[this.touchedCount++] = stop;
-    }
+    this.fresh[stop] = fresh ?? [tail];
   }
+}
 
-  /** The stops that have gained a label in this round. */
-  freshStops(): Int32Array {
-    return this.touched.subarray(0, this.touchedCount);
-  }
-
-  forEachFresh(stop: number, visit: (label: BagLabel, stop: number) => void): void {
-    for (let entry = this.newest[stop]; entry?.round === this.round; entry = entry.older) {
-      visit(entry, stop);
-    }
-  }
+function beats(a: Tail, b: Tail): boolean {
+  return a.seconds <= b.seconds && ranksAsHigh(a, b);
 }

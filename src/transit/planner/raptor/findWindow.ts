@@ -1,64 +1,98 @@
-import { HOUR } from '../../time/units';
-import { MAX_RIDES } from '../limits';
-import { earliestArrivals, sketchTimeToGo } from './bounds';
-import type { CostToGo, Reach } from './CostToGo';
-import { narrowedTo, type Query } from './query';
-import { UNREACHED } from './StopCosts';
+import { lastOf } from '../../collections';
+import { HOUR, MINUTE } from '../../time/units';
+import { firstRunFrom } from '../network/timedPatterns';
+import { earliestArrivals, type Arrivals } from './earliestArrivals';
+import { endingAfter, fromFarEnd, startingAfter, type Query } from './query';
 
-/** Most trips end within this time, and half of a network's patterns do not run in it. */
+/** Most trips end within this time, and many of a network's patterns do not run in it. */
 const LIKELY_TRIP_SECONDS = 3 * HOUR;
 
-/** The earliest arrival with so many rides, where that is earlier than with any fewer. */
-export interface Arrival {
-  rides: number;
-  seconds: number;
-  reach: Reach;
-}
+/** How much later than on the grid of cells the real arrival is looked for, nearest first. */
+const GRID_ERRORS_SECONDS = [10 * MINUTE, 30 * MINUTE];
 
-interface Window {
-  /** Its horizon is the end of the window. */
+/** The stretch of time that all options lie in. */
+export interface Window {
+  /** It starts and ends with the window. */
   query: Query;
-  timeToGo: CostToGo;
-  /** Those inside the window, fewest rides first. */
-  arrivals: Arrival[];
+  /** The earliest arrival with any rides, or Infinity. */
+  fastestSeconds: number;
+  /** Right for the stops of any trip that makes the earliest arrival. */
+  fastest: Arrivals;
+  /** For the whole window: no trip is anywhere sooner. */
+  bounds: Arrivals;
 }
 
-/** The fastest arrival sets the window. The next few hours are tried before the whole horizon. */
 export async function findWindow(
   whole: Query,
-  seconds = LIKELY_TRIP_SECONDS + whole.windowSeconds,
+  windowSeconds: number,
+  reachSeconds = LIKELY_TRIP_SECONDS + windowSeconds,
 ): Promise<Window> {
-  const query = narrowedTo(whole, seconds);
-  const timeToGo = await sketchTimeToGo(query);
-  const reach = await earliestArrivals(
-    query,
-    MAX_RIDES,
-    await timeToBeat(query, timeToGo),
-    timeToGo,
-  );
+  const query = withoutIdlePatterns(endingAfter(whole, reachSeconds));
+  const { fastest, bounds } = await findFastest(query, windowSeconds);
+  const fastestSeconds = lastOf(fastest.totals);
 
-  const fastest = Math.min(whole.directWalkSeconds ?? Infinity, ...reach.totals);
-  const windowEnd = Math.min(fastest + whole.windowSeconds, whole.horizonSeconds);
-  if (windowEnd > query.horizonSeconds) {
-    return findWindow(whole, windowEnd);
+  const end = Math.min(fastestSeconds, query.directWalkSeconds) + windowSeconds;
+  if (end > query.horizonSeconds && query.horizonSeconds < whole.horizonSeconds) {
+    return findWindow(whole, windowSeconds, end);
   }
-  const arrivals = reach.totals
-    .map((total, rides) => ({ rides, seconds: total, reach }))
-    .filter(
-      arrival => arrival.seconds <= windowEnd && arrival.seconds < reach.totals[arrival.rides - 1]!,
-    );
-  return { query: narrowedTo(query, windowEnd), timeToGo, arrivals };
-}
-
-/** The arrival with the fewest rides. It is cheap to find, and spares the full search much work. */
-async function timeToBeat(query: Query, timeToGo: CostToGo): Promise<number> {
-  const limit = Math.min(query.directWalkSeconds ?? Infinity, query.horizonSeconds);
-  // Trying MAX_RIDES too would be the full search itself.
-  for (let rides = 1; rides < MAX_RIDES; rides++) {
-    const { totals } = await earliestArrivals(query, rides, limit, timeToGo);
-    if (totals[rides] !== UNREACHED) {
-      return totals[rides]!;
+  if (
+    fastestSeconds > windowSeconds &&
+    fastestSeconds <= Math.min(query.directWalkSeconds, query.horizonSeconds)
+  ) {
+    const back = await searchBack(endingAfter(query, fastestSeconds), fastest);
+    const latestDeparture = fastestSeconds - lastOf(back.totals);
+    if (latestDeparture > windowSeconds) {
+      const wait = latestDeparture - windowSeconds;
+      return findWindow(startingAfter(whole, wait), windowSeconds, end - wait);
     }
   }
-  return limit;
+  return { query: endingAfter(query, end), fastestSeconds, fastest, bounds };
+}
+
+/**
+ * A search of every stop is slow, because of their millions of footpaths. One on the grid of cells
+ * is quick and a little too hopeful, and leaves few stops that could be on the way.
+ */
+async function findFastest(
+  query: Query,
+  windowSeconds: number,
+): Promise<Pick<Window, 'fastest' | 'bounds'>> {
+  const { cells, stops } = query.ahead;
+  const marginSeconds = lastOf(GRID_ERRORS_SECONDS) + windowSeconds;
+  const onGrid = await earliestArrivals(query, cells, { marginSeconds });
+  if (lastOf(onGrid.totals) === Infinity) {
+    return { fastest: onGrid, bounds: onGrid };
+  }
+
+  for (const error of GRID_ERRORS_SECONDS) {
+    const trial = endingAfter(query, lastOf(onGrid.totals) + error);
+    const back = await searchBack(trial, onGrid);
+    if (lastOf(back.totals) < Infinity) {
+      const fastest = await earliestArrivals(trial, stops, {
+        marginSeconds: Infinity,
+        bounds: back,
+      });
+      return { fastest, bounds: onGrid };
+    }
+  }
+  const exact = await earliestArrivals(query, stops, { marginSeconds: windowSeconds });
+  return { fastest: exact, bounds: exact };
+}
+
+/** For each stop, how long before the horizon the rider must be there. */
+function searchBack(query: Query, bounds: Arrivals): Promise<Arrivals> {
+  return earliestArrivals(fromFarEnd(query), query.back.stops, { marginSeconds: Infinity, bounds });
+}
+
+function withoutIdlePatterns(query: Query): Query {
+  const { ahead, start, horizonSeconds } = query;
+  const isUnderWay = (index: number): boolean => {
+    const pattern = ahead.patterns.at(index);
+    const run = firstRunFrom(pattern, 0, start - pattern.longestSeconds);
+    return (pattern.starts[run] ?? Infinity) <= start + horizonSeconds;
+  };
+  return {
+    ...query,
+    usable: query.usable.map((isUsable, index) => (isUsable && isUnderWay(index) ? 1 : 0)),
+  };
 }

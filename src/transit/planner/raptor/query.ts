@@ -1,77 +1,62 @@
 import type { Pacer } from '../../Pacer';
-import type { Column } from '../../timetable/types';
-import type { EndWalk } from '../network/graph';
 import type { View } from '../network/LoadedNetwork';
-import type { Ride } from './rides';
+import type { Stretch } from '../network/timedPatterns';
 
 /** A request as the searches see it: always "leave at `start` and arrive early". */
 export interface Query {
-  isMirrored: boolean;
   ahead: View;
   /** The mirror of `ahead`, for searching from the far end. */
   back: View;
   start: number;
-  /** No ride is boarded sooner after the start, however short the walk to it. */
-  firstBoardingSeconds: number;
+  /** Nothing that arrives longer after the start is wanted. */
+  horizonSeconds: number;
   firstWalks: EndWalk[];
   lastWalks: EndWalk[];
-  /** Null where the two ends are out of walking range. */
-  directWalkSeconds: number | null;
-  /** By pattern: 1 where the rider's modes allow it. */
+  /** Infinity where the two ends are out of walking range. */
+  directWalkSeconds: number;
+  /** By a footpath's length: how long the rider takes over it. */
+  walkSecondsByLength: Int32Array;
+  /** By pattern: 1 where it may be ridden. */
   usable: Uint8Array;
-  horizonSeconds: number;
-  windowSeconds: number;
-  fastestOnly: boolean;
-  /** By stop: its own index, and its cell's in the sketch. */
-  stopSlots: Column;
-  cellSlots: Column;
   pacer: Pacer;
 }
 
-/** A trip as the searches find it. The walks follow from the rides. */
-export interface Journey {
-  rides: Ride[];
-  /** From the query's start to the arrival. */
-  seconds: number;
+/** A walk between one end of the trip and a stop. */
+export interface EndWalk {
+  stop: number;
   walkSeconds: number;
+  /** The time that it takes up: more than the walk for a rider who starts with a change. */
+  seconds: number;
 }
 
-/** The search from the other end, going back in time from an instant. */
-export function mirrorQuery(query: Query, instant: number): Query {
+/** A trip as the searches find it. */
+export interface Journey {
+  /** In seconds from the query's start. */
+  arrival: number;
+  changes: number;
+  walkSeconds: number;
+  /** Each has a stretch for every trip that its vehicle runs as. */
+  rides: Stretch[][];
+  /** The seconds on foot before each ride, and after the last. */
+  walks: number[];
+}
+
+/** The search from the other end, which starts at the horizon and goes back in time. */
+export function fromFarEnd(query: Query): Query {
   return {
     ...query,
-    isMirrored: !query.isMirrored,
     ahead: query.back,
     back: query.ahead,
-    start: -instant,
-    firstBoardingSeconds: 0,
+    start: -(query.start + query.horizonSeconds),
     firstWalks: query.lastWalks,
     lastWalks: query.firstWalks,
   };
 }
 
-/** How long after the start a first walk lets the rider board. */
-export function readyAfter({ seconds }: EndWalk, query: Query): number {
-  return Math.max(seconds, query.firstBoardingSeconds);
+export function endingAfter(query: Query, seconds: number): Query {
+  return { ...query, horizonSeconds: Math.min(seconds, query.horizonSeconds) };
 }
 
-export function inRealTime(query: Query): Query {
-  return query.isMirrored ? mirrorQuery(query, query.start) : query;
-}
-
-/** The same query with a nearer horizon, and only the patterns that are in service before it. */
-export function narrowedTo(query: Query, seconds: number): Query {
-  const { ahead, start } = query;
-  const horizonSeconds = Math.min(seconds, query.horizonSeconds);
-  const usable = new Uint8Array(query.usable.length);
-  for (const { pattern, from, to } of ahead.spans) {
-    if (to >= start && from <= start + horizonSeconds) {
-      usable[pattern] = query.usable[pattern]!;
-    }
-  }
-  return { ...query, horizonSeconds, usable };
-}
-
-export function changesOf({ rides }: Journey): number {
-  return Math.max(rides.length - 1, 0);
+export function startingAfter(query: Query, seconds: number): Query {
+  return { ...query, start: query.start + seconds, horizonSeconds: query.horizonSeconds - seconds };
 }

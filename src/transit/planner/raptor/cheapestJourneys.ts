@@ -1,0 +1,64 @@
+import { MINUTE } from '../../time/units';
+import { mirrorRide } from '../network/mirror';
+import { stretchesOf } from '../network/throughRides';
+import type { Stretch, TimedPatterns } from '../network/timedPatterns';
+import { CostSearch, shortestOf, type Limits, type Weights } from './CostSearch';
+import { endingAfter, type Journey, type Query } from './query';
+import type { Tail } from './StopBags';
+
+/** How far over the least conceivable cost the first search goes, and how each next one grows. */
+const FIRST_SPARE_COST = 20 * MINUTE;
+const GROWTH = 1.4;
+
+/**
+ * A few journeys within the limits, among them all that cost the least. The work grows steeply
+ * with the cost allowed, so low limits are tried first.
+ */
+export async function cheapestJourneys(
+  query: Query,
+  weights: Weights,
+  limits: Limits,
+): Promise<Journey[]> {
+  const endWalksCost =
+    weights.walkFactor * (shortestOf(query.firstWalks) + shortestOf(query.lastWalks));
+  const leastByRides = limits.bounds.totals
+    .slice(1, limits.rides + 1)
+    .map(
+      (total, changes) => Math.max(total, limits.earliestArrival) + changes * weights.changeSeconds,
+    );
+  const least = Math.min(...leastByRides) + endWalksCost;
+
+  let cost = least - 1;
+  let trips: Tail[] = [];
+  for (let spare = FIRST_SPARE_COST; trips.length === 0 && cost < limits.cost; spare *= GROWTH) {
+    cost = Math.min(least + Math.round(spare), limits.cost);
+    trips = await new CostSearch(endingAfter(query, cost - endWalksCost), weights, {
+      ...limits,
+      cost,
+    }).run();
+  }
+  // Of trips that are otherwise equal, the one that leaves last comes first.
+  return trips
+    .sort((a, b) => a.seconds - b.seconds)
+    .map(trip => toJourney(trip, query.back.patterns));
+}
+
+function toJourney(trip: Tail, mirrored: TimedPatterns): Journey {
+  const rides: Stretch[][] = [];
+  const walks: number[] = [];
+  for (let tail: Tail | null = trip; tail; tail = tail.rest) {
+    if (tail.ride) {
+      const { last, boardCall, alightCall } = tail.ride;
+      rides.push(mirrorRide(stretchesOf(mirrored, last, boardCall, alightCall), mirrored));
+    } else {
+      walks.push(tail.walkSeconds - (tail.rest?.walkSeconds ?? 0));
+    }
+  }
+  return {
+    arrival: trip.arrival,
+    changes: rides.length - 1,
+    walkSeconds: trip.walkSeconds,
+    rides,
+    walks,
+  };
+}
