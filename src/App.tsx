@@ -1,6 +1,6 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StatusBar } from 'react-native';
+import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard } from './components/CrashGuard';
@@ -17,23 +17,26 @@ import { DamageNotice, NeedsNewerApp } from './screens/recovery';
 import type { Services } from './services';
 import { NewerRecordError } from './storage/StoredRecord';
 import { openStores } from './storage/stores';
-import { useIsDark } from './theme';
+import { IsDarkContext } from './theme';
 
 export function App({ services }: { services: Services }): ReactElement {
   const [queryClient] = useState(createQueryClient);
   useEffect(() => () => queryClient.clear(), [queryClient]);
   usePhoneEvents(services);
+  const isDark = useColorScheme() === 'dark';
 
   return (
     <SafeAreaProvider>
       <GestureHandlerRootView>
         <ServicesContext value={services}>
           <QueryClientProvider client={queryClient}>
-            <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
-            <CrashGuard>
-              <WithStores />
-            </CrashGuard>
-            <Toasts />
+            <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+            <IsDarkContext value={isDark}>
+              <CrashGuard>
+                <WithStores />
+              </CrashGuard>
+              <Toasts />
+            </IsDarkContext>
           </QueryClientProvider>
         </ServicesContext>
       </GestureHandlerRootView>

@@ -1,8 +1,12 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
 
+/** Set once at the top, so that a board's hundreds of texts do not each listen to the phone. */
+export const IsDarkContext = createContext(false);
+
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return useContext(IsDarkContext);
 }
 
 export function useColors(): Colors {

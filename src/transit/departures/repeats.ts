@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit/array';
 import { lineName } from '../timetable/lineName';
 import type { StationBoard } from './nearby';
 import type { Departure } from './types';
@@ -7,7 +8,9 @@ export function findRepeats(boards: readonly StationBoard[]): Set<StationBoard> 
   const offered = new Set<string>();
   const repeats = new Set<StationBoard>();
   for (const board of boards) {
-    const directions = board.lines.map(line => line.departures.map(wayOf));
+    const directions = board.lines.map(line =>
+      uniqBy(line.departures, ({ headsign }) => headsign).map(wayOf),
+    );
     // One match is enough, since a rare short run can be on one stop's board and off the next's.
     if (directions.every(ways => ways.some(way => offered.has(way)))) {
       repeats.add(board);
