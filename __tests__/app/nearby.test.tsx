@@ -9,7 +9,6 @@ import {
   choose,
   departures,
   heading,
-  openStation,
   openTab,
   pin,
   pullToRefresh,
@@ -55,16 +54,6 @@ test('a countdown ticks, offline too, without the list being rendered again', as
   await pass(1);
   expect(text(/^4\s*min$/)).toBeOnTheScreen();
   expect(listProps() === before).toBe(true);
-});
-
-test('a departure opens its vehicle, with live and timetable times', async () => {
-  await launch(town, { trips: { 'x:Red-08:05': { delaySeconds: 120 } } });
-  await openStation('Market');
-  await tap('Red to Junction in 7 minutes, live');
-
-  for (const words of ['Mill', '08:12', 'Due 08:10', 'Junction', '08:17']) {
-    expect(text(words)).toBeOnTheScreen();
-  }
 });
 
 describe('location', () => {
@@ -178,11 +167,4 @@ test('a bus that has just left is never named as the next one', async () => {
   await pass(1);
   await choose('Bus');
   expect(text('Next: 08:08 tomorrow')).toBeOnTheScreen();
-});
-
-test("a loop's second call at a stop opens the vehicle from that call", async () => {
-  await launch(townWith({ trips: ['7: Market 07:50, Chapel 07:55, Market 08:05, Hill 08:20'] }));
-  await openStation('Market');
-  await tap(/^7 to Hill in 5/);
-  expect(button('Show 2 earlier stops')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useRegion } from '../../context/RegionContext';
 import { radius, themedStyles, useColors, useRoom, visibleOn } from '../../theme';
 import { AppText } from '../AppText';
 import { Row } from '../Row';
@@ -14,6 +15,8 @@ export interface CallRowProps {
   isLast?: boolean;
   /** Emphasises the stop where the rider gets on or off. */
   isKey?: boolean;
+  /** The vehicle has left it, so its part of the line is grey. */
+  isPassed?: boolean;
   trailing?: ReactNode;
 }
 
@@ -26,28 +29,33 @@ export function CallRow({
   isFirst,
   isLast,
   isKey,
+  isPassed,
   trailing,
 }: CallRowProps): ReactElement {
   const styles = useStyles();
   const isCramped = useRoom() === 'cramped';
-  const shade = visibleOn(useColors().card, lineColor);
+  const colors = useColors();
+  const shade = isPassed ? colors.faint : visibleOn(colors.card, lineColor);
+  const standsOut = isKey && !isPassed;
+  // Monospace times of one length keep the line straight.
+  const timeLength = useRegion().zone.hourCycle === 12 ? '10:00 am'.length : '10:00'.length;
   const line = { backgroundColor: shade };
   const clock = (
     <AppText variant="fact" color={isKey ? 'text' : 'caption'}>
-      {time}
+      {time.padStart(timeLength, '\u00a0')}
     </AppText>
   );
   return (
     <Row accessible gap={10}>
       {!isCramped && clock}
-      <View style={styles.track}>
+      <View style={[styles.track, isPassed && styles.faded]}>
         <View style={[styles.half, !isFirst && line]} />
         <View style={[styles.half, !isLast && line]} />
         <View style={[styles.dot, isKey && styles.keyDot, { borderColor: shade }]} />
       </View>
       <View style={styles.words}>
         {isCramped && clock}
-        <AppText variant={isKey ? 'row' : 'small'} color={isKey ? 'text' : 'secondary'}>
+        <AppText variant={isKey ? 'row' : 'small'} color={standsOut ? 'text' : 'secondary'}>
           {name}
         </AppText>
         {note ? (
@@ -64,6 +72,7 @@ export function CallRow({
 
 const useStyles = themedStyles(colors => ({
   track: { width: 18, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  faded: { opacity: 0.45 },
   half: { flex: 1, width: 4 },
   dot: {
     position: 'absolute',

@@ -1,1 +1,1 @@
-export { CallRow } from './CallRow';
+export { CallRow, type CallRowProps } from './CallRow';

@@ -1,33 +1,29 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BackButton } from '../../components/BackButton';
 import { OfflineNotice } from '../../components/BoardNotices';
 import { Button } from '../../components/Button';
-import { CallRow } from '../../components/CallRow';
 import { Card } from '../../components/Card';
 import { SourceTag } from '../../components/DepartureTime';
 import { Heading } from '../../components/Heading';
 import { LineLabel } from '../../components/LineBadge';
+import { Row } from '../../components/Row';
 import { LongTitleScreen } from '../../components/Screen';
-import { Tag } from '../../components/Tag';
-import { useRegion } from '../../context/RegionContext';
 import { useNow } from '../../hooks/app/useClock';
 import { useLiveCalls } from '../../hooks/live/useLiveCalls';
 import { useZoneNote } from '../../hooks/region/useZoneNote';
 import { lineColor } from '../../theme';
-import { expectedAt } from '../../transit/departures/countdown';
 import {
   callsOfLiveTrip,
   callsOfRun,
   type Vehicle,
   type RideReference,
 } from '../../transit/departures/ride';
-import { clockTime } from '../../transit/time/format';
 import { MINUTE } from '../../transit/time/units';
-import { platformText } from '../../wording/lines';
 import { counted, facts } from '../../wording/phrases';
+import { RideCallRow } from './RideCallRow';
 
 export interface RideStopsProps {
   ride: Vehicle;
@@ -38,7 +34,6 @@ export function RideStops({
   ride: { route, run, stops },
   reference,
 }: RideStopsProps): ReactElement {
-  const { zone } = useRegion();
   const now = useNow(MINUTE / 2);
   const [showsEarlier, setShowsEarlier] = useState(false);
 
@@ -58,6 +53,7 @@ export function RideStops({
     0,
   );
   const shown = showsEarlier ? calls : calls.slice(earlierCount);
+  const hasLiveTimes = calls.some(call => call.estimatedAt !== null);
 
   return (
     <LongTitleScreen
@@ -71,7 +67,10 @@ export function RideStops({
       }>
       {live.isOffline && <OfflineNotice />}
       <Card>
-        <LineLabel route={route} />
+        <Row wraps style={styles.title}>
+          <LineLabel route={route} />
+          {calls.length > 0 && !hasLiveTimes && <SourceTag isLive={false} />}
+        </Row>
         {shown.length < calls.length && (
           <Button
             label={`Show ${counted(earlierCount, 'earlier stop')}`}
@@ -81,38 +80,28 @@ export function RideStops({
           />
         )}
         {calls.length === 0 && !live.isLoading && (
-          <AppText color="secondary">There are no live times for this vehicle any more.</AppText>
+          <AppText color="secondary">
+            {run
+              ? 'This service is not running.'
+              : 'There are no live times for this vehicle any more.'}
+          </AppText>
         )}
         <View>
-          {shown.map((call, index) => {
-            const time = clockTime(zone, expectedAt(call));
-            const scheduled = clockTime(zone, call.scheduledAt);
-            return (
-              <CallRow
-                key={index}
-                time={time}
-                name={call.stop.name}
-                note={facts(
-                  call.stop.otherName,
-                  time !== scheduled && `Due ${scheduled}`,
-                  platformText(call.platform),
-                )}
-                lineColor={lineColor(route)}
-                isFirst={call === calls[0]}
-                isLast={call === calls.at(-1)}
-                isKey={call.stop.id === reference.stopId}
-                trailing={
-                  call.isCanceled ? (
-                    <Tag label="canceled" tone="danger" size="compact" />
-                  ) : (
-                    <SourceTag isLive={call.estimatedAt !== null} />
-                  )
-                }
-              />
-            );
-          })}
+          {shown.map((call, index) => (
+            <RideCallRow
+              key={index}
+              call={call}
+              hasOwnTag={hasLiveTimes}
+              lineColor={lineColor(route)}
+              isFirst={call === calls[0]}
+              isLast={call === calls.at(-1)}
+              isKey={call.stop.id === reference.stopId}
+            />
+          ))}
         </View>
       </Card>
     </LongTitleScreen>
   );
 }
+
+const styles = StyleSheet.create({ title: { justifyContent: 'space-between' } });

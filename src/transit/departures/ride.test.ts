@@ -13,23 +13,25 @@ async function openRide(trip, reference = {}) {
   const [departure] = buildBoard(timetable, schedule, NOW)[0].departures;
   const { run, stops } = await readRide(timetable, { ...referenceTo(departure), ...reference });
 
-  return function stopsWith(liveByStop = {}) {
+  return function stopsWith(liveByStop = {}, now = NOW) {
     const live = Object.entries(liveByStop).map(([name, call]) => ({
       stopId: `x:${name}`,
       runCall: run && { run, call: stops.findIndex(stop => stop.name === name) },
       status: 'live',
-      liveUntil: NOW,
+      liveUntil: now,
       ...call,
     }));
     const calls = run
-      ? callsOfRun(run, stops, live, NOW)
-      : callsOfLiveTrip(reference.liveTripId, stops, live, NOW);
-    return calls.map(({ stop, scheduledAt, estimatedAt, isCanceled }) =>
+      ? callsOfRun(run, stops, live, now)
+      : callsOfLiveTrip(reference.liveTripId, stops, live, now);
+    return calls.map(({ stop, scheduledAt, estimatedAt, isCanceled, isPassed, restriction }) =>
       [
         stop.name,
         clockTime(timetable.info.zone, estimatedAt ?? scheduledAt),
         estimatedAt && 'live',
         isCanceled && 'canceled',
+        isPassed && 'passed',
+        restriction,
       ]
         .filter(Boolean)
         .join(' '),
@@ -103,4 +105,35 @@ test('a train that the timetable lacks keeps its stops when they are no longer l
   const stopsWith = await openRide('Red: A 08:00, B 08:10', { run: null, liveTripId: 'extra' });
   const lapsed = { tripId: 'extra', departureAt: at('08:05'), liveUntil: NOW - 1 };
   expect(stopsWith({ A: lapsed })).toEqual(['A 08:05']);
+});
+
+test.each([
+  ['no-drop-off', 'pickUpOnly'],
+  ['no-pickup', 'dropOffOnly'],
+])('a %s call on the way is marked %s', async (flag, restriction) => {
+  const stopsWith = await openRide(`Red: A 08:00, B 08:10 ${flag}, C 08:20`);
+  expect(stopsWith()).toEqual(['A 08:00', `B 08:10 ${restriction}`, 'C 08:20']);
+});
+
+describe('a stop counts as passed', () => {
+  const TRIP = 'Red: A 08:00, B 08:10, C 08:20';
+
+  test('by the timetable, where there is no live data', async () => {
+    const stopsWith = await openRide(TRIP);
+    expect(stopsWith({}, at('08:05'))).toEqual(['A 08:00 passed', 'B 08:10', 'C 08:20']);
+  });
+
+  test('only once a late vehicle has left it', async () => {
+    const stopsWith = await openRide(TRIP);
+    expect(stopsWith({ A: { departureAt: at('08:15') } }, at('08:12'))).toEqual([
+      'A 08:15 live',
+      'B 08:10',
+      'C 08:20',
+    ]);
+  });
+
+  test('as soon as an early vehicle has left it', async () => {
+    const stopsWith = await openRide(TRIP);
+    expect(stopsWith({ B: { status: 'passed' } }, at('08:09'))).toContain('B 08:10 passed');
+  });
 });

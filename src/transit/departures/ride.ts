@@ -5,7 +5,7 @@ import type { LiveCall } from '../live/types';
 import type { Instant } from '../time/units';
 import { arrivalAt, departureAt, isSameRun, servesRiders, type Run } from '../timetable/runs';
 import type { Timetable } from '../timetable/Timetable';
-import type { Route, NamedStop } from '../timetable/types';
+import type { NamedStop, Pattern, Route } from '../timetable/types';
 import { isInForce } from './mergeLive';
 import type { Departure } from './types';
 
@@ -33,6 +33,9 @@ export interface RideCall {
   scheduledAt: Instant;
   estimatedAt: Instant | null;
   isCanceled: boolean;
+  isPassed: boolean;
+  /** Null at a run's two ends, where it goes without saying. */
+  restriction: 'pickUpOnly' | 'dropOffOnly' | null;
   platform: string | null;
 }
 
@@ -84,6 +87,7 @@ export function callsOfRun(
   if (own.some(live => live.status === 'deleted')) {
     return [];
   }
+  const firstAhead = firstCallAhead(run, own, now);
   return range(stops.length)
     .filter(call => servesRiders(run.pattern, call))
     .map(call => {
@@ -94,6 +98,8 @@ export function callsOfRun(
         scheduledAt: run.pattern.canBoard[call] ? departureAt(run, call) : arrivalAt(run, call),
         estimatedAt: live ? liveTime(live) : null,
         isCanceled: live?.status === 'canceled' || live?.status === 'skipped',
+        isPassed: call < firstAhead,
+        restriction: restrictionAt(run.pattern, call),
         platform: live?.platform ?? stop.platform,
       };
     });
@@ -118,12 +124,37 @@ export function callsOfLiveTrip(
               scheduledAt: time,
               estimatedAt: isInForce(live, now) ? time : null,
               isCanceled: false,
+              isPassed: false,
+              restriction: null,
               platform: live.platform,
             },
           ]
         : [];
     })
     .sort((a, b) => a.scheduledAt - b.scheduledAt);
+}
+
+/** How far a run has got: by its live calls where they say, and otherwise by the timetable. */
+function firstCallAhead(run: Run, own: readonly LiveCall[], now: Instant): number {
+  const callsWith = (...statuses: LiveCall['status'][]): number[] =>
+    own.flatMap(({ status, runCall }) =>
+      runCall && statuses.includes(status) ? runCall.call : [],
+    );
+  const calls = range(run.pattern.stops.length);
+  const stillDue = calls.filter(call => departureAt(run, call) >= now);
+  // A late vehicle is behind its timetable, and an early one ahead of it.
+  const expected = Math.min(calls.length, ...stillDue, ...callsWith('live', 'canceled'));
+  return Math.max(expected, ...callsWith('passed').map(call => call + 1));
+}
+
+function restrictionAt(
+  { stops, canBoard, canAlight }: Pattern,
+  call: number,
+): RideCall['restriction'] {
+  if (call === 0 || call === stops.length - 1 || (canBoard[call] && canAlight[call])) {
+    return null;
+  }
+  return canBoard[call] ? 'pickUpOnly' : 'dropOffOnly';
 }
 
 function liveTime(live: LiveCall): Instant | null {
