@@ -5,6 +5,7 @@ import { PinsScreen } from '../screens/pins';
 import { RegionsScreen } from '../screens/regions';
 import { ResultsScreen } from '../screens/results';
 import { RideScreen } from '../screens/ride';
+import { SavePlaceScreen } from '../screens/savePlace';
 import { SearchScreen } from '../screens/search';
 import { StopScreen } from '../screens/stop';
 import { TripScreen } from '../screens/trip';
@@ -29,6 +30,7 @@ export const RootNavigator = memo(function Navigator(): ReactElement {
         <Stack.Screen name="Ride" component={RideScreen} />
         <Stack.Screen name="Pins" component={PinsScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="SavePlace" component={SavePlaceScreen} />
         <Stack.Screen name="Results" component={ResultsScreen} />
         <Stack.Screen name="Trip" component={TripScreen} options={WITH_MAP} />
         <Stack.Screen name="Regions" component={RegionsScreen} />

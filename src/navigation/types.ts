@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { RideReference } from '../transit/departures/ride';
 import type { ModeFilter } from '../transit/modes';
+import type { TripEnd } from '../transit/planner/types';
 
 export type TabRoutes = Record<'Nearby' | 'Plan' | 'Alerts' | 'Settings', undefined>;
 
@@ -11,7 +12,10 @@ export type RootRoutes = {
   Stop: { stopId: string; filter?: ModeFilter; lines?: string[] };
   Ride: { packageKey: string; ride: RideReference };
   Pins: undefined;
-  Search: { purpose: 'origin' | 'destination' | 'stop' };
+  /** With `save` and a label, what the rider chooses is saved under it at once. */
+  Search: { purpose: 'origin' | 'destination' | 'stop' | 'save'; label?: string };
+  /** The label is that of a place that is saved already. */
+  SavePlace: { place: TripEnd; label?: string };
   Results: undefined;
   Trip: { which: 'chosen' | 'followed' };
   Regions: undefined;

@@ -10,6 +10,7 @@ import {
   pinSchema,
   settingsSchema,
 } from './recordSchemas';
+import { savedPlaceSchema } from './savedPlaceSchema';
 import { loadRecord, type RecordDefinition, type StoredRecord } from './StoredRecord';
 
 /** Every record that the app keeps. Each is stored under `whistlestop.<name>`. */
@@ -21,6 +22,7 @@ const DEFINITIONS = {
   }),
   /** In the rider's order. */
   pins: define({ title: 'pinned stops', schema: v.array(pinSchema), empty: [] }),
+  savedPlaces: define({ title: 'saved places', schema: v.array(savedPlaceSchema), empty: [] }),
   followedLines: define({
     title: 'followed lines',
     schema: v.array(followedLineSchema),

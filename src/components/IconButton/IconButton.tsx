@@ -8,26 +8,30 @@ export interface IconButtonProps extends Pick<TappableProps, 'disabled' | 'repea
   label: string;
   onPress: () => void;
   isActive?: boolean;
+  /** Without its disc, for the end of a row. */
+  isBare?: boolean;
 }
 
 export function IconButton({
   icon,
   label,
   isActive = false,
+  isBare = false,
   ...rest
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
+  const disc = [styles.disc, isActive && styles.active];
+  const idleColor = isBare ? 'caption' : 'text';
   return (
-    <Tappable aria-label={label} style={[styles.button, isActive && styles.active]} {...rest}>
-      <Icon name={icon} color={isActive ? 'accentText' : 'text'} />
+    <Tappable aria-label={label} style={[styles.button, !isBare && disc]} {...rest}>
+      <Icon name={icon} color={isActive ? 'accentText' : idleColor} />
     </Tappable>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  button: {
-    alignItems: 'center',
-    justifyContent: 'center',
+  button: { alignItems: 'center', justifyContent: 'center' },
+  disc: {
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.divider,

@@ -9,39 +9,19 @@ import { ModeSwitches } from '../../components/ModeSwitches';
 import { NearerCityNotice } from '../../components/NearerCityNotice';
 import { Row } from '../../components/Row';
 import { Screen, ScreenFooter, ScreenScroll } from '../../components/Screen';
-import { usePlan, type PlanState } from '../../context/PlanContext';
 import { useRegion } from '../../context/RegionContext';
-import { useServices } from '../../context/ServicesContext';
 import { useLocation } from '../../hooks/app/useLocation';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useStartPlan } from '../../hooks/planning/useStartPlan';
 import { useRoom } from '../../theme';
-import type { TripEnd } from '../../transit/planner/types';
+import { SavedPlaces } from './SavedPlaces';
 import { TripEnds } from './TripEnds';
 import { WhenPicker } from './WhenPicker';
 
 export function PlanScreen(): ReactElement {
-  const navigation = useAppNavigation();
-  const { clock } = useServices();
   const { plannerSupported } = useRegion().region;
   const { reading, position } = useLocation(useIsFocused());
-  const { when, change, ...ends } = usePlan();
+  const { planAsFilledIn, planFromHereNow } = useStartPlan(position);
   const isCramped = useRoom() === 'cramped';
-
-  const settle = (end: PlanState['origin']): TripEnd | null =>
-    end === 'here' ? position && { ...position, name: 'your location' } : end;
-  const origin = settle(ends.origin);
-  const destination = settle(ends.destination);
-
-  const plan = (): void => {
-    if (!origin || !destination) {
-      navigation.navigate('Search', { purpose: destination ? 'origin' : 'destination' });
-      return;
-    }
-    const now = clock.now();
-    const timing = when.mode === 'now' ? { mode: 'departAt' as const, time: now } : when;
-    change({ question: { origin, destination, ...timing, notBefore: now } });
-    navigation.navigate('Results');
-  };
 
   return (
     <Screen header={<Heading title="Plan" caption="On this phone, with or without signal" />}>
@@ -55,6 +35,7 @@ export function PlanScreen(): ReactElement {
             <Row wraps>
               <ModeSwitches hasIcons chipStyle={!isCramped && styles.halfWidth} />
             </Row>
+            <SavedPlaces onChoose={planFromHereNow} />
           </>
         ) : (
           <Message
@@ -65,7 +46,7 @@ export function PlanScreen(): ReactElement {
         )}
       </ScreenScroll>
       <ScreenFooter>
-        <Button label="Plan" disabled={!plannerSupported} onPress={plan} />
+        <Button label="Plan" disabled={!plannerSupported} onPress={planAsFilledIn} />
       </ScreenFooter>
     </Screen>
   );

@@ -5,39 +5,50 @@ import { Message } from '../../components/Message';
 import { Row } from '../../components/Row';
 import { Screen, ScreenScroll } from '../../components/Screen';
 import { Waiting } from '../../components/Waiting';
-import { usePlan } from '../../context/PlanContext';
 import { useLocation } from '../../hooks/app/useLocation';
 import { useSearch } from '../../hooks/planning/useSearch';
+import { useSavedPlaces } from '../../hooks/saved/useSavedPlaces';
 import type { ScreenProps } from '../../navigation/types';
-import type { TripEnd } from '../../transit/planner/types';
+import { savedCalled } from '../../transit/saved/places';
 import { MAX_SEARCH_LENGTH } from '../../transit/search/Searcher';
-import type { SearchResult } from '../../transit/search/SearchResult';
-import { anyStopIdOf } from '../../transit/timetable/stations';
 import { ResultList } from './ResultList';
 import { SearchField } from './SearchField';
+import { Shortcuts } from './Shortcuts';
 import { Suggestions } from './Suggestions';
+import { useChoice } from './useChoice';
 
-const PROMPTS = { origin: 'Where from?', destination: 'Where to?', stop: 'Which stop?' };
-const OTHER_END = { origin: 'destination', destination: 'origin' } as const;
+const PROMPTS = {
+  origin: 'Where from?',
+  destination: 'Where to?',
+  stop: 'Which stop?',
+  save: 'Which place?',
+};
 
-export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): ReactElement {
-  const { purpose } = route.params;
-  const plan = usePlan();
+const FOR_STOPS = {
+  invitation: 'Type a name or a stop code',
+  advice: 'Try another part of its name, or the code on its sign.',
+};
+const FOR_PLACES = {
+  invitation: 'Type an address, a place or a station',
+  advice: 'Check the spelling, or try the nearest corner or a place beside it.',
+};
+
+export function SearchScreen(props: ScreenProps<'Search'>): ReactElement {
+  const { purpose, label } = props.route.params;
   const { position } = useLocation(true);
+  const { saved } = useSavedPlaces();
   const [text, setText] = useState('');
   const found = useSearch(text, { near: position, stationsOnly: purpose === 'stop' });
-  const offersHere = purpose !== 'stop' && plan[OTHER_END[purpose]] !== 'here';
+  const { offersHere, chooseEnd, chooseResult } = useChoice(props, position);
 
-  const choose = (choice: SearchResult | 'here'): void => {
-    if (purpose !== 'stop') {
-      plan.change({ [purpose]: choice === 'here' ? choice : tripEndAt(choice) });
-      navigation.goBack();
-    } else if (choice !== 'here' && choice.station) {
-      navigation.replace('Stop', { stopId: anyStopIdOf(choice.station) });
-    }
-  };
+  const isForTrip = purpose === 'origin' || purpose === 'destination';
+  const isBlank = text.trim() === '';
+  const prompt = label ? `Where is ${label}?` : PROMPTS[purpose];
+  const { invitation, advice } = purpose === 'stop' ? FOR_STOPS : FOR_PLACES;
+  const shortcuts = isForTrip ? savedCalled(saved, text) : [];
+  const list = { position, hasBookmarks: isForTrip, onChoose: chooseResult };
 
-  const content = (): ReactElement => {
+  const content = (): ReactElement | null => {
     if (text.length > MAX_SEARCH_LENGTH) {
       return (
         <Message
@@ -47,24 +58,18 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
         />
       );
     }
-    if (!found && text.trim() !== '') {
+    if (!found && !isBlank) {
       return <Waiting label="Searching" />;
     }
     if (!found || found.text.trim() === '') {
-      return <Suggestions position={position} offersHere={offersHere} onChoose={choose} />;
+      return <Suggestions invitation={invitation} {...list} />;
     }
-    if (found.results.length === 0) {
-      const advice =
-        'Street addresses are not searched. Try a station, a landmark or the nearest corner.';
-      return (
-        <Message
-          icon="magnify-close"
-          title={`Nothing called “${found.text.trim()}”`}
-          body={advice}
-        />
-      );
+    if (found.results.length > 0) {
+      return <ResultList results={found.results} {...list} />;
     }
-    return <ResultList results={found.results} position={position} onChoose={choose} />;
+    return shortcuts.length > 0 ? null : (
+      <Message icon="magnify-close" title={`Nothing called “${found.text.trim()}”`} body={advice} />
+    );
   };
 
   return (
@@ -73,17 +78,16 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
         header={
           <Row gap={10}>
             <BackButton />
-            <SearchField prompt={PROMPTS[purpose]} text={text} onChange={setText} />
+            <SearchField prompt={prompt} text={text} onChange={setText} />
           </Row>
         }>
-        <ScreenScroll keyboardDismissMode="on-drag">{content()}</ScreenScroll>
+        <ScreenScroll keyboardDismissMode="on-drag">
+          <Shortcuts offersHere={offersHere && isBlank} saved={shortcuts} onChoose={chooseEnd} />
+          {content()}
+        </ScreenScroll>
       </Screen>
     </KeyboardAvoidingView>
   );
-}
-
-function tripEndAt({ name, lat, lon, station }: SearchResult): TripEnd {
-  return { name, lat, lon, stops: station?.stops.map(stop => ({ lat: stop.lat, lon: stop.lon })) };
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -24,7 +24,7 @@ export function ClearData(): ReactElement {
           isDestructive
           icon="trash-can-outline"
           title="Clear all local data?"
-          body="This deletes your cities, pins, followed lines, followed trip and settings. There is no copy anywhere else."
+          body="This deletes your cities, pins, saved places, followed lines, followed trip and settings. There is no copy anywhere else."
           confirmLabel="Clear everything"
           onConfirm={clear}
           onClose={() => setIsConfirming(false)}

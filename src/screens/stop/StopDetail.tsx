@@ -8,6 +8,7 @@ import { usePinToggle } from '../../hooks/saved/usePins';
 import type { StationSchedule } from '../../transit/departures/types';
 import type { ModeFilter } from '../../transit/modes';
 import { lineName } from '../../transit/timetable/lineName';
+import { DirectionsButton } from './DirectionsButton';
 import { isSameKerb, KerbContext, type LineAtKerb } from './KerbButton';
 import { StopBoard } from './StopBoard';
 import { useStopScene } from './useStopScene';
@@ -50,12 +51,15 @@ export function StopDetail({
       mapLabel={`Map of ${station.name}`}
       mapShare={kerbs ? 0.28 : 0.2}
       action={
-        <IconButton
-          icon={isPinned ? 'pin' : 'pin-outline'}
-          label={isPinned ? 'Unpin stop' : 'Pin stop'}
-          isActive={isPinned}
-          onPress={toggle}
-        />
+        <>
+          <DirectionsButton station={station} position={position} />
+          <IconButton
+            icon={isPinned ? 'pin' : 'pin-outline'}
+            label={isPinned ? 'Unpin stop' : 'Pin stop'}
+            isActive={isPinned}
+            onPress={toggle}
+          />
+        </>
       }>
       <KerbContext value={kerbs ? { shown: kerb, show: showKerb } : null}>
         <StopBoard

@@ -1,3 +1,4 @@
+import type { TripEnd } from '../planner/types';
 import { placeOf } from '../timetable/stations';
 import type { Place, Station } from '../timetable/types';
 import type { ResultKind } from './kinds';
@@ -22,4 +23,8 @@ export interface ScoredResult {
 
 export function resultFor(station: Station): SearchResult {
   return { ...placeOf(station), kind: 'station', station, otherName: station.otherNames[0] };
+}
+
+export function tripEndAt({ name, lat, lon, station }: SearchResult): TripEnd {
+  return { name, lat, lon, stops: station?.stops.map(stop => ({ lat: stop.lat, lon: stop.lon })) };
 }

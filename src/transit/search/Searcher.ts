@@ -29,7 +29,7 @@ export interface SearchOptions {
 
 /** Finds stations, places, addresses and corners in one package. See docs/search.md. */
 export class Searcher {
-  readonly areas: Areas;
+  private readonly areas: Areas;
   private readonly matcher: Matcher;
 
   private constructor(

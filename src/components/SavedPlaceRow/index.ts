@@ -1,0 +1,1 @@
+export { iconForLabel, SavedPlaceRow } from './SavedPlaceRow';

@@ -1,0 +1,1 @@
+export { SavePlaceScreen } from './SavePlaceScreen';

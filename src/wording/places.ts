@@ -1,0 +1,20 @@
+import { MAX_LABEL_LENGTH } from '../transit/saved/places';
+import type { SearchResult } from '../transit/search/SearchResult';
+import { facts } from './phrases';
+
+/** How a result differs from what was typed. Empty where it does not. */
+export function mismatchText({ kind, missingNumber, ignored = [] }: SearchResult): string {
+  const instead = kind === 'address' ? 'nearest number shown' : 'street shown';
+  return facts(
+    missingNumber && `No ${missingNumber} on the map, ${instead}`,
+    ignored.length > 0 && `Ignores “${ignored.join(' ')}”`,
+  );
+}
+
+/** Why a place cannot be saved under a name, if it cannot. */
+export function labelProblem(label: string): string | null {
+  if (label === '') {
+    return 'Give it a name.';
+  }
+  return label.length > MAX_LABEL_LENGTH ? `Use up to ${MAX_LABEL_LENGTH} characters.` : null;
+}
