@@ -19,7 +19,8 @@ export function useTripWatcher(): void {
   const trip = useWatched(follower.trip);
   const isOffline = useIsOffline();
   const liveView = useLiveView();
-  const seemsOver = useClockValue(now => trip !== null && now >= tripState(trip, now).endsAt);
+  const endsAt = trip ? tripState(trip, liveView().now).endsAt : Infinity;
+  const seemsOver = useClockValue(now => now >= endsAt);
 
   const askOperators = async (): Promise<void> => {
     if (trip?.regionId === region.id && !isOffline) {

@@ -1,6 +1,6 @@
 import { itemAt, lastOf } from '../collections';
 import { ridesOf, type Ride } from '../planner/rides';
-import type { Itinerary, RideLeg } from '../planner/types';
+import type { Itinerary } from '../planner/types';
 import type { Instant } from '../time/units';
 import {
   changeProblem,
@@ -43,7 +43,8 @@ export function rideStates(
         : null;
     const atChange = change && changeProblem(change, reports);
     const isReached = index === 0 || (change !== null && atChange?.kind !== 'missedChange');
-    const ridden = isReached ? riddenPart(expected, reports) : null;
+    const running = runningPart(expected, reports);
+    const ridden = isReached ? running : null;
 
     // A delay on an earlier ride either breaks a change or costs nothing.
     const isLast = index === plannedRides.length - 1;
@@ -52,7 +53,7 @@ export function rideStates(
     const delay = hasBoarded ? null : (atChange ?? late);
     const service = serviceProblems(planned, reports);
     // A ride that cannot be boarded anyway is not also missed.
-    const problems = delay && riddenPart(expected, reports) ? [delay, ...service] : service;
+    const problems = delay && running ? [delay, ...service] : service;
 
     const lastLeg = lastOf(planned.legs);
     const due = (reportOn(lastLeg, reports).divertedLeg ?? lastLeg).arrive;
@@ -78,13 +79,13 @@ function changeBetween(from: Ride, to: Ride, { legs }: Itinerary): Change {
   return { from, to, walk: legBefore.kind === 'walk' ? legBefore : null };
 }
 
-function riddenPart(ride: Ride, reports: RunReports): Ride | null {
-  const problems = serviceProblems(ride, reports);
-  const [first] = problems;
+/** A ride as far as its first problem, or null if it cannot be boarded. */
+function runningPart(ride: Ride, reports: RunReports): Ride | null {
+  const [first] = serviceProblems(ride, reports);
   if (!first) {
     return ride;
   }
   const isDiverted = first.kind !== 'skipsFrom' && reportOn(first.leg, reports).divertedLeg;
-  const legs: RideLeg[] = ride.legs.slice(0, ride.legs.indexOf(first.leg) + (isDiverted ? 1 : 0));
+  const legs = ride.legs.slice(0, ride.legs.indexOf(first.leg) + (isDiverted ? 1 : 0));
   return ridesOf({ legs })[0] ?? null;
 }
