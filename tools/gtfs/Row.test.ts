@@ -28,6 +28,10 @@ test.each(['01/02/2027', '8.1.2027', '20270230', '46395'])('the date "%s" is ref
   expect(() => cell(text).day('value')).toThrow('is not a date like 20270108');
 });
 
+test('a date may have the decimals that a spreadsheet adds', () => {
+  expect(cell('19700103.0').day('value')).toBe(2);
+});
+
 test('a whole number may have the decimals that a spreadsheet adds', () => {
   expect(cell('3.0').integer('value')).toBe(3);
 });

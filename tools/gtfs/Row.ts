@@ -82,7 +82,8 @@ export class Row {
   }
 
   day(column: string): Day {
-    return parseDay(this.text(column)) ?? this.refuse(column, 'a date like 20270108');
+    const text = this.text(column).replace(/^(\d{8})\.0+$/, '$1');
+    return parseDay(text) ?? this.refuse(column, 'a date like 20270108');
   }
 
   position(latColumn: string, lonColumn: string): Position {

@@ -46,6 +46,9 @@ export async function readCsv(
     const row = new Row(flaws, line, columns, cells);
     row.attempt(() => visit(row), ROW_IS_LOST);
   });
+  if (width === 0) {
+    flaws.note(1, 'the file is empty, as a failed export leaves it');
+  }
   flaws.checkMostRowsAreReadable(rowCount);
 }
 

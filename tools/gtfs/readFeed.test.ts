@@ -41,8 +41,11 @@ describe('tables', () => {
     );
   });
 
-  test('an optional table may be empty', async () => {
-    expect(await readTiny({ files: { 'transfers.txt': '' } })).toEqual(await readTiny());
+  test('an optional table with not even a header costs nothing, and is reported', async () => {
+    expect(await readTiny({ files: { 'frequencies.txt': '' } })).toEqual({
+      ...(await readTiny()),
+      warnings: [expect.stringContaining('frequencies.txt line 1: the file is empty')],
+    });
   });
 
   test('a row that is listed twice counts once', async () => {
@@ -89,6 +92,13 @@ describe('typos', () => {
     expect(await readWith(table, text)).toMatchObject(
       keepsTheTripAndSays(`${table} line ${line}: ${column} "9" is not`),
     );
+  });
+
+  test('a stop with no name is called by its id, and is reported', async () => {
+    expect(await withStops(STOPS.replace('Pier', ''))).toMatchObject({
+      runs: ['Tøyen 08:00, B 08:10'],
+      warnings: [expect.stringContaining('stops.txt line 3: stop_id "B" has no stop_name')],
+    });
   });
 
   test('a row with no id costs only itself', async () => {

@@ -42,10 +42,10 @@ test('an exception for a misspelt service is reported', async () => {
   ]);
 });
 
-test('a weekday that is neither 0 nor 1 costs only that day, and is reported', async () => {
-  const { trips, warnings } = await readService('2,1,0,0,0,0,0,20270101,20271231');
+test.each(['2', ''])('a weekday of "%s" costs only that day, and is reported', async text => {
+  const { trips, warnings } = await readService(`${text},1,0,0,0,0,0,20270101,20271231`);
   expect(trips[0].days.map(dateText)).toEqual(['5 Jan']);
-  expect(warnings).toEqual([expect.stringContaining('calendar.txt line 2: monday "2" is not')]);
+  expect(warnings).toEqual([expect.stringContaining(`calendar.txt line 2: monday "${text}"`)]);
 });
 
 test('a calendar that ends before it starts is reported with the trips that it costs', async () => {

@@ -69,6 +69,9 @@ export async function readServices(
 
 function weeklyService(row: Row, wantedDays: readonly Day[]): Service {
   const runsOnWeekday = WEEKDAYS.map(weekday => row.oneOf(weekday, [0, 1], 0) === 1);
+  for (const weekday of WEEKDAYS.filter(column => row.text(column) === '')) {
+    row.warn(weekday, 'is not filled in, so it counts as 0');
+  }
   const start = row.day('start_date');
   const end = row.day('end_date');
   if (end < start) {

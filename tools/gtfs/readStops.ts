@@ -36,6 +36,9 @@ export async function readStops(
     }
     const id = row.id('stop_id');
     const name = row.label('stop_name') || id;
+    if (row.text('stop_name') === '') {
+      row.warn('stop_id', 'has no stop_name, so riders see its id');
+    }
     const parent = row.text('parent_station');
     const position = readPosition(row);
     const stop: ListedStop = {
