@@ -13,6 +13,7 @@ export function runCounter(
   return ({ tripServices }) => sumBy([...tripServices], service => itemAt(dayCounts, service));
 }
 
-export function boardingCalls({ canBoard }: Pattern): number[] {
-  return range(canBoard.length).filter(call => canBoard[call] === 1);
+/** Where a rider can turn up and get on. */
+export function boardingCalls({ canBoard, bookedCalls }: Pattern): number[] {
+  return range(canBoard.length).filter(call => canBoard[call] === 1 && !bookedCalls.includes(call));
 }
