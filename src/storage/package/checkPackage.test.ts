@@ -1,6 +1,6 @@
 import initSqlJs from 'sql.js';
 import { alteredPackage } from '../../../__tests__/support/alteredPackage';
-import { town } from '../../../__tests__/support/cities';
+import { alderport, town } from '../../../__tests__/support/cities';
 import { sqlJsDatabase } from '../../../tools/sqlite/sqlJsDatabase';
 import { checkPackage } from './checkPackage';
 
@@ -9,8 +9,8 @@ const PAGE_BYTES = 4096;
 const check = async ({ bytes }) => checkPackage(sqlJsDatabase(await initSqlJs(), bytes));
 
 test('a whole package passes, and comes back open', async () => {
-  const { timetable } = await check(await town.build());
-  expect(timetable.info.region.name).toBe('Tinytown');
+  const { timetable } = await check(await alderport.build());
+  expect(timetable.info.region.name).toBe('Alderport');
 });
 
 test.each([
@@ -25,6 +25,20 @@ test.each([
 
 test('a package with no blobs is refused', async () => {
   await expect(check(await alteredPackage(town, 'DELETE FROM blobs'))).rejects.toThrow();
+});
+
+test('a package with streets, addresses and a map is refused if it lacks any one table', async () => {
+  const database = sqlJsDatabase(await initSqlJs(), (await alderport.build()).bytes);
+  const passesWithout = [];
+  for (const { name } of await database.select(
+    "SELECT name FROM sqlite_master WHERE type = 'table'",
+  )) {
+    await check(await alteredPackage(alderport, `DROP TABLE ${name}`)).then(
+      () => passesWithout.push(name),
+      () => undefined,
+    );
+  }
+  expect(passesWithout).toEqual([]);
 });
 
 test('a package whose last page is blank is refused', async () => {

@@ -2,6 +2,8 @@ import type { Database } from '../../services/Database';
 import { itemAt, lastOf } from '../../transit/collections';
 import { Pacer } from '../../transit/Pacer';
 import type { RegionPackage } from '../../transit/RegionPackage';
+import { ENTRY_KINDS } from '../../transit/search/kinds';
+import type { SearchIndex } from '../../transit/search/SearchIndex';
 import { tripNumbersOf } from '../../transit/timetable/runs';
 import type { Timetable } from '../../transit/timetable/Timetable';
 import type { Pattern, Station } from '../../transit/timetable/types';
@@ -23,7 +25,9 @@ export async function checkPackage(database: Database): Promise<RegionPackage> {
   const parts = await openPackage(database);
   const pacer = new NoPauses();
   await checkTimetable(parts.timetable, pacer);
-  await parts.places.readSearchIndex(pacer);
+  await checkSearch(await parts.places.readSearchIndex(pacer));
+  await parts.ground.walksFrom((await centralStation(parts.timetable)).stops);
+  await parts.baseMap?.tiles([0]);
   return parts;
 }
 
@@ -39,7 +43,6 @@ async function checkTimetable(timetable: Timetable, pacer: Pacer): Promise<void>
   requireAll('patterns', patterns);
   // A table that was cut short lacks the rows of the last pattern.
   await checkPattern(timetable, lastOf(patterns));
-  await anyStation(timetable);
 }
 
 async function checkPattern(timetable: Timetable, pattern: Pattern): Promise<void> {
@@ -49,9 +52,19 @@ async function checkPattern(timetable: Timetable, pattern: Pattern): Promise<voi
   requireAll('shapes', await timetable.shapes(pattern.variants.map(({ shape }) => shape)));
 }
 
-async function anyStation(timetable: Timetable): Promise<Station> {
-  const { north, east } = timetable.info.bounds;
-  const station = await timetable.nearestStation({ lat: north, lon: east }, 'all');
+async function checkSearch(index: SearchIndex): Promise<void> {
+  const { kinds } = index.entries;
+  // Stations come first, and have their names in the timetable.
+  if (ENTRY_KINDS[lastOf(kinds)] !== 'station') {
+    const last = [kinds.length - 1];
+    await Promise.all([index.readNames(last), index.readHouses(last, 1), index.readCorners(last)]);
+  }
+}
+
+async function centralStation(timetable: Timetable): Promise<Station> {
+  const { south, west, north, east } = timetable.info.bounds;
+  const centre = { lat: (south + north) / 2, lon: (west + east) / 2 };
+  const station = await timetable.nearestStation(centre, 'all');
   if (!station) {
     throw new Error('The package has no station with departures');
   }
