@@ -27,7 +27,7 @@ export function DepartureRow({
 }: DepartureRowProps): ReactElement {
   const { zone } = useRegion();
   const { card } = useColors();
-  const isNarrow = useRoom() === 'narrow';
+  const room = useRoom();
   const next = itemAt(departures, 0);
   const later = departures.slice(1);
   const { destination, detail } = splitHeadsign(next.headsign);
@@ -51,11 +51,11 @@ export function DepartureRow({
         <Countdown departure={next} walkMinutes={walkMinutes} size="large" />
       </View>
 
-      <View style={styles.times}>
+      <View style={[styles.times, room === 'cramped' && styles.stacked]}>
         <View style={styles.later}>
           {later.map((departure, index) => (
             <View key={index} style={styles.time}>
-              {index === 0 && !isNarrow && (
+              {index === 0 && room !== 'narrow' && (
                 <AppText variant="note" color="caption">
                   then
                 </AppText>
@@ -100,8 +100,9 @@ const styles = StyleSheet.create({
     paddingBottom: 2,
   },
   shrinks: { flexShrink: 1 },
-  // Where they do not fit side by side, the next departure's time stays under its countdown.
-  times: { flexDirection: 'row', flexWrap: 'wrap-reverse', columnGap: 4 },
+  times: { flexDirection: 'row', alignItems: 'flex-start', columnGap: 4 },
+  // Reversed, so that the next departure's time stays under its countdown.
+  stacked: { flexWrap: 'wrap-reverse' },
   later: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: 7 },
   time: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   underCountdown: { marginLeft: 'auto' },

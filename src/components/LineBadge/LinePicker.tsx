@@ -42,7 +42,7 @@ export function LinePicker({
             aria-label={`Only ${name}`}
             aria-checked={isChosen}
             onPress={() => onChoose(xor(chosen, [name]))}
-            style={[styles.choice, isNarrowed && (isChosen ? styles.chosen : styles.leftOut)]}>
+            style={[styles.choice, isChosen && styles.chosen]}>
             <LineBadge
               route={route}
               size={name.length > MAX_SHORT_NAME ? 'small' : 'regular'}
@@ -75,11 +75,10 @@ const useStyles = themedStyles(colors => ({
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: 1.5,
+    padding: 1,
     borderRadius: radius.tile,
-    borderWidth: 1.5,
+    borderWidth: 2,
     borderColor: 'transparent',
   },
   chosen: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-  leftOut: { opacity: 0.45 },
 }));

@@ -70,15 +70,15 @@ export function DirectionTimes({
             walkMinutes={walkMinutes}
             now={now}
             style={cell}>
-            <Countdown
-              departure={departure}
-              walkMinutes={walkMinutes}
-              size={index === 0 ? 'large' : 'medium'}
-            />
             <Row gap={1}>
-              <ClockTime departure={departure} />
+              <Countdown
+                departure={departure}
+                walkMinutes={walkMinutes}
+                size={index === 0 ? 'large' : 'medium'}
+              />
               {departure.headsign !== headsign && <AppText variant="tag">*</AppText>}
             </Row>
+            <ClockTime departure={departure} />
             {marksOf(departure)
               .filter(mark => !shared.includes(mark))
               .map(mark => (
