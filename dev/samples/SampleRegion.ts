@@ -1,11 +1,6 @@
 import type { RegionDefinition } from '../../tools/region/definition';
+import type { ListedPlace } from '../../tools/search/collectPlaces';
 import type { Feature } from '../osm/drawnExtract';
-
-export interface SamplePlace {
-  name: string;
-  lat: number;
-  lon: number;
-}
 
 /** A region with one invented feed, which is named after the region's id. */
 export interface SampleRegion {
@@ -14,5 +9,5 @@ export interface SampleRegion {
   tables: () => Record<string, string>;
   /** Streets, water and addresses, tagged as in OpenStreetMap. */
   osm?: () => Feature[];
-  places: SamplePlace[];
+  places: ListedPlace[];
 }

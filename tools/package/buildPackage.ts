@@ -3,7 +3,7 @@ import { describePackage } from '../../src/storage/package/describePackage';
 import { PACKAGE_FORMAT_VERSION } from '../../src/storage/package/format';
 import { MODE_FILTERS, passesFilter } from '../../src/transit/modes';
 import type { Day } from '../../src/transit/time/units';
-import type { Place, Route } from '../../src/transit/timetable/types';
+import type { Route } from '../../src/transit/timetable/types';
 import type { Reporter } from '../cli/Reporter';
 import type { GtfsSource } from '../gtfs/GtfsSource';
 import { readFeed } from '../gtfs/readFeed';
@@ -11,6 +11,7 @@ import { MAX_RUN_DAYS } from '../gtfs/Row';
 import type { Feed } from '../gtfs/types';
 import type { ExtractInput } from '../osm/types';
 import type { RegionDefinition } from '../region/definition';
+import type { ListedPlace } from '../search/collectPlaces';
 import { buildContents } from './buildContents';
 import { checksum } from './checksum';
 import { recasedPlaces, recaseFeed } from './recaseNames';
@@ -28,7 +29,7 @@ export interface PackageRecipe {
   feeds: readonly FeedInput[];
   /** A region with none has no streets. */
   extracts?: readonly ExtractInput[];
-  places: Place[];
+  places: ListedPlace[];
   firstDay: Day;
 }
 

@@ -1,6 +1,6 @@
-import { sortBy } from 'es-toolkit/array';
+import { minBy, sortBy } from 'es-toolkit/array';
 import { itemAt } from '../../src/transit/collections';
-import type { Position } from '../../src/transit/geo';
+import { metresBetween, type Position } from '../../src/transit/geo';
 import type { Area } from '../../src/transit/search/Areas';
 import { gridColumns } from '../../src/transit/search/grid';
 import { ENTRY_KINDS, type EntryKind } from '../../src/transit/search/kinds';
@@ -46,7 +46,9 @@ export function buildSearch({ stations, routes, osm, places }: SearchSources): S
   const entries = [
     ...stations.map(station => stationEntry(station, routes)),
     ...byName(collectStreets(osm)).flatMap(streetEntries),
-    ...byName(collectPlaces(featuresOf(osm), places)).flatMap(placeEntries),
+    ...byName(collectPlaces(featuresOf(osm), places)).flatMap(place =>
+      placeEntries(place, stations),
+    ),
   ];
   const streets = new Map(
     entries.flatMap(({ street }, index) => (street ? [[index, street] as const] : [])),
@@ -90,8 +92,15 @@ function streetEntries(street: Street): Entry[] {
   return onePerName({ kind: 'street', lat, lon, importance, names, keywords: [], street });
 }
 
-function placeEntries({ commonNouns, ...place }: MappedPlace): Entry[] {
-  return onePerName({ ...place, keywords: commonNouns });
+function placeEntries(place: MappedPlace, stations: readonly Position[]): Entry[] {
+  const { lat, lon } = place.kind === 'airport' ? wayInto(place, stations) : place;
+  return onePerName({ ...place, lat, lon, keywords: place.commonNouns });
+}
+
+/** The middle of an airport is a runway, so it lies at its innermost station instead. */
+function wayInto(airport: MappedPlace, stations: readonly Position[]): Position {
+  const inside = stations.filter(station => metresBetween(airport, station) < airport.radiusMetres);
+  return minBy(inside, station => metresBetween(airport, station)) ?? airport;
 }
 
 /** Each name ranks by itself. The first also has the others' words, for text that mixes two names. */

@@ -9,6 +9,7 @@ import { RAIL_LINES } from './railLines';
 import { STATIONS } from './stations';
 import { SUBWAY_LINES } from './subwayLines';
 import { drawTown } from './town/drawTown';
+import { housesAlong } from './town/houses';
 
 export const sampleCity: SampleRegion = {
   definition: {
@@ -30,7 +31,10 @@ export const sampleCity: SampleRegion = {
     liveSources: sampleLiveSources('alderport'),
   },
   places: PLACES,
-  osm: drawTown,
+  osm: () => {
+    const town = drawTown();
+    return [...town, ...housesAlong(town)];
+  },
   tables: () =>
     writeGtfs({
       operator: 'Alderport Transit',

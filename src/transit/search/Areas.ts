@@ -28,7 +28,7 @@ export class Areas {
   private readonly neighbourhoods: Area[];
   private readonly towns: Area[];
 
-  constructor(southToNorth: readonly Area[]) {
+  constructor(private readonly southToNorth: readonly Area[]) {
     for (const area of southToNorth) {
       area.keys.forEach(key => getOrCreate(this.byKey, key, (): Area[] => []).push(area));
     }
@@ -40,6 +40,11 @@ export class Areas {
 
   called(words: readonly string[]): Area[] {
     return this.byKey.get(areaKey(words)) ?? [];
+  }
+
+  begunAs(words: readonly string[]): Area[] {
+    const start = areaKey(words);
+    return this.southToNorth.filter(({ keys }) => keys.some(key => key.startsWith(start)));
   }
 
   /** The neighbourhood whose centre is nearest, or else the town. */

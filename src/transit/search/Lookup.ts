@@ -1,5 +1,7 @@
 import { partition, uniqBy } from 'es-toolkit/array';
 import { itemAt, lastOf } from '../collections';
+import { toColumn } from '../timetable/columns';
+import { qualifiedId } from '../timetable/ids';
 import type { Timetable } from '../timetable/Timetable';
 import type { Column } from '../timetable/types';
 import { positionAt } from './grid';
@@ -24,6 +26,9 @@ const NUMBER_START_POINTS = 6;
 const TYPO_POINTS = 1;
 
 const NAMES_TO_CHECK = 40;
+
+/** Some feeds have no `stop_code`, since their signs show the `stop_id`. New York's buses do. */
+const ID_ON_SIGN = /^\d{5,}$/;
 
 export interface LookupOptions extends MatchOptions {
   forgiveTypos: boolean;
@@ -52,7 +57,9 @@ export class Lookup {
 
   async byStopCode(code: string, options: MatchOptions): Promise<Match[]> {
     await this.vocabulary.load([code]);
-    const leading = this.vocabulary.withWord(codeKey(code));
+    const coded = this.vocabulary.withWord(codeKey(code));
+    const leading =
+      coded.length === 0 && ID_ON_SIGN.test(code) ? [await this.withStopId(code)] : coded;
     return this.matcher.match({ byWord: [worth(WHOLE_WORD_POINTS, leading)], leading }, options);
   }
 
@@ -107,6 +114,12 @@ export class Lookup {
     return matches
       .filter((_, at) => hasBegunWord(itemAt(results, at)))
       .map(match => ({ ...match, score: match.score - penalty, isWholeName: false }));
+  }
+
+  private async withStopId(id: string): Promise<Column> {
+    const { timetable } = this;
+    const ids = timetable.info.feeds.map(({ name }) => qualifiedId(name, id));
+    return toColumn((await timetable.stationsByStopId(ids)).map(({ index }) => index));
   }
 
   private hitsOf(word: string, forgiveTypos: boolean): WordHits[] {

@@ -28,6 +28,8 @@ export interface Attempt {
   forgiveTypos: boolean;
 }
 
+const ANYTHING = ['name', 'address', 'corner'] as const;
+
 const MAX_TOKENS_IN_AREA = 4;
 
 /** After one of these, the name or address has ended. */
@@ -45,9 +47,10 @@ export function* attemptsAt(text: string, areas: Areas): Generator<Attempt> {
 
   const natural = cuts.filter(({ isNatural }) => isNatural);
   for (const readings of byWordsIgnored(natural)) {
-    yield { readings, as: ['name', 'address', 'corner'], forgiveTypos: false };
-    yield { readings, as: ['name', 'address', 'corner'], forgiveTypos: true };
+    yield { readings, as: ANYTHING, forgiveTypos: false };
+    yield { readings, as: ANYTHING, forgiveTypos: true };
   }
+  yield { readings: withAreaBegun(tokens, areas), as: ANYTHING, forgiveTypos: false };
   // An address says enough by itself, whatever follows it.
   for (const readings of byWordsIgnored(cuts.filter(({ isNatural }) => !isNatural))) {
     yield { readings, as: ['address', 'corner'], forgiveTypos: false };
@@ -84,7 +87,7 @@ function cut(
   }
   const next = tokens[end];
   return {
-    subject: tokens.slice(start, end).filter(({ text }) => text !== ','),
+    subject: withoutCommas(tokens.slice(start, end)),
     localities,
     ignored: textsOf(ignored),
     isNatural: !next || DIVIDER.test(next.text) || !ignored.includes(next),
@@ -95,6 +98,22 @@ function cut(
 function areaNameAt(tokens: readonly Token[], start: number, areas: Areas): Token[] {
   const runs = range(MAX_TOKENS_IN_AREA, 0, -1).map(count => tokens.slice(start, start + count));
   return runs.find(run => areas.called(wordsOf(run)).length > 0) ?? [];
+}
+
+/** "starbucks chel", on the way to "starbucks chelsea". */
+function withAreaBegun(tokens: readonly Token[], areas: Areas): Reading[] {
+  return range(Math.max(tokens.length - 2, 1), tokens.length)
+    .filter(end => /^[a-z]{2}/.test(wordsOf(tokens.slice(end)).join(' ')))
+    .map(end => {
+      const begun = tokens.slice(end);
+      const locality = { texts: textsOf(begun), areas: areas.begunAs(wordsOf(begun)) };
+      return { subject: withoutCommas(tokens.slice(0, end)), localities: [locality], ignored: [] };
+    })
+    .filter(({ localities }) => localities.every(locality => locality.areas.length > 0));
+}
+
+function withoutCommas(tokens: readonly Token[]): Token[] {
+  return tokens.filter(({ text }) => text !== ',');
 }
 
 /** Groups the readings, fewest ignored words first. Cuts either side of a comma count once. */

@@ -56,3 +56,7 @@ test.each([
 ])('"%s" finds the house, and says that it ignores %j', async (text, ignored) => {
   expect(await search(twoTowns, text)).toMatchObject([{ ignored, ...lyingAt(6500, 0) }]);
 });
+
+test('a town need only be begun', async () => {
+  expect(await search(twoTowns, 'bean there new cr')).toMatchObject([lyingAt(6400, 100)]);
+});

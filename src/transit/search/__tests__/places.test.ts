@@ -93,3 +93,22 @@ test('a listed place takes its kind from its tags', async () => {
     { kind: 'museum' },
   ]);
 });
+
+test('an airport lies at its station, and not between its runways', async () => {
+  const airport = {
+    tags: { aeroway: 'aerodrome', name: 'Elm Field', iata: 'EFD' },
+    line: [
+      [-1900, -100],
+      [100, -100],
+      [100, 2500],
+      [-1900, 2500],
+      [-1900, -100],
+    ],
+  };
+  expect(await search(townWith(airport), 'efd')).toMatchObject([lyingAt(0, 0)]);
+});
+
+test("a listed place's several entrances are one place", async () => {
+  const places = [0, 60].map(east => ({ name: 'Elm Hall', ...metres(east) }));
+  expect(await namesFound({ ...stopsNamed('Yard'), places }, 'elm')).toEqual(['Elm Hall']);
+});

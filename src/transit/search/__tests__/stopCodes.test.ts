@@ -19,3 +19,11 @@ test.each([
 test('the start of a code finds nothing', async () => {
   expect(await namesFound(network, '404')).toEqual([]);
 });
+
+test('a long number finds the stop with that id, where no stop has it as its code', async () => {
+  const uncoded = {
+    trips: ['Bus: 403921 08:00, B 08:10'],
+    stops: { 403921: [0, 0, { stop_name: 'Mill' }] },
+  };
+  expect(await namesFound(uncoded, '403921')).toEqual(['Mill']);
+});
