@@ -23,7 +23,7 @@ test('a trip that wins every label is shown once, with all its figures', async (
   await launch();
   await planTo('Lighthouse');
   expect(options()).toEqual([
-    'Fastest, Fewest changes, Least walking, leave 08:03, arrive 08:34, 31 minutes, 1 change, 6 minutes on foot, Red then Blue, Catch the 08:05 from Market',
+    'Fastest, Fewest changes, Least walking, leave 08:03, arrive 08:34, 31 minutes, 1 change, 6 minutes on foot, Red then Blue, Catch the 08:05 from Market, then 08:25',
   ]);
 });
 
@@ -38,12 +38,12 @@ test.each([
   expect(options()[0]).toMatch('leave 08:10, arrive 08:30');
 });
 
-test('a search with no match says that addresses are not searched', async () => {
+test('a search with no match says what to try', async () => {
   await launch();
   await openTab('Plan');
   await tap('To: Where to?');
   await type('Where to?', "12 O'Connell Street; --");
-  expect(text(/Street addresses are not searched/)).toBeOnTheScreen();
+  expect(text(/Check the spelling/)).toBeOnTheScreen();
 });
 
 test('a trip from the current location is not offered it as its destination', async () => {

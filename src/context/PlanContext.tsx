@@ -1,27 +1,29 @@
 import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import type { ChosenTrip } from '../transit/following/trip';
 import type { Mode } from '../transit/modes';
-import type { SteppedRequest } from '../transit/planner/followUps';
+import { askedAgain, type Question, type When } from '../transit/planner/question';
 import type { TripEnd } from '../transit/planner/types';
-import type { Instant } from '../transit/time/units';
 import { useRegion } from './RegionContext';
 import { requiredContext } from './requiredContext';
+import { useServices } from './ServicesContext';
 
 /** A plan in the making. It lives in memory only, and is gone when the app closes. */
 export interface PlanState {
   /** `here` is wherever the rider is when they tap Plan. */
   origin: TripEnd | 'here' | null;
   destination: TripEnd | 'here' | null;
-  when: { mode: 'now' } | { mode: 'departAt' | 'arriveBy'; time: Instant };
+  when: When;
   modesOff: Mode[];
   /** What Results answers, with the modes that are on and the rider's walking speed. */
-  question: Omit<SteppedRequest, 'modes' | 'walkSpeedMps'> | null;
+  question: Question | null;
   /** What Trip shows. */
   chosen: ChosenTrip | null;
 }
 
 interface Plan extends PlanState {
   change: (changes: Partial<PlanState>) => void;
+  /** Asks the question again too, since its "now" may be long past. */
+  switchOff: (modes: Mode[]) => void;
 }
 
 const BLANK: PlanState = {
@@ -37,16 +39,17 @@ const [PlanContext, usePlan] = requiredContext<Plan>('Plan');
 export { usePlan };
 
 export function PlanProvider({ children }: PropsWithChildren): ReactElement {
+  const { clock } = useServices();
   const regionId = useRegion().region.id;
   const [byRegion, setByRegion] = useState<Record<string, PlanState>>({});
 
-  const plan = useMemo<Plan>(
-    () => ({
-      ...(byRegion[regionId] ?? BLANK),
-      change: changes =>
-        setByRegion(all => ({ ...all, [regionId]: { ...(all[regionId] ?? BLANK), ...changes } })),
-    }),
-    [byRegion, regionId],
-  );
+  const plan = useMemo<Plan>(() => {
+    const state = byRegion[regionId] ?? BLANK;
+    const change: Plan['change'] = changes =>
+      setByRegion(all => ({ ...all, [regionId]: { ...(all[regionId] ?? BLANK), ...changes } }));
+    const switchOff: Plan['switchOff'] = modesOff =>
+      change({ modesOff, question: state.question && askedAgain(state.question, clock.now()) });
+    return { ...state, change, switchOff };
+  }, [byRegion, regionId, clock]);
   return <PlanContext value={plan}>{children}</PlanContext>;
 }

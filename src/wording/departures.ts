@@ -5,6 +5,7 @@ import {
   expectedAt,
   MAX_COUNTDOWN_MINUTES,
 } from '../transit/departures/countdown';
+import { mustBook } from '../transit/departures/schedule';
 import type { Departure } from '../transit/departures/types';
 import { clockDigits, clockTime } from '../transit/time/format';
 import type { Instant } from '../transit/time/units';
@@ -34,8 +35,8 @@ export function spokenDeparture(
 }
 
 /** What a rider must know to get on. */
-export function boardingMarks({ platform }: Departure): string[] {
-  return compact([platformText(platform)]);
+export function boardingMarks(departure: Departure): string[] {
+  return compact([platformText(departure.platform), mustBook(departure) && 'Book ahead']);
 }
 
 /** The same, after "live" or "scheduled". */

@@ -1,13 +1,7 @@
 import { MINUTE, parseInstant } from '../transit/time/units';
-import {
-  earlyNote,
-  effortText,
-  leaveText,
-  otherDayNote,
-  tradeOff,
-  tripMinutes,
-  wayOnText,
-} from './trips';
+import { deadlineNote } from './cautions';
+import { effortText, leaveText, otherDayNote, tradeOff, tripMinutes } from './trips';
+import { wayOnText } from './wayOn';
 
 const ZONE = { name: 'UTC', offset: 0, changes: [] };
 const at = (time, day = '08') => parseInstant(`2027-01-${day}T${time}Z`);
@@ -23,6 +17,7 @@ const ride = shortName => ({
   kind: 'ride',
   route: { shortName },
   from: { name: 'Mill' },
+  intermediateStops: [],
   depart: at('08:20'),
 });
 
@@ -59,9 +54,11 @@ test.each([
 test.each([
   ['arriveBy', '13:20', 'Arrives 4 h 50 early'],
   ['arriveBy', '08:59', null],
+  ['arriveBy', '08:30', null],
+  ['arriveBy', '08:02', 'Arrives 28 min late'],
   ['departAt', '13:20', null],
 ])('arriving at 08:30 for %s %s is noted as %j', (mode, time, note) => {
-  expect(earlyNote(trip(), { mode, time: at(time) })).toBe(note);
+  expect(deadlineNote(trip(), { mode, time: at(time) })).toBe(note);
 });
 
 test.each([
@@ -82,9 +79,12 @@ test.each([
   expect(wayOnText(outcome, trip(), ZONE, at('08:00'))).toBe(`${way}. Arrive 08:45, 15 min later.`);
 });
 
-test.each(['08:25', '08:30'])('a way on that arrives at %s for 08:30 loses no time', time => {
+test.each([
+  ['08:25', '5 min sooner'],
+  ['08:30', 'with no time lost'],
+])('a way on that arrives at %s in place of 08:30 is "%s"', (time, words) => {
   const outcome = { kind: 'trips', itineraries: [trip({ arriveAt: at(time) })] };
-  expect(wayOnText(outcome, trip(), ZONE, at('08:00'))).toMatch(`${time}, with no time lost.`);
+  expect(wayOnText(outcome, trip(), ZONE, at('08:00'))).toMatch(`${time}, ${words}.`);
 });
 
 test.each([

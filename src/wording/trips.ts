@@ -1,7 +1,6 @@
 import { MAX_COUNTDOWN_MINUTES } from '../transit/departures/countdown';
-import type { SteppedRequest } from '../transit/planner/followUps';
-import { ridesOf } from '../transit/planner/ridesOf';
-import type { Itinerary, PlanOutcome, PlanRequest, TripLabel } from '../transit/planner/types';
+import { ridesOf } from '../transit/planner/rides';
+import type { Itinerary, PlanRequest, TripLabel } from '../transit/planner/types';
 import {
   clockTime,
   dayAndTime,
@@ -12,18 +11,14 @@ import {
 } from '../transit/time/format';
 import { MINUTE, type Instant } from '../transit/time/units';
 import type { TimeZone } from '../transit/time/zone';
-import { lineName } from '../transit/timetable/lineName';
 import { counted, facts, clauses } from './phrases';
-import { leadsElsewhere, walkText } from './walks';
+import { frequencyText } from './rides';
 
 export const LABEL_NAMES: Record<TripLabel, string> = {
   fastest: 'Fastest',
   fewestChanges: 'Fewest changes',
   leastWalking: 'Least walking',
 };
-
-/** An arrival this far ahead of the deadline is worth pointing out. */
-const NOTABLY_EARLY_MINUTES = 30;
 
 export function timeSpan({ departAt, arriveAt }: Itinerary, zone: TimeZone): string {
   return `${clockTime(zone, departAt)} – ${clockTime(zone, arriveAt)}`;
@@ -45,18 +40,16 @@ export function otherDayNote(
   return isSameDay(zone, arriveAt, now) ? null : `Arrives ${timeInSentence(zone, arriveAt, now)}`;
 }
 
-export function earlyNote(
-  { arriveAt }: Itinerary,
-  { mode, time, step }: Pick<SteppedRequest, 'mode' | 'time' | 'step'>,
-): string | null {
-  const minutes = minutesBetween(arriveAt, time);
-  return mode === 'arriveBy' && !step && minutes >= NOTABLY_EARLY_MINUTES
-    ? `Arrives ${durationText(minutes)} early`
-    : null;
-}
-
 /** What an option costs and saves against the fastest: "6 min later, 9 min less walking". */
-export function tradeOff(trip: Itinerary, fastest: Itinerary, mode: PlanRequest['mode']): string {
+export function tradeOff(
+  trip: Itinerary,
+  fastest: Itinerary,
+  mode: PlanRequest['mode'],
+): string | null {
+  if (trip === fastest) {
+    // Before a deadline, the fastest need not be the shortest.
+    return mode === 'arriveBy' ? 'Leaves latest' : null;
+  }
   const extraChanges = trip.changes - fastest.changes;
   const extraWalk = (trip.walkSeconds - fastest.walkSeconds) / MINUTE;
   return clauses(
@@ -99,44 +92,13 @@ export function hasLeft({ departAt }: Itinerary, now: Instant): boolean {
   return minutesBetween(departAt, now) > 0;
 }
 
-/** "Catch the 08:04 from Times Sq-42 St" */
+/** "Catch the 08:04 from Times Sq-42 St, every 4 min" */
 export function boardingText(itinerary: Itinerary, zone: TimeZone): string | null {
   const [first] = ridesOf(itinerary);
-  return first ? `Catch the ${clockTime(zone, first.depart)} from ${first.from.name}` : null;
-}
-
-/** The next way on after a missed change, and what it costs against the plan. */
-export function wayOnText(
-  outcome: PlanOutcome,
-  planned: Itinerary,
-  zone: TimeZone,
-  now: Instant,
-): string {
-  if (outcome.kind === 'noRoute' && outcome.cause === 'outsideTimetable') {
-    return 'The timetable on this phone does not cover the next way on.';
-  }
-  const [way] = outcome.kind === 'trips' ? outcome.itineraries : [];
-  if (!way) {
-    return 'There is no other way on within 24 hours.';
-  }
-  const later = minutesBetween(planned.arriveAt, way.arriveAt);
-  const arrival = clauses(
-    `Arrive ${timeInSentence(zone, way.arriveAt, now)}`,
-    later > 0 ? `${durationText(later)} later` : 'with no time lost',
-  );
-
-  const [first, ...others] = ridesOf(way);
-  if (!first) {
-    return `Walk from here. ${arrival}.`;
-  }
-  const time = clockTime(zone, first.depart);
-  const line = lineName(first.route);
-  // "The 08:38 45" would read as one number.
-  const vehicle = /^\d/.test(line) ? `${line} at ${time}` : `${time} ${line}`;
-  const [start] = way.legs;
-  const take =
-    start?.kind === 'walk' && leadsElsewhere(start)
-      ? `${walkText(start)} for the ${vehicle}`
-      : `Take the ${vehicle}`;
-  return `${clauses(take, ...others.map(ride => `then the ${lineName(ride.route)}`))}. ${arrival}.`;
+  return first
+    ? clauses(
+        `Catch the ${clockTime(zone, first.depart)} from ${first.from.name}`,
+        frequencyText(first, zone),
+      )
+    : null;
 }

@@ -8,7 +8,7 @@ import {
   NEARBY_DEPARTURES_PER_LINE,
   readNearby,
 } from '../../src/transit/departures/nearby';
-import { readSchedules } from '../../src/transit/departures/schedule';
+import { mustBook, readSchedules } from '../../src/transit/departures/schedule';
 import type { Departure } from '../../src/transit/departures/types';
 import type { RegionPackage } from '../../src/transit/RegionPackage';
 import { isoInstant } from '../../src/transit/time/units';
@@ -96,6 +96,7 @@ async function describe(timetable: Timetable, departure: Departure): Promise<obj
       : departure.liveTripId,
     headsign: departure.headsign,
     platform: departure.platform,
+    mustBook: mustBook(departure),
     scheduledAt: isoInstant(departure.scheduledAt),
     estimatedAt: estimatedAt === null ? null : isoInstant(estimatedAt),
     status: estimatedAt === null ? 'scheduled' : 'live',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useRegion } from '../../context/RegionContext';
 import { useNow } from '../../hooks/app/useClock';
 import { useUpdateRegion } from '../../hooks/region/useUpdateRegion';
-import { HOUR } from '../../transit/time/units';
+import { HOUR, type Instant } from '../../transit/time/units';
 import { timetableWarning } from '../../transit/timetable/expiry';
 import { DownloadStatus } from '../DownloadStatus';
 import { Notice } from '../Notice';
@@ -11,10 +11,11 @@ export function OfflineNotice(): ReactElement {
   return <Notice icon="cloud-off-outline" text="Timetable times – offline" />;
 }
 
-/** Offers an update when the region's timetable is about to end. Otherwise it draws nothing. */
-export function TimetableNotice(): ReactElement | null {
+/** Offers an update when a timetable ends near the time of travel, which is now unless it is given. */
+export function TimetableNotice({ travelAt }: { travelAt?: Instant }): ReactElement | null {
+  const now = useNow(HOUR);
   const { region, timetable } = useRegion();
-  const warning = timetableWarning(timetable.info, useNow(HOUR));
+  const warning = timetableWarning(timetable.info, travelAt ?? now);
   const { update, isUpdating } = useUpdateRegion(region.id);
   return (
     warning && (

@@ -5,7 +5,10 @@ import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Tappable, type TappableProps } from '../Tappable';
 
-export interface ButtonProps extends Pick<TappableProps, 'style' | 'disabled' | 'aria-label'> {
+export interface ButtonProps extends Pick<
+  TappableProps,
+  'repeats' | 'style' | 'disabled' | 'aria-label'
+> {
   label: string;
   onPress: () => void;
   look?: keyof typeof LOOKS;

@@ -13,11 +13,10 @@ export interface ChipProps extends Pick<TappableProps, 'style'> {
   onPress: () => void;
 }
 
-/** A chip changes only its colours when chosen, so the chips beside it never move. */
+/** A chip keeps its size when chosen, so the chips beside it never move. */
 export function Chip({ label, icon, role, isOn, onPress, style }: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isOn ? 'accentText' : 'secondary';
-  const isStruckOut = role === 'switch' && !isOn;
   return (
     <Tappable
       role={role}
@@ -26,9 +25,12 @@ export function Chip({ label, icon, role, isOn, onPress, style }: ChipProps): Re
       onPress={onPress}
       style={[styles.chip, isOn && styles.on, style]}>
       {icon && <Icon name={icon} size={16} color={color} />}
-      <AppText variant="control" color={color} style={isStruckOut && styles.struckOut}>
+      <AppText variant="control" color={color}>
         {label}
       </AppText>
+      {role === 'switch' && (
+        <Icon name={isOn ? 'check-circle' : 'circle-outline'} size={16} color={color} />
+      )}
     </Tappable>
   );
 }
@@ -47,5 +49,4 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
   },
   on: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-  struckOut: { textDecorationLine: 'line-through' },
 }));

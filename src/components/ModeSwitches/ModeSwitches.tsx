@@ -12,7 +12,7 @@ export interface ModeSwitchesProps {
 
 /** One chip for each mode that the region has. The caller lays them out. */
 export function ModeSwitches({ hasIcons, chipStyle }: ModeSwitchesProps): ReactElement[] {
-  const { modesOff, change } = usePlan();
+  const { modesOff, switchOff } = usePlan();
   return useRegion().timetable.info.modes.map(mode => {
     const isOn = !modesOff.includes(mode);
     return (
@@ -24,9 +24,7 @@ export function ModeSwitches({ hasIcons, chipStyle }: ModeSwitchesProps): ReactE
         isOn={isOn}
         style={chipStyle}
         onPress={() =>
-          change({
-            modesOff: isOn ? [...modesOff, mode] : modesOff.filter(other => other !== mode),
-          })
+          switchOff(isOn ? [...modesOff, mode] : modesOff.filter(other => other !== mode))
         }
       />
     );

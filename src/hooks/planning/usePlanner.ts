@@ -15,9 +15,13 @@ export function usePlanner({ enabled = true, isAhead }: PackageQueryOptions = {}
 }
 
 /** Undefined while the search runs. It is canceled when its screen closes, and its result forgotten. */
-export function usePlanOutcome(request: PlanRequest): PlanOutcome | undefined {
+export function usePlanOutcome(request: PlanRequest | null): PlanOutcome | undefined {
   const planner = usePlanner();
-  return usePackageQuery(['plan', request], async (_, signal) => planner?.plan(request, signal), {
-    enabled: planner !== undefined,
-  });
+  return usePackageQuery(
+    ['plan', request],
+    async (_, signal) => (request ? planner?.plan(request, signal) : undefined),
+    {
+      enabled: planner !== undefined && request !== null,
+    },
+  );
 }

@@ -2,6 +2,7 @@ import { usePlan, type PlanState } from '../../context/PlanContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { Position } from '../../transit/geo';
+import { timingFor } from '../../transit/planner/question';
 import type { TripEnd } from '../../transit/planner/types';
 
 type PlanForm = Pick<PlanState, 'origin' | 'destination' | 'when'>;
@@ -30,9 +31,8 @@ export function useStartPlan(position: Position | null): PlanStarters {
       navigation.navigate('Search', { purpose: destination ? 'origin' : 'destination' });
       return;
     }
-    const now = clock.now();
-    const timing = when.mode === 'now' ? { mode: 'departAt' as const, time: now } : when;
-    plan.change({ ...changes, question: { origin, destination, ...timing, notBefore: now } });
+    const timing = timingFor(when, clock.now());
+    plan.change({ ...changes, question: { origin, destination, ...timing } });
     navigation.navigate('Results');
   };
 

@@ -9,18 +9,20 @@ import { ModeSwitches } from '../../components/ModeSwitches';
 import { NearerCityNotice } from '../../components/NearerCityNotice';
 import { Row } from '../../components/Row';
 import { Screen, ScreenFooter, ScreenScroll } from '../../components/Screen';
+import { WhenPicker } from '../../components/WhenPicker';
+import { usePlan } from '../../context/PlanContext';
 import { useRegion } from '../../context/RegionContext';
 import { useLocation } from '../../hooks/app/useLocation';
 import { useStartPlan } from '../../hooks/planning/useStartPlan';
 import { useRoom } from '../../theme';
 import { SavedPlaces } from './SavedPlaces';
 import { TripEnds } from './TripEnds';
-import { WhenPicker } from './WhenPicker';
 
 export function PlanScreen(): ReactElement {
   const { plannerSupported } = useRegion().region;
   const { reading, position } = useLocation(useIsFocused());
   const { planAsFilledIn, planFromHereNow } = useStartPlan(position);
+  const { when, change } = usePlan();
   const isCramped = useRoom() === 'cramped';
 
   return (
@@ -30,7 +32,7 @@ export function PlanScreen(): ReactElement {
         {plannerSupported ? (
           <>
             <TripEnds reading={reading} />
-            <WhenPicker />
+            <WhenPicker when={when} onChange={picked => change({ when: picked })} />
             <GroupLabel label="Travel by" />
             <Row wraps>
               <ModeSwitches hasIcons chipStyle={!isCramped && styles.halfWidth} />

@@ -2,31 +2,33 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { LineLabel } from '../../components/LineBadge';
+import { RideLines } from '../../components/LineBadge';
 import { Row } from '../../components/Row';
+import { stagesOf } from '../../transit/planner/rides';
 import type { Leg } from '../../transit/planner/types';
 import { minutesBetween } from '../../transit/time/format';
 
 export function LegChain({ legs }: { legs: Leg[] }): ReactElement {
+  const stages = stagesOf({ legs });
   return (
     <Row wraps gap={4}>
-      {legs.map((leg, index) => (
-        <Row key={index} gap={3} style={styles.leg}>
-          {leg.kind === 'ride' ? (
-            <LineLabel route={leg.route} />
+      {stages.map((stage, index) => (
+        <Row key={index} gap={3} style={styles.stage}>
+          {stage.kind === 'ride' ? (
+            <RideLines ride={stage} />
           ) : (
             <Row gap={0}>
               <Icon name="walk" size={17} />
               <AppText variant="fact" color="secondary">
-                {minutesBetween(leg.depart, leg.arrive)}
+                {minutesBetween(stage.depart, stage.arrive)}
               </AppText>
             </Row>
           )}
-          {index < legs.length - 1 && <Icon name="chevron-right" size={14} color="faint" />}
+          {index < stages.length - 1 && <Icon name="chevron-right" size={14} color="faint" />}
         </Row>
       ))}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ leg: { flexShrink: 1 } });
+const styles = StyleSheet.create({ stage: { flexShrink: 1 } });

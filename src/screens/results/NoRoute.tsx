@@ -5,19 +5,20 @@ import { usePlan } from '../../context/PlanContext';
 import { useRegion } from '../../context/RegionContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import type { NoRouteCause, PlanRequest } from '../../transit/planner/types';
+import { timingFor, type Question } from '../../transit/planner/question';
+import type { NoRouteCause } from '../../transit/planner/types';
 import { dateText } from '../../transit/time/format';
 
 export interface NoRouteProps {
   cause: NoRouteCause | null;
-  request: PlanRequest;
+  question: Question;
 }
 
-export function NoRoute({ cause, request }: NoRouteProps): ReactElement {
+export function NoRoute({ cause, question }: NoRouteProps): ReactElement {
   const navigation = useAppNavigation();
   const { clock } = useServices();
   const { firstDay, lastDay } = useRegion().timetable.info;
-  const { change } = usePlan();
+  const { change, switchOff } = usePlan();
 
   const explanations: Record<NoRouteCause, string> = {
     outsideTimetable: `The timetable on this phone runs from ${dateText(firstDay)} to ${dateText(lastDay)}.`,
@@ -34,14 +35,14 @@ export function NoRoute({ cause, request }: NoRouteProps): ReactElement {
       title="No route found in the next 24 hours."
       body={cause && explanations[cause]}>
       {cause === 'modesSwitchedOff' && (
-        <Button label="Use all modes" onPress={() => change({ modesOff: [] })} />
+        <Button label="Use all modes" onPress={() => switchOff([])} />
       )}
       {cause === 'tooLateToLeave' && (
         <Button
           label="Leave now instead"
           onPress={() =>
             change({
-              question: { ...request, step: undefined, mode: 'departAt', time: clock.now() },
+              question: { ...question, ...timingFor({ mode: 'now' }, clock.now()) },
             })
           }
         />

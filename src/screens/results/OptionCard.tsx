@@ -11,30 +11,30 @@ import { useRegion } from '../../context/RegionContext';
 import { useClockValue, useNow } from '../../hooks/app/useClock';
 import { useCachedReports } from '../../hooks/following/useCachedReports';
 import { tripState } from '../../transit/following/tripState';
-import { ridesOf } from '../../transit/planner/ridesOf';
+import { ridesOf } from '../../transit/planner/rides';
 import type { Itinerary, PlanRequest } from '../../transit/planner/types';
 import { clockTime, durationText } from '../../transit/time/format';
 import { MINUTE } from '../../transit/time/units';
-import { lineName } from '../../transit/timetable/lineName';
 import { problemText } from '../../wording/following';
 import { counted, clauses } from '../../wording/phrases';
+import { linesText } from '../../wording/rides';
 import {
   boardingText,
-  earlyNote,
   effortText,
-  hasLeft,
   LABEL_NAMES,
   leaveText,
-  otherDayNote,
   timeSpan,
   tradeOff,
   tripMinutes,
 } from '../../wording/trips';
 import { LegChain } from './LegChain';
+import { useCautions } from './useCautions';
 
 export interface OptionCardProps {
   itinerary: Itinerary;
   fastest: Itinerary;
+  /** What the rider asked, and what the planner was asked after any steps from it. */
+  asked: PlanRequest;
   request: PlanRequest;
   onPress: () => void;
 }
@@ -42,10 +42,11 @@ export interface OptionCardProps {
 export function OptionCard({
   itinerary,
   fastest,
+  asked,
   request,
   onPress,
 }: OptionCardProps): ReactElement {
-  const { zone } = useRegion();
+  const { zone, timetable } = useRegion();
   const now = useNow(MINUTE);
   const reports = useCachedReports({ itinerary, reports: {} });
   const { problems } = tripState({ itinerary, reports }, now);
@@ -53,14 +54,10 @@ export function OptionCard({
 
   const labels = itinerary.labels.map(label => LABEL_NAMES[label]);
   const walkMinutes = itinerary.walkSeconds / MINUTE;
-  const cost = itinerary !== fastest && tradeOff(itinerary, fastest, request.mode);
+  const cost = tradeOff(itinerary, fastest, request.mode);
   const boarding = boardingText(itinerary, zone);
   const leave = useClockValue(time => leaveText(itinerary, time) ?? false);
-  const cautions = [
-    otherDayNote(itinerary, zone, now),
-    earlyNote(itinerary, request),
-    boarding && hasLeft(itinerary, now) ? 'Already left' : null,
-  ].filter(caution => caution !== null);
+  const cautions = useCautions(itinerary, asked, now);
 
   const summary = clauses(
     ...labels,
@@ -71,7 +68,7 @@ export function OptionCard({
     counted(changes, 'change'),
     `${counted(walkMinutes, 'minute')} on foot`,
     ridesOf(itinerary)
-      .map(ride => lineName(ride.route))
+      .map(ride => linesText(ride, timetable.info.feeds))
       .join(' then '),
     ...problems.map(problemText),
     boarding,

@@ -1,17 +1,18 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { BackButton } from '../../components/BackButton';
 import { TimetableNotice } from '../../components/BoardNotices';
 import { Gone } from '../../components/Gone';
 import { Heading } from '../../components/Heading';
+import { IconButton } from '../../components/IconButton';
 import { ModeSwitches } from '../../components/ModeSwitches';
 import { LongTitleScreen } from '../../components/Screen';
 import { SideScroller } from '../../components/SideScroller';
+import { WhenPicker } from '../../components/WhenPicker';
 import { usePlan } from '../../context/PlanContext';
 import { useRegion } from '../../context/RegionContext';
 import { useServices } from '../../context/ServicesContext';
 import { useZoneNote } from '../../hooks/region/useZoneNote';
-import { useSetting } from '../../hooks/saved/useSetting';
-import { MODES } from '../../transit/modes';
+import { directionOf, timingFor, whenOf, type When } from '../../transit/planner/question';
 import { timeInSentence } from '../../transit/time/format';
 import { facts } from '../../wording/phrases';
 import { TripOptions } from './TripOptions';
@@ -22,14 +23,21 @@ export function ResultsScreen(): ReactElement {
   const { zone } = useRegion();
   const { clock } = useServices();
   const zoneNote = useZoneNote();
-  const [walkSpeedMps] = useSetting('walkSpeedMps');
-  const { question, modesOff } = usePlan();
+  const { question, change } = usePlan();
+  const [isPickingTime, setIsPickingTime] = useState(false);
   if (!question) {
     return <Gone title="This plan was for another city" />;
   }
 
-  const { origin, destination, mode, time, step } = question;
+  const { origin, destination, mode, time, steps } = question;
+  const direction = directionOf(question);
   const asked = `${mode === 'arriveBy' ? 'Arrive by' : 'Depart at'} ${timeInSentence(zone, time, clock.now())}`;
+  const askAt = (when: When): void =>
+    change({
+      when,
+      question: { origin, destination, avoid: question.avoid, ...timingFor(when, clock.now()) },
+    });
+
   return (
     <LongTitleScreen
       header={
@@ -37,22 +45,24 @@ export function ResultsScreen(): ReactElement {
           <Heading
             variant="sheetTitle"
             title={`To ${destination.name}`}
-            caption={`From ${origin.name}\n${facts(step ? STEP_NAMES[step] : asked, zoneNote)}`}
+            caption={`From ${origin.name}\n${facts(asked, direction && STEP_NAMES[direction], zoneNote)}`}
             leading={<BackButton />}
+            trailing={
+              <IconButton
+                icon={isPickingTime ? 'chevron-up' : 'clock-edit-outline'}
+                label={isPickingTime ? 'Hide the time' : 'Change the time'}
+                onPress={() => setIsPickingTime(!isPickingTime)}
+              />
+            }
           />
           <SideScroller>
             <ModeSwitches />
           </SideScroller>
         </>
       }>
-      <TimetableNotice />
-      <TripOptions
-        request={{
-          ...question,
-          walkSpeedMps,
-          modes: MODES.filter(each => !modesOff.includes(each)),
-        }}
-      />
+      {isPickingTime && <WhenPicker when={whenOf(question)} onChange={askAt} />}
+      <TimetableNotice travelAt={steps?.at(-1)?.time ?? time} />
+      <TripOptions question={question} />
     </LongTitleScreen>
   );
 }

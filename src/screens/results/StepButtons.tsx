@@ -3,25 +3,25 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { usePlan } from '../../context/PlanContext';
-import type { OnwardRequest } from '../../transit/following/keptRides';
-import { earlierThan, laterThan, type SteppedRequest } from '../../transit/planner/followUps';
-import { ridesOf } from '../../transit/planner/ridesOf';
+import { directionOf, stepped, type Question } from '../../transit/planner/question';
 import type { Itinerary } from '../../transit/planner/types';
 
 export interface StepButtonsProps {
-  request: SteppedRequest & OnwardRequest;
+  question: Question;
   itineraries: Itinerary[];
+  /** The trips follow a ride that the rider is on, so none can leave before the asked time. */
+  isOnward: boolean;
 }
 
-export function StepButtons({ request, itineraries }: StepButtonsProps): ReactElement | null {
+export function StepButtons({
+  question,
+  itineraries,
+  isOnward,
+}: StepButtonsProps): ReactElement | null {
   const { change } = usePlan();
-  const { step, steppedFrom } = request;
-  // A walk can start at any time, so only a trip with a ride has neighbours.
-  const timed = itineraries.find(itinerary => ridesOf(itinerary).length > 0);
-  // Nothing can be caught before the kept rides end.
-  const earlier =
-    timed && !request.kept ? earlierThan(request, timed) : step === 'later' && steppedFrom;
-  const later = timed ? laterThan(request, timed) : step === 'earlier' && steppedFrom;
+  const mayGoEarlier = !isOnward || directionOf(question) === 'later';
+  const earlier = mayGoEarlier && stepped(question, 'earlier', itineraries);
+  const later = stepped(question, 'later', itineraries);
   if (!earlier && !later) {
     return null;
   }
@@ -30,6 +30,7 @@ export function StepButtons({ request, itineraries }: StepButtonsProps): ReactEl
     <Row wraps gap={10}>
       {earlier && (
         <Button
+          repeats
           label="Earlier"
           icon="arrow-up"
           look="card"
@@ -39,6 +40,7 @@ export function StepButtons({ request, itineraries }: StepButtonsProps): ReactEl
       )}
       {later && (
         <Button
+          repeats
           label="Later"
           icon="arrow-down"
           look="card"

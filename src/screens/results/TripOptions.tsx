@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit/object';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Message } from '../../components/Message';
@@ -6,20 +7,27 @@ import { Waiting } from '../../components/Waiting';
 import { usePlan } from '../../context/PlanContext';
 import { useRegion } from '../../context/RegionContext';
 import { usePlanOutcome } from '../../hooks/planning/usePlanner';
+import { useSetting } from '../../hooks/saved/useSetting';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { itemAt } from '../../transit/collections';
 import { wholeTrip, type OnwardRequest } from '../../transit/following/keptRides';
-import { withoutSteps } from '../../transit/planner/followUps';
+import { MODES } from '../../transit/modes';
+import { atLastStep, type Question } from '../../transit/planner/question';
 import type { Itinerary } from '../../transit/planner/types';
 import { keptText } from '../../wording/following';
 import { NoRoute } from './NoRoute';
 import { OptionCard } from './OptionCard';
 import { StepButtons } from './StepButtons';
 
-export function TripOptions({ request }: { request: OnwardRequest }): ReactElement {
+export function TripOptions({ question }: { question: Question }): ReactElement {
   const navigation = useAppNavigation();
   const { region } = useRegion();
-  const { change } = usePlan();
+  const { modesOff, change } = usePlan();
+  const [walkSpeedMps] = useSetting('walkSpeedMps');
+  const modes = MODES.filter(mode => !modesOff.includes(mode));
+  const asked: OnwardRequest = { ...omit(question, ['leavesNow', 'steps']), modes, walkSpeedMps };
+  const request = atLastStep(asked, question);
+  const isOnward = asked.kept !== undefined;
   const outcome = usePlanOutcome(request);
 
   if (!outcome) {
@@ -38,31 +46,32 @@ export function TripOptions({ request }: { request: OnwardRequest }): ReactEleme
   if (outcome.kind === 'noRoute') {
     return (
       <>
-        <NoRoute cause={outcome.cause} request={request} />
-        <StepButtons request={request} itineraries={[]} />
+        <NoRoute cause={outcome.cause} question={question} />
+        <StepButtons question={question} isOnward={isOnward} itineraries={[]} />
       </>
     );
   }
 
   const { itineraries } = outcome;
   const open = (itinerary: Itinerary): void => {
-    change({ chosen: { regionId: region.id, ...wholeTrip(withoutSteps(request), itinerary) } });
+    change({ chosen: { regionId: region.id, ...wholeTrip(request, itinerary) } });
     navigation.navigate('Trip', { which: 'chosen' });
   };
 
   return (
     <>
-      {request.kept && <Notice icon="seat-passenger" tone="accent" text={keptText(request.kept)} />}
+      {asked.kept && <Notice icon="seat-passenger" tone="accent" text={keptText(asked.kept)} />}
       {itineraries.map(itinerary => (
         <OptionCard
           key={itinerary.id}
           itinerary={itinerary}
           fastest={itemAt(itineraries, 0)}
+          asked={asked}
           request={request}
           onPress={() => open(itinerary)}
         />
       ))}
-      <StepButtons request={request} itineraries={itineraries} />
+      <StepButtons question={question} isOnward={isOnward} itineraries={itineraries} />
     </>
   );
 }

@@ -12,14 +12,15 @@ import { useSetting } from '../../hooks/saved/useSetting';
 import { itemAt } from '../../transit/collections';
 import type { Change } from '../../transit/following/problems';
 import type { TripState } from '../../transit/following/tripState';
-import { ifMissed } from '../../transit/planner/followUps';
+import { ifRideMissed } from '../../transit/planner/ifMissed';
 import type { Ride } from '../../transit/planner/rides';
 import type { PlanRequest } from '../../transit/planner/types';
 import { minutesBetween } from '../../transit/time/format';
 import { MINUTE } from '../../transit/time/units';
+import { lineName } from '../../transit/timetable/lineName';
 import { spareText } from '../../wording/following';
-import { wayOnText } from '../../wording/trips';
 import { directionsText, walkText } from '../../wording/walks';
+import { wayOnText } from '../../wording/wayOn';
 
 export interface ChangeCardProps {
   request: PlanRequest;
@@ -30,7 +31,7 @@ export interface ChangeCardProps {
 }
 
 export function ChangeCard(props: ChangeCardProps): ReactElement {
-  const { change, state } = props;
+  const { change, state, planned } = props;
   const { from, walk } = change;
   const units = useUnits();
   return (
@@ -52,6 +53,9 @@ export function ChangeCard(props: ChangeCardProps): ReactElement {
           {directionsText(walk, units)}
         </AppText>
       )}
+      {itemAt(planned.legs, 0).isTimedChange && (
+        <AppText variant="small">The {lineName(planned.route)} waits for this connection.</AppText>
+      )}
       {state.arriveAt !== null && <IfMissed {...props} />}
     </Card>
   );
@@ -64,7 +68,7 @@ function IfMissed({ request, state, change, planned }: ChangeCardProps): ReactEl
   // By whole minutes, so that a delay that wavers by seconds starts no new search.
   const minutesLate = Math.max(minutesBetween(planned.depart, change.to.depart), 0);
   const missed = { ...itemAt(planned.legs, 0), depart: planned.depart + minutesLate * MINUTE };
-  const wayOn = usePlanOutcome(ifMissed({ ...request, walkSpeedMps }, missed));
+  const wayOn = usePlanOutcome(ifRideMissed({ ...request, walkSpeedMps }, missed));
   return (
     <View accessible>
       <AppText variant="control" color="accentText">

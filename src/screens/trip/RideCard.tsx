@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CallRow } from '../../components/CallRow';
 import { Card } from '../../components/Card';
-import { LineLabel } from '../../components/LineBadge';
+import { RideLines } from '../../components/LineBadge';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Tag } from '../../components/Tag';
@@ -15,6 +15,7 @@ import { clockTime, durationText, minutesBetween } from '../../transit/time/form
 import { lineTowards } from '../../transit/timetable/lineName';
 import { platformText } from '../../wording/lines';
 import { counted, facts } from '../../wording/phrases';
+import { frequencyText } from '../../wording/rides';
 import { rideTags } from './rideTags';
 
 export interface RideCardProps {
@@ -24,17 +25,22 @@ export interface RideCardProps {
 }
 
 export function RideCard({ ride, nextStop }: RideCardProps): ReactElement {
-  const { route, headsign, depart, arrive, intermediateStops, legs } = ride.expected;
+  const { zone } = useRegion();
+  const { headsign, depart, arrive, intermediateStops, legs } = ride.expected;
   const stops = counted(intermediateStops.length + 1, 'stop');
   return (
     <Card look="outlined">
       <Row wraps>
-        <LineLabel route={route} />
+        <RideLines ride={ride.planned} />
         <AppText variant="row">to {headsign}</AppText>
       </Row>
       <Row wraps>
         <AppText variant="fact" color="caption">
-          {facts(stops, durationText(minutesBetween(depart, arrive)))}
+          {facts(
+            stops,
+            durationText(minutesBetween(depart, arrive)),
+            frequencyText(ride.planned, zone),
+          )}
         </AppText>
         {rideTags(ride).map(tag => (
           <Tag key={tag.label} {...tag} />
@@ -46,7 +52,7 @@ export function RideCard({ ride, nextStop }: RideCardProps): ReactElement {
             <Notice
               icon="seat-passenger"
               tone="accent"
-              text={`Stay on board. It goes on as the ${lineTowards(leg)}.`}
+              text={`Stay on: continues as ${lineTowards(leg)}`}
             />
           )}
           <LegStops leg={leg} nextStop={nextStop} />

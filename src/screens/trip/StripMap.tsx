@@ -8,7 +8,8 @@ import { LineBadge } from '../../components/LineBadge';
 import { Row } from '../../components/Row';
 import { useRegion } from '../../context/RegionContext';
 import { lineColor, readableOn, space, useColors, useTextScale, visibleOn } from '../../theme';
-import type { Itinerary, RideLeg } from '../../transit/planner/types';
+import { stagesOf, type Ride } from '../../transit/planner/rides';
+import type { Itinerary } from '../../transit/planner/types';
 import { clockTime } from '../../transit/time/format';
 import { clauses } from '../../wording/phrases';
 import { timeSpan } from '../../wording/trips';
@@ -25,13 +26,11 @@ export interface StripMapProps {
   isBroken: boolean;
 }
 
-/** The trip from left to right, each leg about as long as it takes. */
+/** The trip from left to right, each walk and ride about as long as it takes. */
 export function StripMap({ itinerary, isBroken }: StripMapProps): ReactElement {
   const { zone } = useRegion();
-  const named = namedRides(
-    itinerary,
-    (useSafeAreaFrame().width - 2 * space.gutter) / useTextScale(),
-  );
+  const stages = stagesOf(itinerary);
+  const named = namedRides(stages, (useSafeAreaFrame().width - 2 * space.gutter) / useTextScale());
   return (
     <View
       accessible
@@ -44,19 +43,19 @@ export function StripMap({ itinerary, isBroken }: StripMapProps): ReactElement {
         )}
       </Row>
       <Row gap={3} style={styles.legs}>
-        {itinerary.legs.map((leg, index) => (
-          <View key={index} style={{ flexGrow: leg.arrive - leg.depart }}>
+        {stages.map((stage, index) => (
+          <View key={index} style={{ flexGrow: stage.arrive - stage.depart }}>
             <Row style={styles.label}>
-              {leg.kind === 'ride' && named.includes(leg) ? (
-                <LineBadge route={leg.route} />
+              {stage.kind === 'ride' && named.includes(stage) ? (
+                <LineBadge route={stage.route} />
               ) : (
                 <Icon
-                  name={leg.kind === 'ride' ? MODE_ICONS[leg.route.vehicle] : 'walk'}
+                  name={stage.kind === 'ride' ? MODE_ICONS[stage.route.vehicle] : 'walk'}
                   size={18}
                 />
               )}
             </Row>
-            {leg.kind === 'ride' ? <RideStretch ride={leg} /> : <WalkStretch />}
+            {stage.kind === 'ride' ? <RideStretch ride={stage} /> : <WalkStretch />}
           </View>
         ))}
       </Row>
@@ -64,7 +63,7 @@ export function StripMap({ itinerary, isBroken }: StripMapProps): ReactElement {
   );
 }
 
-function RideStretch({ ride }: { ride: RideLeg }): ReactElement {
+function RideStretch({ ride }: { ride: Ride }): ReactElement {
   const backgroundColor = lineColor(ride.route);
   const borderColor = visibleOn(useColors().card, backgroundColor);
   const [width, setWidth] = useState(0);

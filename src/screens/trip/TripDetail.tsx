@@ -36,7 +36,8 @@ export function TripDetail({ trip: chosen }: { trip: ChosenTrip }): ReactElement
 
   const isBroken = state.arriveAt === null;
   const canFollow = state.rides.some(({ expected }) => expected.arrive > now);
-  const when = facts(otherDayNote(state.itinerary, zone, now), useZoneNote());
+  const zoneNote = useZoneNote({ from: itinerary.departAt, to: state.itinerary.arriveAt });
+  const when = facts(otherDayNote(state.itinerary, zone, now), zoneNote);
   const duration = !isBroken && durationText(tripMinutes(state.itinerary));
   const figures = facts(duration, effortText(itinerary));
 

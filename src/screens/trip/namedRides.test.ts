@@ -1,10 +1,10 @@
 import { namedRides } from './namedRides';
 
-const legs = ['Staten Island Ferry', '1', 'Babylon Branch'].map(shortName => ({
+const rides = ['Staten Island Ferry', '1', 'Babylon Branch'].map(shortName => ({
   kind: 'ride',
   route: { shortName },
 }));
-const namesAt = width => namedRides({ legs }, width).map(ride => ride.route.shortName);
+const namesAt = width => namedRides(rides, width).map(ride => ride.route.shortName);
 
 test('every line is named where there is room', () => {
   expect(namesAt(400)).toHaveLength(3);

@@ -3,7 +3,7 @@ import type { MapMarker, MapScene } from '../../services/StreetMap';
 import { lineColor, visibleOn, type Colors } from '../../theme';
 import { itemAt, lastOf } from '../../transit/collections';
 import { boundsOf, toPosition, widened } from '../../transit/geo';
-import { ridesOf } from '../../transit/planner/ridesOf';
+import { ridesOf } from '../../transit/planner/rides';
 import type { Itinerary, RideLeg } from '../../transit/planner/types';
 import type { Place } from '../../transit/timetable/types';
 
@@ -14,7 +14,7 @@ const MAX_STOP_DOTS = 30;
 
 export function tripScene(itinerary: Itinerary, colors: Colors): MapScene {
   const { legs } = itinerary;
-  const rides = ridesOf(itinerary);
+  const rides = legs.filter(leg => leg.kind === 'ride');
   const isCrowded = rides.flatMap(ride => ride.intermediateStops).length > MAX_STOP_DOTS;
   const colorOf = ({ route }: RideLeg): string => visibleOn(colors.mapLand, lineColor(route));
   const stopsOf = (ride: RideLeg): MapMarker[] => {

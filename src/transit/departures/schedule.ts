@@ -24,6 +24,11 @@ export async function readSchedules(
   return stations.map(station => ({ station, boardings: station.stops.flatMap(boardingsAt) }));
 }
 
+/** The vehicle calls only for riders who have phoned ahead. */
+export function mustBook({ runCall }: Departure): boolean {
+  return runCall?.run.pattern.bookedCalls.includes(runCall.call) ?? false;
+}
+
 /** A station's timetable departures in a period, both ends included, in no order. */
 export function scheduledDepartures(
   calendar: Calendar,

@@ -36,7 +36,7 @@ export interface Change {
 }
 
 /** Negative when there is less time than the planner would allow. */
-export function spareSeconds({ from, to }: Change): number {
+export function spareSeconds({ from, to }: Pick<Change, 'from' | 'to'>): number {
   return to.depart - from.arrive - to.changeSeconds;
 }
 

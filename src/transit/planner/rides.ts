@@ -1,32 +1,65 @@
 import { itemAt, lastOf } from '../collections';
-import type { Itinerary, RideLeg } from './types';
+import type { Route } from '../timetable/types';
+import type { Itinerary, RideLeg, WalkLeg } from './types';
 
 /** From getting on a vehicle to getting off it, under the line and headsign that it is boarded as. */
 export interface Ride extends Pick<
   RideLeg,
-  'route' | 'headsign' | 'from' | 'to' | 'depart' | 'arrive' | 'changeSeconds' | 'intermediateStops'
+  | 'kind'
+  | 'route'
+  | 'headsign'
+  | 'from'
+  | 'to'
+  | 'depart'
+  | 'arrive'
+  | 'changeSeconds'
+  | 'intermediateStops'
 > {
   /** One for each trip that the vehicle runs as. */
   legs: RideLeg[];
 }
 
-export function ridesOf({ legs }: Pick<Itinerary, 'legs'>): Ride[] {
-  const legsByRide: RideLeg[][] = [];
-  for (const leg of legs.filter(each => each.kind === 'ride')) {
-    if (leg.staysAboard) {
-      lastOf(legsByRide).push(leg);
+/** A trip's walks and rides, in order. */
+export function stagesOf({ legs }: Pick<Itinerary, 'legs'>): (WalkLeg | Ride)[] {
+  const stages: (WalkLeg | Ride)[] = [];
+  for (const leg of legs) {
+    const last = stages.at(-1);
+    if (leg.kind === 'walk') {
+      stages.push(leg);
+    } else if (leg.staysAboard && last?.kind === 'ride') {
+      stages[stages.length - 1] = joinLegs([...last.legs, leg]);
     } else {
-      legsByRide.push([leg]);
+      stages.push(joinLegs([leg]));
     }
   }
-  return legsByRide.map(joinLegs);
+  return stages;
+}
+
+export function ridesOf(itinerary: Pick<Itinerary, 'legs'>): Ride[] {
+  return stagesOf(itinerary).filter(stage => stage.kind === 'ride');
+}
+
+/** The line that was planned, and then any other that makes the same ride in time. */
+export function routesOf({ route, legs }: Ride): Route[] {
+  return [route, ...(itemAt(legs, 0).frequency?.otherRoutes ?? [])];
 }
 
 function joinLegs(legs: RideLeg[]): Ride {
-  const { route, headsign, from, depart, changeSeconds } = itemAt(legs, 0);
+  const { kind, route, headsign, from, depart, changeSeconds } = itemAt(legs, 0);
   const { to, arrive } = lastOf(legs);
   const intermediateStops = legs
     .flatMap(leg => [...leg.intermediateStops, { ...leg.to, arrive: leg.arrive }])
     .slice(0, -1);
-  return { route, headsign, from, to, depart, arrive, changeSeconds, intermediateStops, legs };
+  return {
+    kind,
+    route,
+    headsign,
+    from,
+    to,
+    depart,
+    arrive,
+    changeSeconds,
+    intermediateStops,
+    legs,
+  };
 }

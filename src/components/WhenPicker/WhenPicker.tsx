@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { usePlan, type PlanState } from '../../context/PlanContext';
 import { useRegion } from '../../context/RegionContext';
 import { useServices } from '../../context/ServicesContext';
 import { useZoneNote } from '../../hooks/region/useZoneNote';
+import type { When } from '../../transit/planner/question';
 import { clockTime, dayText } from '../../transit/time/format';
 import { HOUR, MINUTE } from '../../transit/time/units';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
+import { SegmentedControl } from '../SegmentedControl';
 
 const SEGMENTS = [
   { value: 'now', label: 'Leave now' },
@@ -18,19 +18,23 @@ const SEGMENTS = [
 
 const ROUND_TO_SECONDS = 5 * MINUTE;
 
-export function WhenPicker(): ReactElement {
+export interface WhenPickerProps {
+  when: When;
+  onChange: (when: When) => void;
+}
+
+export function WhenPicker({ when, onChange }: WhenPickerProps): ReactElement {
   const { clock, DateTimePicker } = useServices();
   const { zone } = useRegion();
   const zoneNote = useZoneNote();
-  const { when, change } = usePlan();
   const [isPicking, setIsPicking] = useState(false);
 
-  const chooseMode = (mode: PlanState['when']['mode']): void => {
+  const chooseMode = (mode: When['mode']): void => {
     const soon = clock.now() + (mode === 'arriveBy' ? HOUR : 0);
     const time =
       when.mode === 'now' ? Math.ceil(soon / ROUND_TO_SECONDS) * ROUND_TO_SECONDS : when.time;
     setIsPicking(false);
-    change({ when: mode === 'now' ? { mode } : { mode, time } });
+    onChange(mode === 'now' ? { mode } : { mode, time });
   };
 
   return (
@@ -50,7 +54,7 @@ export function WhenPicker(): ReactElement {
           value={when.time}
           timeZoneName={zone.name}
           hourCycle={zone.hourCycle}
-          onChange={time => change({ when: { ...when, time } })}
+          onChange={time => onChange({ ...when, time })}
           onClose={() => setIsPicking(false)}
         />
       )}

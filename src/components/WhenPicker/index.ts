@@ -1,0 +1,1 @@
+export { WhenPicker } from './WhenPicker';
