@@ -42,7 +42,7 @@ function gesture(name, from, to) {
 test("a stop's map names its street and credits OpenStreetMap, with no signal", async () => {
   await launch(mappedTown, { connection: 'offline' });
   await openStation('Market');
-  expect(streetNames()).toContain('Corn Street');
+  expect(streetNames()).toContain('Corn St');
   expect(text(CREDIT)).toBeOnTheScreen();
 });
 
@@ -69,7 +69,7 @@ describe("a trip's map", () => {
   test('frames a walk whose card is tapped, closely enough to name its street', async () => {
     expect(streetNames()).toEqual([]);
     await move(happen(() => fireEvent.press(screen.getByText(/^Walk .* to Market/))));
-    expect(streetNames()).toContain('Corn Street');
+    expect(streetNames()).toContain('Corn St');
   });
 
   test('goes back to the whole trip when it is reset', async () => {

@@ -12,9 +12,6 @@ const CELL = 4;
 /** From the middle of a line of text to whatever is drawn beside it. */
 const HALF_TEXT_HEIGHT = 6;
 
-/** Keeps text this much further from other text, so that the map stays quiet. */
-const TEXT_RADIUS = 12;
-
 const FREE = 0;
 const INKED = 1;
 const WRITTEN = 2;
@@ -49,8 +46,9 @@ export class FreeRoom {
     this.mark(spot, radius, INKED);
   }
 
-  take(strip: Strip): void {
-    spotsOf(strip).forEach(spot => this.mark(spot, TEXT_RADIUS, WRITTEN));
+  /** For text, which others keep `spacing` away from. */
+  take(strip: Strip, spacing: number): void {
+    spotsOf(strip).forEach(spot => this.mark(spot, spacing, WRITTEN));
   }
 
   private stateAt(spot: Spot): number | undefined {

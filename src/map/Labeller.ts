@@ -1,5 +1,3 @@
-import { sortBy } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
 import { itemAt } from '../transit/collections';
 import { holds, zoomOf, type Box, type Spot } from '../transit/map/world';
 import { inWorld, middleOf, onScreen, type Camera } from './camera';
@@ -17,10 +15,13 @@ export interface Label extends Strip {
 }
 
 /** A name is tried every so many points along its street. */
-const STEP = 12;
+const STEP = 10;
 
 /** Text is straight, so the street under it must be very nearly so. */
-const MIN_STRAIGHTNESS = 0.992;
+const MIN_STRAIGHTNESS = 0.99;
+
+/** A name may jut out a little at both ends, or short streets would have none. */
+const MIN_SHARE_ON_STREET = 0.75;
 
 /** How far to the side a name goes when the trip runs along its street. */
 const ASIDE = 13;
@@ -31,7 +32,7 @@ const MIN_ZOOM_FOR_ASIDE = 15.3;
 const MIN_POINTS_BETWEEN_REPEATS = 320;
 
 /** Each costs the phone two pieces of SVG text. */
-const MAX_LABELS = 36;
+const MAX_LABELS = 48;
 
 /** Writes names where they cover neither the scene nor each other. First come, first served. */
 export class Labeller {
@@ -46,7 +47,7 @@ export class Labeller {
     this.box = roomForText(scene.view);
     this.room = new FreeRoom(this.box);
     scene.names.forEach(name =>
-      this.room.take({ ...middleOf(name), length: name.width, angle: 0 }),
+      this.room.take({ ...middleOf(name), length: name.width, angle: 0 }, name.height / 2),
     );
     scene.ink.forEach(spot => this.room.takeAround(spot, 2));
     scene.markers.forEach(marker => this.room.takeAround(marker, marker.radius));
@@ -87,29 +88,30 @@ export class Labeller {
     if (!free || this.labels.length === MAX_LABELS) {
       return false;
     }
-    this.room.take(free);
+    this.room.take(free, LABEL_STYLES[kind].spacing);
     this.labels.push({ ...free, kind, text, camera: this.camera });
     return true;
   }
 
   /** The straight stretches of a line that are in view, from the middle outward. */
   private stripsAlong(line: Spot[], length: number): Strip[] {
-    const spots = spotsAlong(line, STEP).filter(spot => holds(this.box, spot));
-    const steps = Math.ceil(length / STEP);
-    const starts = range(spots.length - steps);
-    return sortBy(
-      starts.map(start => ({ start })),
-      [({ start }) => Math.abs(start - starts.length / 2)],
-    ).flatMap(({ start }) => {
-      const from = itemAt(spots, start);
-      const to = itemAt(spots, start + steps);
-      const straightness = distanceBetween(from, to) / (steps * STEP);
-      // Over 1, the line has left the view and come back.
-      const isStraight = Math.abs(straightness - 1) <= 1 - MIN_STRAIGHTNESS;
-      const angle = Math.atan((to.y - from.y) / (to.x - from.x));
-      return isStraight ? { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2, length, angle } : [];
+    const spots = spotsAlong(line, STEP);
+    const steps = Math.ceil((length * MIN_SHARE_ON_STREET) / STEP);
+    const strips = spots.slice(steps).flatMap((to, index) => {
+      const from = itemAt(spots, index);
+      const fits =
+        holds(this.box, to) && distanceBetween(from, to) >= steps * STEP * MIN_STRAIGHTNESS;
+      return fits ? stripBetween(from, to, length) : [];
     });
+    const middle = strips.length / 2;
+    return [...strips.slice(middle), ...strips.slice(0, middle).reverse()];
   }
+}
+
+/** Never upside down, whichever way the street runs. */
+function stripBetween(from: Spot, to: Spot, length: number): Strip {
+  const angle = Math.atan((to.y - from.y) / (to.x - from.x));
+  return { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2, length, angle };
 }
 
 function besides(strip: Strip): Strip[] {

@@ -53,7 +53,7 @@ test('a street outside the picture is not drawn', async () => {
 });
 
 test('a view across town keeps the main roads and names districts', async () => {
-  const avenue = way({ highway: 'primary', name: 'High Road' }, '0,-900 0,900');
+  const avenue = way({ highway: 'primary', name: 'Kingsway' }, '0,-900 0,900');
   const district = { tags: { place: 'suburb', name: 'Tøyen' }, at: [900, 900] };
   const drawing = await draw([MILL_LANE, avenue, district], { radius: 8000 });
   expect([layersOf(drawing), textsOf(drawing)]).toEqual([['avenue'], ['TØYEN']]);
@@ -66,8 +66,8 @@ test('a street that is mapped block by block is named once, the right way up', a
 });
 
 test('of two names with room for one, the larger street keeps its name', async () => {
-  const avenue = way({ highway: 'primary', name: 'High Road' }, '-70,10 70,10');
-  expect(textsOf(await draw([street('Mill Lane', '-70,0 70,0'), avenue]))).toEqual(['High Road']);
+  const avenue = way({ highway: 'primary', name: 'Kingsway' }, '-70,10 70,10');
+  expect(textsOf(await draw([street('Mill Lane', '-70,0 70,0'), avenue]))).toEqual(['Kingsway']);
 });
 
 test('a street that the trip runs along is named beside the path', async () => {

@@ -1,9 +1,9 @@
 import { clipPolyline } from 'lineclip';
 import type { MapMarker, MapPath, MapScene } from '../services/StreetMap';
-import { toPosition, type Position } from '../transit/geo';
-import { holds, worldSpot, type Box, type Spot } from '../transit/map/world';
+import { toPoint, toPosition, type Point, type Position } from '../transit/geo';
+import { holds, positionAt, worldSpot, type Box, type Spot } from '../transit/map/world';
 import type { Place } from '../transit/timetable/types';
-import { clearBox, onScreen, pictureBox, type MapView } from './camera';
+import { clearBox, inWorld, onScreen, pictureBox, type MapView } from './camera';
 import { spotsAlong } from './lines';
 import { NAME_HEADROOM, placeNames, type NamedSpot } from './placeNames';
 
@@ -21,7 +21,7 @@ const INK_STEP = 6;
 
 // How far text may reach into the padding.
 const ROOM_AT_SIDES = 18;
-const ROOM_BELOW = 8;
+const ROOM_BELOW = 11;
 
 /** The first landmarks matter most, and one with no room goes unnamed. */
 export function drawScene(
@@ -32,19 +32,22 @@ export function drawScene(
   const picture = pictureBox(view.frame);
   const place = (position: Position): Spot => onScreen(view.camera, worldSpot(position));
   const paths = scene.paths.map(path => {
-    const pieces = clipped(path.points.map(toPosition).map(place), picture);
+    const pieces = piecesInPicture(path.points, view).map(piece =>
+      piece.map(toPosition).map(place),
+    );
     return { ...path, pieces, outline: pieces.map(svgPath).join('') };
   });
   const ink = paths.flatMap(path => path.pieces).flatMap(piece => spotsAlong(piece, INK_STEP));
+  const markers = scene.markers
+    .map(marker => ({ ...marker, ...place(marker.position) }))
+    .filter(marker => holds(picture, marker));
   const spots = landmarks.map(landmark => ({ name: landmark.name, ...place(landmark) }));
   return {
     view,
     paths,
     ink,
-    names: placeNames(spots, ink, roomForText(view)),
-    markers: scene.markers
-      .map(marker => ({ ...marker, ...place(marker.position) }))
-      .filter(marker => holds(picture, marker)),
+    markers,
+    names: placeNames(spots, [...ink, ...markers.flatMap(rimOf)], roomForText(view)),
   };
 }
 
@@ -58,15 +61,20 @@ export function roomForText({ frame, padding }: MapView): Box {
   };
 }
 
-/** Most of a line through a stop lies far outside the picture. */
-function clipped(line: Spot[], { x, y, width, height }: Box): Spot[][] {
-  if (line.length === 0) {
-    return [];
-  }
-  return clipPolyline(
-    line.map(spot => [spot.x, spot.y]),
-    [x, y, x + width, y + height],
-  ).map(piece => piece.map(pair => ({ x: pair[0], y: pair[1] })));
+/** Most of a line through a stop lies far outside the picture, and is not worth projecting. */
+function piecesInPicture(line: Point[], { camera, frame }: MapView): Point[][] {
+  const { x, y, width, height } = pictureBox(frame);
+  const pointAt = (spot: Spot): Point => toPoint(positionAt(inWorld(camera, spot)));
+  const southWest = pointAt({ x, y: y + height });
+  const northEast = pointAt({ x: x + width, y });
+  return line.length > 0 ? clipPolyline(line, [...southWest, ...northEast]) : [];
+}
+
+function rimOf({ x, y, radius }: MapMarker & Spot): Spot[] {
+  return [-radius, radius].flatMap(offset => [
+    { x: x + offset, y },
+    { x, y: y + offset },
+  ]);
 }
 
 function svgPath(line: Spot[]): string {

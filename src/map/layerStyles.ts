@@ -17,17 +17,23 @@ export const LAYER_STYLES: Record<DrawnLayer, LayerStyle> = {
   pier: { color: 'mapLand', shownFrom: 12 },
   path: { color: 'mapStreet', shownFrom: 14.6, width: 1.4 },
   lane: { color: 'mapStreet', shownFrom: 0, width: 3.2 },
-  street: { color: 'mapStreet', shownFrom: 0, width: 6.5 },
+  street: { color: 'mapStreet', shownFrom: 0, width: 6 },
   road: { color: 'mapRoad', shownFrom: 10.6, width: 9.5 },
-  avenue: { color: 'mapRoad', shownFrom: 0, width: 13 },
-  highway: { color: 'mapHighway', shownFrom: 0, width: 12 },
+  avenue: { color: 'mapHighway', shownFrom: 0, width: 11.5 },
+  highway: { color: 'mapHighway', shownFrom: 0, width: 13 },
 };
 
 export const LABEL_STYLES = {
-  district: { color: 'mapText', halo: 'mapLand', fontSize: 10, isUpperCase: true },
-  street: { color: 'mapText', halo: 'mapLand', fontSize: 10.5, isUpperCase: false },
-  water: { color: 'mapWaterText', halo: 'mapWater', fontSize: 10.5, isUpperCase: false },
-  park: { color: 'mapParkText', halo: 'mapPark', fontSize: 10.5, isUpperCase: false },
+  district: { color: 'mapText', halo: 'mapLand', fontSize: 10, spacing: 28, isUpperCase: true },
+  street: { color: 'mapText', halo: 'mapLand', fontSize: 10.5, spacing: 9, isUpperCase: false },
+  water: {
+    color: 'mapWaterText',
+    halo: 'mapWater',
+    fontSize: 10.5,
+    spacing: 9,
+    isUpperCase: false,
+  },
+  park: { color: 'mapParkText', halo: 'mapPark', fontSize: 10.5, spacing: 9, isUpperCase: false },
 } as const;
 
 export type LabelKind = keyof typeof LABEL_STYLES;
@@ -45,9 +51,7 @@ export const NAMED_LAYERS: { layer: Layer; kind: LabelKind; shownFrom: number }[
   { layer: 'lane', kind: 'street', shownFrom: 15 },
 ];
 
-const THINNEST_LINE = 0.7;
-
 /** Lines narrow a little more slowly than the ground shrinks, so that they stay in sight. */
 export function widthAt(zoom: number, widthAt16: number): number {
-  return Math.max(widthAt16 * 1.65 ** (zoom - 16), THINNEST_LINE);
+  return widthAt16 * (0.08 + 0.92 * 1.8 ** (zoom - 16));
 }

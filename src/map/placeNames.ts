@@ -7,7 +7,7 @@ export interface NamedSpot extends Spot {
 }
 
 const HEIGHT = 20;
-const PADDING = 20;
+const PADDING = 16;
 const MAX_WIDTH = 150;
 const FONT_SIZE = 11.5;
 

@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit/math';
+import { lastOf } from '../transit/collections';
 import {
   LEVELS,
   TILE_UNITS,
@@ -24,7 +25,7 @@ export async function readView(
   pacer: Pacer,
 ): Promise<TilesInView> {
   const { x, y, grain } = view.camera;
-  const { zoom } = LEVELS.filter(level => level.shownFrom <= zoomOf(grain)).at(-1) ?? LEVELS[0];
+  const { zoom } = lastOf(LEVELS.filter(level => level.shownFrom <= zoomOf(grain)));
   const worldUnits = 2 ** zoom * TILE_UNITS;
   const camera = { x: x * worldUnits, y: y * worldUnits, grain: grain * worldUnits };
   const seen = boxInWorld(camera, pictureBox(view.frame));

@@ -18,6 +18,7 @@ import {
 import { findSea } from './findSea';
 import { signedArea, type Polygon, type Xy } from './plane';
 import { linesOf, polygonsOf, toXy } from './polygons';
+import { shortName } from './shortName';
 
 /** All that the map shows, in degrees, before it is cut into tiles. */
 export interface MapFeatures {
@@ -59,7 +60,8 @@ export function collectFeatures(osm: OsmData, { west, south, east, north }: Boun
 function addLine({ lines }: MapFeatures, way: OsmWay): void {
   const kind = lineKindOf(way.tags);
   if (kind) {
-    lines.push(...linesOf(way).map(line => ({ kind, name: way.tags.name, line })));
+    const name = way.tags.name && shortName(way.tags.name);
+    lines.push(...linesOf(way).map(line => ({ kind, name, line })));
   }
 }
 

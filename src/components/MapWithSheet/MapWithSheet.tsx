@@ -98,7 +98,7 @@ const useStyles = themedStyles(colors => ({
     pointerEvents: 'none',
     borderRadius: radius.sheet,
     backgroundColor: colors.card,
-    boxShadow: `0 -4px 20px ${colors.shadow}`,
+    boxShadow: `0 -1px 0 ${colors.divider}, 0 -4px 20px ${colors.shadow}`,
   },
   footer: {
     position: 'absolute',

@@ -50,8 +50,8 @@ export function ShowOnMap({ subject, path, children }: ShowOnMapProps): ReactEle
 const useStyles = themedStyles(colors => ({
   corner: {
     position: 'absolute',
-    top: 6 - TOUCH_TARGET / 2,
-    right: 6 - TOUCH_TARGET / 2,
+    top: 4 - TOUCH_TARGET / 2,
+    right: 10,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -65,6 +65,7 @@ export function DrawnMap({
       </GestureDetector>
       <MapLegend camera={settled} />
       <MapButtons
+        top={padding.top}
         onReframe={showsAll ? undefined : onReframe}
         onZoom={factor => glideTo(zoomed(live.get(), factor, middleOf(clearBox(frame, padding))))}
       />

@@ -3,10 +3,11 @@ import { View } from 'react-native';
 import { radius, space, themedStyles } from '../../theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
-import { Row } from '../Row';
 import { Tappable } from '../Tappable';
 
 export interface MapButtonsProps {
+  /** They stand in a column below this, or side by side where that is too short. */
+  top: number;
   /** Absent while the whole scene is in view. */
   onReframe?: () => void;
   /** Absent on Google's map, which has its own ways to zoom. */
@@ -19,13 +20,10 @@ const ZOOMS = [
 ] as const;
 
 /** For a rider with one hand free. */
-export function MapButtons({ onReframe, onZoom }: MapButtonsProps): ReactElement {
+export function MapButtons({ top, onReframe, onZoom }: MapButtonsProps): ReactElement {
   const styles = useStyles();
   return (
-    <Row style={styles.buttons}>
-      {onReframe && (
-        <IconButton icon="fit-to-screen-outline" label="Reset the map" onPress={onReframe} />
-      )}
+    <View style={[styles.buttons, { top }]}>
       {onZoom && (
         <View style={styles.pill}>
           {ZOOMS.map(({ label, icon, factor }) => (
@@ -40,16 +38,22 @@ export function MapButtons({ onReframe, onZoom }: MapButtonsProps): ReactElement
           ))}
         </View>
       )}
-    </Row>
+      {onReframe && (
+        <IconButton icon="fit-to-screen-outline" label="Reset the map" onPress={onReframe} />
+      )}
+    </View>
   );
 }
 
 const useStyles = themedStyles(colors => ({
   buttons: {
     position: 'absolute',
+    left: space.gutter,
     right: space.gutter,
     bottom: radius.sheet + 24,
-    alignItems: 'flex-end',
+    flexDirection: 'column-reverse',
+    flexWrap: 'wrap-reverse',
+    gap: 8,
     pointerEvents: 'box-none',
   },
   pill: {

@@ -35,7 +35,11 @@ export function TransitMap(props: DrawnMapProps): ReactElement {
           />
         </View>
       )}
-      {showsGoogle ? <MapButtons onReframe={onReframe} /> : <DrawnMap {...props} scene={scene} />}
+      {showsGoogle ? (
+        <MapButtons top={padding.top} onReframe={onReframe} />
+      ) : (
+        <DrawnMap {...props} scene={scene} />
+      )}
     </View>
   );
 }

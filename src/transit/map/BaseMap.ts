@@ -24,7 +24,7 @@ export type Layer = DrawnLayer | (typeof NAME_LAYERS)[number];
 
 /** The zooms at which tiles are cut, each with the zoom of the widest view that it serves. */
 export const LEVELS = [
-  { zoom: 8, shownFrom: 6 },
+  { zoom: 8, shownFrom: 0 },
   { zoom: 10, shownFrom: 9.8 },
   { zoom: 12, shownFrom: 12.2 },
   { zoom: 14, shownFrom: 14.3 },

@@ -21,6 +21,11 @@ export function worldSpot({ lat, lon }: Position): Spot {
   return { x: 0.5 + lon / 360, y: 0.5 - northing / (2 * Math.PI) };
 }
 
+export function positionAt({ x, y }: Spot): Position {
+  const sine = Math.tanh((0.5 - y) * 2 * Math.PI);
+  return { lat: (Math.asin(sine) * 180) / Math.PI, lon: (x - 0.5) * 360 };
+}
+
 export function worldBox({ south, west, north, east }: Bounds): Box {
   const near = worldSpot({ lat: north, lon: west });
   const far = worldSpot({ lat: south, lon: east });
