@@ -46,6 +46,10 @@ const ride = v.object({
   from: v.object(stopFields),
   to: v.object(stopFields),
   changeSeconds: v.number(),
+  isTimedChange: v.optional(v.boolean()),
+  frequency: v.optional(
+    v.object({ otherRoutes: v.array(route), nextDepartures: v.array(v.number()) }),
+  ),
   intermediateStops: v.array(v.object({ ...stopFields, arrive: v.number() })),
 });
 

@@ -71,7 +71,7 @@ export function progressText(
         ? { title: 'Get off at the next stop', detail: facts(ride.to.name, time(ride.arrive)) }
         : {
             title: `${counted(stopsLeft.length, 'stop')} to ${ride.to.name}`,
-            detail: facts(`Get off at ${time(ride.arrive)}`, `next ${itemAt(stopsLeft, 0).name}`),
+            detail: `Get off at ${time(ride.arrive)}\nNext stop: ${itemAt(stopsLeft, 0).name}`,
           };
     }
     case 'lastWalk':

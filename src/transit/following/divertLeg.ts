@@ -28,9 +28,11 @@ export async function divertLeg(
   const exits = range(boardCall + 1, stopIds.length).filter(
     call => run.pattern.canAlight[call] === 1 && !isSkipped(call),
   );
-  const ahead = exits.filter(
-    call => (live.get(call)?.arrivalAt ?? arrivalAt(run, call) + arriveDelay) > now,
-  );
+  const ahead = exits.filter(call => {
+    const heard = live.get(call);
+    const arrival = heard?.arrivalAt ?? arrivalAt(run, call) + arriveDelay;
+    return heard?.status !== 'passed' && arrival > now;
+  });
   const lastBeforePlanned = (calls: number[]): number | undefined =>
     calls.filter(call => call < plannedCall).at(-1);
 

@@ -1,8 +1,11 @@
 import { itemAt, lastOf } from '../collections';
 import type { Itinerary, Leg, RideLeg, WalkLeg } from '../planner/types';
-import type { Instant } from '../time/units';
+import { MINUTE, type Instant } from '../time/units';
 import { reportOn, type RunReport } from './runReport';
 import type { ReportedTrip } from './trip';
+
+/** Feeds say that a vehicle waits at a timed change, but not for how long. */
+const LONGEST_HOLD_SECONDS = 5 * MINUTE;
 
 /** The same legs, at the times and to the stops that the reports give. */
 export function expectedItinerary({ itinerary, reports }: ReportedTrip): Itinerary {
@@ -10,8 +13,7 @@ export function expectedItinerary({ itinerary, reports }: ReportedTrip): Itinera
   for (const [index, leg] of itinerary.legs.entries()) {
     const next = itinerary.legs[index + 1];
     if (leg.kind === 'ride') {
-      const readyAt = leg.staysAboard ? lastOf(legs).arrive : -Infinity;
-      legs.push(expectedLeg(leg, reportOn(leg, reports), readyAt));
+      legs.push(expectedLeg(leg, reportOn(leg, reports), legs.at(-1)));
     } else if (index === 0 && next?.kind === 'ride') {
       // A late vehicle can make up time, so only an early one moves the time to leave.
       legs.push(startingAt(leg, leg.depart + Math.min(reportOn(next, reports).departDelay, 0)));
@@ -22,10 +24,9 @@ export function expectedItinerary({ itinerary, reports }: ReportedTrip): Itinera
   return { ...itinerary, legs, departAt: itemAt(legs, 0).depart, arriveAt: lastOf(legs).arrive };
 }
 
-/** `readyAt` is when the vehicle ends the trip that it runs before this one. */
-function expectedLeg(planned: RideLeg, report: RunReport, readyAt: Instant): RideLeg {
+function expectedLeg(planned: RideLeg, report: RunReport, before: Leg | undefined): RideLeg {
   const leg = report.divertedLeg ?? planned;
-  const heldUp = Math.max(readyAt - leg.depart - report.departDelay, 0);
+  const heldUp = before ? secondsHeld(leg, before.arrive - leg.depart - report.departDelay) : 0;
   const depart = leg.depart + report.departDelay + heldUp;
   // Stops still ahead take the arrival's delay, which live data keeps up to date.
   const delayed = (time: Instant): Instant => Math.max(time + report.arriveDelay + heldUp, depart);
@@ -38,6 +39,12 @@ function expectedLeg(planned: RideLeg, report: RunReport, readyAt: Instant): Rid
       arrive: report.passedAt[index] ?? delayed(stop.arrive),
     })),
   };
+}
+
+/** How long a leg waits for the one before, which ends some seconds after this one would leave. */
+function secondsHeld({ staysAboard, isTimedChange }: RideLeg, overrun: number): number {
+  const waits = staysAboard || (isTimedChange && overrun <= LONGEST_HOLD_SECONDS);
+  return waits ? Math.max(overrun, 0) : 0;
 }
 
 function startingAt(walk: WalkLeg, depart: Instant): WalkLeg {

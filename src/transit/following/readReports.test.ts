@@ -77,6 +77,10 @@ describe('a delay', () => {
     expect(trip.state().progress.stopsLeft).toMatchObject([{ name: 'C' }, { name: 'D' }]);
   });
 
+  test('that is negative does not make early a departure that the app slept through', async () => {
+    expect((await after({ '08:25': lateBy(-3) })).summary).toBe('Red A 08:10 D 08:37');
+  });
+
   test('is taken to have held at a departure that the app slept through', async () => {
     expect((await after({ '08:25': lateBy(7) })).summary).toBe('Red A 08:17 D 08:47');
   });

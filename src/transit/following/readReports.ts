@@ -1,18 +1,10 @@
 import type { RideLeg } from '../planner/types';
-import { MINUTE, type Instant } from '../time/units';
 import { arrivalAt, departureAt } from '../timetable/runs';
 import { divertLeg } from './divertLeg';
 import { callsOfRun, type LiveView, type MatchedCall } from './LiveView';
 import { reportOn, type RunReport, type RunReports } from './runReport';
 import type { ReportedTrip } from './trip';
-
-/** Some feeds never drop a call. A time only just gone may be a train held outside the station. */
-const SURELY_PAST_SECONDS = 2 * MINUTE;
-
-interface EndCalls {
-  boarding: MatchedCall | undefined;
-  alighting: MatchedCall | undefined;
-}
+import { withLiveTimes, type EndCalls } from './withLiveTimes';
 
 /** Adds the latest live data to what was known about a trip's runs. Silence changes nothing. */
 export async function readReports(
@@ -39,7 +31,7 @@ async function readReport(leg: RideLeg, known: RunReport, view: LiveView): Promi
 
   const endsElsewhere = isRunning ? report.skipsTo : known.hasDeparted;
   if (!endsElsewhere) {
-    return withTimes({ ...report, divertedLeg: null }, leg, ends, view.now);
+    return withLiveTimes({ ...report, divertedLeg: null }, leg, ends, view.now);
   }
   const divertedLeg = ends.alighting
     ? await divertLeg(leg, ends.alighting.runCall, report, view)
@@ -49,7 +41,12 @@ async function readReport(leg: RideLeg, known: RunReport, view: LiveView): Promi
     return known;
   }
   const ridden = divertedLeg ?? leg;
-  return withTimes({ ...report, divertedLeg }, ridden, await readEndCalls(ridden, view), view.now);
+  return withLiveTimes(
+    { ...report, divertedLeg },
+    ridden,
+    await readEndCalls(ridden, view),
+    view.now,
+  );
 }
 
 /** The timetable's time tells a loop's two visits apart. */
@@ -80,35 +77,4 @@ function withService(known: RunReport, { boarding, alighting }: EndCalls): RunRe
 /** Once a vehicle has gone by a stop that it skipped, feeds drop that call like any other. */
 function isSkipped(call: MatchedCall | undefined, wasSkipped: boolean): boolean {
   return !call || call.status === 'passed' ? wasSkipped : call.status === 'skipped';
-}
-
-function withTimes(known: RunReport, leg: RideLeg, ends: EndCalls, now: Instant): RunReport {
-  const boarding = known.hasDeparted || known.skipsFrom ? undefined : ends.boarding;
-  const { alighting } = ends;
-  const isPast = (call: MatchedCall | undefined, time: Instant): boolean =>
-    call?.status === 'passed' || (call?.status === 'live' && time + SURELY_PAST_SECONDS <= now);
-  const byNowIfPassed = (call: MatchedCall | undefined, time: Instant): Instant =>
-    call?.status === 'passed' ? Math.min(time, now) : time;
-
-  // An end with no time of its own moves as far as the other has.
-  const knownDepart = leg.depart + known.departDelay;
-  const knownArrive = leg.arrive + known.arriveDelay;
-  const departSlip = (boarding?.departureAt ?? knownDepart) - knownDepart;
-  const arrive = byNowIfPassed(alighting, alighting?.arrivalAt ?? knownArrive + departSlip);
-  const depart = known.hasDeparted
-    ? knownDepart
-    : byNowIfPassed(boarding, boarding?.departureAt ?? knownDepart + arrive - knownArrive);
-  const arriveDelay = Math.max(arrive, depart) - leg.arrive;
-  const stopTimes = leg.intermediateStops.map(
-    (stop, index) => known.passedAt[index] ?? Math.max(stop.arrive + arriveDelay, depart),
-  );
-
-  return {
-    ...known,
-    departDelay: depart - leg.depart,
-    arriveDelay,
-    hasDeparted: known.hasDeparted || isPast(boarding, depart),
-    hasArrived: isPast(alighting, arrive),
-    passedAt: alighting?.status === 'live' ? stopTimes.filter(time => time < now) : known.passedAt,
-  };
 }

@@ -62,3 +62,39 @@ describe('a trip with a walk of 4 minutes at each end and at its change', () => 
     expect(trip.state().itinerary.departAt).toBe(at(time));
   });
 });
+
+test.each([
+  [5, { problems: [], arriveAt: at('08:35') }],
+  [6, { problems: [{ kind: 'missedChange' }], arriveAt: null }],
+])('a timed change with its first ride %i minutes late gives %j', async (minutes, state) => {
+  const trips = ['Red: A 08:10, B 08:20', 'Blue: B 08:20, C 08:30'];
+  const tables = { 'transfers.txt': [{ from_stop_id: 'B', to_stop_id: 'B', transfer_type: 1 }] };
+  const trip = await followOn({ trips, tables }, 'A', 'C');
+  await trip.hear('08:00', { 'Red-08:10': lateBy(minutes) });
+  expect(trip.state()).toMatchObject(state);
+});
+
+describe('a ride whose vehicle goes on as another trip', () => {
+  const trips = [
+    ['Red: A 08:10, B 08:20', { block_id: 'bus' }],
+    ['Blue: B 08:22, C 08:30', { block_id: 'bus' }],
+  ];
+  let trip;
+  beforeEach(async () => {
+    trip = await followOn({ trips }, 'A', 'C');
+  });
+
+  test('has one warning', () => {
+    expect(titlesOf(trip.state())).toEqual(['Get off at C']);
+  });
+
+  test('carries a delay over, less its wait at the join', async () => {
+    await trip.hear('08:00', { 'Red-08:10': lateBy(7) });
+    expect(trip.state()).toMatchObject({ problems: [], arriveAt: at('08:35') });
+  });
+
+  test('ends at the join when the second trip is canceled', async () => {
+    await trip.hear('08:15', { 'Blue-08:22': 'canceled' });
+    expect(titlesOf(trip.state())).toEqual(['Your trip has changed', 'Get off at B']);
+  });
+});
