@@ -25,7 +25,7 @@ export const MIDDLE_GRAIN = Math.sqrt(FINEST_GRAIN * COARSEST_GRAIN);
 const FINEST_FITTED_GRAIN = grainAt(16.5);
 
 /** A picture goes on this far beyond the frame, so that a drag has something to bring into view. */
-const OVERSCAN = 120;
+export const OVERSCAN = 120;
 
 // The functions marked as worklets also run on the UI thread, where gestures are handled.
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { MIDDLE_GRAIN, transformBetween, type Camera } from '../../map/camera';
+import { MIDDLE_GRAIN, OVERSCAN, transformBetween, type Camera } from '../../map/camera';
 import { MapPicture } from './MapPicture';
 import type { Drawing } from './useDrawing';
 
@@ -20,20 +20,23 @@ export function MovingPicture({ drawing, camera }: MovingPictureProps): ReactEle
   const [fixed] = useState({ ...drawn, grain: MIDDLE_GRAIN });
   const moved = useAnimatedStyle(() => ({ transform: transformBetween(fixed, camera.get()) }));
   return (
-    <Animated.View style={[styles.step, moved]}>
-      <View style={[styles.step, { transform: transformBetween(drawn, fixed) }]}>
-        <MapPicture {...drawing} />
-      </View>
-    </Animated.View>
+    <View style={styles.window}>
+      <Animated.View style={[styles.step, moved]}>
+        <View style={[styles.step, { transform: transformBetween(drawn, fixed) }]}>
+          <MapPicture {...drawing} />
+        </View>
+      </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // It goes on under the sheet, which uncovers the map as it is pulled down.
+  window: { flex: 1, marginBottom: -OVERSCAN, overflow: 'hidden', pointerEvents: 'none' },
   step: {
     position: 'absolute',
     width: '100%',
     height: '100%',
     transformOrigin: 'left top',
-    pointerEvents: 'none',
   },
 });
