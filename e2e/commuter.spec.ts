@@ -62,6 +62,22 @@ test('pins are reordered by holding and dragging', async ({ rider, page }) => {
   await expect(rider.button(/^Unpin /).first()).toHaveAccessibleName('Unpin Eastwick');
 });
 
+test('a double click on Unpin removes one pin', async ({ rider }) => {
+  await pin(rider, 'Northgate');
+  await pin(rider, 'Eastwick');
+  await rider.tap('Edit');
+  await rider.button('Unpin Northgate').dblclick({ delay: 40 });
+  await expect(rider.button('Undo')).toBeVisible();
+  await expect(rider.button(/^Unpin /)).toHaveAccessibleName('Unpin Eastwick');
+});
+
+test('a tap on a badge narrows its card and stays on Nearby', async ({ rider }) => {
+  await pin(rider, 'Alderport Central');
+  await rider.tap('Only M2', 'switch');
+  await expect(rider.departures('\\w+').first()).toHaveAttribute('aria-label', /^M2 /);
+  await expect(rider.heading('Nearby')).toBeVisible();
+});
+
 test('a departure opens the stops of its ride', async ({ rider }) => {
   await rider.openStop('Northgate');
   await rider.tap(/^M1 to Southfields in/);

@@ -12,7 +12,7 @@ import { radius, themedStyles, useRoom } from '../../theme';
 import type { StationBoard } from '../../transit/departures/nearby';
 import type { Position } from '../../transit/geo';
 import { lineName } from '../../transit/timetable/lineName';
-import { counted } from '../../wording/phrases';
+import { counted, facts } from '../../wording/phrases';
 
 export interface SlimStationProps {
   board: StationBoard;
@@ -58,7 +58,7 @@ export function SlimStation({
       onPress={onOpen}
       style={styles.row}>
       <AppText variant="control" color="secondary" style={styles.name}>
-        {station.name}
+        {facts(station.name, station.otherNames[0])}
       </AppText>
       {!isCramped && badges}
       <WalkTime walk={walk} />

@@ -38,22 +38,15 @@ export function DepartureList({
   ...timing
 }: DepartureListProps): ReactElement {
   const spacing = useListSpacing();
-  const linesOf = (route: Route): LineBoard[] => lines.filter(line => line.route === route);
+  const departures = lines.flatMap(line => (routes.includes(line.route) ? line.departures : []));
   const items: Item[] = isByTime
-    ? inTimeOrder(routes.flatMap(linesOf).flatMap(line => line.departures)).map(
-        (departure, index) => ({ key: String(index), departure }),
-      )
+    ? inTimeOrder(departures).map((departure, index) => ({ key: String(index), departure }))
     : routes.map(route => ({ key: `${route.id} ${route.vehicle}`, route }));
   const screenful = isByTime ? ROWS_ON_SCREEN : CARDS_ON_SCREEN;
 
   const renderItem = ({ item }: { item: Item }): ReactElement =>
     'route' in item ? (
-      <RouteCard
-        route={item.route}
-        lines={linesOf(item.route)}
-        isFolded={routes.length > 1}
-        {...timing}
-      />
+      <RouteCard route={item.route} board={lines} isFolded={routes.length > 1} {...timing} />
     ) : (
       <DepartureButton departure={item.departure} style={styles.row} {...timing}>
         <DepartureRow departures={[item.departure]} walkMinutes={timing.walkMinutes} namesLine />

@@ -1,7 +1,8 @@
+import { compact } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { ClockTime, Countdown } from '../../components/DepartureTime';
+import { ClockTime, Countdown, SourceTag } from '../../components/DepartureTime';
 import { Row } from '../../components/Row';
 import { Tappable } from '../../components/Tappable';
 import { useRegion } from '../../context/RegionContext';
@@ -12,7 +13,6 @@ import type { Departure } from '../../transit/departures/types';
 import type { Instant } from '../../transit/time/units';
 import { destinationNotes, marksOf } from '../../wording/departures';
 import { splitHeadsign } from '../../wording/headsigns';
-import { facts } from '../../wording/phrases';
 import { DepartureButton } from './DepartureButton';
 import { KerbButton } from './KerbButton';
 
@@ -52,13 +52,13 @@ export function DirectionTimes({
   return (
     <View>
       <Row gap={0}>
-        <Row wraps style={styles.words}>
+        <Row wraps gap={0} style={styles.words}>
           <AppText variant="row" style={styles.shrinks}>
             {destination}
           </AppText>
-          <AppText variant="note" color="caption" style={styles.shrinks}>
-            {facts(detail, ...shared)}
-          </AppText>
+          {compact([detail, ...shared]).map(mark => (
+            <Mark key={mark} text={mark} />
+          ))}
         </Row>
         <KerbButton departure={first} />
       </Row>
@@ -82,9 +82,7 @@ export function DirectionTimes({
             {marksOf(departure)
               .filter(mark => !shared.includes(mark))
               .map(mark => (
-                <AppText key={mark} variant="note" color="caption">
-                  {mark}
-                </AppText>
+                <Mark key={mark} text={mark} />
               ))}
           </DepartureButton>
         ))}
@@ -108,8 +106,18 @@ export function DirectionTimes({
   );
 }
 
+function Mark({ text }: { text: string }): ReactElement {
+  return text === 'live' ? (
+    <SourceTag isLive />
+  ) : (
+    <AppText variant="note" color="caption" style={styles.shrinks}>
+      {text}
+    </AppText>
+  );
+}
+
 const styles = StyleSheet.create({
-  words: { flex: 1, alignItems: 'baseline', rowGap: 0 },
+  words: { flex: 1, alignItems: 'baseline', columnGap: 8 },
   shrinks: { flexShrink: 1 },
   times: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', rowGap: 4 },
   cell: { alignItems: 'flex-start' },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -15,11 +15,16 @@ import { DirectionTimes, type DirectionTimesProps } from './DirectionTimes';
 
 export interface RouteCardProps extends Omit<DirectionTimesProps, 'departures'> {
   route: Route;
-  /** One for each direction. */
-  lines: LineBoard[];
+  /** The station's, of every route. */
+  board: LineBoard[];
 }
 
-export function RouteCard({ route, lines, ...rest }: RouteCardProps): ReactElement {
+export const RouteCard = memo(function RouteTimes({
+  route,
+  board,
+  ...rest
+}: RouteCardProps): ReactElement {
+  const lines = board.filter(line => line.route === route);
   const followed = useFollowedLines();
   const isFollowed = followed.routes.includes(route);
 
@@ -46,7 +51,7 @@ export function RouteCard({ route, lines, ...rest }: RouteCardProps): ReactEleme
       ))}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 8, paddingVertical: 10, paddingHorizontal: 14 },

@@ -11,6 +11,7 @@ import { lineName } from '../../transit/timetable/lineName';
 import type { Timetable } from '../../transit/timetable/Timetable';
 import type { Place } from '../../transit/timetable/types';
 import type { Visit } from '../../transit/timetable/visits';
+import { clauses, facts } from '../../wording/phrases';
 
 const SURROUNDINGS_METRES = 80;
 
@@ -74,8 +75,9 @@ export function useStopScene(
 }
 
 function namedKerb(boardings: Visit[]): Place {
-  const { lat, lon } = itemAt(boardings, 0).stop;
-  return { lat, lon, name: uniq(boardings.map(({ route }) => lineName(route))).join(', ') };
+  const { lat, lon, platform } = itemAt(boardings, 0).stop;
+  const lines = uniq(boardings.map(({ route }) => lineName(route)));
+  return { lat, lon, name: facts(platform, clauses(...lines)) };
 }
 
 /** For each line, direction and stop, the way that most of its trips take. */

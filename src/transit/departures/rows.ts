@@ -1,5 +1,5 @@
 import { maxBy } from 'es-toolkit/array';
-import { groupBy, getOrCreate, itemAt } from '../collections';
+import { groupBy, itemAt } from '../collections';
 import { lineName } from '../timetable/lineName';
 import type { Route } from '../timetable/types';
 import { expectedAt } from './countdown';
@@ -34,7 +34,7 @@ export function splitDirection({ key, route, departures }: LineBoard): BoardRow[
   const rows = groupBy(departures, ({ headsign, stop }) =>
     [key, route.mode === 'regionalRail' && headsign, stopsAtKerb(route) && stop.id].join(),
   );
-  return Array.from(rows, row => ({ key: row[0], departures: row[1] }));
+  return toRows(rows);
 }
 
 export function commonestHeadsign(departures: readonly Departure[]): string {
@@ -57,19 +57,21 @@ export function firstGroups(groups: readonly RowGroup[], rowCount: number): RowG
 
 /** In the order of their next trains, as on a station's own board. */
 function byDestination(lines: readonly LineBoard[]): RowGroup[] {
-  const waysTo = new Map<string, LineBoard[]>();
-  const rowKeys = new Map<Departure, string>();
+  const trainsByRow = new Map<string, Departure[]>();
   for (const line of lines) {
     for (const [headsign, trains] of groupBy(line.departures, train => train.headsign)) {
       // A ring line shows one headsign both ways round, and the second way needs a row of its own.
-      const ways = getOrCreate(waysTo, `${line.route.id} ${headsign}`, (): LineBoard[] => []);
-      ways.push(line);
-      trains.forEach(train => rowKeys.set(train, `to ${headsign} ${ways.length}`));
+      const isSecondWay = trainsByRow.get(headsign)?.some(({ route }) => route === line.route);
+      const key = isSecondWay ? `${headsign} ${line.key}` : headsign;
+      trainsByRow.set(key, inTimeOrder([...(trainsByRow.get(key) ?? []), ...trains]));
     }
   }
-  const trains = inTimeOrder(Array.from(rowKeys.keys()));
-  return Array.from(
-    groupBy(trains, train => rowKeys.get(train) ?? ''),
-    ([key, departures]) => ({ key, route: null, rows: [{ key, departures }] }),
-  );
+  const nextTime = (row: BoardRow): number => expectedAt(itemAt(row.departures, 0));
+  return toRows(trainsByRow)
+    .sort((a, b) => nextTime(a) - nextTime(b))
+    .map(row => ({ key: row.key, route: null, rows: [row] }));
+}
+
+function toRows(departuresByKey: Map<string, Departure[]>): BoardRow[] {
+  return Array.from(departuresByKey, ([key, departures]) => ({ key, departures }));
 }
