@@ -1,11 +1,23 @@
 import type Pbf from 'pbf';
 import type { StopEvent, StopUpdate } from '../../transit/live/tripUpdate';
-import { readDelay, readInstant, readMessage, readText, type FieldReader } from './fields';
+import {
+  checkLength,
+  readDelay,
+  readInstant,
+  readMessage,
+  readText,
+  type FieldReader,
+} from './fields';
 
 const RELATIONSHIPS: Partial<Record<number, StopUpdate['relationship']>> = {
   1: 'skipped',
   2: 'noData',
 };
+
+// A key is 8 times a field's number, plus 2 for a text.
+const SEQUENCE_KEY = 8 * 1;
+const STOP_ID_KEY = 8 * 4 + 2;
+const RELATIONSHIP_KEY = 8 * 5;
 
 const MTA_RAILROAD_EXTENSION = 1005;
 
@@ -60,18 +72,28 @@ function readLater<T>(pbf: Pbf, start: number, readField: FieldReader<T>, empty:
 
 function collectStopUpdate(field: number, updates: StopUpdate[], pbf: Pbf): void {
   if (field === 2) {
-    updates.push(readMessage(pbf, readStopField, new EncodedStopUpdate(pbf, pbf.pos)));
+    updates.push(readStopUpdate(pbf));
   }
 }
 
-function readStopField(field: number, update: StopUpdate, pbf: Pbf): void {
-  if (field === 1) {
-    update.sequence = pbf.readVarint();
-  } else if (field === 4) {
-    update.stopId = readText(pbf);
-  } else if (field === 5) {
-    update.relationship = RELATIONSHIPS[pbf.readVarint()] ?? 'scheduled';
+/** A refresh reads ten thousand of these, so this does without a callback for each field. */
+function readStopUpdate(pbf: Pbf): StopUpdate {
+  const update = new EncodedStopUpdate(pbf, pbf.pos);
+  const end = pbf.readVarint() + pbf.pos;
+  checkLength(end <= pbf.length);
+  while (pbf.pos < end) {
+    const key = pbf.readVarint();
+    if (key === STOP_ID_KEY) {
+      update.stopId = readText(pbf);
+    } else if (key === SEQUENCE_KEY) {
+      update.sequence = pbf.readVarint();
+    } else if (key === RELATIONSHIP_KEY) {
+      update.relationship = RELATIONSHIPS[pbf.readVarint()] ?? 'scheduled';
+    } else {
+      pbf.skip(key);
+    }
   }
+  return update;
 }
 
 function noDetails(): Details {

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import type Pbf from 'pbf';
 import type { StopUpdate, TripDescriptor, TripUpdate } from '../../transit/live/tripUpdate';
 import type { Pacer } from '../../transit/Pacer';
@@ -17,6 +18,9 @@ const TRIP_RELATIONSHIPS: Partial<Record<number, TripDescriptor['relationship']>
   7: 'deleted',
   8: 'new',
 };
+
+/** Every trip repeats one of a few dates. */
+const dayOf = memoize(parseDay);
 
 export function readTripUpdates(bytes: Uint8Array, pacer: Pacer): Promise<FeedMessage<TripUpdate>> {
   return readFeedMessage(bytes, TRIP_UPDATE_FIELD, readTripUpdate, pacer);
@@ -64,7 +68,7 @@ function readDescriptorField(field: number, trip: TripDescriptor, pbf: Pbf): voi
   } else if (field === 2) {
     trip.startSeconds = readTimeOfDay(pbf);
   } else if (field === 3) {
-    trip.startDay = parseDay(readText(pbf));
+    trip.startDay = dayOf(readText(pbf));
   } else if (field === 4) {
     trip.relationship = TRIP_RELATIONSHIPS[pbf.readVarint()] ?? 'scheduled';
   } else if (field === 5) {
@@ -78,7 +82,7 @@ function readCopyField(field: number, copy: NonNullable<TripUpdate['copy']>, pbf
   if (field === 1) {
     copy.tripId = readText(pbf);
   } else if (field === 2) {
-    copy.startDay = parseDay(readText(pbf));
+    copy.startDay = dayOf(readText(pbf));
   } else if (field === 3) {
     copy.startSeconds = readTimeOfDay(pbf);
   }

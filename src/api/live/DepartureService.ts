@@ -20,6 +20,12 @@ const DUE_SOON_SECONDS = 15 * MINUTE;
 /** Each feed that can speak about some stations, with those stations. */
 type Serving = Map<DepartureFeed, StationFeed[]>;
 
+/** A feed, and the timetable's visits to the asked stops that it speaks for. */
+interface WantedFeed {
+  feed: DepartureFeed;
+  visits: Visit[];
+}
+
 /** Gathers live times for some stops from all of the feeds that serve them. */
 export class DepartureService {
   constructor(
@@ -35,34 +41,15 @@ export class DepartureService {
   ): Promise<LiveDepartures> {
     const asked = new Set(stopIds);
     const serving = await this.feedsOf(stopIds);
-    const secret = await this.feedsOf(undisclosed);
-    const [byStop, whole] = partition(
-      Array.from(serving, ([feed, stations]) => ({
-        feed,
-        visits: stations.flatMap(({ visits }) => visits.filter(({ stop }) => asked.has(stop.id))),
-      })).filter(({ feed, visits }) => visits.length > 0 || tellsOfDiversions(feed)),
-      ({ feed }) => feed.namesStop,
-    );
-    const allowed = byStop.filter(({ feed }) => !secret.has(feed)).slice(0, MAX_STOP_REQUESTS);
-
+    const wanted = feedsToFetch(asked, serving, await this.feedsOf(undisclosed));
     const heard = await Promise.all(
-      [...whole, ...allowed].map(async ({ feed, visits }) => ({
-        feed,
-        visits,
-        trouble: await this.refresh(feed, visits),
-      })),
+      wanted.map(async one => ({ ...one, trouble: await this.refresh(one) })),
     );
     const failing = heard.filter(({ trouble, visits }) => trouble && visits.length > 0);
     const offline = failing.filter(({ trouble }) => trouble === 'offline');
-    const calls = await this.callsAt(
-      asked,
-      serving,
-      failing.map(({ feed }) => feed),
-    );
+    const calls = await this.callsAt(asked, serving, failing);
     // The board does not wait for this. It fails only when the package is closed meanwhile.
-    whole.forEach(
-      ({ feed }) => void this.shared.queue(() => feed.noteCancellations()).catch(() => undefined),
-    );
+    this.noteCancellations(wanted).catch(() => undefined);
     return {
       calls,
       trouble: (offline[0] ?? failing[0])?.trouble ?? null,
@@ -83,15 +70,23 @@ export class DepartureService {
   private callsAt(
     asked: ReadonlySet<string>,
     serving: Serving,
-    failing: readonly DepartureFeed[],
+    failing: readonly WantedFeed[],
   ): Promise<LiveCall[]> {
     return this.shared.queue(async () => {
       const calls: LiveCall[][] = [];
       for (const [feed, stations] of serving) {
         const known = await feed.callsAt(stations);
-        calls.push(failing.includes(feed) ? asLapsed(known) : known);
+        calls.push(failing.some(one => one.feed === feed) ? asLapsed(known) : known);
       }
       return calls.flat().filter(call => asked.has(call.stopId));
+    });
+  }
+
+  private noteCancellations(fetched: readonly WantedFeed[]): Promise<void> {
+    return this.shared.queue(async () => {
+      for (const { feed } of fetched) {
+        await feed.noteCancellations();
+      }
     });
   }
 
@@ -104,9 +99,7 @@ export class DepartureService {
 
   /** An empty or frozen feed is trouble only while trains are running: at night it is the truth. */
   private async refresh(
-    feed: DepartureFeed,
-    visits: readonly Visit[],
-  ): Promise<FeedTrouble | null> {
+{ feed, visits }: WantedFeed  ): Promise<FeedTrouble | null> {
     const trouble = await feed.endpoint.refresh();
     if (trouble || feed.isLive()) {
       return trouble;
@@ -123,7 +116,18 @@ export class DepartureService {
   }
 }
 
-/** Such a file is wanted even where its lines never call: their trains can be all that is running. */
-function tellsOfDiversions({ namesStop, context }: DepartureFeed): boolean {
-  return !namesStop && context.source.listsEveryTrain === true;
+/**
+ * A whole file that lists every train is fetched even where its lines never call, since diverted
+ * trains can be all that is running there.
+ */
+function feedsToFetch(asked: ReadonlySet<string>, serving: Serving, secret: Serving): WantedFeed[] {
+  const feeds = Array.from(serving, ([feed, stations]) => ({
+    feed,
+    visits: stations.flatMap(({ visits }) => visits.filter(({ stop }) => asked.has(stop.id))),
+  }));
+  const [byStop, whole] = partition(feeds, ({ feed }) => feed.namesStop);
+  return [
+    ...whole.filter(({ feed, visits }) => visits.length > 0 || feed.context.source.listsEveryTrain),
+    ...byStop.filter(({ feed, visits }) => visits.length > 0 && !secret.has(feed)).slice(0, MAX_STOP_REQUESTS),
+  ];
 }

@@ -53,7 +53,10 @@ export class RunIndex {
       this.listedAt = time;
     }
     const wanted = uniq(patterns);
-    await this.list(wanted.filter(pattern => !this.listed.has(pattern)));
+    const unread = wanted.filter(pattern => !this.listed.has(pattern));
+    if (unread.length > 0) {
+      await this.list(unread);
+    }
     return wanted.flatMap(pattern => this.listed.get(pattern) ?? []);
   }
 

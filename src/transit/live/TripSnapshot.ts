@@ -32,13 +32,10 @@ export class TripSnapshot {
   async callsAt(stations: readonly StationVisits[]): Promise<LiveCall[]> {
     const { context, updates, madeAt } = this;
     const visits = stations.flatMap(station => station.visits);
-    const platforms = platformsOf(context, stations);
+    const scope = { ...context, madeAt, visits, platforms: platformsOf(context, stations) };
     const pairings = await pairRuns(context, updates, patternsOf(visits), madeAt);
-    const trains = await trackRuns(context, pairings, platforms);
-    return [
-      ...(await matchedCalls(context, trains, { visits, platforms }, madeAt)),
-      ...(await extraCalls(context, { updates, trains }, { visits, platforms }, madeAt)),
-    ];
+    const matched = await trackRuns(scope, pairings);
+    return (await matchedCalls(scope, matched)).concat(await extraCalls(scope, updates, matched));
   }
 
   /** Every run that the file cancels or deletes, whatever stations it serves. */

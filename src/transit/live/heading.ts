@@ -1,16 +1,14 @@
 import { maxBy } from 'es-toolkit/array';
 import { itemAt, lastOf } from '../collections';
+import type { LiveSource } from '../region/liveSource';
 import { headsignAt } from '../timetable/runs';
+import type { Pattern, Route } from '../timetable/types';
 import { canBoard, sharedDirection, type Visit } from '../timetable/visits';
+import type { Platform } from './platforms';
 import type { PatternRuns } from './RunIndex';
-import type { StopUpdate, TripUpdate } from './tripUpdate';
+import { lastStopMade, listsWholeTrip, type StopUpdate, type TripUpdate } from './tripUpdate';
 
 // Where a train that matches no run is going, judged by the ways that its line runs.
-
-/** One of the ways that a line runs through a station around now. */
-export interface LineWay extends Visit {
-  listed: PatternRuns;
-}
 
 export interface Heading {
   goesOn: boolean;
@@ -19,59 +17,83 @@ export interface Heading {
   destination: string | null;
 }
 
-/** A train whose whole trip is listed ends at the last stop in it. */
-export function headingToEnd(
-  update: TripUpdate,
-  here: StopUpdate,
-  ways: readonly LineWay[],
-  end: { stopUpdate: StopUpdate; name: string | null },
-): Heading {
+interface TrainAtStop {
+  update: TripUpdate;
+  here: StopUpdate;
+  lastStopName: string | null;
+}
+
+/** One of the ways that a line runs through a station around now. */
+interface LineWay {
+  visit: Visit;
+  listed: PatternRuns;
+}
+
+/** A line's ways through a platform, or through its station where the line does not use that one. */
+export function lineWays(route: Route, platform: Platform, running: ReadonlyMap<Pattern, PatternRuns>): LineWay[] {
+  const ways = platform.visits
+    .filter(visit => visit.route.id === route.id)
+    .flatMap(visit => {
+      const listed = running.get(visit.pattern);
+      return listed ? { visit, listed } : [];
+    });
+  return narrowed(ways, ({ visit }) => visit.stop === platform.stop);
+}
+
+export function headingOf(train: TrainAtStop, ways: readonly LineWay[], source: LiveSource): Heading {
+  const { update } = train;
+  // An added trip has no timetable to go by, so it ends where it arrives and does not leave.
+  const endsOnArrival = update.trip.relationship === 'added' && !lastStopMade(update)?.departure;
+  const isEndListed = endsOnArrival || listsWholeTrip(update, source);
+  return (isEndListed ? null : alongLine(train, ways)) ?? toLastListedStop(train, ways);
+}
+
+function toLastListedStop({ update, here, lastStopName }: TrainAtStop, ways: readonly LineWay[]): Heading {
   const towardsItsStops = (): LineWay[] => {
     const onward = update.stopUpdates().slice(update.stopUpdates().indexOf(here) + 1);
-    return ways.filter(way => onward.some(({ stopId }) => reaches(way, stopId)));
+    return ways.filter(way => onward.some(stop => reaches(way, stop)));
   };
   return {
-    goesOn: here !== end.stopUpdate,
-    direction: sharedDirection(ways) ?? sharedDirection(towardsItsStops()),
-    destination: end.name,
+    goesOn: here !== lastStopMade(update),
+    direction: directionOf(ways) ?? directionOf(towardsItsStops()),
+    destination: lastStopName,
   };
 }
 
-/**
- * A train that lists only its next few stops goes where most of the runs go that call at those.
- * Null for one that has left its line.
- */
-export function headingAlongLine(
-  update: TripUpdate,
-  here: StopUpdate,
-  ways: readonly LineWay[],
-): Heading | null {
+/** It goes where most of the runs go that call at its listed stops. Null if it has left its line. */
+function alongLine({ update, here }: TrainAtStop, ways: readonly LineWay[]): Heading | null {
   const first = itemAt(update.stopUpdates(), 0);
   const last = lastOf(update.stopUpdates());
-  const onward = ways.filter(way => last === here || reaches(way, last.stopId));
-  const fromThere = narrowed(
-    onward,
-    way => way.listed.stopIds.lastIndexOf(first.stopId, way.call) >= 0,
-  );
-  const likely = narrowed(fromThere, way => way.pattern.direction === update.trip.direction);
-  const usual = maxBy(likely, way => way.listed.runs.length);
+  const onward = ways.filter(way => last === here || reaches(way, last));
+  const fromFirst = narrowed(onward, way => comesFrom(way, first));
+  const likely = narrowed(fromFirst, ({ visit }) => visit.pattern.direction === update.trip.direction);
+  const usual = maxBy(likely, ({ listed }) => listed.runs.length);
   if (!usual) {
     return null;
   }
-  const { direction } = usual.pattern;
-  const isSure = likely.every(way => way.pattern.direction === direction);
-  return {
-    goesOn: last !== here || (isSure ? canBoard(usual) : likely.every(canBoard)),
-    direction: isSure ? direction : null,
-    destination: isSure ? headsignAt(itemAt(usual.listed.runs, 0).run, usual.call) : null,
-  };
+  const { visit, listed } = usual;
+  const { direction } = visit.pattern;
+  if (likely.some(way => way.visit.pattern.direction !== direction)) {
+    const goesOn = last !== here || likely.every(way => canBoard(way.visit));
+    return { goesOn, direction: null, destination: null };
+  }
+  const destination = headsignAt(itemAt(listed.runs, 0).run, visit.call);
+  return { goesOn: last !== here || canBoard(visit), direction, destination };
 }
 
-function reaches({ listed, call }: LineWay, stopId: string): boolean {
-  return listed.stopIds.includes(stopId, call + 1);
+function reaches({ visit, listed }: LineWay, { stopId }: StopUpdate): boolean {
+  return listed.stopIds.includes(stopId, visit.call + 1);
 }
 
-/** A clue that rules out every way is no clue. */
+function comesFrom({ visit, listed }: LineWay, { stopId }: StopUpdate): boolean {
+  return listed.stopIds.lastIndexOf(stopId, visit.call) >= 0;
+}
+
+function directionOf(ways: readonly LineWay[]): number | null {
+  return sharedDirection(ways.map(way => way.visit));
+}
+
+/** Keeps the ways that fit a clue, or all of them if none does. */
 function narrowed(ways: LineWay[], fits: (way: LineWay) => boolean): LineWay[] {
   return ways.some(fits) ? ways.filter(fits) : ways;
 }

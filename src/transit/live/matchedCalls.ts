@@ -3,8 +3,8 @@ import type { Instant } from '../time/units';
 import { feedOf, qualifiedId } from '../timetable/ids';
 import { canBoard, type Visit } from '../timetable/visits';
 import { callOfRun } from './callOfRun';
-import type { FeedContext } from './FeedContext';
-import { livePlatform, type Platforms } from './platforms';
+import type { MatchScope } from './MatchScope';
+import { livePlatform } from './platforms';
 import { predictCall } from './predictCall';
 import type { TrackedRun } from './trackRuns';
 import { ownTripId } from './tripUpdate';
@@ -12,10 +12,8 @@ import type { LiveCall } from './types';
 
 /** What becomes of the timetable's calls, for the trains that were found in it. */
 export async function matchedCalls(
-  { stations, pacer }: FeedContext,
+  { stations, pacer, visits, platforms, madeAt }: MatchScope,
   trains: readonly TrackedRun[],
-  { visits, platforms }: { visits: readonly Visit[]; platforms: Platforms },
-  madeAt: Instant,
 ): Promise<LiveCall[]> {
   const nameOf = await stations.readNames(trains.flatMap(train => otherEndId(train) ?? []));
 

@@ -1,6 +1,6 @@
 import { itemAt } from '../collections';
 import { servesRiders, type Run } from '../timetable/runs';
-import type { FeedContext } from './FeedContext';
+import type { MatchScope } from './MatchScope';
 import type { Pairing } from './pairRuns';
 import { needsSequences, placeUpdates, type CallFacts, type PlacedUpdates } from './placeUpdates';
 import type { Platforms } from './platforms';
@@ -36,14 +36,13 @@ const NO_PLATFORMS: Platforms = new Map();
 
 /** Lays each matched train's stop updates along its run. */
 export async function trackRuns(
-  { source, runs, pacer }: FeedContext,
+  { source, runs, pacer, platforms: stationPlatforms }: MatchScope,
   pairings: readonly Pairing[],
-  stationPlatforms: Platforms,
 ): Promise<TrackedRun[]> {
   // Such a feed's stop ids belong to another edition of the timetable.
   const believedIds = ({ stopIds }: Pairing): CallFacts['stopIds'] =>
     source.match === 'tripIdAndSequence' ? stopIds.map(() => null) : stopIds;
-  // There, a station's other stop is the other direction, and no mere change of platform.
+  // In New York, a train at a station's other stop is going the other way, and has not just moved.
   const platforms = source.listsEveryTrain ? NO_PLATFORMS : stationPlatforms;
 
   const numbered = await pacer.map(pairings, pairing =>
