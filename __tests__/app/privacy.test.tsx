@@ -40,12 +40,19 @@ test('search, plan, results and trip detail make no request and store nothing', 
   expect(stored()).toEqual(before);
 });
 
-test('live times and cancellations leave nothing stored', async () => {
+test('live times leave nothing stored', async () => {
   const phone = await launch();
   const before = [...phone.records];
-  phone.operator.setTrip('x:Red-08:05', 'canceled');
+  phone.operator.setTrip('x:Red-08:05', { delaySeconds: MINUTE });
   await pass(MINUTE);
   expect([...phone.records]).toEqual(before);
+});
+
+test('a cancellation is stored only until its run is over', async () => {
+  const phone = await launch(town, { trips: { 'x:Red-08:05': 'canceled' } });
+  expect([...phone.records].join()).toContain('Red-08:05');
+  await restart(phone.now + 16 * MINUTE);
+  expect([...phone.records].join()).not.toContain('Red-08:05');
 });
 
 test('a plan is forgotten when the app closes', async () => {

@@ -11,6 +11,8 @@ export interface LiveDepartures {
   trouble: FeedTrouble | null;
   /** The lines at the asked stops whose feed is `offline`. */
   offlineRoutes: Route[];
+  /** The lines that have a live time there. */
+  liveRoutes: Route[];
 }
 
 export interface LiveAlerts {

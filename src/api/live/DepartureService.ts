@@ -1,6 +1,6 @@
 import { partition, uniq } from 'es-toolkit/array';
 import { groupBy } from '../../transit/collections';
-import { asLapsed } from '../../transit/departures/mergeLive';
+import { asLapsed, isInForce } from '../../transit/departures/mergeLive';
 import type { StationFinder } from '../../transit/live/StationFinder';
 import type { CanceledRun, LiveCall } from '../../transit/live/types';
 import { MINUTE } from '../../transit/time/units';
@@ -48,12 +48,15 @@ export class DepartureService {
     const failing = heard.filter(({ trouble, visits }) => trouble && visits.length > 0);
     const offline = failing.filter(({ trouble }) => trouble === 'offline');
     const calls = await this.callsAt(asked, serving, failing);
+    const now = this.shared.services.clock.now();
+    const live = calls.filter(call => call.status === 'live' && isInForce(call, now));
     // The board does not wait for this. It fails only when the package is closed meanwhile.
     this.noteCancellations(wanted).catch(() => undefined);
     return {
       calls,
       trouble: (offline[0] ?? failing[0])?.trouble ?? null,
       offlineRoutes: uniq(offline.flatMap(({ visits }) => visits.map(visit => visit.route))),
+      liveRoutes: uniq(live.map(call => call.route)),
     };
   }
 
@@ -98,8 +101,7 @@ export class DepartureService {
   }
 
   /** An empty or frozen feed is trouble only while trains are running: at night it is the truth. */
-  private async refresh(
-{ feed, visits }: WantedFeed  ): Promise<FeedTrouble | null> {
+  private async refresh({ feed, visits }: WantedFeed): Promise<FeedTrouble | null> {
     const trouble = await feed.endpoint.refresh();
     if (trouble || feed.isLive()) {
       return trouble;
@@ -128,6 +130,8 @@ function feedsToFetch(asked: ReadonlySet<string>, serving: Serving, secret: Serv
   const [byStop, whole] = partition(feeds, ({ feed }) => feed.namesStop);
   return [
     ...whole.filter(({ feed, visits }) => visits.length > 0 || feed.context.source.listsEveryTrain),
-    ...byStop.filter(({ feed, visits }) => visits.length > 0 && !secret.has(feed)).slice(0, MAX_STOP_REQUESTS),
+    ...byStop
+      .filter(({ feed, visits }) => visits.length > 0 && !secret.has(feed))
+      .slice(0, MAX_STOP_REQUESTS),
   ];
 }

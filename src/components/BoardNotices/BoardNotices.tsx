@@ -7,10 +7,6 @@ import { timetableWarning } from '../../transit/timetable/expiry';
 import { DownloadStatus } from '../DownloadStatus';
 import { Notice } from '../Notice';
 
-export function OfflineNotice(): ReactElement {
-  return <Notice icon="cloud-off-outline" text="Timetable times – offline" />;
-}
-
 /** Offers an update when a timetable ends near the time of travel, which is now unless it is given. */
 export function TimetableNotice({ travelAt }: { travelAt?: Instant }): ReactElement | null {
   const now = useNow(HOUR);

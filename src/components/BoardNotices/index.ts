@@ -1,1 +1,2 @@
-export { OfflineNotice, TimetableNotice } from './BoardNotices';
+export { TimetableNotice } from './BoardNotices';
+export { OfflineNotice } from './OfflineNotice';

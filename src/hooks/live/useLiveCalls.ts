@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { DepartureOptions } from '../../api/LiveFeed';
+import type { DepartureOptions, LiveDepartures } from '../../api/LiveFeed';
 import { useRegion } from '../../context/RegionContext';
 import { groupBy } from '../../transit/collections';
 import { asLapsed } from '../../transit/departures/mergeLive';
@@ -11,12 +11,11 @@ import { useCachedCalls } from './useCachedCalls';
 
 export const LIVE_REFRESH_MILLISECONDS = 30_000;
 const NO_CALLS: LiveCall[] = [];
+const NOTHING_HEARD = { offlineRoutes: [], liveRoutes: [] };
 
-export interface LiveCalls {
-  calls: LiveCall[];
+export interface LiveCalls extends Omit<LiveDepartures, 'trouble'> {
   callsAt: (station: Station) => LiveCall[];
-  /** The phone has no connection, or an operator cannot be reached. */
-  isOffline: boolean;
+  isPhoneOffline: boolean;
   isLoading: boolean;
   refresh: () => Promise<unknown>;
 }
@@ -34,7 +33,7 @@ export function useLiveCalls(
     queryKey: [key, 'live', stopIds, options, isPhoneOffline],
     queryFn: async () =>
       isPhoneOffline
-        ? { calls: asLapsed(await liveFeed.cachedDepartures(stopIds)), trouble: null }
+        ? { calls: asLapsed(await liveFeed.cachedDepartures(stopIds)), ...NOTHING_HEARD }
         : liveFeed.getDepartures(stopIds, options),
     enabled: isWanted && stopIds.length > 0,
     placeholderData: (previous, query) => (query?.queryKey[0] === key ? previous : undefined),
@@ -50,10 +49,13 @@ export function useLiveCalls(
     const byStop = groupBy(calls, call => call.stopId);
     return (station: Station) => station.stops.flatMap(stop => byStop.get(stop.id) ?? []);
   }, [calls]);
+  const { offlineRoutes, liveRoutes } = data ?? NOTHING_HEARD;
   return {
     calls,
     callsAt,
-    isOffline: isPhoneOffline || data?.trouble === 'offline',
+    offlineRoutes,
+    liveRoutes,
+    isPhoneOffline,
     isLoading,
     refresh: refetch,
   };

@@ -4,25 +4,28 @@ import { OfflineNotice, TimetableNotice } from '../../components/BoardNotices';
 import { NearerCityNotice } from '../../components/NearerCityNotice';
 import { Notice } from '../../components/Notice';
 import { useUnits } from '../../context/UnitsContext';
+import type { LiveCalls } from '../../hooks/live/useLiveCalls';
 import type { LocationReading } from '../../services/Locator';
+import { passesFilter, type ModeFilter } from '../../transit/modes';
 import { distanceText } from '../../wording/distances';
 import { FollowedTripCard } from './FollowedTripCard';
 
 export interface NearbyNoticesProps {
-  isOffline: boolean;
+  live: LiveCalls;
+  filter: ModeFilter;
   reading: LocationReading | undefined;
 }
 
 /** A fix that is rougher than this can put a walk off by five minutes. */
 const ROUGH_FIX_METRES = 300;
 
-export function NearbyNotices({ isOffline, reading }: NearbyNoticesProps): ReactElement {
+export function NearbyNotices({ live, filter, reading }: NearbyNoticesProps): ReactElement {
   const units = useUnits();
   return (
     <View style={styles.stack}>
       <NearerCityNotice position={reading?.status === 'found' ? reading.position : null} />
       <FollowedTripCard />
-      {isOffline && <OfflineNotice />}
+      <OfflineNotice live={live} isShown={route => passesFilter(route, filter)} />
       <TimetableNotice />
       {reading?.status === 'found' && reading.accuracyMetres > ROUGH_FIX_METRES && (
         <Notice

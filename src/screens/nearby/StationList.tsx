@@ -85,7 +85,7 @@ export const StationList = memo(function Stations({
       aria-label={`${MODE_NAMES[filter]} nearby`}
       data={isFirstPass ? topItems : items}
       renderItem={renderItem}
-      ListHeaderComponent={<NearbyNotices isOffline={live.isOffline} reading={reading} />}
+      ListHeaderComponent={<NearbyNotices live={live} filter={filter} reading={reading} />}
       refreshControl={usePullToRefresh(() => Promise.all([refresh(), live.refresh()]))}
       initialNumToRender={topItems.length}
       maxToRenderPerBatch={4}

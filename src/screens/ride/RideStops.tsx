@@ -65,7 +65,7 @@ export function RideStops({
           leading={<BackButton />}
         />
       }>
-      {live.isOffline && <OfflineNotice />}
+      <OfflineNotice live={live} isShown={({ id }) => id === route.id} />
       <Card>
         <Row wraps style={styles.title}>
           <LineLabel route={route} />

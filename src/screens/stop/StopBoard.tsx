@@ -71,7 +71,7 @@ export function StopBoard({
         onChoose={onChooseLines}
         minLines={MIN_LINES_TO_PICK_FROM}
       />
-      {live.isOffline && <OfflineNotice />}
+      <OfflineNotice live={live} isShown={route => passesFilter(route, filter)} />
       <TimetableNotice />
       <StopAlerts station={station} routes={stationRoutes} filter={filter} />
       {lines.length > 0 ? (

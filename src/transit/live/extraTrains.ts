@@ -9,7 +9,15 @@ import type { MatchScope } from './MatchScope';
 import { livePlatform, type Platform } from './platforms';
 import { patternsOf } from './RunIndex';
 import type { TrackedRun } from './trackRuns';
-import { isRemoved, isStale, lastStopMade, ownTripId, timeOf, type StopUpdate, type TripUpdate } from './tripUpdate';
+import {
+  isRemoved,
+  isStale,
+  lastStopMade,
+  ownTripId,
+  timeOf,
+  type StopUpdate,
+  type TripUpdate,
+} from './tripUpdate';
 import type { LiveCall } from './types';
 
 /** A stop update at one of the stations, that no run of the timetable accounts for. */
@@ -54,8 +62,12 @@ async function findLeftovers(
   // Decoding a train's stops is slow, so one that keeps to a line far from here is passed over.
   const routeIds = new Set(visits.map(({ route }) => gtfsIdOf(route.id))).add('');
   const mayCallHere = ({ trip }: TripUpdate): boolean =>
-    routeIds.has(trip.routeId) || trip.relationship !== 'scheduled' || source.listsEveryTrain === true;
-  const running = updates.filter(update => mayCallHere(update) && !isRemoved(update) && !isStale(update, madeAt));
+    routeIds.has(trip.routeId) ||
+    trip.relationship !== 'scheduled' ||
+    source.listsEveryTrain === true;
+  const running = updates.filter(
+    update => mayCallHere(update) && !isRemoved(update) && !isStale(update, madeAt),
+  );
 
   const placedOf = new Map(matched.map(({ update, placed }) => [update, placed]));
   const leftovers = await pacer.map(running, update =>
@@ -82,7 +94,9 @@ async function withRoutes(scope: MatchScope, leftovers: readonly Leftover[]): Pr
 
   return leftovers.flatMap(({ update, stopUpdate, platform, time }) => {
     const trip = trips.get(update.trip.tripId);
-    const route = routesById.get(update.trip.routeId)?.[0] ?? (trip && itemAt(timetable.routes, trip.pattern.route));
+    const route =
+      routesById.get(update.trip.routeId)?.[0] ??
+      (trip && itemAt(timetable.routes, trip.pattern.route));
     if (!route) {
       return [];
     }

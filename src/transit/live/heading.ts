@@ -30,7 +30,11 @@ interface LineWay {
 }
 
 /** A line's ways through a platform, or through its station where the line does not use that one. */
-export function lineWays(route: Route, platform: Platform, running: ReadonlyMap<Pattern, PatternRuns>): LineWay[] {
+export function lineWays(
+  route: Route,
+  platform: Platform,
+  running: ReadonlyMap<Pattern, PatternRuns>,
+): LineWay[] {
   const ways = platform.visits
     .filter(visit => visit.route.id === route.id)
     .flatMap(visit => {
@@ -40,7 +44,11 @@ export function lineWays(route: Route, platform: Platform, running: ReadonlyMap<
   return narrowed(ways, ({ visit }) => visit.stop === platform.stop);
 }
 
-export function headingOf(train: TrainAtStop, ways: readonly LineWay[], source: LiveSource): Heading {
+export function headingOf(
+  train: TrainAtStop,
+  ways: readonly LineWay[],
+  source: LiveSource,
+): Heading {
   const { update } = train;
   // An added trip has no timetable to go by, so it ends where it arrives and does not leave.
   const endsOnArrival = update.trip.relationship === 'added' && !lastStopMade(update)?.departure;
@@ -48,7 +56,10 @@ export function headingOf(train: TrainAtStop, ways: readonly LineWay[], source: 
   return (isEndListed ? null : alongLine(train, ways)) ?? toLastListedStop(train, ways);
 }
 
-function toLastListedStop({ update, here, lastStopName }: TrainAtStop, ways: readonly LineWay[]): Heading {
+function toLastListedStop(
+  { update, here, lastStopName }: TrainAtStop,
+  ways: readonly LineWay[],
+): Heading {
   const towardsItsStops = (): LineWay[] => {
     const onward = update.stopUpdates().slice(update.stopUpdates().indexOf(here) + 1);
     return ways.filter(way => onward.some(stop => reaches(way, stop)));
@@ -66,7 +77,10 @@ function alongLine({ update, here }: TrainAtStop, ways: readonly LineWay[]): Hea
   const last = lastOf(update.stopUpdates());
   const onward = ways.filter(way => last === here || reaches(way, last));
   const fromFirst = narrowed(onward, way => comesFrom(way, first));
-  const likely = narrowed(fromFirst, ({ visit }) => visit.pattern.direction === update.trip.direction);
+  const likely = narrowed(
+    fromFirst,
+    ({ visit }) => visit.pattern.direction === update.trip.direction,
+  );
   const usual = maxBy(likely, ({ listed }) => listed.runs.length);
   if (!usual) {
     return null;

@@ -1,5 +1,4 @@
 import { groupBy, itemAt } from '../collections';
-import type { Instant } from '../time/units';
 import { feedOf, qualifiedId } from '../timetable/ids';
 import { canBoard, type Visit } from '../timetable/visits';
 import { callOfRun } from './callOfRun';
