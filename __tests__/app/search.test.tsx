@@ -18,7 +18,8 @@ const town = townWith({
 });
 
 test.each([
-  ['its kind, neighbourhood and distance', 'bean', 'Café · Riverside · 300 m'],
+  ['its kind and neighbourhood', 'bean', 'Café · Riverside'],
+  ['its distance', 'bean', '300 m'],
   ['a number that the map lacks', '14 elm st', 'No 14 on the map, nearest number shown'],
   ['a word that it ignores', 'bean there roastery', 'Ignores “roastery”'],
 ])('a result names %s', async (_, typed, words) => {

@@ -5,7 +5,6 @@ import type { Area } from '../../src/transit/search/Areas';
 import { gridColumns } from '../../src/transit/search/grid';
 import { ENTRY_KINDS, type EntryKind } from '../../src/transit/search/kinds';
 import type { Corner, Entries, House } from '../../src/transit/search/SearchIndex';
-import { codeKey, searchWords } from '../../src/transit/search/words';
 import { toColumn } from '../../src/transit/timetable/columns';
 import type { Route } from '../../src/transit/timetable/types';
 import type { OsmData } from '../osm/types';
@@ -62,7 +61,7 @@ export function buildSearch({ stations, routes, osm, places }: SearchSources): S
       wordCounts: toColumn(entries.map(({ names: [name = ''] }) => mainWords(name).length)),
     },
     names: entries.map(({ kind, names }) => (kind === 'station' ? '' : itemAt(names, 0))),
-    areas: collectAreas(featuresOf(osm)),
+    areas: collectAreas(osm),
     houses: new Map([...streets].map(([entry, { houses }]) => [entry, houses])),
     corners: collectCorners(streets),
   };
@@ -81,7 +80,8 @@ function stationEntry(station: BuiltStation, routes: readonly Route[]): Entry {
     lat: station.lat,
     lon: station.lon,
     names: isServed ? [station.name, ...station.otherNames] : [],
-    keywords: isServed ? station.codes.map(code => codeKey(searchWords(code).join(''))) : [],
+    keywords: [],
+    codes: isServed ? station.codes : [],
     importance: stationImportance(station, routes),
   };
 }

@@ -3,7 +3,9 @@ import { getOrCreate } from '../../src/transit/collections';
 import type { Position } from '../../src/transit/geo';
 import { areaKey, type Area } from '../../src/transit/search/Areas';
 import { searchWords } from '../../src/transit/search/words';
-import { circleAround, namesIn, type Circle, type Feature } from './features';
+import type { OsmData } from '../osm/types';
+import { circleAround, namesIn, type Circle, featuresOf } from './features';
+import { Towns } from './Towns';
 
 /** A `place` is mostly mapped as a point, so its kind has to tell how far it reaches. */
 const METRES_BY_PLACE = new Map(
@@ -31,10 +33,11 @@ const MIN_HOUSES_IN_TOWN = 3;
 const POSTAL_MARGIN_METRES = 300;
 
 /** Neighbourhoods and towns, and whatever else people write after an address. South to north. */
-export function collectAreas(features: Iterable<Feature>): Area[] {
+export function collectAreas(osm: OsmData): Area[] {
+  const towns = new Towns(osm.relations);
   const areas: Area[] = [];
   const postal = new Map<string, Position[]>();
-  for (const { tags, outline } of features) {
+  for (const { tags, outline } of featuresOf(osm)) {
     const usualMetres = METRES_BY_PLACE.get(tags.place ?? '');
     if (usualMetres !== undefined) {
       const names = namesIn(tags);
@@ -42,6 +45,7 @@ export function collectAreas(features: Iterable<Feature>): Area[] {
       const radiusMetres = circle.radiusMetres || usualMetres;
       areas.push({
         name: names[0],
+        town: towns.nameAt(circle),
         ...toArea(names, { ...circle, radiusMetres }),
       });
     }

@@ -5,7 +5,7 @@ import type { House } from '../../src/transit/search/SearchIndex';
 import type { OsmData, OsmWay, Tags } from '../osm/types';
 import { addressesOf, type MappedAddress } from './addresses';
 import { circleAround, namesIn } from './features';
-import { clustersOf, Footprint } from './Footprint';
+import { clustersOf, Footprint, type Cluster } from './Footprint';
 import { housesAt } from './houses';
 import { streetImportance } from './importance';
 import { spellingKey } from './wordForms';
@@ -28,13 +28,20 @@ interface Draft {
 const STREET_HIGHWAYS =
   /^(trunk|primary|secondary|tertiary|unclassified|residential|living_street|pedestrian|service|busway)$/;
 
+const MAX_ADDRESSES_OF_A_SLIP = 2;
+
 /** A street is the ways and addresses of one name that lie together. */
 export function collectStreets(osm: OsmData): Street[] {
   const drafts = draftsFrom(osm.ways);
   const strays = attach(addressesOf(osm), drafts);
+  const keyed = drafts.map(({ names: [name = ''], footprint }) => ({
+    key: spellingKey(name),
+    footprint,
+  }));
   // Addresses may name a wharf, an island or a footpath, or use a name that the map has dropped.
   const ofStrays = [...groupBy(strays, ({ street }) => spellingKey(street)).values()]
     .flatMap(namesakes => clustersOf(namesakes, address => [address]))
+    .filter(cluster => !isSlip(cluster, keyed))
     .map(({ items, footprint }) => {
       const names = namesIn({ name: itemAt(items, 0).street });
       return { names, ways: [], addresses: items, footprint };
@@ -78,6 +85,19 @@ function attach(addresses: readonly MappedAddress[], drafts: readonly Draft[]): 
     }
   });
   return strays;
+}
+
+/** A few addresses on "Amsterdam" or "5th Avenue, Suite 506", beside the real street, are no street. */
+function isSlip(
+  { items, footprint }: Cluster<MappedAddress>,
+  streets: readonly { key: string; footprint: Footprint }[],
+): boolean {
+  const key = spellingKey(itemAt(items, 0).street);
+  const isAlike = (other: string): boolean => other.startsWith(key) || key.startsWith(other);
+  return (
+    items.length <= MAX_ADDRESSES_OF_A_SLIP &&
+    streets.some(street => isAlike(street.key) && street.footprint.touches(footprint))
+  );
 }
 
 function toStreet({ names, ways, addresses }: Draft): Street {

@@ -1,6 +1,14 @@
+import { difference } from 'es-toolkit/array';
 import { getOrCreate, groupBy, itemAt } from '../../src/transit/collections';
 import type { WordPage } from '../../src/transit/search/SearchIndex';
-import { leadKey, pageKey, searchWords, SMALL_WORDS } from '../../src/transit/search/words';
+import {
+  codeKey,
+  keywordKey,
+  leadKey,
+  pageKey,
+  searchWords,
+  SMALL_WORDS,
+} from '../../src/transit/search/words';
 import { offsetsOf, toColumn } from '../../src/transit/timetable/columns';
 import { LANDMARK_IMPORTANCE } from './importance';
 import { otherSpellings, wordForms, wordsWithin } from './wordForms';
@@ -14,8 +22,9 @@ const INITIALS = /^[a-z]{3,4}$/;
 
 export interface NamedEntry {
   names: string[];
-  /** Further index words that find it. */
+  /** Words that find it though its names lack them. */
   keywords: string[];
+  codes?: string[];
   importance: number;
 }
 
@@ -55,7 +64,7 @@ export function mainWords(name: string): string[] {
 }
 
 function wordsThatFind(
-  { names, keywords, importance }: NamedEntry,
+  { names, keywords, codes = [], importance }: NamedEntry,
   formsOf: (word: string) => string[],
 ): string[] {
   const spellings = names.flatMap(name => [name, ...otherSpellings(name)]);
@@ -64,9 +73,13 @@ function wordsThatFind(
     .map(mainWords)
     .filter(words => words.length > 0);
   const initials = parts.map(words => words.map(word => word.charAt(0)).join(''));
+  const ownWords = spellings
+    .flatMap(mainWords)
+    .flatMap(word => [...formsOf(word), ...wordsWithin(word)]);
   return [
-    ...spellings.flatMap(mainWords).flatMap(word => [...formsOf(word), ...wordsWithin(word)]),
-    ...keywords.flatMap(formsOf),
+    ...ownWords,
+    ...difference(keywords.flatMap(formsOf), ownWords).map(keywordKey),
+    ...codes.map(code => codeKey(searchWords(code).join(''))),
     ...parts.flatMap(words => formsOf(itemAt(words, 0))).map(leadKey),
     ...(importance >= LANDMARK_IMPORTANCE ? initials.filter(text => INITIALS.test(text)) : []),
   ];

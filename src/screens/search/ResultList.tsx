@@ -2,7 +2,6 @@ import { Fragment, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/Row';
 import { useSavedPlaces } from '../../hooks/saved/useSavedPlaces';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { Position } from '../../transit/geo';
@@ -44,10 +43,12 @@ export function ResultList({
       {results.map((result, index) => (
         <Fragment key={index}>
           {index > 0 && <Divider />}
-          <Row gap={0}>
-            <ResultRow result={result} position={position} onPress={() => onChoose(result)} />
-            {hasBookmarks && bookmarkFor(result)}
-          </Row>
+          <ResultRow
+            result={result}
+            position={position}
+            onPress={() => onChoose(result)}
+            action={hasBookmarks && bookmarkFor(result)}
+          />
         </Fragment>
       ))}
     </Card>

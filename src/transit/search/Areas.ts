@@ -1,6 +1,8 @@
 import { minBy, partition } from 'es-toolkit/array';
 import { firstIndexWhere, getOrCreate } from '../collections';
 import { boundsAround, metresBetween, METRES_PER_DEGREE, type Position } from '../geo';
+import type { Place } from '../timetable/types';
+import { searchWords } from './words';
 
 /** A neighbourhood, town, state or postcode, taken to be round. */
 export interface Area extends Position {
@@ -9,6 +11,8 @@ export interface Area extends Position {
   keys: string[];
   /** What results in it say. Postcodes and the like have none. */
   name?: string;
+  /** Of a named area: the city or borough whose boundary is around it. */
+  town?: string;
 }
 
 /** Anything larger is a town. */
@@ -59,7 +63,13 @@ export class Areas {
     return nearestAround(position, around)?.name ?? this.townAt(position);
   }
 
-  townAt(position: Position): string | undefined {
+  /** The town of the area that has this name and position. */
+  townOf(place: Place): string | undefined {
+    const named = this.called(searchWords(place.name)).filter(area => area.name !== undefined);
+    return nearestAround(place, named)?.town;
+  }
+
+  private townAt(position: Position): string | undefined {
     const mayReach = ({ lat, radiusMetres }: Area): boolean =>
       Math.abs(lat - position.lat) * METRES_PER_DEGREE <= radiusMetres;
     return nearestAround(position, this.towns.filter(mayReach))?.name;

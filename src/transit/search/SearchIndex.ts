@@ -19,7 +19,7 @@ export interface Entries extends GridColumns {
 
 /** Some of the words that find entries. */
 export interface WordPage {
-  /** Words, lead keys and code keys, in code-unit order. */
+  /** Words, and the keys of words.ts, in code-unit order. */
   words: string[];
   /** A word's entries lie in `entries` from `offsets[word]` up to `offsets[word + 1]`. */
   offsets: Column;

@@ -44,14 +44,19 @@ export function codeKey(code: string): string {
   return `#${code}`;
 }
 
+/** The index word for a word that is not in the name. Typed in full it counts as begun, so for less. */
+export function keywordKey(word: string): string {
+  return `${word}~`;
+}
+
 /** Chinese and Japanese put no spaces between words, and say as much in two characters. */
 export function isUnspacedScript(word: string): boolean {
   return /[\u3005-\u9fff]/.test(word);
 }
 
-/** Words that start alike share a page on disk, along with their lead and code keys. */
+/** Words that start alike share a page on disk, along with their keys. */
 export function pageKey(indexWord: string): string {
-  const word = indexWord.replace(/^[#^]/, '');
+  const word = indexWord.replace(/[#^~]/, '');
   return word.slice(0, pageKeyLength(word));
 }
 

@@ -151,3 +151,17 @@ test('a search for stops finds no address', async () => {
   const town = townWith(house('12', 'Elm Street', [0, 0]));
   expect(await search(town, '12 elm st', { stationsOnly: true })).toEqual([]);
 });
+
+test('of two streets that lack the number, the one that comes closer to it wins', async () => {
+  const town = townWith(house('8', 'High Street', [0, 0]), house('350', 'High Street', [4000, 0]));
+  const [first] = await namesFound(town, '351 high st', { near: metres(0) });
+  expect(first).toBe('350 High Street');
+});
+
+test('an address whose street tag holds its suite makes no second street', async () => {
+  const town = townWith(
+    street('Elm Street', [0, 0], [200, 0]),
+    house('5', 'Elm Street, Suite 506', [100, 20]),
+  );
+  expect(await namesFound(town, 'elm')).toEqual(['Elm Street']);
+});

@@ -19,7 +19,6 @@ test.each([
   ['an address', '5 high st 10118', 'Riverside'],
   ['a station', 'yard', 'Riverside'],
   ['a place outside every neighbourhood', 'corner books', 'Oldbury'],
-  ['a neighbourhood', 'riverside', 'Oldbury'],
 ])('%s says where it is', async (_, text, area) => {
   expect(await search(twoTowns, text)).toMatchObject([{ area }]);
 });
@@ -59,4 +58,28 @@ test.each([
 
 test('a town need only be begun', async () => {
   expect(await search(twoTowns, 'bean there new cr')).toMatchObject([lyingAt(6400, 100)]);
+});
+
+test('a neighbourhood names the town whose boundary it is in, and not a nearer one', async () => {
+  const boundary = {
+    tags: { type: 'boundary', boundary: 'administrative', admin_level: '8', name: 'Oldbury' },
+    members: [
+      {
+        role: 'outer',
+        line: [
+          [-5000, -500],
+          [100, -500],
+          [100, 500],
+          [-5000, 500],
+          [-5000, -500],
+        ],
+      },
+    ],
+  };
+  const town = townWith(
+    boundary,
+    place('Riverside', { place: 'neighbourhood' }, [0, 0]),
+    place('Overwater', { place: 'town' }, [400, 0]),
+  );
+  expect(await search(town, 'riverside')).toMatchObject([{ area: 'Oldbury' }]);
 });

@@ -41,6 +41,14 @@ test('a place answers to the word for its kind', async () => {
   expect(await search(town, 'savoy hotel')).toMatchObject([{ name: 'The Savoy', ignored: [] }]);
 });
 
+test('a name that has a word comes before a place that is only of that kind', async () => {
+  const town = townWith(
+    place('Elm Lodge', { tourism: 'hotel' }, [0, 0]),
+    place('Elm Tree Hotel', { tourism: 'hotel' }, [500, 0]),
+  );
+  expect(await namesFound(town, 'elm hotel')).toEqual(['Elm Tree Hotel', 'Elm Lodge']);
+});
+
 test('a bicycle dock is no destination', async () => {
   const town = townWith(place('Elm Dock', { amenity: 'bicycle_rental' }, [0, 0]));
   expect(await search(town, 'elm')).toEqual([]);
