@@ -1,13 +1,13 @@
-import { memoize } from 'es-toolkit/function';
 import type { Position } from '../../src/transit/geo';
-import { DAY, HOUR, MINUTE, parseDay, type Day } from '../../src/transit/time/units';
+import { DAY, HOUR, parseDay, type Day } from '../../src/transit/time/units';
 import { InputError, quote } from '../cli/InputError';
 import type { TableFlaws } from './TableFlaws';
 
 /** The longest runs in use, such as Amtrak's, take four days. */
 export const MAX_RUN_DAYS = 10;
 
-const CLOCK_TIME = /^(\d{1,3}):([0-5]\d)(?::([0-5]\d))?$/;
+const CLOCK_TIME = /^\d{1,3}(?::[0-5]\d){1,2}$/;
+const ZERO = '0'.charCodeAt(0);
 const DECIMAL = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i;
 const WHOLE_NUMBER = /^\d{1,9}(\.0{1,2})?$/;
 /** CSV takes quotes that follow a space for part of the text. */
@@ -71,7 +71,8 @@ export class Row {
 
   /** Seconds into the service day. */
   time(column: string): number {
-    const time = parseTime(this.text(column)) ?? this.refuse(column, 'a time like 08:05:00');
+    const text = this.text(column);
+    const time = CLOCK_TIME.test(text) ? secondsOf(text) : this.refuse(column, 'a time like 08:05:00');
     return time <= MAX_RUN_DAYS * DAY
       ? time
       : this.refuse(column, `within the limit of ${MAX_RUN_DAYS} days`);
@@ -142,11 +143,22 @@ export class Row {
   }
 }
 
-/** Millions of calls share the seconds of one day. */
-const parseTime = memoize((text: string): number | null => {
-  const [, hours, minutes, seconds = '0'] = CLOCK_TIME.exec(text) ?? [];
-  return hours ? Number(hours) * HOUR + Number(minutes) * MINUTE + Number(seconds) : null;
-});
+/** Digit by digit, since cutting up millions of times took a tenth of a large build. */
+function secondsOf(clockTime: string): number {
+  let seconds = 0;
+  let unit = HOUR;
+  let count = 0;
+  for (let at = 0; at < clockTime.length; at++) {
+    if (clockTime[at] === ':') {
+      seconds += count * unit;
+      unit /= 60;
+      count = 0;
+    } else {
+      count = count * 10 + clockTime.charCodeAt(at) - ZERO;
+    }
+  }
+  return seconds + count * unit;
+}
 
 export function cellText(cell: string): string {
   const quoted = cell.startsWith(' ') ? QUOTED_AFTER_SPACE.exec(cell)?.[1] : undefined;

@@ -43,10 +43,13 @@ export async function readStopTimes(
   const callsByTrip = new Map<string, ListedCall[]>([...byId.keys()].map(id => [id, []]));
   const headsigns = new Map<string, string>();
   let flexRows = 0;
+  let trip: { id: string; calls: ListedCall[] | undefined } | undefined;
 
   await tables.read('stop_times.txt', COLUMNS, row => {
     const tripId = row.text('trip_id');
-    const calls = callsByTrip.get(tripId);
+    // A trip's rows mostly come together, and looking up a long id is slow.
+    trip = tripId === trip?.id ? trip : { id: tripId, calls: callsByTrip.get(tripId) };
+    const { calls } = trip;
     if (!calls) {
       if (!listedIds.has(tripId)) {
         row.leaveOut('row', 'an unknown trip');
