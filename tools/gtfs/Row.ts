@@ -72,7 +72,9 @@ export class Row {
   /** Seconds into the service day. */
   time(column: string): number {
     const text = this.text(column);
-    const time = CLOCK_TIME.test(text) ? secondsOf(text) : this.refuse(column, 'a time like 08:05:00');
+    const time = CLOCK_TIME.test(text)
+      ? secondsOf(text)
+      : this.refuse(column, 'a time like 08:05:00');
     return time <= MAX_RUN_DAYS * DAY
       ? time
       : this.refuse(column, `within the limit of ${MAX_RUN_DAYS} days`);
