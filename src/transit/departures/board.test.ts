@@ -54,6 +54,15 @@ test('each direction of a line has its own row', async () => {
   expect(await boardAt('B', at('08:00'), { trips })).toEqual(['Red: 08:10 C', 'Red: 08:11 A']);
 });
 
+test('a trip that goes out and comes back has a row for each side of the street', async () => {
+  const trips = ['Red: A 08:00, East 08:05, Z 08:10, West 08:15, A 08:20'];
+  const stops = { East: [0, 0, { stop_name: 'Mill' }], West: [20, 0, { stop_name: 'Mill' }] };
+  expect(await boardAt('East', at('08:00'), { trips, stops })).toEqual([
+    'Red: 08:05 A',
+    'Red: 08:15 A',
+  ]);
+});
+
 test('a short run shows its own destination', async () => {
   const trips = [
     ['Red: A 08:00, M 08:10', { direction_id: 0 }],

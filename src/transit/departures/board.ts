@@ -4,6 +4,7 @@ import type { LiveCall } from '../live/types';
 import { passesFilter, type ModeFilter } from '../modes';
 import { DAY, MINUTE, type Instant } from '../time/units';
 import type { Timetable } from '../timetable/Timetable';
+import type { Route } from '../timetable/types';
 import { expectedAt } from './countdown';
 import { mergeLive } from './mergeLive';
 import { scheduledDepartures } from './schedule';
@@ -32,7 +33,9 @@ export function buildBoard(
     departure => expectedAt(departure) >= now && expectedAt(departure) <= end,
   );
 
-  const lines = Array.from(groupBy(due, lineKey), ([key, departures]) => ({
+  const comingBack = linesThatComeBack(schedule);
+  const byWay = groupBy(due, departure => wayKey(departure, comingBack));
+  const lines = Array.from(byWay, ([key, departures]) => ({
     key,
     route: itemAt(departures, 0).route,
     departures: departures.sort((a, b) => expectedAt(a) - expectedAt(b)),
@@ -73,7 +76,17 @@ export function nextDeparture(
   return null;
 }
 
-/** Where a feed gives no direction, the headsign tells a line's two ways apart. */
-function lineKey({ route, direction, headsign }: Departure): string {
-  return `${route.id} ${route.vehicle} ${direction ?? headsign}`;
+/** A trip that goes out and comes back passes a station both ways, under one direction. */
+function linesThatComeBack({ boardings }: StationSchedule): Set<Route> {
+  const byPattern = groupBy(boardings, visit => visit.pattern);
+  const outbound = boardings.filter(({ pattern, stop, call }) =>
+    byPattern.get(pattern)?.some(later => later.stop !== stop && later.call > call + 1),
+  );
+  return new Set(outbound.map(visit => visit.route));
+}
+
+/** Where the direction cannot tell a line's two ways apart, the stop or the headsign does. */
+function wayKey({ route, stop, direction, headsign }: Departure, comingBack: Set<Route>): string {
+  const way = `${route.id} ${route.vehicle} ${direction ?? headsign}`;
+  return comingBack.has(route) ? `${way} ${stop.id}` : way;
 }
