@@ -72,14 +72,16 @@ export function countDailyCalls(trips: readonly FeedTrip[]): Map<FeedStop, numbe
 type Cluster = FeedStop[];
 
 function groupStops(stops: FeedStop[], transfers: readonly FeedTransfer[]): FeedStop[][] {
-  const links = new Set(
-    transfers
-      .filter(({ rule }) => rule !== 'forbidden')
-      .flatMap(({ fromId, toId }) => [`${fromId}\n${toId}`, `${toId}\n${fromId}`]),
+  const linksFrom = groupBy(
+    transfers.filter(({ rule }) => rule !== 'forbidden'),
+    ({ fromId }) => fromId,
   );
   const idsOf = (stop: FeedStop): string[] => [stop.id, stop.parentId ?? stop.id];
+  const areLinked = (a: FeedStop, b: FeedStop): boolean =>
+    idsOf(a).some(id => linksFrom.get(id)?.some(({ toId }) => idsOf(b).includes(toId)));
   const areOne = (a: FeedStop, b: FeedStop): boolean =>
-    idsOf(a).some(from => idsOf(b).some(to => links.has(`${from}\n${to}`))) ||
+    areLinked(a, b) ||
+    areLinked(b, a) ||
     (isJoinedByDistance(a, b) && metresBetween(a, b) <= NAMESAKE_METRES);
 
   const clusters = [...groupBy(stops, stop => stop.parentId ?? stop.id).values()];
