@@ -18,10 +18,7 @@ program
   .option('--from <date>', 'the first of their 35 days (default: today)', dayOption)
   .option('--sources <folder>', 'read <feed name>.zip and <id>.osm.pbf from here', folderOption)
   .option('--accept-loss', 'publish a package that has lost much of what the last one had')
-  .argument('[id...]', 'the regions (default: all)', (id, ids: string[] = []) => [
-    ...ids,
-    idOption(id),
-  ])
+  .argument('[id...]', 'the regions (default: all)', idOption)
   .parse();
 
 const options = program.opts<RefreshOptions>();

@@ -23,7 +23,7 @@ export class TableFlaws {
   constructor(readonly label: string) {}
 
   /** The first row's text speaks for all of its kind. */
-  note(line: number, text: string, kind: string = text): void {
+  note(line: number, text: string, kind = text): void {
     this.add(line, kind, () => text);
   }
 

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { retry } from 'es-toolkit/function';
 import * as v from 'valibot';
+import { itemAt } from '../../src/transit/collections';
 import { InputError, messageOf } from '../cli/InputError';
 import { readJson } from '../cli/readJson';
 import type { Reporter } from '../cli/Reporter';
@@ -38,7 +39,7 @@ export async function download(
   url: string,
   file: string,
   reporter: Reporter,
-  patience: Patience = USUAL_PATIENCE,
+  patience = USUAL_PATIENCE,
 ): Promise<void> {
   const name = path.basename(file);
   await mkdir(path.dirname(file), { recursive: true });
@@ -46,7 +47,7 @@ export async function download(
   try {
     const outcome = await retry(() => tryDownload(url, file, patience), {
       retries: patience.retryAfterSeconds.length,
-      delay: attempt => patience.retryAfterSeconds[attempt]! * 1000,
+      delay: attempt => itemAt(patience.retryAfterSeconds, attempt) * 1000,
       shouldRetry: error => !(error instanceof Refusal),
     });
     reporter.progress(`${name} is ${outcome}`);
