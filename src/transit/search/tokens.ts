@@ -11,9 +11,14 @@ export const CORNER_MARK = /^[&@+/]$/;
 
 const TOKEN = /1\/2\b|[,&@+/]|[^\s,&@+/]+/g;
 
+/** A ward, a district, then block and house numbers, with no spaces: 新宿区西新宿2-8-1. */
+const JAPANESE_ADDRESS = /^(.*[区市])?([\u3005-\u9fff]{2,})([0-9０-９]+[-−－丁].*)$/;
+
 export function tokensOf(typed: string): Token[] {
-  // A pasted address has its parts on lines of their own.
-  const texts = typed.replace(/[\n，、]/g, ',').match(TOKEN) ?? [];
+  // Only the district can be found, so it goes first.
+  const inOrder = typed.replace(JAPANESE_ADDRESS, '$2, $1 $3');
+  // A pasted address may have its parts on lines of their own.
+  const texts = inOrder.replace(/[\n，、]/g, ',').match(TOKEN) ?? [];
   return texts.map(text => ({ text, words: searchWords(text) }));
 }
 

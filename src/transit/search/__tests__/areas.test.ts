@@ -83,3 +83,14 @@ test('a neighbourhood names the town whose boundary it is in, and not a nearer o
   );
   expect(await search(town, 'riverside')).toMatchObject([{ area: 'Oldbury' }]);
 });
+
+test.each([
+  ['西新宿2-8-1', ['2-8-1']],
+  ['東京都新宿区西新宿２丁目８', ['東京都新宿区', '２丁目８']],
+])(
+  'the Japanese address %s finds its district, and says that it ignores %j',
+  async (text, ignored) => {
+    const town = townWith(place('西新宿', { place: 'quarter' }, [0, 0]));
+    expect(await search(town, text)).toMatchObject([{ name: '西新宿', ignored }]);
+  },
+);
