@@ -1,4 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 import { street } from '../__tests__/support/streets';
 import { tinyFeature, tinyGtfs } from '../__tests__/support/tinyNetwork';
 import { drawnExtract } from '../dev/osm/drawnExtract';
@@ -44,7 +45,9 @@ test('a failed build leaves the previous output whole', async () => {
 });
 
 test('a truncated extract ends the command with one line', async () => {
-  const bytes = await drawnExtract('town', [tinyFeature(street('Quay', [0, 0], [90, 0]))]).open();
+  const bytes = await buffer(
+    drawnExtract('town', [tinyFeature(street('Quay', [0, 0], [90, 0]))]).open(),
+  );
   const whole = scratch.write('whole.osm.pbf', bytes);
   const cut = scratch.write('cut.osm.pbf', bytes.subarray(0, -9));
   expect(await build(FEED, '--osm', cut, '--osm', whole)).toEqual({

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { chunk } from 'es-toolkit/array';
 import { getOrCreate } from '../../src/transit/collections';
 import type { Bounds, Position } from '../../src/transit/geo';
@@ -50,5 +51,6 @@ export function drawnExtract(name: string, features: Feature[], bounds?: Bounds)
     ...chunk(ways, ELEMENTS_PER_BLOCK).map(some => ({ ways: some })),
     { relations },
   ];
-  return { name: `${name}.osm.pbf`, open: () => Promise.resolve(writePbf(blocks, bounds)) };
+  const bytes = writePbf(blocks, bounds);
+  return { name: `${name}.osm.pbf`, open: () => Readable.from([bytes]) };
 }

@@ -1,11 +1,12 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import { program } from 'commander';
 import { range } from 'es-toolkit/math';
 import type { Bounds } from '../../src/transit/geo';
 import { InputError } from '../../tools/cli/InputError';
 import { runCommand } from '../../tools/cli/runCommand';
-import { Block } from '../../tools/osm/Block';
-import { splitFile, unpack } from '../../tools/osm/fileBlocks';
+import type { Block } from '../../tools/osm/Block';
+import { readParts } from '../../tools/osm/fileBlocks';
 import { writePbf, type PbfBlock } from './writePbf';
 
 /** More than any real id. */
@@ -24,11 +25,22 @@ program
   .argument('<output>')
   .action((extract: string, copies: number, output: string) =>
     runCommand(async () => {
-      const { bounds, blobs } = splitFile(extract, await readFile(extract));
+      const blocks: Block[] = [];
+      let bounds: Bounds | null = null;
+      for await (const part of readParts({
+        name: extract,
+        open: () => createReadStream(extract),
+      })) {
+        if ('block' in part) {
+          blocks.push(part.block);
+        } else {
+          bounds = part.bounds;
+        }
+      }
       if (!bounds) {
         throw new InputError(extract, 'does not state its box');
       }
-      await writeFile(output, writePbf(repeated(blobs, shiftsFor(copies, bounds))));
+      await writeFile(output, writePbf(repeated(blocks, shiftsFor(copies, bounds))));
     }),
   )
   .parse();
@@ -44,9 +56,8 @@ function shiftsFor(copies: number, { south, west, north, east }: Bounds): Shift[
     .map((shift, copy) => ({ ...shift, id: copy * IDS_PER_COPY }));
 }
 
-function* repeated(blobs: readonly Uint8Array[], shifts: readonly Shift[]): Iterable<PbfBlock> {
-  for (const blob of blobs) {
-    const block = new Block(unpack(blob));
+function* repeated(blocks: readonly Block[], shifts: readonly Shift[]): Iterable<PbfBlock> {
+  for (const block of blocks) {
     const [nodes, ways, relations] = [block.nodes(), block.ways(), block.relations()];
     for (const shift of shifts) {
       const renumbered = <T extends { id: number }>(item: T): T => ({

@@ -1,4 +1,5 @@
 import Pbf from 'pbf';
+import { checkLength } from '../../src/api/gtfsRealtime/fields';
 
 /** A protocol buffer message, whose fields are read by their numbers. */
 export class Message {
@@ -14,9 +15,7 @@ export class Message {
     end: number,
   ) {
     pbf.readFields((field, fields) => fields.push({ field, start: pbf.pos }), this.fields, end);
-    if (pbf.pos !== end) {
-      throw new Error('a field runs past the end of its message');
-    }
+    checkLength(pbf.pos === end);
   }
 
   number(field: number): number | undefined {
@@ -36,7 +35,7 @@ export class Message {
   }
 
   messages(field: number): Message[] {
-    return this.each(field, pbf => new Message(pbf, pbf.readVarint() + pbf.pos));
+    return this.each(field, pbf => new Message(pbf, readEnd(pbf)));
   }
 
   numbers(field: number): number[] {
@@ -52,7 +51,7 @@ export class Message {
   private packed(field: number, read: (pbf: Pbf) => number): number[] {
     const values: number[] = [];
     this.each(field, pbf => {
-      const end = pbf.readVarint() + pbf.pos;
+      const end = readEnd(pbf);
       while (pbf.pos < end) {
         values.push(read(pbf));
       }
@@ -70,4 +69,10 @@ export class Message {
     }
     return values;
   }
+}
+
+function readEnd(pbf: Pbf): number {
+  const end = pbf.readVarint() + pbf.pos;
+  checkLength(end <= pbf.length);
+  return end;
 }

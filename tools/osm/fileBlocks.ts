@@ -1,8 +1,9 @@
 import { inflateSync } from 'node:zlib';
 import type { Bounds } from '../../src/transit/geo';
 import { InputError, quote } from '../cli/InputError';
-import { NANODEGREES_PER_DEGREE } from './Block';
+import { Block, NANODEGREES_PER_DEGREE } from './Block';
 import { Message } from './Message';
+import type { ExtractInput } from './types';
 
 // Field numbers in this folder are those of OpenStreetMap's fileformat.proto and osmformat.proto.
 
@@ -11,47 +12,65 @@ const SIGNATURE_BYTES = 32;
 const MAX_BLOCK_BYTES = 32 * 1024 * 1024;
 export const PLAIN_FEATURES = ['OsmSchema-V0.6', 'DenseNodes'];
 
-export interface PbfFile {
-  /** Some extracts do not state their box. */
-  bounds: Bounds | null;
-  /** Each block of elements, still compressed. */
-  blobs: Uint8Array[];
+/** A block of elements, or the box in the file's header. Some extracts state none. */
+export type FilePart = { block: Block } | { bounds: Bounds | null };
+
+interface Frame {
+  type: string | undefined;
+  blob: Uint8Array;
+  /** The bytes after it. */
+  rest: Buffer;
 }
 
-/** Splits a file into its blocks, without unpacking any but the first. */
-export function splitFile(name: string, bytes: Uint8Array): PbfFile {
-  const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
-  if (!buffer.subarray(0, SIGNATURE_BYTES).includes('OSMHeader')) {
+/** Reads a file a block at a time, so that its size costs no memory. */
+export async function* readParts({ name, open }: ExtractInput): AsyncGenerator<FilePart> {
+  let pending: Buffer = Buffer.alloc(0);
+  let isPbf = false;
+  for await (const chunk of open()) {
+    pending = Buffer.concat([pending, chunk]);
+    isPbf ||= pending.subarray(0, SIGNATURE_BYTES).includes('OSMHeader');
+    if (!isPbf) {
+      break;
+    }
+    for (let frame = firstFrame(pending); frame; frame = firstFrame(pending)) {
+      pending = frame.rest;
+      if (frame.type === 'OSMHeader') {
+        yield { bounds: readFileHeader(name, Message.of(unpack(frame.blob))) };
+      } else if (frame.type === 'OSMData') {
+        yield { block: new Block(unpack(frame.blob)) };
+      }
+    }
+  }
+  if (!isPbf) {
     throw new InputError(name, 'is not an OpenStreetMap extract in PBF format');
   }
-  let position = 0;
-  const take = (length: number): Buffer => {
-    position += length;
-    if (position > buffer.length) {
-      throw new InputError(name, 'is cut short, as by a download that did not finish');
-    }
-    return buffer.subarray(position - length, position);
-  };
-
-  const file: PbfFile = { bounds: null, blobs: [] };
-  while (position < buffer.length) {
-    const header = Message.of(take(take(LENGTH_BYTES).readUInt32BE()));
-    const [type] = header.texts(1);
-    const size = header.number(3) ?? 0;
-    if (size <= 0) {
-      throw new Error('a block has no size');
-    }
-    const blob = take(size);
-    if (type === 'OSMHeader') {
-      file.bounds = readFileHeader(name, Message.of(unpack(blob)));
-    } else if (type === 'OSMData') {
-      file.blobs.push(blob);
-    }
+  if (pending.length > 0) {
+    throw new InputError(name, 'is cut short, as by a download that did not finish');
   }
-  return file;
 }
 
-export function unpack(bytes: Uint8Array): Uint8Array {
+/** A frame is the length of its header, that header, and a blob. Null until all of it has come. */
+function firstFrame(bytes: Buffer): Frame | null {
+  const blobStart =
+    bytes.length < LENGTH_BYTES ? Infinity : LENGTH_BYTES + checkedSize(bytes.readUInt32BE());
+  if (bytes.length < blobStart) {
+    return null;
+  }
+  const header = Message.of(bytes.subarray(LENGTH_BYTES, blobStart));
+  const end = blobStart + checkedSize(header.number(3) ?? 0);
+  return bytes.length < end
+    ? null
+    : { type: header.texts(1)[0], blob: bytes.subarray(blobStart, end), rest: bytes.subarray(end) };
+}
+
+function checkedSize(size: number): number {
+  if (size <= 0 || size > MAX_BLOCK_BYTES) {
+    throw new Error('a block has an impossible size');
+  }
+  return size;
+}
+
+function unpack(bytes: Uint8Array): Uint8Array {
   const blob = Message.of(bytes);
   const [deflated] = blob.bytes(3);
   const block = deflated

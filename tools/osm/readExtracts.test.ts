@@ -1,3 +1,6 @@
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { chunk } from 'es-toolkit/array';
 import fc from 'fast-check';
 import { street, way } from '../../__tests__/support/streets';
 import { metres, tinyFeature } from '../../__tests__/support/tinyNetwork';
@@ -12,7 +15,7 @@ const HIGH_STREET = street('High Street', [0, 0], [100, 0]);
 
 const read = (...extracts) => readExtracts(extracts, STOPS, silentReporter);
 const drawn = (...features) => drawnExtract('town', features.map(tinyFeature));
-const fileOf = bytes => ({ name: 'town.osm.pbf', open: async () => bytes });
+const fileOf = bytes => ({ name: 'town.osm.pbf', open: () => Readable.from([bytes]) });
 const namesOf = elements => Array.from(elements, element => element.tags.name);
 
 const nodes = (...ids) => ({ nodes: ids.map(id => ({ id, ...metres(id % 100), tags: {} })) });
@@ -53,6 +56,14 @@ describe('extracts as they come', () => {
     expect(stretchesOf(osm)).toEqual([[[1, 2, 3]]]);
   });
 
+  test('a block may be split between two reads', async () => {
+    const pieces = chunk([...writePbf([nodes(1, 2), path(1, 2)])], 33).map(part =>
+      Buffer.from(part),
+    );
+    const osm = await read({ name: 'town.osm.pbf', open: () => Readable.from(pieces) });
+    expect(stretchesOf(osm)).toEqual([[[1, 2]]]);
+  });
+
   test('ids may pass 32 bits', async () => {
     const ids = [13_000_000_001, 13_000_000_002];
     expect(stretchesOf(await read(extractOf(nodes(...ids), path(...ids))))).toEqual([[ids]]);
@@ -91,7 +102,7 @@ describe('a faulty extract', () => {
   });
 
   test('a truncated file is said to be cut short', async () => {
-    const bytes = await drawn(HIGH_STREET).open();
+    const bytes = await buffer(drawn(HIGH_STREET).open());
     await expect(read(fileOf(bytes.subarray(0, -5)))).rejects.toThrow('town.osm.pbf: is cut short');
   });
 
@@ -103,7 +114,7 @@ describe('a faulty extract', () => {
   });
 
   test('no spoiled byte ends the build with anything but one line', async () => {
-    const bytes = await drawn(HIGH_STREET).open();
+    const bytes = await buffer(drawn(HIGH_STREET).open());
     const property = fc.asyncProperty(fc.nat(bytes.length - 1), fc.nat(255), (at, byte) =>
       read(fileOf(bytes.map((old, index) => (index === at ? byte : old)))).then(
         () => true,

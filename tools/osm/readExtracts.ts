@@ -1,15 +1,15 @@
 import type { Bounds, Position } from '../../src/transit/geo';
 import { InputError, messageOf } from '../cli/InputError';
 import type { Reporter } from '../cli/Reporter';
-import { Block } from './Block';
-import { splitFile, unpack } from './fileBlocks';
+import type { Block } from './Block';
+import { readParts } from './fileBlocks';
 import { NodeTable } from './NodeTable';
 import { Scope } from './Scope';
 import { Selection } from './Selection';
 import { SortedIds } from './SortedIds';
 import type { ExtractInput, OsmData } from './types';
 
-const BLOCKS_PER_REPORT = 1000;
+const BLOCKS_PER_REPORT = 500;
 
 interface Reading {
   scope: Scope;
@@ -26,10 +26,11 @@ export async function readExtracts(
   const scope = new Scope(stops);
   const selection = new Selection(scope);
   const extractBounds: Bounds[] = [];
-  for (const { name, open } of extracts) {
+  for (const extract of extracts) {
+    const { name } = extract;
     reporter.progress(`Reading ${name} (${extractBounds.length + 1} of ${extracts.length})`);
     try {
-      extractBounds.push(readExtract(name, await open(), { scope, selection, reporter }));
+      extractBounds.push(await readExtract(extract, { scope, selection, reporter }));
     } catch (error) {
       throw error instanceof InputError
         ? error
@@ -40,35 +41,44 @@ export async function readExtracts(
 }
 
 /** Some extracts are unsorted, so each kind of element takes a pass of its own. Returns its box. */
-function readExtract(
-  name: string,
-  bytes: Uint8Array,
+async function readExtract(
+  extract: ExtractInput,
   { scope, selection, reporter }: Reading,
-): Bounds {
-  const { bounds, blobs } = splitFile(name, bytes);
-  const pass = <T>(step: string, visit: (block: Block) => T): T[] =>
-    blobs.map((blob, index) => {
-      if (index > 0 && index % BLOCKS_PER_REPORT === 0) {
-        reporter.progress(`${name}: ${step}, ${Math.round((100 * index) / blobs.length)}%`);
+): Promise<Bounds> {
+  const header: { bounds: Bounds | null } = { bounds: null };
+  let blockCount = 0;
+  const pass = async <T>(step: string, visit: (block: Block) => T): Promise<T[]> => {
+    const results: T[] = [];
+    for await (const part of readParts(extract)) {
+      if ('bounds' in part) {
+        header.bounds = part.bounds;
+        continue;
       }
-      return visit(new Block(unpack(blob)));
-    });
+      results.push(visit(part.block));
+      if (results.length % BLOCKS_PER_REPORT === 0) {
+        const total = blockCount > 0 ? ` of ${blockCount}` : '';
+        reporter.progress(`${extract.name}: ${step}, block ${results.length}${total}`);
+      }
+    }
+    blockCount = results.length;
+    return results;
+  };
 
   const ids = new SortedIds(
-    pass('indexing', block => {
+    await pass('indexing', block => {
       selection.offerRelations(block.relations());
       return new Float64Array(block.nodeIds());
     }),
   );
 
   const table = new NodeTable(ids);
-  pass('reading nodes', block => {
+  await pass('reading nodes', block => {
     const nodes = block.nodes();
     nodes.forEach(node => table.place(node));
     selection.offerNodes(nodes);
   });
 
-  const blocksNearStops = pass('reading ways', block => {
+  const blocksNearStops = await pass('reading ways', block => {
     const ways = block
       .ways()
       .map(({ id, tags, nodeIds }) => ({ id, tags, nodes: nodeIds.map(node => table.find(node)) }));
@@ -76,8 +86,8 @@ function readExtract(
     return ways.some(way => way.nodes.some(node => node && scope.isInWalkingRange(node)));
   });
   if (!blocksNearStops.includes(true)) {
-    throw new InputError(name, "covers none of the region's stops");
+    throw new InputError(extract.name, "covers none of the region's stops");
   }
   selection.endExtract();
-  return bounds ?? table.bounds();
+  return header.bounds ?? table.bounds();
 }

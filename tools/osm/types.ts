@@ -6,7 +6,8 @@ export type Tags = Readonly<Partial<Record<string, string>>>;
 export interface ExtractInput {
   /** What messages call it, such as `oslo.osm.pbf`. */
   name: string;
-  open: () => Promise<Uint8Array>;
+  /** Its bytes from the start, each time that it is called. */
+  open: () => AsyncIterable<Uint8Array>;
 }
 
 export interface WayNode extends Position {

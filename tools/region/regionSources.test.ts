@@ -43,8 +43,7 @@ describe("a definition's sources", () => {
 describe("a definition's extracts", () => {
   const definition = () =>
     definitionWith({ feeds: [FERRY], extracts: [host.url('state.osm.pbf')] });
-  const contentsOf = ({ extracts }) =>
-    Promise.all(extracts.map(async extract => String(await extract.open())));
+  const contentsOf = ({ extracts }) => Promise.all(extracts.map(extract => text(extract.open())));
 
   beforeEach(() => {
     folder.write('ferry.zip', feedZip(''));

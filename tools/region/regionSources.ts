@@ -1,5 +1,4 @@
-import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
+import { createReadStream, existsSync } from 'node:fs';
 import path from 'node:path';
 import { InputError } from '../cli/InputError';
 import type { Reporter } from '../cli/Reporter';
@@ -83,7 +82,7 @@ export function givenSources(
   };
   return {
     feeds: zips.map(feedOf),
-    extracts: osm.map(file => ({ name: path.basename(file), open: () => readFile(file) })),
+    extracts: osm.map(file => ({ name: path.basename(file), open: () => createReadStream(file) })),
   };
 }
 
