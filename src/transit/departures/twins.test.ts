@@ -22,6 +22,11 @@ test('two lines that make the same run both show', async () => {
   expect(await boardOf({ trips: [RED, 'Blue: A 08:10, B 08:20'] })).toHaveLength(2);
 });
 
+test('two lines that share only their short name both show', async () => {
+  const routes = { Other: { route_short_name: 'Red', route_long_name: 'Coast line' } };
+  expect(await boardOf({ trips: [RED, 'Other: A 08:10, B 08:20'], routes })).toHaveLength(2);
+});
+
 test('a run that comes in two feeds counts once', async () => {
   expect(await boardOf(TWO_FEEDS)).toEqual(['08:10 scheduled']);
 });

@@ -26,8 +26,11 @@ export function areTwins(a: Row, b: Row): boolean {
   if (!a.runCall || !b.runCall || !isSameLine || timetabledAt(a) !== timetabledAt(b)) {
     return false;
   }
-  const wayOf = areInOneFeed(a, b) ? stopAndLastStop : headsignAndEnd;
-  return wayOf(a.runCall) === wayOf(b.runCall);
+  // A railway can give all of its lines one short name, such as IC.
+  return areInOneFeed(a, b)
+    ? a.route.longName === b.route.longName &&
+        stopAndLastStop(a.runCall) === stopAndLastStop(b.runCall)
+    : headsignAndEnd(a.runCall) === headsignAndEnd(b.runCall);
 }
 
 export function areInOneFeed(a: Row, b: Row): boolean {
