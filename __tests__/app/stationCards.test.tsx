@@ -81,3 +81,8 @@ test("a bus's via stands apart from its destination", async () => {
   expect(text('Hill')).toBeOnTheScreen();
   expect(text('via High St')).toBeOnTheScreen();
 });
+
+test('a pick-up that must be booked is marked', async () => {
+  await launch(townWith({ trips: ['7: Market 08:10 must-book, Hill 08:20'] }));
+  expect(text('Book ahead')).toBeOnTheScreen();
+});

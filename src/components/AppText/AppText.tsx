@@ -1,9 +1,10 @@
+import { mapValues } from 'es-toolkit/object';
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import {
   MAX_TEXT_SCALE,
   textStyles,
-  useColors,
+  themedStyles,
   type ColorName,
   type TextStyleName,
 } from '../../theme';
@@ -30,12 +31,14 @@ export function AppText({
   style,
   ...rest
 }: AppTextProps): ReactElement {
-  const colors = useColors();
+  const inks = useInks();
   return (
     <Text
       maxFontSizeMultiplier={MAX_SCALES[variant] ?? MAX_TEXT_SCALE}
-      style={[textStyles[variant], { color: colors[color] }, style]}
+      style={[textStyles[variant], inks[color], style]}
       {...rest}
     />
   );
 }
+
+const useInks = themedStyles(colors => mapValues(colors, color => ({ color })));

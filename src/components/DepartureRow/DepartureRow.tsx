@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRegion } from '../../context/RegionContext';
-import { lineColor, radius, useColors, useRoom, visibleOn } from '../../theme';
+import { useRoom } from '../../theme';
 import { itemAt } from '../../transit/collections';
 import type { Departure } from '../../transit/departures/types';
 import { boardingMarks, rowNotes } from '../../wording/departures';
@@ -10,6 +10,7 @@ import { facts } from '../../wording/phrases';
 import { AppText } from '../AppText';
 import { ClockTime, Countdown, SourceTag } from '../DepartureTime';
 import { LineBadge } from '../LineBadge';
+import { LaterTimes } from './LaterTimes';
 
 export interface DepartureRowProps {
   /** Soonest first. */
@@ -26,8 +27,7 @@ export function DepartureRow({
   namesLine,
 }: DepartureRowProps): ReactElement {
   const { zone } = useRegion();
-  const { card } = useColors();
-  const room = useRoom();
+  const isCramped = useRoom() === 'cramped';
   const next = itemAt(departures, 0);
   const later = departures.slice(1);
   const { destination, detail } = splitHeadsign(next.headsign);
@@ -51,32 +51,12 @@ export function DepartureRow({
         <Countdown departure={next} walkMinutes={walkMinutes} size="large" />
       </View>
 
-      <View style={[styles.times, room === 'cramped' && styles.stacked]}>
-        <View style={styles.later}>
-          {later.map((departure, index) => (
-            <View key={index} style={styles.time}>
-              {index === 0 && room !== 'narrow' && (
-                <AppText variant="note" color="caption">
-                  then
-                </AppText>
-              )}
-              {departure.route !== next.route && (
-                <View
-                  style={[
-                    styles.dot,
-                    { backgroundColor: visibleOn(card, lineColor(departure.route)) },
-                  ]}
-                />
-              )}
-              <Countdown departure={departure} walkMinutes={walkMinutes} size="small" />
-              <ClockTime departure={departure} />
-            </View>
-          ))}
-        </View>
-        <View style={[styles.time, styles.underCountdown]}>
-          <SourceTag isLive={next.estimatedAt !== null} />
-          <ClockTime departure={next} />
-        </View>
+      <View style={[styles.times, isCramped && styles.stacked]}>
+        {later.length > 0 && (
+          <LaterTimes departures={later} usualRoute={next.route} walkMinutes={walkMinutes} />
+        )}
+        <SourceTag isLive={next.estimatedAt !== null} />
+        <ClockTime departure={next} />
       </View>
 
       {notes !== '' && (
@@ -100,11 +80,12 @@ const styles = StyleSheet.create({
     paddingBottom: 2,
   },
   shrinks: { flexShrink: 1 },
-  times: { flexDirection: 'row', alignItems: 'flex-start', columnGap: 4 },
+  times: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    columnGap: 4,
+  },
   // Reversed, so that the next departure's time stays under its countdown.
   stacked: { flexWrap: 'wrap-reverse' },
-  later: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: 7 },
-  time: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  underCountdown: { marginLeft: 'auto' },
-  dot: { width: 7, height: 7, borderRadius: radius.pill },
 });

@@ -21,5 +21,7 @@ export function useBoard(
     () => buildBoard(timetable, schedule, now, liveCallsAt(schedule.station)),
     [timetable, schedule, now, liveCallsAt],
   );
-  return { lines: useMemo(() => filterBoard(board, filter), [board, filter]), now };
+  const lines = useMemo(() => filterBoard(board, filter), [board, filter]);
+  // The same array under every chip that takes nothing away, so that its rows are not drawn again.
+  return { lines: lines.length === board.length ? board : lines, now };
 }

@@ -89,7 +89,7 @@ export const StationList = memo(function Stations({
       refreshControl={usePullToRefresh(() => Promise.all([refresh(), live.refresh()]))}
       initialNumToRender={topItems.length}
       maxToRenderPerBatch={4}
-      windowSize={5}
+      windowSize={4}
       contentContainerStyle={useListSpacing().contentContainerStyle}
       ItemSeparatorComponent={Gap}
     />

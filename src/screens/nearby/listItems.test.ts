@@ -6,9 +6,9 @@ const rowsDrawn = (...rowCounts) =>
   );
 
 test("the first screenful ends inside a big station's card", () => {
-  expect(rowsDrawn(20, 2)).toEqual([10]);
+  expect(rowsDrawn(20, 2)).toEqual([9]);
 });
 
 test('small stops share the first screenful', () => {
-  expect(rowsDrawn(2, 1, 20, 2)).toEqual([2, 1, 5]);
+  expect(rowsDrawn(2, 1, 20, 2)).toEqual([2, 1, 4]);
 });

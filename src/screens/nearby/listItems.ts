@@ -15,7 +15,7 @@ export type Item = { key: string } & (
 );
 
 /** About as many signs and rows as a tall phone shows. */
-const ROWS_ON_SCREEN = 11;
+const ROWS_ON_SCREEN = 10;
 
 /** `openedKeys` are the slim stations that the rider has opened. */
 export function listItems(
