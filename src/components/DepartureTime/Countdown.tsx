@@ -18,6 +18,9 @@ export interface CountdownProps {
   size: keyof typeof SIZES;
 }
 
+/** With a space that does not break. */
+const UNIT = '\u00a0min';
+
 /** `words` is for "Now" and for a clock time, which are wider than a count of minutes. */
 const SIZES = {
   large: { figure: 'countdown', words: 'countdownWords', dimmed: 'faint' },
@@ -44,10 +47,10 @@ export function Countdown({ departure, walkMinutes, size }: CountdownProps): Rea
     <AppText variant={figure} color={color}>
       {minutes}
       {size === 'small' ? (
-        ' min'
+        UNIT
       ) : (
         <AppText variant="tag" color="caption" style={styles.unit}>
-          {' min'}
+          {UNIT}
         </AppText>
       )}
     </AppText>

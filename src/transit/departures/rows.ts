@@ -61,7 +61,9 @@ function byDestination(lines: readonly LineBoard[]): RowGroup[] {
   for (const line of lines) {
     for (const [headsign, trains] of groupBy(line.departures, train => train.headsign)) {
       // A ring line shows one headsign both ways round, and the second way needs a row of its own.
-      const isSecondWay = trainsByRow.get(headsign)?.some(({ route }) => route === line.route);
+      const isSecondWay = trainsByRow
+        .get(headsign)
+        ?.some(({ route }) => route.id === line.route.id);
       const key = isSecondWay ? `${headsign} ${line.key}` : headsign;
       trainsByRow.set(key, inTimeOrder([...(trainsByRow.get(key) ?? []), ...trains]));
     }
