@@ -1,7 +1,7 @@
 import { round } from 'es-toolkit/math';
-import { getOrCreate } from '../../src/transit/collections';
+import { getOrCreate, itemAt } from '../../src/transit/collections';
 import type { Position } from '../../src/transit/geo';
-import { areaKey, type Area } from '../../src/transit/search/Areas';
+import { areaKey, DIRECTIONS, metresAlong, type Area } from '../../src/transit/search/Areas';
 import { searchWords } from '../../src/transit/search/words';
 import type { OsmData } from '../osm/types';
 import { circleAround, namesIn, type Circle, featuresOf } from './features';
@@ -13,8 +13,8 @@ const METRES_BY_PLACE = new Map(
     neighbourhood: 1500,
     quarter: 1500,
     hamlet: 1500,
-    suburb: 4000,
-    village: 3000,
+    suburb: 2500,
+    village: 2500,
     town: 6000,
     borough: 10_000,
     city: 25_000,
@@ -30,7 +30,8 @@ const MAX_POSTAL_AREAS = 1500;
 const MIN_HOUSES_IN_TOWN = 3;
 
 /** Not every house is tagged with its postcode or city. */
-const POSTAL_MARGIN_METRES = 300;
+const MARGIN_METRES = 300;
+const SHARE_INSIDE = 0.995;
 
 /** Neighbourhoods and towns, and whatever else people write after an address. South to north. */
 export function collectAreas(osm: OsmData): Area[] {
@@ -49,8 +50,8 @@ export function collectAreas(osm: OsmData): Area[] {
         ...toArea(names, { ...circle, radiusMetres }),
       });
     }
-    if (tags.boundary === 'administrative') {
-      areas.push(toArea(namesIn(tags), circleAround(outline())));
+    if (tags.boundary === 'administrative' && tags.name) {
+      areas.push(areaAround(namesIn(tags), outline()));
     }
     const values = POSTAL_TAGS.flatMap(key => tags[key] ?? []).map(keyOf);
     const spot = values.length > 0 ? outline().slice(0, 1) : [];
@@ -66,10 +67,19 @@ function postalAreas(housesByValue: Map<string, Position[]>): Area[] {
     .filter(([key, houses]) => /\d/.test(key) || houses.length >= MIN_HOUSES_IN_TOWN)
     .sort(([, a], [, b]) => b.length - a.length)
     .slice(0, MAX_POSTAL_AREAS)
-    .map(([value, houses]) => {
-      const { radiusMetres, ...centre } = circleAround(houses);
-      return toArea([value], { ...centre, radiusMetres: radiusMetres + POSTAL_MARGIN_METRES });
-    });
+    .map(([value, houses]) => areaAround([value], houses));
+}
+
+/** Takes in all but the farthest few of some positions, since those may be mistagged. */
+function areaAround(names: readonly string[], positions: readonly Position[]): Area {
+  const circle = circleAround(positions);
+  const extents = DIRECTIONS.map(direction => {
+    const metres = Float64Array.from(positions, each => metresAlong(circle, each, direction));
+    const farthest = itemAt(metres.sort(), Math.floor(metres.length * SHARE_INSIDE));
+    return Math.ceil(farthest + MARGIN_METRES);
+  });
+  const radiusMetres = circle.radiusMetres + MARGIN_METRES;
+  return { ...toArea(names, { ...circle, radiusMetres }), extents };
 }
 
 function keyOf(name: string): string {

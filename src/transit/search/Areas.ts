@@ -1,12 +1,15 @@
 import { minBy, partition } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
 import { firstIndexWhere, getOrCreate } from '../collections';
 import { boundsAround, metresBetween, METRES_PER_DEGREE, type Position } from '../geo';
 import type { Place } from '../timetable/types';
 import { searchWords } from './words';
 
-/** A neighbourhood, town, state or postcode, taken to be round. */
+/** A neighbourhood, town, state or postcode. */
 export interface Area extends Position {
   radiusMetres: number;
+  /** How far it extends in each of `DIRECTIONS`, where that is known. A circle would span rivers. */
+  extents?: number[];
   /** Each way to type it, as an `areaKey`. */
   keys: string[];
   /** What results in it say. Postcodes and the like have none. */
@@ -15,8 +18,11 @@ export interface Area extends Position {
   town?: string;
 }
 
+/** The hours of a clock face, in radians from north. */
+export const DIRECTIONS = range(12).map(hour => (hour * Math.PI) / 6);
+
 /** Anything larger is a town. */
-const MAX_NEIGHBOURHOOD_METRES = 2000;
+const MAX_NEIGHBOURHOOD_METRES = 2500;
 
 /** The last four digits of a ZIP+4 code are finer than any area. */
 export function areaKey(words: readonly string[]): string {
@@ -24,7 +30,17 @@ export function areaKey(words: readonly string[]): string {
 }
 
 export function isInArea(position: Position, area: Area): boolean {
-  return metresBetween(position, area) <= area.radiusMetres;
+  const { radiusMetres, extents = [] } = area;
+  return (
+    metresBetween(position, area) <= radiusMetres &&
+    extents.every((extent, at) => metresAlong(area, position, DIRECTIONS[at]!) <= extent)
+  );
+}
+
+/** How far a position lies from another in one direction. Negative if it lies the other way. */
+export function metresAlong(from: Position, to: Position, direction: number): number {
+  const eastward = (to.lon - from.lon) * longitudeScale(from.lat) * Math.sin(direction);
+  return ((to.lat - from.lat) * Math.cos(direction) + eastward) * METRES_PER_DEGREE;
 }
 
 export class Areas {
@@ -66,7 +82,8 @@ export class Areas {
   /** The town of the area that has this name and position. */
   townOf(place: Place): string | undefined {
     const named = this.called(searchWords(place.name)).filter(area => area.name !== undefined);
-    return nearestAround(place, named)?.town;
+    const town = nearestAround(place, named)?.town;
+    return town === place.name ? undefined : town;
   }
 
   private townAt(position: Position): string | undefined {

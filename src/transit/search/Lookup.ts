@@ -21,8 +21,8 @@ import { Vocabulary } from './Vocabulary';
 import { codeKey, isShorterThanPageKey, leadKey, searchWords } from './words';
 
 const WORD_START_POINTS = 18;
-/** Whoever types 14 seldom means 149. */
-const NUMBER_START_POINTS = 6;
+/** Whoever types 14 seldom means 149, and "h&m" is not Murray Hill. */
+const UNLIKELY_START_POINTS = 6;
 const TYPO_POINTS = 1;
 
 const NAMES_TO_CHECK = 40;
@@ -93,7 +93,7 @@ export class Lookup {
     await vocabulary.load(mistyped.flatMap(word => vocabulary.correctionsOf(word)));
 
     const matches = spacings.flatMap(words => {
-      const byWord = words.map(word => this.hitsOf(word, mistyped.includes(word)));
+      const byWord = words.map(word => this.hitsOf(word, words, mistyped.includes(word)));
       const leading = vocabulary.withWordStart(leadKey(itemAt(words, 0)));
       return this.matcher.match({ byWord, leading }, options);
     });
@@ -110,7 +110,7 @@ export class Lookup {
       searchWords(`${name} ${otherName}`).some(
         word => word.startsWith(begun) && !finished.includes(word),
       );
-    const penalty = (WHOLE_WORD_POINTS - pointsForStart(begun)) / typed.length;
+    const penalty = (WHOLE_WORD_POINTS - pointsForStart(begun, typed)) / typed.length;
     return matches
       .filter((_, at) => hasBegunWord(itemAt(results, at)))
       .map(match => ({ ...match, score: match.score - penalty, isWholeName: false }));
@@ -122,21 +122,22 @@ export class Lookup {
     return toColumn((await timetable.stationsByStopId(ids)).map(({ index }) => index));
   }
 
-  private hitsOf(word: string, forgiveTypos: boolean): WordHits[] {
+  private hitsOf(word: string, typed: readonly string[], forgiveTypos: boolean): WordHits[] {
     const { vocabulary } = this;
     const corrected = (forgiveTypos ? vocabulary.correctionsOf(word) : []).flatMap(text =>
       mayBeUnfinished(word) ? vocabulary.withWordStart(text) : vocabulary.withWord(text),
     );
     return [
       ...worth(WHOLE_WORD_POINTS, vocabulary.withWord(word)),
-      ...worth(pointsForStart(word), vocabulary.withWordStart(word)),
+      ...worth(pointsForStart(word, typed), vocabulary.withWordStart(word)),
       ...worth(TYPO_POINTS, corrected),
     ];
   }
 }
 
-function pointsForStart(word: string): number {
-  return /\d$/.test(word) ? NUMBER_START_POINTS : WORD_START_POINTS;
+function pointsForStart(word: string, typed: readonly string[]): number {
+  const isInitial = word.length === 1 && typed.length > 1;
+  return isInitial || /\d$/.test(word) ? UNLIKELY_START_POINTS : WORD_START_POINTS;
 }
 
 function worth(points: number, lists: readonly Column[]): WordHits[] {

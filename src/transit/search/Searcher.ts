@@ -64,8 +64,7 @@ export class Searcher {
 
   private areaOf(result: SearchResult): string | undefined {
     const isArea = result.kind === 'neighbourhood' || result.kind === 'town';
-    const name = isArea ? this.areas.townOf(result) : this.areas.nameAt(result);
-    return name === result.name ? undefined : name;
+    return isArea ? this.areas.townOf(result) : this.areas.nameAt(result);
   }
 }
 

@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit/array';
 import { itemAt } from '../collections';
 import type { Lookup, LookupOptions } from './Lookup';
 import type { Match } from './Matcher';
@@ -33,7 +34,7 @@ export async function findCorners(
   const seconds = await streetsCalled(subject.slice(joinerAt + 1));
   const corners = await lookup.index.readCorners([...firsts.keys(), ...seconds.keys()]);
 
-  const best = corners
+  const found = corners
     .flatMap(corner => {
       const isInOrder = firsts.has(corner.street) && seconds.has(corner.otherStreet);
       const first = firsts.get(isInOrder ? corner.street : corner.otherStreet);
@@ -42,8 +43,9 @@ export async function findCorners(
         ? { corner, first, second, score: (first.score + second.score) / 2 + CORNER_POINTS }
         : [];
     })
-    .sort((a, b) => b.score - a.score)
-    .slice(0, options.limit);
+    .sort((a, b) => b.score - a.score);
+  // A street may change its name at the corner, from West 42nd to East.
+  const best = uniqBy(found, ({ corner }) => `${corner.lat} ${corner.lon}`).slice(0, options.limit);
 
   const streets = best.flatMap(({ first, second }) => [first.entry, second.entry]);
   const names = await lookup.index.readNames(streets);

@@ -94,3 +94,21 @@ test.each([
     expect(await search(town, text)).toMatchObject([{ name: '西新宿', ignored }]);
   },
 );
+
+test('a house across the river from a long, narrow town is not taken to be in it', async () => {
+  const town = townWith(
+    ...[0, 3000, 6000].map(east =>
+      house('1', 'Shore Road', [east, 0], { 'addr:city': 'Longshore' }),
+    ),
+    house('5', 'High Street', [3000, 800]),
+  );
+  expect(await search(town, '5 high st longshore')).toMatchObject([{ ignored: ['longshore'] }]);
+});
+
+test('a nearer suburb is named before a neighbourhood', async () => {
+  const town = townWith(
+    place('Centre', { place: 'suburb' }, [0, 200]),
+    place('Hillside', { place: 'neighbourhood' }, [0, 900]),
+  );
+  expect(await search(town, 'yard')).toMatchObject([{ area: 'Centre' }]);
+});

@@ -36,3 +36,12 @@ test('the ways of one street are one result', async () => {
   );
   expect(await search(town, 'elm street')).toMatchObject([{ kind: 'street' }]);
 });
+
+test('a street that changes its name at a corner makes one corner there', async () => {
+  const town = townWith(
+    street('5th Avenue', [100, 0], [100, 100]),
+    street('West 42nd Street', [0, 100], [100, 100]),
+    street('East 42nd Street', [100, 100], [200, 100]),
+  );
+  expect(await search(town, '5th & 42nd')).toHaveLength(1);
+});

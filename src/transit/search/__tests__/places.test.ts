@@ -120,3 +120,11 @@ test("a listed place's several entrances are one place", async () => {
   const places = [0, 60].map(east => ({ name: 'Elm Hall', ...metres(east) }));
   expect(await namesFound({ ...stopsNamed('Yard'), places }, 'elm')).toEqual(['Elm Hall']);
 });
+
+test('a name made of letters comes before a greater place with those initials', async () => {
+  const town = townWith(
+    place('H&M', { shop: 'clothes' }, [0, 0]),
+    place('High Meadow', { place: 'suburb', wikidata: 'Q1' }, [500, 0]),
+  );
+  expect(await namesFound(town, 'h&m')).toEqual(['H&M', 'High Meadow']);
+});
