@@ -1,7 +1,13 @@
 import { minBy, partition } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { firstIndexWhere, getOrCreate } from '../collections';
-import { boundsAround, metresBetween, METRES_PER_DEGREE, type Position } from '../geo';
+import {
+  boundsAround,
+  longitudeScale,
+  metresBetween,
+  METRES_PER_DEGREE,
+  type Position,
+} from '../geo';
 import type { Place } from '../timetable/types';
 import { searchWords } from './words';
 
