@@ -28,5 +28,5 @@ test('with no named street, directions give the compass point', () => {
 });
 
 test('inside one station, directions give only the distance', () => {
-  expect(directionsText(INSIDE_STATION, 'kilometres')).toBe('420 m');
+  expect(directionsText(INSIDE_STATION, 'kilometres')).toBe('420 m between stops');
 });

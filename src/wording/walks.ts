@@ -18,7 +18,7 @@ export function directionsText(walk: WalkLeg, units: Units): string {
   if (walk.streets.length > 0) {
     return `${distance} along ${walk.streets.join(', then ')}`;
   }
-  return leadsElsewhere(walk) ? `${distance} ${compassPoint(walk.from, walk.to)}` : distance;
+  return `${distance} ${leadsElsewhere(walk) ? compassPoint(walk.from, walk.to) : 'between stops'}`;
 }
 
 export function leadsElsewhere({ from, to }: WalkLeg): boolean {
