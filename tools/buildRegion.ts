@@ -19,7 +19,7 @@ program
   .option(
     '--osm <file>',
     "an .osm.pbf extract to use in place of the definition's; may be repeated",
-    (file, files: string[] = []) => [...files, file],
+    (file, files: string[] | undefined) => [...(files ?? []), file],
   )
   .argument('[zip...]', "feeds to use in place of the definition's sources")
   .parse();

@@ -11,12 +11,18 @@ async function reportFor(...stops) {
   const reporter = recordingReporter();
   const extract = drawnExtract('town', RIVER_BANKS.map(tinyFeature));
   buildStreets(await readExtracts([extract], stops, reporter), stops, reporter);
-  return reporter.steps;
+  return [...reporter.steps, ...reporter.warnings];
 }
 
 test('the report says what share of the stops is on the map', async () => {
   expect(await reportFor(metres(0, 150), metres(0, 340), metres(0, 400))).toContain(
     '66% of the stops are on the map (2 of 3)',
+  );
+});
+
+test('an extract that comes near the stops but reaches none gives a warning', async () => {
+  expect(await reportFor(metres(0, 400))).toContain(
+    'No stop has a street near it, so no walk will follow one',
   );
 });
 

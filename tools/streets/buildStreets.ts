@@ -45,6 +45,9 @@ export function buildStreets(
   const onMap = stops.filter(stop => joinsOf(tiles, stop).length > 0).length;
   const percent = Math.floor((100 * onMap) / stops.length);
   reporter.progress(`${percent}% of the stops are on the map (${onMap} of ${stops.length})`);
+  if (onMap === 0) {
+    reporter.warn('No stop has a street near it, so no walk will follow one');
+  }
   return {
     streetTiles,
     ground: streetGround(keys => Promise.resolve(keys.flatMap(key => tiles.get(key) ?? []))),
