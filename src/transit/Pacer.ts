@@ -57,3 +57,10 @@ export class Pacer {
     }
   }
 }
+
+/** For work that has no screen to share the thread with. */
+export class UnpausedPacer extends Pacer {
+  override yieldIfDue(): Promise<void> {
+    return Promise.resolve();
+  }
+}

@@ -3,10 +3,18 @@ import { range } from 'es-toolkit/math';
 import { getOrCreate, itemAt, lastOf } from '../../src/transit/collections';
 import { boundsOf } from '../../src/transit/geo';
 import { MODES, modesOf } from '../../src/transit/modes';
+import { UnpausedPacer } from '../../src/transit/Pacer';
 import { DAY, isoDay, type Day } from '../../src/transit/time/units';
 import { serviceDayStart } from '../../src/transit/time/zone';
+import { buildGrid } from '../../src/transit/timetable/grid';
 import { lineName } from '../../src/transit/timetable/lineName';
-import type { TransferRule, Route, TimetableInfo } from '../../src/transit/timetable/types';
+import {
+  type Footpaths,
+  type Grid,
+  type TransferRule,
+  type Route,
+  type TimetableInfo,
+} from '../../src/transit/timetable/types';
 import type { StreetTile } from '../../src/transit/walking/StreetTile';
 import { InputError } from '../cli/InputError';
 import type { Reporter } from '../cli/Reporter';
@@ -19,7 +27,7 @@ import { buildSearch, type SearchContents } from '../search/buildSearch';
 import type { ListedPlace } from '../search/collectPlaces';
 import { buildStreets } from '../streets/buildStreets';
 import { checkCrowding } from './checkCrowding';
-import { buildFootpaths, type NorthwardFootpaths } from './footpaths';
+import { buildFootpaths } from './footpaths';
 import { Numbering } from './Numbering';
 import { buildPatterns, type BuiltPatterns } from './patterns';
 import { sparePlatformsOf } from './sparePlatforms';
@@ -33,7 +41,8 @@ export interface PackageContents extends BuiltPatterns {
   routes: Route[];
   stations: BuiltStation[];
   search: SearchContents;
-  footpaths: NorthwardFootpaths;
+  footpaths: Footpaths;
+  grid: Grid;
   transferRules: TransferRule[];
   streetTiles: StreetTile[];
   baseMap: BuiltMap | null;
@@ -87,6 +96,7 @@ export async function buildContents(
     routes,
     search: buildSearch({ stations, routes, osm, places }),
     footpaths,
+    grid: await buildGrid({ stops, footpaths }, new UnpausedPacer()),
     streetTiles,
     baseMap: buildBaseMap(osm, context.reporter),
     stations,

@@ -3,7 +3,13 @@ import { unpackColumns } from '../../src/storage/package/columnBytes';
 import { blobBytes, decodeShape, decodeTripNames } from '../../src/storage/package/decode';
 import { toPattern } from '../../src/storage/package/patternRows';
 import { toColumn } from '../../src/transit/timetable/columns';
-import { packColumns, encodeShape, encodePatternColumns, encodeTripNames } from './encode';
+import {
+  packColumns,
+  encodeShape,
+  encodePatternColumns,
+  encodeTimes,
+  encodeTripNames,
+} from './encode';
 
 const forAny = (arbitrary, check) => fc.assert(fc.property(arbitrary, check), { seed: 1 });
 
@@ -41,15 +47,18 @@ test('unpacking columns copies nothing', () => {
 function storedAndRead({ arrivals, departures = arrivals, tripStarts = [0, 0] }) {
   const byCall = toColumn([0, 0, 0]);
   const byTrip = toColumn([0, 1]);
-  const data = encodePatternColumns({
+  const pattern = {
     ...{ stops: byCall, canBoard: byCall, canAlight: byCall },
-    ...{ tripProfiles: byTrip, tripServices: byTrip, tripVariants: byTrip },
+    ...{ tripProfiles: byTrip, tripServices: byTrip, variants: [] },
     arrivals: toColumn(arrivals),
     departures: toColumn(departures),
     tripStarts: toColumn(tripStarts),
-  });
+  };
+  const [storedArrivals, storedDepartures] = encodeTimes(pattern);
   return toPattern({
-    data: asBlob(data),
+    data: asBlob(encodePatternColumns(pattern)),
+    arrivals: asBlob(storedArrivals),
+    departures: storedDepartures && asBlob(storedDepartures),
     longest_seconds: Math.max(...arrivals, ...departures),
     profile_count: 2,
     ...{ variants: '[]', booked_calls: '[]', joins: '[]' },

@@ -4,11 +4,15 @@ import { sum } from 'es-toolkit/math';
 import { gzipSync, strToU8 } from 'fflate';
 import { paddedBytes } from '../../src/storage/package/columnBytes';
 import type { StoredShape } from '../../src/storage/package/decode';
-import { carryOf, FOOTPATH_COLUMNS, PATTERN_COLUMNS } from '../../src/storage/package/format';
-import { offsetsOf } from '../../src/transit/timetable/columns';
-import type { Column, Shape, Pattern, TripName } from '../../src/transit/timetable/types';
-import { toFootpathLength } from '../../src/transit/walking/footpathLengths';
-import type { NorthwardFootpaths } from './footpaths';
+import { CARRY_STEP, FOOTPATH_COLUMNS, PATTERN_COLUMNS } from '../../src/storage/package/format';
+import { toColumn } from '../../src/transit/timetable/columns';
+import type {
+  Column,
+  Footpaths,
+  Shape,
+  Pattern,
+  TripName,
+} from '../../src/transit/timetable/types';
 
 // The counterpart of the readers in src/storage/package.
 
@@ -31,50 +35,55 @@ export function packColumns<Name extends string>(
 }
 
 export function encodePatternColumns(pattern: Pattern): Uint8Array {
-  const hopsOf = (times: Column): Column =>
-    toSteps(chunk([...times], pattern.stops.length), Uint8Array);
-  // Most vehicles leave the second they arrive, and then the departures are left out.
-  const dwells = pattern.departures.some((time, index) => time !== pattern.arrivals[index]);
-  return packColumns(PATTERN_COLUMNS, {
-    ...pattern,
-    arrivals: hopsOf(pattern.arrivals),
-    departures: dwells ? hopsOf(pattern.departures) : new Uint8Array(0),
-    tripStarts: toSteps([[...pattern.tripStarts]], Uint16Array),
-  });
+  const { tripStarts } = pattern;
+  const tripGaps = toColumn(
+    Array.from(tripStarts, (start, trip) => start - (tripStarts[trip - 1] ?? 0)),
+  );
+  // With only one variant, there is nothing to say about each trip.
+  const tripVariants = pattern.variants.length > 1 ? pattern.tripVariants : new Uint8Array(0);
+  return packColumns(PATTERN_COLUMNS, { ...pattern, tripGaps, tripVariants });
 }
 
-export function encodeFootpaths(northward: NorthwardFootpaths): Uint8Array {
-  const bothWays = northward.map(({ length }) => ({ length }));
-  northward.forEach(footpaths =>
-    footpaths.slice(1).forEach(({ stop }) => bothWays[stop]!.length++),
-  );
+/** Most vehicles leave the second they arrive, and then the departures are left out. */
+export function encodeTimes({
+  stops,
+  arrivals,
+  departures,
+}: Pattern): [Uint8Array, Uint8Array | null] {
+  const encode = (times: Column): Uint8Array => toSteps(chunk([...times], stops.length));
+  const dwells = departures.some((time, index) => time !== arrivals[index]);
+  return [encode(arrivals), dwells ? encode(departures) : null];
+}
+
+/** Each footpath is the same both ways, so only its southern stop lists it. */
+export function encodeFootpaths({ offsets, targets, lengths }: Footpaths): Uint8Array {
+  const northward = Array.from(offsets.subarray(1), (end, south) => {
+    const first = targets.indexOf(south, offsets[south]);
+    return {
+      stopsAhead: Array.from(targets.subarray(first, end), north => north - south),
+      lengths: Array.from(lengths.subarray(first, end)),
+    };
+  });
   return packColumns(FOOTPATH_COLUMNS, {
-    offsets: offsetsOf(bothWays),
-    targetSteps: toSteps(
-      northward.map((footpaths, south) => footpaths.map(({ stop }) => stop - south)),
-      Uint8Array,
-    ),
-    lengths: Uint8Array.from(northward.flat(), ({ metres }) => toFootpathLength(metres)),
+    offsets,
+    targetSteps: toSteps(northward.map(list => list.stopsAhead)),
+    lengths: Uint8Array.from(northward.flatMap(list => list.lengths)),
   });
 }
 
 /** Rows of rising numbers as the steps from each to the next, starting from zero. */
-function toSteps(
-  rows: readonly number[][],
-  Steps: Uint8ArrayConstructor | Uint16ArrayConstructor,
-): Column {
-  const carry = carryOf(Steps);
+function toSteps(rows: readonly number[][]): Uint8Array {
   const steps: number[] = [];
   for (const row of rows) {
     row.forEach((total, at) => {
       let step = total - (row[at - 1] ?? 0);
-      for (; step >= carry; step -= carry) {
-        steps.push(carry);
+      for (; step >= CARRY_STEP; step -= CARRY_STEP) {
+        steps.push(CARRY_STEP);
       }
       steps.push(step);
     });
   }
-  return new Steps(steps);
+  return Uint8Array.from(steps);
 }
 
 /** The JSON is kept to ASCII, because decoding UTF-8 on Hermes would double the time to read it. */

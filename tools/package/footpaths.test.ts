@@ -7,12 +7,14 @@ import { buildFootpaths } from './footpaths';
 async function walksAmong(stations, ground = openGround()) {
   const norths = stations.flat();
   const toStop = north => ({ ...metres(0, north), index: norths.indexOf(north) });
-  const footpaths = await buildFootpaths(
+  const { offsets, targets } = await buildFootpaths(
     stations.map(own => ({ stops: own.map(toStop) })),
     ground,
   );
-  return footpaths.flatMap((list, from) =>
-    list.slice(1).map(({ stop }) => [norths[from], norths[stop]]),
+  return norths.flatMap((north, from) =>
+    [...targets.subarray(offsets[from], offsets[from + 1])]
+      .filter(to => to > from)
+      .map(to => [north, norths[to]]),
   );
 }
 

@@ -14,7 +14,8 @@ export const PACKAGE_SCHEMA = `
   CREATE TABLE patterns (
     idx INTEGER PRIMARY KEY, route INTEGER NOT NULL, direction INTEGER, first_trip INTEGER NOT NULL,
     longest_seconds INTEGER NOT NULL, profile_count INTEGER NOT NULL, variants TEXT NOT NULL,
-    booked_calls TEXT NOT NULL, joins TEXT NOT NULL, data BLOB NOT NULL
+    booked_calls TEXT NOT NULL, joins TEXT NOT NULL, data BLOB NOT NULL,
+    arrivals BLOB NOT NULL, departures BLOB
   );
   CREATE TABLE trip_names (idx INTEGER PRIMARY KEY, data BLOB NOT NULL);
   CREATE TABLE shapes (idx INTEGER PRIMARY KEY, data TEXT NOT NULL);

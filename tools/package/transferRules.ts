@@ -1,12 +1,11 @@
 import { MIN_CHANGE_SECONDS } from '../../src/transit/planner/limits';
-import type { TransferRule } from '../../src/transit/timetable/types';
+import type { Footpaths, TransferRule } from '../../src/transit/timetable/types';
 import type { FeedStop, FeedTransfer } from '../gtfs/types';
-import type { NorthwardFootpaths } from './footpaths';
 
 /** Settles transfers.txt for each footpath, so that the planner knows nothing of stations. */
 export function buildTransferRules(
   stops: readonly FeedStop[],
-  northward: NorthwardFootpaths,
+  { offsets, targets }: Footpaths,
   transfers: readonly FeedTransfer[],
 ): TransferRule[] {
   const minimums = new Map<string, number | null>();
@@ -23,7 +22,6 @@ export function buildTransferRules(
     const leave = stops[from]!;
     const board = stops[to]!;
     const minSeconds = [leave.id, leave.parentId]
-      .filter(fromId => ruledIds.has(fromId))
       // The closest rule wins: stop to stop, stop to station, station to stop, station to station.
       .flatMap(fromId =>
         [board.id, board.parentId].map(toId => minimums.get([fromId, toId].join('\n'))),
@@ -33,11 +31,9 @@ export function buildTransferRules(
       rules.push({ from, to, minSeconds });
     }
   };
-  northward.forEach((footpaths, south) => {
-    settle(south, south);
-    for (const { stop: north } of footpaths.slice(1)) {
-      settle(south, north);
-      settle(north, south);
+  stops.forEach(({ id, parentId }, from) => {
+    if (ruledIds.has(id) || ruledIds.has(parentId)) {
+      targets.subarray(offsets[from], offsets[from + 1]).forEach(to => settle(from, to));
     }
   });
   return rules;

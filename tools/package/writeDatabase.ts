@@ -1,7 +1,11 @@
 import { chunk, uniq } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import initSqlJs, { type Database, type SqlValue } from 'sql.js';
-import { PACKAGE_FORMAT_VERSION, TRIP_NAMES_PER_BLOCK } from '../../src/storage/package/format';
+import {
+  GRID_COLUMNS,
+  PACKAGE_FORMAT_VERSION,
+  TRIP_NAMES_PER_BLOCK,
+} from '../../src/storage/package/format';
 import { ENTRY_COLUMNS } from '../../src/storage/package/search/format';
 import { itemAt } from '../../src/transit/collections';
 import { modesOf } from '../../src/transit/modes';
@@ -13,6 +17,7 @@ import {
   encodeFootpaths,
   encodeShape,
   encodePatternColumns,
+  encodeTimes,
   encodeTripNames,
   packColumns,
 } from './encode';
@@ -79,6 +84,7 @@ function rowsOf(contents: PackageContents): Record<string, SqlValue[][]> {
       json(pattern.bookedCalls),
       json(pattern.joins),
       encodePatternColumns(pattern),
+      ...encodeTimes(pattern),
     ]),
     trip_names: chunk(tripNames, TRIP_NAMES_PER_BLOCK).map((names, block) => [
       block,
@@ -104,6 +110,10 @@ function rowsOf(contents: PackageContents): Record<string, SqlValue[][]> {
     ]),
     blobs: [
       ...blobParts('footpaths', encodeFootpaths(contents.footpaths)),
+      ...blobParts(
+        'grid',
+        packColumns(GRID_COLUMNS, { ...contents.grid, ...contents.grid.footpaths }),
+      ),
       ...blobParts('search', packColumns(ENTRY_COLUMNS, search.entries)),
     ],
   };

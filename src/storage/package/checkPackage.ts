@@ -1,6 +1,6 @@
 import type { Database } from '../../services/Database';
 import { itemAt, lastOf } from '../../transit/collections';
-import { Pacer } from '../../transit/Pacer';
+import { UnpausedPacer, type Pacer } from '../../transit/Pacer';
 import type { RegionPackage } from '../../transit/RegionPackage';
 import { ENTRY_KINDS } from '../../transit/search/kinds';
 import type { SearchIndex } from '../../transit/search/SearchIndex';
@@ -9,13 +9,6 @@ import type { Timetable } from '../../transit/timetable/Timetable';
 import type { Pattern, Station } from '../../transit/timetable/types';
 import { openPackage } from './openPackage';
 
-/** Android stops timers while the app is in the background, and each query is a pause already. */
-class NoPauses extends Pacer {
-  override yieldIfDue(): Promise<void> {
-    return Promise.resolve();
-  }
-}
-
 /**
  * Opens a package and reads from each of its parts, or rejects with what is wrong. A checksum
  * shows only that a file is the one that was published.
@@ -23,7 +16,8 @@ class NoPauses extends Pacer {
 export async function checkPackage(database: Database): Promise<RegionPackage> {
   await checkPages(database);
   const parts = await openPackage(database);
-  const pacer = new NoPauses();
+  // Android stops timers while the app is in the background, and each query is a pause already.
+  const pacer = new UnpausedPacer();
   await checkTimetable(parts.timetable, pacer);
   await checkSearch(await parts.places.readSearchIndex(pacer));
   await parts.ground.walksFrom((await centralStation(parts.timetable)).stops);

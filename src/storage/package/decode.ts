@@ -6,9 +6,13 @@ import type { Shape, TripName } from '../../transit/timetable/types';
 
 declare function atob(base64: string): string;
 
-/** SQLite hands BLOBs over as base64. `atob` is native, and skips Android's line breaks. */
+/** A BLOB's bytes, a character each. `atob` is native, and skips Android's line breaks. */
+export function blobText(base64: string): string {
+  return atob(base64);
+}
+
 export function blobBytes(base64: string): Uint8Array {
-  const text = atob(base64);
+  const text = blobText(base64);
   const { length } = text;
   const bytes = new Uint8Array(length);
   for (let index = 0; index < length; index++) {

@@ -9,7 +9,6 @@ import type {
   TripName,
 } from '../../transit/timetable/types';
 import { decodeShape, decodeTripNames } from './decode';
-import { TRIP_NAMES_PER_BLOCK } from './format';
 import { readNetwork } from './readNetwork';
 import { rowReader, selectRows } from './rows';
 import { stationQueries } from './stationQueries';
@@ -58,9 +57,11 @@ export function openTimetable(
     shapes: rowReader(database, format.shapesTable, toShape, ROWS_TO_KEEP.shapes),
     tripNames: async numbers => {
       const blocks = await nameBlocks(
-        numbers.map(number => Math.floor(number / TRIP_NAMES_PER_BLOCK)),
+        numbers.map(number => Math.floor(number / format.tripNamesPerBlock)),
       );
-      return numbers.map((number, at) => itemAt(itemAt(blocks, at), number % TRIP_NAMES_PER_BLOCK));
+      return numbers.map((number, at) =>
+        itemAt(itemAt(blocks, at), number % format.tripNamesPerBlock),
+      );
     },
     readNetwork: pacer => readNetwork(database, format, timetable, pacer),
   };

@@ -1,7 +1,7 @@
 import type { Column, Pattern } from '../../transit/timetable/types';
 import { unpackColumns } from './columnBytes';
-import { blobBytes } from './decode';
-import { carryOf, PATTERN_COLUMNS } from './format';
+import { blobBytes, blobText } from './decode';
+import { CARRY_STEP, PATTERN_COLUMNS } from './format';
 
 export interface PatternRow {
   idx: number;
@@ -14,16 +14,15 @@ export interface PatternRow {
   booked_calls: string;
   joins: string;
   data: string;
+  arrivals: string;
+  /** Null where every vehicle leaves the second that it arrives. */
+  departures: string | null;
 }
 
 export function toPattern(row: PatternRow): Pattern {
-  const columns = unpackColumns(PATTERN_COLUMNS, blobBytes(row.data).buffer);
-  const callCount = columns.stops.length;
-  const tripCount = columns.tripProfiles.length;
-  const Times = row.longest_seconds < 2 ** 16 ? Uint16Array : Uint32Array;
-  const timesFrom = (steps: Column): Column =>
-    addUp(steps, new Times(row.profile_count * callCount), callCount);
-  const arrivals = timesFrom(columns.arrivals);
+  const { stops, canBoard, canAlight, tripGaps, tripProfiles, tripServices, tripVariants } =
+    unpackColumns(PATTERN_COLUMNS, blobBytes(row.data).buffer);
+  const arrivals = toTimes(row.arrivals, row, stops.length);
   return {
     index: row.idx,
     route: row.route,
@@ -31,36 +30,45 @@ export function toPattern(row: PatternRow): Pattern {
     variants: JSON.parse(row.variants) as Pattern['variants'],
     firstTripNumber: row.first_trip,
     longestSeconds: row.longest_seconds,
-    // Views would keep all of the row's bytes in memory, so these are copied.
-    stops: columns.stops.slice(),
-    canBoard: columns.canBoard.slice(),
-    canAlight: columns.canAlight.slice(),
+    stops,
+    canBoard,
+    canAlight,
     bookedCalls: JSON.parse(row.booked_calls) as Pattern['bookedCalls'],
     arrivals,
-    departures: columns.departures.length > 0 ? timesFrom(columns.departures) : arrivals,
-    tripStarts: addUp(columns.tripStarts, new Uint32Array(tripCount), tripCount),
-    tripProfiles: columns.tripProfiles.slice(),
-    tripServices: columns.tripServices.slice(),
-    tripVariants: columns.tripVariants.slice(),
+    departures: row.departures === null ? arrivals : toTimes(row.departures, row, stops.length),
+    tripStarts: runningTotals(tripGaps),
+    tripProfiles,
+    tripServices,
+    tripVariants: tripVariants.length > 0 ? tripVariants : new Uint8Array(tripGaps.length),
     joins: JSON.parse(row.joins) as Pattern['joins'],
   };
 }
 
-/** Fills `totals` from steps. Each row starts again from zero. */
-function addUp(steps: Column, totals: Column, rowLength: number): Column {
-  const carry = carryOf(steps);
-  const count = totals.length;
+/** Adds up the steps from call to call. Each profile starts again from zero. */
+function toTimes(base64: string, row: PatternRow, callCount: number): Column {
+  const steps = blobText(base64);
+  const count = row.profile_count * callCount;
+  const times = row.longest_seconds < 2 ** 16 ? new Uint16Array(count) : new Uint32Array(count);
+  const carry = CARRY_STEP;
   let next = 0;
-  for (let rowStart = 0; rowStart < count; rowStart += rowLength) {
-    const rowEnd = rowStart + rowLength;
-    let total = 0;
-    for (let at = rowStart; at < rowEnd;) {
-      const step = steps[next++]!;
-      total += step;
+  for (let at = 0; at < count;) {
+    let seconds = 0;
+    for (const profileEnd = at + callCount; at < profileEnd;) {
+      const step = steps.charCodeAt(next++);
+      seconds += step;
       if (step !== carry) {
-        totals[at++] = total;
+        times[at++] = seconds;
       }
     }
+  }
+  return times;
+}
+
+function runningTotals(gaps: Column): Column {
+  const { length } = gaps;
+  const totals = new Uint32Array(length);
+  for (let at = 0, total = 0; at < length; at++) {
+    totals[at] = total += gaps[at]!;
   }
   return totals;
 }

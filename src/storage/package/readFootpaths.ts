@@ -2,9 +2,9 @@ import { range } from 'es-toolkit/math';
 import type { Database } from '../../services/Database';
 import { lastOf } from '../../transit/collections';
 import type { Pacer } from '../../transit/Pacer';
-import type { Column, Footpaths } from '../../transit/timetable/types';
+import type { Column, Footpaths, Grid } from '../../transit/timetable/types';
 import { unpackColumns } from './columnBytes';
-import { carryOf, FOOTPATH_COLUMNS } from './format';
+import { CARRY_STEP, FOOTPATH_COLUMNS, GRID_COLUMNS } from './format';
 import { readBlob } from './readBlob';
 
 /** The file has each footpath once, under its southern stop. In memory it lies under both. */
@@ -18,7 +18,7 @@ export async function readFootpaths(database: Database, pacer: Pacer): Promise<F
     const { offsets, targets, lengths } = footpaths;
     const { targetSteps, lengths: storedLengths } = stored;
     const free = nextFree;
-    const carry = carryOf(targetSteps);
+    const carry = CARRY_STEP;
     const end = offsets[south + 1]!;
     let { steps: nextStep, lengths: nextLength } = read;
     let north = south;
@@ -37,6 +37,14 @@ export async function readFootpaths(database: Database, pacer: Pacer): Promise<F
     read.lengths = nextLength;
   });
   return footpaths;
+}
+
+export async function readGrid(database: Database, pacer: Pacer): Promise<Grid> {
+  const { cellOfStop, ...footpaths } = unpackColumns(
+    GRID_COLUMNS,
+    await readBlob(database, 'grid', pacer),
+  );
+  return { cellOfStop, footpaths };
 }
 
 export function emptyFootpaths(offsets: Column): Footpaths {

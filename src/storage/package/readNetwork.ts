@@ -15,10 +15,12 @@ export async function readNetwork(
   pacer: Pacer,
 ): Promise<Network> {
   const stops = await readStops(database, pacer);
+  const footpaths = await format.readFootpaths(database, pacer, stops);
   return {
     stops,
     patterns: await readAllPatterns(timetable, pacer),
-    footpaths: await format.readFootpaths(database, pacer, stops),
+    footpaths,
+    grid: await format.readGrid(database, pacer, { stops, footpaths }),
     transferRules: await selectRows<TransferRule>(database, format.transferRulesSql),
   };
 }

@@ -1,19 +1,21 @@
 import { uniq } from 'es-toolkit/array';
+import { Pacer } from '../Pacer';
 import type { Instant } from '../time/units';
+import { readPatterns } from '../timetable/readAllPatterns';
 import { departureAt, headsignAt, runsUnderWay } from '../timetable/runs';
 import type { Timetable } from '../timetable/Timetable';
 import type { Calendar, Station, Stop } from '../timetable/types';
 import { canBoard, visitsOf, type Visit } from '../timetable/visits';
 import type { Departure, StationSchedule } from './types';
 
-/** Reads the patterns that call at some stations, in one query. */
+/** Reads the patterns that call at some stations. */
 export async function readSchedules(
   timetable: Timetable,
   stations: readonly Station[],
 ): Promise<StationSchedule[]> {
   const indexes = uniq(stations.flatMap(station => station.stops.flatMap(stop => stop.patterns)));
   const patterns = new Map(
-    (await timetable.patterns(indexes)).map(pattern => [pattern.index, pattern]),
+    (await readPatterns(timetable, indexes, new Pacer())).map(pattern => [pattern.index, pattern]),
   );
 
   const boardingsAt = (stop: Stop): Visit[] =>

@@ -85,7 +85,7 @@ function endOfRide(
   for (const stretch of [boarded, ...onward.map(next => ({ ...next, boardCall: 0 }))]) {
     const call = callAtAny(ends, stretch.pattern, stretch.boardCall, view);
     if (call >= 0) {
-      const stop = view.stops.nodesOfPattern[stretch.pattern]![call]!;
+      const stop = view.patterns.at(stretch.pattern).stops[call]!;
       return { stop, arrive: arrivalOf(view.patterns.at(stretch.pattern), stretch.run, call) };
     }
   }
@@ -99,9 +99,9 @@ function callAtAny(
   afterCall: number,
   view: View,
 ): number {
-  const { canAlight } = view.patterns.at(pattern);
+  const { stops, canAlight } = view.patterns.at(pattern);
   const calls = ends
-    .map(stop => view.stops.nodesOfPattern[pattern]!.indexOf(stop, afterCall + 1))
+    .map(stop => stops.indexOf(stop, afterCall + 1))
     .filter(call => canAlight[call]);
   return calls.length > 0 ? Math.min(...calls) : -1;
 }

@@ -1,7 +1,7 @@
 import { lastOf } from '../collections';
 import { toPoint } from '../geo';
+import { runOf } from '../timetable/runs';
 import { frequencyOf } from './frequency';
-import { toRun } from './network/timedPatterns';
 import { outlineOf, type OutlinedRide } from './outline';
 import type { Journey, Query } from './raptor/query';
 import { rideLeg } from './rideLeg';
@@ -66,12 +66,13 @@ function rideLegs(
   const { changeSeconds, isTimedChange } = ride;
   return Promise.all(
     ride.stretches.map(async (stretch, at) => {
-      const { pattern } = stretch;
-      const run = toRun(
+      const { trips, starts } = period.listed[stretch.pattern]!;
+      const pattern = network.patterns[stretch.pattern]!;
+      const run = runOf(
         timetable.info.calendar,
-        network.patterns[pattern]!,
-        period.listed[pattern]!,
-        stretch.run,
+        pattern,
+        trips[stretch.run]!,
+        starts[stretch.run]!,
       );
       const leg = await rideLeg(timetable, { ...stretch, run, changeSeconds: 0 });
       return at === 0

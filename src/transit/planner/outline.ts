@@ -33,14 +33,14 @@ export function outlineOf({ request, period }: PlanInputs, journey: Journey): Ou
   rides.forEach((stretches, at) => {
     const first = stretches[0]!;
     const last = lastOf(stretches);
-    const fromStop = stops.nodesOfPattern[first.pattern]![first.boardCall]!;
+    const fromStop = patterns.at(first.pattern).stops[first.boardCall]!;
     const before = outline[at - 1];
     const minimum =
       before && (stops.minimumsFrom.get(before.toStop)?.get(fromStop) ?? MIN_CHANGE_SECONDS);
     outline.push({
       stretches,
       fromStop,
-      toStop: stops.nodesOfPattern[last.pattern]![last.alightCall]!,
+      toStop: patterns.at(last.pattern).stops[last.alightCall]!,
       depart: departureOf(patterns.at(first.pattern), first.run, first.boardCall),
       arrive: arrivalOf(patterns.at(last.pattern), last.run, last.alightCall),
       walkSecondsBefore: walks[at]!,

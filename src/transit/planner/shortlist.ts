@@ -1,8 +1,8 @@
 import { groupBy } from '../collections';
 import { MINUTE } from '../time/units';
 import { MAX_RIDES } from './limits';
+import type { Weights } from './raptor/Budget';
 import { cheapestJourneys } from './raptor/cheapestJourneys';
-import type { Weights } from './raptor/CostSearch';
 import type { Window } from './raptor/findWindow';
 import { endingAfter, type Journey } from './raptor/query';
 import type { TripLabel } from './types';

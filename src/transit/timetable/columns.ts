@@ -14,13 +14,3 @@ export function offsetsOf(lists: readonly { length: number }[]): Column {
   let end = 0;
   return toColumn([0, ...lists.map(list => (end += list.length))]);
 }
-
-export function endToEnd<Joined extends Column>(
-  lists: readonly number[][],
-  Type: new (length: number) => Joined,
-): Joined {
-  const offsets = offsetsOf(lists);
-  const joined = new Type(offsets[lists.length]!);
-  lists.forEach((list, at) => joined.set(list, offsets[at]));
-  return joined;
-}

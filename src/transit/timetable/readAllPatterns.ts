@@ -4,7 +4,7 @@ import type { Pacer } from '../Pacer';
 import type { Timetable } from './Timetable';
 import type { Pattern } from './types';
 
-const PATTERNS_PER_QUERY = 64;
+const PATTERNS_PER_QUERY = 128;
 
 /** By pattern index. */
 export function readAllPatterns(timetable: Timetable, pacer: Pacer): Promise<Pattern[]> {

@@ -18,24 +18,39 @@ export function runsStarting(
   from: Instant,
   to: Instant,
 ): Run[] {
-  const { dayStarts, services } = calendar;
-  const { tripStarts, tripServices } = pattern;
+  const runs: Run[] = [];
+  forEachRun(calendar, pattern, from, to, (trip, start, serviceDay) =>
+    runs.push({ pattern, trip, serviceDay, start }),
+  );
+  return runs.sort((a, b) => a.start - b.start);
+}
+
+/** Visits the same runs day by day, which is almost in order: yesterday's 25:10 comes before today's 00:50. */
+export function forEachRun(
+  { firstDay, dayStarts, services }: Calendar,
+  { tripStarts, tripServices }: Pattern,
+  from: Instant,
+  to: Instant,
+  visit: (trip: number, start: Instant, serviceDay: Day) => void,
+): void {
   const tripCount = tripStarts.length;
   const earliestDayStart = from - tripStarts[tripCount - 1]!;
-  const runs: Run[] = [];
+  const firstTripFrom = (seconds: number): number =>
+    firstIndexWhere(tripCount, trip => tripStarts[trip]! >= seconds);
 
   let day = firstIndexWhere(dayStarts.length, index => dayStarts[index]! >= earliestDayStart);
   for (; day < dayStarts.length && dayStarts[day]! <= to; day++) {
     const dayStart = dayStarts[day]!;
-    const serviceDay = calendar.firstDay + day;
-    let trip = firstIndexWhere(tripCount, index => dayStart + tripStarts[index]! >= from);
-    for (; trip < tripCount && dayStart + tripStarts[trip]! <= to; trip++) {
+    for (let trip = firstTripFrom(from - dayStart); trip < tripCount; trip++) {
+      const start = dayStart + tripStarts[trip]!;
+      if (start > to) {
+        break;
+      }
       if (services[tripServices[trip]!]![day] === '1') {
-        insertInOrder(runs, { pattern, trip, serviceDay, start: dayStart + tripStarts[trip]! });
+        visit(trip, start, firstDay + day);
       }
     }
   }
-  return runs;
 }
 
 /** The run of a trip that starts at an instant. */
@@ -63,7 +78,7 @@ export function departureAt({ pattern, trip, start }: Run, call: number): Instan
 }
 
 /** Where a trip's times begin in its pattern's `arrivals` and `departures`. */
-export function timesRow(pattern: Pattern, trip: number): number {
+function timesRow(pattern: Pattern, trip: number): number {
   return pattern.tripProfiles[trip]! * pattern.stops.length;
 }
 
@@ -93,13 +108,4 @@ export function isSameRun(a: Run, b: Run): boolean {
 /** False where a train passes through, or stops only for its own needs. */
 export function servesRiders(pattern: Pattern, call: number): boolean {
   return pattern.canBoard[call] === 1 || pattern.canAlight[call] === 1;
-}
-
-/** Runs come almost sorted: only yesterday's 25:10 can follow today's 00:50. */
-function insertInOrder(runs: Run[], run: Run): void {
-  let at = runs.length;
-  for (; at > 0 && runs[at - 1]!.start > run.start; at--) {
-    runs[at] = runs[at - 1]!;
-  }
-  runs[at] = run;
 }

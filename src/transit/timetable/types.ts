@@ -158,6 +158,12 @@ export interface Footpaths {
   lengths: Column;
 }
 
+/** The stops gathered into square cells, with the shortest footpath between each two. */
+export interface Grid {
+  cellOfStop: Column;
+  footpaths: Footpaths;
+}
+
 /** The feed's own word on changing from one stop to another. */
 export interface TransferRule {
   from: number;
@@ -172,5 +178,6 @@ export interface Network {
   stops: (Position & { station: number })[];
   patterns: Pattern[];
   footpaths: Footpaths;
+  grid: Grid;
   transferRules: TransferRule[];
 }

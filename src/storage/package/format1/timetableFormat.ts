@@ -3,25 +3,39 @@ import { firstIndexWhere } from '../../../transit/collections';
 import type { Position } from '../../../transit/geo';
 import type { Pacer } from '../../../transit/Pacer';
 import { MIN_CHANGE_SECONDS } from '../../../transit/planner/limits';
+import { buildGrid } from '../../../transit/timetable/grid';
 import type { Footpaths, Pattern, TripVariant } from '../../../transit/timetable/types';
 import { toFootpathLength } from '../../../transit/walking/footpathLengths';
 import { ordinaryWalkMetres } from '../../../transit/walking/rule';
 import { unpackColumns } from '../columnBytes';
 import { blobBytes } from '../decode';
-import { PATTERN_COLUMNS } from '../format';
 import type { PatternRow } from '../patternRows';
 import { readBlob } from '../readBlob';
 import { emptyFootpaths } from '../readFootpaths';
 import type { TimetableFormat } from '../timetableFormat';
 
+const PATTERN_COLUMNS = [
+  'stops',
+  'canBoard',
+  'canAlight',
+  'arrivals',
+  'departures',
+  'tripStarts',
+  'tripProfiles',
+  'tripServices',
+  'tripVariants',
+] as const;
+
 const FOOTPATH_COLUMNS = ['southEnds', 'northEnds', 'offsets'] as const;
 
 export const FORMAT_1_TIMETABLE: TimetableFormat = {
   shapesTable: 'courses',
+  tripNamesPerBlock: 32,
   // It has no timed transfers, and its minimums are not yet raised to the usual one.
   transferRulesSql: `SELECT from_stop AS "from", to_stop AS "to", max(min_seconds, ${MIN_CHANGE_SECONDS}) AS minSeconds FROM change_rules`,
   toPattern,
   readFootpaths,
+  readGrid: (_, pacer, network) => buildGrid(network, pacer),
 };
 
 /** Times are stored whole, and a shape is called a course. */

@@ -1,14 +1,13 @@
+import { groupBy } from '../../collections';
 import type { Pacer } from '../../Pacer';
 import { HOUR, type Instant } from '../../time/units';
-import { readRunIds, standsFor } from '../../timetable/runId';
-import { runsUnderWay, type Run } from '../../timetable/runs';
 import type { Timetable } from '../../timetable/Timetable';
-import type { Network, Pattern } from '../../timetable/types';
+import type { Network } from '../../timetable/types';
 import { HORIZON_SECONDS } from '../limits';
 import type { AvoidedRun } from '../types';
-import { layerOfCells } from './cells';
-import { layerOfStops, type Layer } from './layers';
+import { layerOfCells, layerOfStops, type Layer } from './layers';
 import { MirroredPatterns, mirrorLayer } from './mirror';
+import { listRuns, withoutRuns } from './runLists';
 import { linkRuns, withRuns, type ListedPattern, type TimedPatterns } from './timedPatterns';
 
 /** Runs are listed this far around the asked time, so that nearby times need no new lists. */
@@ -20,6 +19,8 @@ export interface View {
   stops: Layer;
   cells: Layer;
   patterns: TimedPatterns;
+  /** The patterns with a run that riders can stay aboard after. */
+  joinedPatterns: number[];
 }
 
 /** Every run within the horizon of any time from `from` to `to`, but for the avoided ones. */
@@ -34,13 +35,13 @@ export interface Period {
 
 /** The network in memory. It keeps the last period that it was asked for. */
 export class LoadedNetwork {
-  private readonly mirroredLayers: Omit<View, 'patterns'>;
+  private readonly mirroredLayers: Pick<View, 'stops' | 'cells'>;
   private period: Period | null = null;
 
   private constructor(
     readonly network: Network,
     private readonly timetable: Timetable,
-    private readonly layers: Omit<View, 'patterns'>,
+    private readonly layers: Pick<View, 'stops' | 'cells'>,
   ) {
     this.mirroredLayers = { stops: mirrorLayer(layers.stops), cells: mirrorLayer(layers.cells) };
   }
@@ -49,7 +50,8 @@ export class LoadedNetwork {
     const network = await timetable.readNetwork(pacer);
     const stops = layerOfStops(network);
     await pacer.yieldIfDue();
-    const cells = await layerOfCells(network, pacer);
+    const cells = layerOfCells(network);
+    await pacer.yieldIfDue();
     return new LoadedNetwork(network, timetable, { stops, cells });
   }
 
@@ -62,19 +64,34 @@ export class LoadedNetwork {
 
     const from = time - SPARE_BEFORE;
     const to = time + SPARE_AFTER;
-    const listed = await this.listRuns(from - HORIZON_SECONDS, to + HORIZON_SECONDS, avoid, pacer);
+    const listed = await this.listPatterns(
+      from - HORIZON_SECONDS,
+      to + HORIZON_SECONDS,
+      avoid,
+      pacer,
+    );
+    const indexesWith = (joins: 'continuations' | 'predecessors'): number[] =>
+      listed.flatMap((pattern, index) => (pattern[joins].length > 0 ? index : []));
     this.period = {
       from,
       to,
       avoided,
       listed,
-      forward: { ...this.layers, patterns: { at: index => listed[index]! } },
-      backward: { ...this.mirroredLayers, patterns: new MirroredPatterns(listed) },
+      forward: {
+        ...this.layers,
+        patterns: { at: index => listed[index]! },
+        joinedPatterns: indexesWith('continuations'),
+      },
+      backward: {
+        ...this.mirroredLayers,
+        patterns: new MirroredPatterns(listed),
+        joinedPatterns: indexesWith('predecessors'),
+      },
     };
     return this.period;
   }
 
-  private async listRuns(
+  private async listPatterns(
     from: Instant,
     to: Instant,
     avoid: readonly AvoidedRun[],
@@ -82,21 +99,19 @@ export class LoadedNetwork {
   ): Promise<ListedPattern[]> {
     const { timetable } = this;
     const { patterns } = this.network;
-    const runsOf = (pattern: Pattern): Run[] =>
-      runsUnderWay(timetable.info.calendar, pattern, from, to);
-    const listed = await pacer.map(patterns, pattern => withRuns(pattern, runsOf(pattern)));
+    const listed = await pacer.map(patterns, pattern =>
+      withRuns(pattern, listRuns(timetable.info.calendar, pattern, from, to)),
+    );
 
-    for (const pattern of patterns) {
-      const unwanted = avoid.filter(
-        ({ routeId }) => routeId === timetable.routes[pattern.route]!.id,
-      );
-      if (unwanted.length > 0) {
-        const runs = runsOf(pattern);
-        const ids = await readRunIds(timetable, runs);
-        const others = runs.filter(
-          (_, at) => !unwanted.some(({ runId }) => standsFor(runId, ids[at]!)),
+    for (const [routeId, runs] of groupBy(avoid, run => run.routeId)) {
+      const ids = runs.map(({ runId }) => runId);
+      for (const pattern of patterns.filter(
+        ({ route }) => timetable.routes[route]!.id === routeId,
+      )) {
+        listed[pattern.index] = withRuns(
+          pattern,
+          await withoutRuns(listed[pattern.index]!, ids, pattern, timetable),
         );
-        listed[pattern.index] = withRuns(pattern, others);
         await pacer.yieldIfDue();
       }
     }

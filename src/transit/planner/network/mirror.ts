@@ -8,7 +8,6 @@ import type { ListedPattern, Stretch, TimedPattern, TimedPatterns } from './time
 export function mirrorLayer(layer: Layer): Layer {
   return {
     ...layer,
-    nodesOfPattern: layer.nodesOfPattern.map(reversed),
     minimumsFrom: layer.minimumsTo,
     minimumsTo: layer.minimumsFrom,
   };
@@ -32,7 +31,7 @@ export function mirrorRide(stretches: readonly Stretch[], patterns: TimedPattern
 }
 
 function mirrorStretch(stretch: Stretch, pattern: TimedPattern): Stretch {
-  const lastCall = pattern.canBoard.length - 1;
+  const lastCall = pattern.callCount - 1;
   return {
     pattern: stretch.pattern,
     run: mirrorRun(stretch.run, pattern),
@@ -42,11 +41,14 @@ function mirrorStretch(stretch: Stretch, pattern: TimedPattern): Stretch {
 }
 
 function mirrorPattern(pattern: ListedPattern, all: readonly TimedPattern[]): TimedPattern {
-  const { longestSeconds } = pattern;
-  const lastRow = pattern.arrivals.length - pattern.canBoard.length;
+  const { longestSeconds, callCount, runCount } = pattern;
+  const lastRow = pattern.arrivals.length - pattern.callCount;
   const arrivals = reversedFrom(longestSeconds, pattern.departures);
   const hasDwells = pattern.arrivals !== pattern.departures;
   return {
+    callCount,
+    runCount,
+    stops: reversed(pattern.stops),
     canBoard: reversed(pattern.canAlight),
     canAlight: reversed(pattern.canBoard),
     arrivals,
@@ -64,8 +66,8 @@ function mirrorPattern(pattern: ListedPattern, all: readonly TimedPattern[]): Ti
   };
 }
 
-function mirrorRun(run: number, { starts }: TimedPattern): number {
-  return starts.length - 1 - run;
+function mirrorRun(run: number, { runCount }: TimedPattern): number {
+  return runCount - 1 - run;
 }
 
 function reversed(values: Column): Column {

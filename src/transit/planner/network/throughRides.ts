@@ -59,7 +59,7 @@ export function stretchesOf(
   if (!before) {
     return [{ pattern, run, boardCall, alightCall }];
   }
-  const lastCall = patterns.at(before.pattern).canBoard.length - 1;
+  const lastCall = patterns.at(before.pattern).callCount - 1;
   return [
     ...stretchesOf(patterns, before, boardCall, lastCall),
     { pattern, run, boardCall: 0, alightCall },

@@ -1,8 +1,8 @@
 import { firstIndexWhere } from '../../collections';
 import type { Pacer } from '../../Pacer';
 import type { Instant } from '../../time/units';
-import { runOf, timesRow, type Run } from '../../timetable/runs';
-import type { Calendar, Column, Pattern } from '../../timetable/types';
+import type { Column, Pattern } from '../../timetable/types';
+import type { RunList } from './runLists';
 
 /**
  * A pattern with its runs of some days, in order. Run `r` leaves call `c` at
@@ -10,8 +10,11 @@ import type { Calendar, Column, Pattern } from '../../timetable/types';
  */
 export interface TimedPattern extends Pick<
   Pattern,
-  'canBoard' | 'canAlight' | 'arrivals' | 'departures' | 'longestSeconds'
+  'stops' | 'canBoard' | 'canAlight' | 'arrivals' | 'departures' | 'longestSeconds'
 > {
+  /** Hermes takes longer over a typed array's `length` than over a property. */
+  callCount: number;
+  runCount: number;
   starts: Float64Array;
   rows: Column;
   /** Where a run's vehicle goes on as another run, in run order. */
@@ -24,9 +27,7 @@ export interface Continuation {
   otherRun: number;
 }
 
-export interface ListedPattern extends TimedPattern {
-  /** By run: its position in the pattern's trips. */
-  trips: Column;
+export interface ListedPattern extends TimedPattern, RunList {
   /** The other ends of continuations, which the mirror needs. */
   predecessors: Continuation[];
 }
@@ -44,19 +45,16 @@ export interface Stretch {
   alightCall: number;
 }
 
-export function withRuns(pattern: Pattern, runs: readonly Run[]): ListedPattern {
-  const { canAlight, arrivals, departures, longestSeconds } = pattern;
-  const starts = new Float64Array(runs.length);
-  const rows = new Uint32Array(runs.length);
-  const trips = new Uint32Array(runs.length);
-  runs.forEach(({ start, trip }, run) => {
-    starts[run] = start;
-    rows[run] = timesRow(pattern, trip);
-    trips[run] = trip;
-  });
+export function withRuns(pattern: Pattern, { trips, starts }: RunList): ListedPattern {
+  const { stops, canAlight, arrivals, departures, longestSeconds, tripProfiles } = pattern;
+  const callCount = stops.length;
+  const rows = trips.map(trip => tripProfiles[trip]! * callCount);
   const canBoard = pattern.canBoard.slice();
   pattern.bookedCalls.forEach(call => (canBoard[call] = 0));
   return {
+    stops,
+    callCount,
+    runCount: trips.length,
     canBoard,
     canAlight,
     arrivals,
@@ -99,15 +97,6 @@ export async function linkRuns(
   }
 }
 
-export function toRun(
-  calendar: Calendar,
-  pattern: Pattern,
-  { trips, starts }: ListedPattern,
-  run: number,
-): Run {
-  return runOf(calendar, pattern, trips[run]!, starts[run]!);
-}
-
 export function departureOf(
   { starts, rows, departures }: TimedPattern,
   run: number,
@@ -125,17 +114,22 @@ export function arrivalOf(
 }
 
 /** The first run that leaves a call at or after an instant, or the number of runs if none does. */
-export function firstRunFrom(
-  { starts, rows, departures }: TimedPattern,
-  call: number,
-  instant: Instant,
-): number {
+export function firstRunFrom(pattern: TimedPattern, call: number, instant: Instant): number {
+  const { starts, rows, departures } = pattern;
+  let run = firstRunStarting(pattern, instant);
+  while (run > 0 && starts[run - 1]! + departures[rows[run - 1]! + call]! >= instant) {
+    run--;
+  }
+  return run;
+}
+
+export function firstRunStarting({ starts, runCount }: TimedPattern, instant: Instant): number {
   // Written out, since `firstIndexWhere` would cost a function call for each step.
   let low = 0;
-  let high = starts.length;
+  let high = runCount;
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (starts[middle]! + departures[rows[middle]! + call]! >= instant) {
+    if (starts[middle]! >= instant) {
       high = middle;
     } else {
       low = middle + 1;

@@ -3,33 +3,29 @@ export const UNREACHED = 1_000_000_000;
 
 /** The earliest time found at each node, and the nodes where the current round has improved it. */
 export class NodeTimes {
-  /** As each round left them, so `byRound[n]` holds the earliest with at most n rides. */
-  readonly byRound: Int32Array[];
-  current: Int32Array;
-  marked: number[] = [];
-  private before: Int32Array;
+  readonly seconds: Int32Array;
+  readonly isMarked: Uint8Array;
+  private readonly markedNodes: Uint32Array;
+  private markedCount = 0;
 
   constructor(nodeCount: number) {
-    this.before = new Int32Array(nodeCount).fill(UNREACHED);
-    this.current = this.before.slice();
-    this.byRound = [this.current];
+    this.seconds = new Int32Array(nodeCount).fill(UNREACHED);
+    this.isMarked = new Uint8Array(nodeCount);
+    this.markedNodes = new Uint32Array(nodeCount);
   }
 
-  startRound(): void {
-    this.before = this.current;
-    this.current = this.current.slice();
-    this.byRound.push(this.current);
-    this.marked = [];
+  /** Only for a node that is not marked yet. Callers test that, since on Hermes a call is dear. */
+  mark(node: number): void {
+    this.isMarked[node] = 1;
+    this.markedNodes[this.markedCount++] = node;
   }
 
-  /** Does nothing where the node's time is already as early. */
-  improve(node: number, seconds: number): void {
-    const known = this.current[node]!;
-    if (seconds < known) {
-      this.current[node] = seconds;
-      if (known === this.before[node]) {
-        this.marked.push(node);
-      }
-    }
+  marked(): Uint32Array {
+    return this.markedNodes.subarray(0, this.markedCount);
+  }
+
+  clearMarks(): void {
+    this.isMarked.fill(0);
+    this.markedCount = 0;
   }
 }

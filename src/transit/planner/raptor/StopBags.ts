@@ -17,42 +17,64 @@ export function ranksAsHigh(a: Tail, b: Tail): boolean {
   return (a.cost - b.cost || a.walkSeconds - b.walkSeconds || a.arrival - b.arrival) <= 0;
 }
 
+/** A link in a stop's list of tails, newest first. */
+interface Entry {
+  tail: Tail;
+  round: number;
+  older: Entry | undefined;
+}
+
 /** For each stop, the tails that no other beats on both time and rank: a Pareto set. */
 export class StopBags {
-  /** By stop: the tails of the current round. */
-  readonly fresh: (Tail[] | undefined)[];
-  /** The stops that have any. */
+  /** By stop: 1 where the current round has given it a tail. */
+  readonly isMarked: Uint8Array;
   marked: number[] = [];
-  private readonly all = new Map<number, Tail[]>();
+  round = 0;
+  private readonly newest: (Entry | undefined)[];
 
   constructor(stopCount: number) {
-    this.fresh = new Array<Tail[] | undefined>(stopCount);
+    this.isMarked = new Uint8Array(stopCount);
+    this.newest = new Array<Entry | undefined>(stopCount);
   }
 
   startRound(): void {
-    this.marked.forEach(stop => (this.fresh[stop] = undefined));
+    this.round++;
+    this.isMarked.fill(0);
     this.marked = [];
   }
 
   /** Keeps a tail unless the stop has one as good, which never has more rides. */
   offer(stop: number, tail: Tail): void {
-    const known = this.all.get(stop) ?? [];
-    if (known.some(other => beats(other, tail))) {
-      return;
+    const older = this.newest[stop];
+    for (let other = older; other; other = other.older) {
+      if (other.tail.seconds <= tail.seconds && ranksAsHigh(other.tail, tail)) {
+        return;
+      }
     }
-    known.push(tail);
-    this.all.set(stop, known);
 
-    const fresh = this.fresh[stop]?.filter(other => !beats(tail, other));
-    if (fresh) {
-      fresh.push(tail);
-    } else {
+    const entry: Entry = { tail, round: this.round, older };
+    for (let kept = entry; kept.older;) {
+      if (tail.seconds <= kept.older.tail.seconds && ranksAsHigh(tail, kept.older.tail)) {
+        kept.older = kept.older.older;
+      } else {
+        kept = kept.older;
+      }
+    }
+    this.newest[stop] = entry;
+    if (!this.isMarked[stop]) {
+      this.isMarked[stop] = 1;
       this.marked.push(stop);
     }
-    this.fresh[stop] = fresh ?? [tail];
   }
-}
 
-function beats(a: Tail, b: Tail): boolean {
-  return a.seconds <= b.seconds && ranksAsHigh(a, b);
+  newestAt(stop: number): Entry | undefined {
+    return this.newest[stop];
+  }
+
+  /** Visits the tails that the current round has given a stop. */
+  forEachFresh(stop: number, visit: (tail: Tail) => void): void {
+    for (let entry = this.newest[stop]; entry?.round === this.round; entry = entry.older) {
+      visit(entry.tail);
+    }
+  }
 }

@@ -2,13 +2,14 @@ import { MINUTE } from '../../time/units';
 import { mirrorRide } from '../network/mirror';
 import { stretchesOf } from '../network/throughRides';
 import type { Stretch, TimedPatterns } from '../network/timedPatterns';
-import { CostSearch, shortestOf, type Limits, type Weights } from './CostSearch';
+import { Budget, shortestOf, type Limits, type Weights } from './Budget';
 import { endingAfter, type Journey, type Query } from './query';
+import { searchTails } from './searchTails';
 import type { Tail } from './StopBags';
 
 /** How far over the least conceivable cost the first search goes, and how each next one grows. */
-const FIRST_SPARE_COST = 20 * MINUTE;
-const GROWTH = 1.4;
+const FIRST_SPARE_COST = 30 * MINUTE;
+const GROWTH = 1.35;
 
 /**
  * A few journeys within the limits, among them all that cost the least. The work grows steeply
@@ -32,10 +33,8 @@ export async function cheapestJourneys(
   let trips: Tail[] = [];
   for (let spare = FIRST_SPARE_COST; trips.length === 0 && cost < limits.cost; spare *= GROWTH) {
     cost = Math.min(least + Math.round(spare), limits.cost);
-    trips = await new CostSearch(endingAfter(query, cost - endWalksCost), weights, {
-      ...limits,
-      cost,
-    }).run();
+    const inTime = endingAfter(query, cost - endWalksCost);
+    trips = await searchTails(inTime, new Budget(query, weights, { ...limits, cost }));
   }
   // Of trips that are otherwise equal, the one that leaves last comes first.
   return trips

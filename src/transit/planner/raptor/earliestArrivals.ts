@@ -2,17 +2,17 @@ import { MAX_RIDES, MIN_CHANGE_SECONDS } from '../limits';
 import { patternsAt, type Layer } from '../network/layers';
 import { NodeTimes, UNREACHED } from './NodeTimes';
 import type { Query } from './query';
-import { scanPattern } from './scanPattern';
+import { scanPattern, type Search } from './scanPattern';
 
 const NODES_PER_BATCH = 2000;
 
 /** What a search found, in seconds from its start. Each list is by the most rides allowed. */
 export interface Arrivals {
-  layer: Layer;
-  /** By node: the earliest time of getting off there. */
+  /** By stop: the earliest time of getting off there. */
   alighted: Int32Array[];
   /** By node: the earliest time of being ready to board, after the walk or change that leads there. */
   ready: Int32Array[];
+  nodeOfStop: Layer['nodeOfStop'];
   /** At the far end, or Infinity. */
   totals: number[];
 }
@@ -20,7 +20,7 @@ export interface Arrivals {
 interface Options {
   /** Times are right up to this long after the earliest arrival. Later ones are not pursued. */
   marginSeconds: number;
-  /** A search from the other end of the same period. It rules out nodes that are reached too late. */
+  /** For the layer of stops: a search from the other end, which rules out those reached too late. */
   bounds?: Arrivals;
 }
 
@@ -30,79 +30,109 @@ export async function earliestArrivals(
   layer: Layer,
   { marginSeconds, bounds }: Options,
 ): Promise<Arrivals> {
-  const alighted = new NodeTimes(layer.nodeCount);
   const ready = new NodeTimes(layer.nodeCount);
-  const totals = [Infinity];
-  let limit = query.horizonSeconds;
+  const alighted = new NodeTimes(layer.nodeCount);
+  const alightedByStop = new Int32Array(layer.nodeOfStop.length).fill(UNREACHED);
+  const search = { query, layer, ready, alighted, alightedByStop, limit: query.horizonSeconds };
+  const found: Arrivals = {
+    alighted: [alightedByStop.slice()],
+    ready: [],
+    nodeOfStop: layer.nodeOfStop,
+    totals: [Infinity],
+  };
 
-  for (const { stop, seconds } of query.firstWalks) {
-    ready.improve(layer.nodeOfStop[stop]!, seconds);
-  }
-
+  // Where this search is ready to board, the one from the other end has just got off.
+  walkFromStart(search, bounds?.alighted[MAX_RIDES]);
   for (let ridesLeft = MAX_RIDES - 1; ridesLeft >= 0; ridesLeft--) {
-    const boardingNodes = inTime(ready, limit, bounds?.alighted[ridesLeft + 1], bounds?.layer);
-    const scan = { query, layer, ready: ready.current, alighted, limit };
-    alighted.startRound();
-    patternsAt(layer, boardingNodes, query.usable).forEach(pattern => scanPattern(pattern, scan));
+    const usable = ridesLeft > 0 ? query.usable : patternsAtFarEnd(query);
+    alighted.clearMarks();
+    patternsAt(layer, ready.marked(), usable).forEach(pattern => scanPattern(pattern, search));
     await query.pacer.yieldIfDue();
 
-    const total = earliestAtFarEnd(query, layer, alighted.current);
-    totals.push(total <= limit ? total : Infinity);
-    limit = Math.min(limit, total + marginSeconds);
+    const total = earliestAtFarEnd(search);
+    found.ready.push(ready.seconds.slice());
+    found.alighted.push(alightedByStop.slice());
+    found.totals.push(total <= search.limit ? total : Infinity);
+    search.limit = Math.min(search.limit, total + marginSeconds);
 
     if (ridesLeft > 0) {
-      const alightingNodes = inTime(alighted, limit, bounds?.ready[ridesLeft], bounds?.layer);
-      ready.startRound();
-      await query.pacer.inBatches(alightingNodes, NODES_PER_BATCH, nodes =>
-        nodes.forEach(node => transferFrom(node, alighted.current[node]!, query, layer, ready)),
+      const nodes = bounds ? stopsInTime(search, bounds, ridesLeft) : alighted.marked();
+      ready.clearMarks();
+      await query.pacer.inBatches(nodes, NODES_PER_BATCH, batch =>
+        batch.forEach(node => makeTransfers(node, search, bounds?.alighted[ridesLeft])),
       );
     }
   }
-  return { layer, alighted: alighted.byRound, ready: ready.byRound, totals };
+  return found;
 }
 
-/** The marked nodes from which the far end might still be reached within the limit. */
-function inTime(
-  { marked, current }: NodeTimes,
-  limit: number,
-  toGo?: Int32Array,
-  toGoLayer?: Layer,
-): number[] {
-  if (!toGo || !toGoLayer) {
-    return marked.filter(node => current[node]! <= limit);
+function walkFromStart({ query, layer, ready, limit }: Search, toGo?: Int32Array): void {
+  for (const { stop, seconds } of query.firstWalks) {
+    const node = layer.nodeOfStop[stop]!;
+    if (seconds < ready.seconds[node]! && seconds + (toGo?.[node] ?? 0) <= limit) {
+      ready.seconds[node] = seconds;
+      if (!ready.isMarked[node]) {
+        ready.mark(node);
+      }
+    }
   }
-  const { nodeOfStop } = toGoLayer;
-  return marked.filter(stop => current[stop]! + toGo[nodeOfStop[stop]!]! <= limit);
 }
 
-function earliestAtFarEnd(
-  { lastWalks }: Query,
-  { nodeOfStop }: Layer,
-  alighted: Int32Array,
-): number {
-  return lastWalks.reduce(
-    (earliest, { stop, seconds }) => Math.min(earliest, alighted[nodeOfStop[stop]!]! + seconds),
-    UNREACHED,
-  );
+/** The last ride is of use only on patterns that reach the far end, or go on as others that may. */
+function patternsAtFarEnd({ ahead, lastWalks, usable }: Query): Uint8Array {
+  const atFarEnd = new Uint8Array(usable.length);
+  const stops = lastWalks.map(({ stop }) => stop);
+  patternsAt(ahead.stops, stops, usable).forEach(pattern => (atFarEnd[pattern] = 1));
+  ahead.joinedPatterns.forEach(pattern => (atFarEnd[pattern] = usable[pattern]!));
+  return atFarEnd;
 }
 
-function transferFrom(
+function earliestAtFarEnd({ query, alightedByStop }: Search): number {
+  let earliest = UNREACHED;
+  for (const { stop, seconds } of query.lastWalks) {
+    const total = alightedByStop[stop]! + seconds;
+    earliest = total < earliest ? total : earliest;
+  }
+  return earliest;
+}
+
+/** The stops got off at in this round from which the far end may still be reached in time. */
+function stopsInTime(
+  { alighted, limit }: Search,
+  { ready, nodeOfStop }: Arrivals,
+  ridesLeft: number,
+): Uint32Array {
+  const toGo = ready[ridesLeft]!;
+  return alighted
+    .marked()
+    .filter(stop => alighted.seconds[stop]! + toGo[nodeOfStop[stop]!]! <= limit);
+}
+
+function makeTransfers(
   node: number,
-  seconds: number,
-  { walkSecondsByLength }: Query,
-  layer: Layer,
-  ready: NodeTimes,
+  { query, layer, ready, alighted, limit }: Search,
+  toGo?: Int32Array,
 ): void {
   const { offsets, targets, lengths } = layer.footpaths;
+  const { walkSecondsByLength } = query;
+  const { seconds: known, isMarked } = ready;
   const minimums = layer.minimumsFrom.get(node);
-  const known = ready.current;
+  const arrival = alighted.seconds[node]!;
   const end = offsets[node + 1]!;
+
   for (let at = offsets[node]!; at < end; at++) {
     const target = targets[at]!;
     const walkSeconds = walkSecondsByLength[lengths[at]!]!;
-    if (seconds + walkSeconds < known[target]!) {
+    // Few footpaths pass this test, and only they are worth looking up a rule for.
+    if (arrival + walkSeconds <= (toGo ? limit - toGo[target]! : known[target]!)) {
       const minimum = minimums?.get(target) ?? MIN_CHANGE_SECONDS;
-      ready.improve(target, seconds + (walkSeconds > minimum ? walkSeconds : minimum));
+      const seconds = arrival + (walkSeconds > minimum ? walkSeconds : minimum);
+      if (seconds < known[target]! && seconds + (toGo?.[target] ?? 0) <= limit) {
+        known[target] = seconds;
+        if (!isMarked[target]) {
+          ready.mark(target);
+        }
+      }
     }
   }
 }

@@ -1,6 +1,6 @@
 import { lastOf } from '../../collections';
 import { HOUR, MINUTE } from '../../time/units';
-import { firstRunFrom } from '../network/timedPatterns';
+import { firstRunStarting } from '../network/timedPatterns';
 import { earliestArrivals, type Arrivals } from './earliestArrivals';
 import { endingAfter, fromFarEnd, startingAfter, type Query } from './query';
 
@@ -8,7 +8,7 @@ import { endingAfter, fromFarEnd, startingAfter, type Query } from './query';
 const LIKELY_TRIP_SECONDS = 3 * HOUR;
 
 /** How much later than on the grid of cells the real arrival is looked for, nearest first. */
-const GRID_ERRORS_SECONDS = [10 * MINUTE, 30 * MINUTE];
+const GRID_ERRORS_SECONDS = [8 * MINUTE, 20 * MINUTE, 45 * MINUTE];
 
 /** The stretch of time that all options lie in. */
 export interface Window {
@@ -22,28 +22,29 @@ export interface Window {
   bounds: Arrivals;
 }
 
+interface Fastest extends Pick<Window, 'fastest' | 'bounds'> {
+  /** No trip that makes the earliest arrival leaves after this. */
+  leaveBy: number;
+}
+
 export async function findWindow(
   whole: Query,
   windowSeconds: number,
   reachSeconds = LIKELY_TRIP_SECONDS + windowSeconds,
 ): Promise<Window> {
   const query = withoutIdlePatterns(endingAfter(whole, reachSeconds));
-  const { fastest, bounds } = await findFastest(query, windowSeconds);
+  const { fastest, bounds, leaveBy } = await findFastest(query, windowSeconds);
   const fastestSeconds = lastOf(fastest.totals);
 
   const end = Math.min(fastestSeconds, query.directWalkSeconds) + windowSeconds;
   if (end > query.horizonSeconds && query.horizonSeconds < whole.horizonSeconds) {
     return findWindow(whole, windowSeconds, end);
   }
-  if (
-    fastestSeconds > windowSeconds &&
-    fastestSeconds <= Math.min(query.directWalkSeconds, query.horizonSeconds)
-  ) {
+  if (leaveBy > windowSeconds && fastestSeconds <= query.directWalkSeconds) {
     const back = await searchBack(endingAfter(query, fastestSeconds), fastest);
-    const latestDeparture = fastestSeconds - lastOf(back.totals);
-    if (latestDeparture > windowSeconds) {
-      const wait = latestDeparture - windowSeconds;
-      return findWindow(startingAfter(whole, wait), windowSeconds, end - wait);
+    const windowStart = fastestSeconds - lastOf(back.totals) - windowSeconds;
+    if (windowStart > 0) {
+      return findWindow(startingAfter(whole, windowStart), windowSeconds, end - windowStart);
     }
   }
   return { query: endingAfter(query, end), fastestSeconds, fastest, bounds };
@@ -53,15 +54,12 @@ export async function findWindow(
  * A search of every stop is slow, because of their millions of footpaths. One on the grid of cells
  * is quick and a little too hopeful, and leaves few stops that could be on the way.
  */
-async function findFastest(
-  query: Query,
-  windowSeconds: number,
-): Promise<Pick<Window, 'fastest' | 'bounds'>> {
+async function findFastest(query: Query, windowSeconds: number): Promise<Fastest> {
   const { cells, stops } = query.ahead;
   const marginSeconds = lastOf(GRID_ERRORS_SECONDS) + windowSeconds;
   const onGrid = await earliestArrivals(query, cells, { marginSeconds });
   if (lastOf(onGrid.totals) === Infinity) {
-    return { fastest: onGrid, bounds: onGrid };
+    return { fastest: onGrid, bounds: onGrid, leaveBy: 0 };
   }
 
   for (const error of GRID_ERRORS_SECONDS) {
@@ -72,11 +70,11 @@ async function findFastest(
         marginSeconds: Infinity,
         bounds: back,
       });
-      return { fastest, bounds: onGrid };
+      return { fastest, bounds: onGrid, leaveBy: trial.horizonSeconds - lastOf(back.totals) };
     }
   }
   const exact = await earliestArrivals(query, stops, { marginSeconds: windowSeconds });
-  return { fastest: exact, bounds: exact };
+  return { fastest: exact, bounds: exact, leaveBy: lastOf(exact.totals) };
 }
 
 /** For each stop, how long before the horizon the rider must be there. */
@@ -86,13 +84,14 @@ function searchBack(query: Query, bounds: Arrivals): Promise<Arrivals> {
 
 function withoutIdlePatterns(query: Query): Query {
   const { ahead, start, horizonSeconds } = query;
-  const isUnderWay = (index: number): boolean => {
+  const usable = query.usable.slice();
+  const patternCount = usable.length;
+  for (let index = 0; index < patternCount; index++) {
     const pattern = ahead.patterns.at(index);
-    const run = firstRunFrom(pattern, 0, start - pattern.longestSeconds);
-    return (pattern.starts[run] ?? Infinity) <= start + horizonSeconds;
-  };
-  return {
-    ...query,
-    usable: query.usable.map((isUsable, index) => (isUsable && isUnderWay(index) ? 1 : 0)),
-  };
+    const nextStart = pattern.starts[firstRunStarting(pattern, start - pattern.longestSeconds)];
+    if (nextStart === undefined || nextStart > start + horizonSeconds) {
+      usable[index] = 0;
+    }
+  }
+  return { ...query, usable };
 }

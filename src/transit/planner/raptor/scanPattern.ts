@@ -1,84 +1,91 @@
 import type { Layer } from '../network/layers';
 import { throughRuns } from '../network/throughRides';
-import { arrivalOf, firstRunFrom } from '../network/timedPatterns';
+import { firstRunFrom, type TimedPattern } from '../network/timedPatterns';
 import type { NodeTimes } from './NodeTimes';
 import type { Query } from './query';
 
-export interface Scan {
+export interface Search {
   query: Query;
   layer: Layer;
-  /** By node: when the rider can board there. */
-  ready: Int32Array;
+  ready: NodeTimes;
   alighted: NodeTimes;
+  /** The same for each stop, where nodes are cells of several. */
+  alightedByStop: Int32Array;
+  /** Nothing later than this is of use. */
   limit: number;
 }
 
-/** RAPTOR's route scan: rides along a pattern, always on the earliest run that can be caught so far. */
-export function scanPattern(index: number, scan: Scan): void {
-  const { query, ready, alighted, limit } = scan;
-  const pattern = query.ahead.patterns.at(index);
-  const { canBoard, canAlight, arrivals, departures, starts, rows } = pattern;
-  const { start } = query;
-  const nodes = scan.layer.nodesOfPattern[index]!;
-  const callCount = nodes.length;
-  const runCount = starts.length;
+/** RAPTOR's route scan: boards at the first marked node that has a run, and rides to the end. */
+export function scanPattern(index: number, search: Search): void {
+  const { ahead, start, usable } = search.query;
+  const { seconds: ready, isMarked } = search.ready;
+  const { nodeOfStop } = search.layer;
+  const pattern = ahead.patterns.at(index);
+  const { stops, canBoard, runCount, callCount } = pattern;
 
   let call = 0;
   let run = runCount;
   for (; call < callCount && run === runCount; call++) {
-    const readySeconds = ready[nodes[call]!]!;
-    if (readySeconds <= limit && canBoard[call]) {
-      run = firstRunFrom(pattern, call, start + readySeconds);
+    const node = nodeOfStop[stops[call]!]!;
+    if (isMarked[node] && canBoard[call]) {
+      run = firstRunFrom(pattern, call, start + ready[node]!);
     }
   }
   if (run === runCount) {
     return;
   }
 
-  const known = alighted.current;
-  let runStart = starts[run]! - start;
-  let row = rows[run]!;
-  for (; call < callCount; call++) {
-    const node = nodes[call]!;
-    const seconds = runStart + arrivals[row + call]!;
-    if (seconds < known[node]! && canAlight[call]) {
-      alighted.improve(node, seconds);
-    }
-    const readyAt = start + ready[node]!;
-    while (
-      run > 0 &&
-      starts[run - 1]! + departures[rows[run - 1]! + call]! >= readyAt &&
-      canBoard[call]
-    ) {
-      run--;
-      runStart = starts[run]! - start;
-      row = rows[run]!;
-    }
-  }
-
+  const firstRun = rideFrom(call, run, pattern, search);
   if (pattern.continuations.length > 0) {
-    stayAboard(index, run, scan);
+    const boarded = { pattern: index, firstRun, lastRun: Infinity };
+    for (const next of throughRuns(ahead.patterns, usable, boarded, start + search.limit)) {
+      rideFrom(0, next.run, ahead.patterns.at(next.pattern), search);
+    }
   }
 }
 
-function stayAboard(
-  boarded: number,
-  firstRun: number,
-  { query, layer, alighted, limit }: Scan,
-): void {
-  const { patterns } = query.ahead;
-  const onward = throughRuns(
-    patterns,
-    query.usable,
-    { pattern: boarded, firstRun, lastRun: Infinity },
-    query.start + limit,
-  );
-  for (const { pattern: index, run } of onward) {
-    const pattern = patterns.at(index);
-    layer.nodesOfPattern[index]!.forEach((node, call) => {
-      if (pattern.canAlight[call]) {
-        alighted.improve(node, arrivalOf(pattern, run, call) - query.start);
+/** Moves to an earlier run wherever one can be caught, and returns the run that it ends on. */
+function rideFrom(
+  firstCall: number,
+  boardedRun: number,
+  pattern: TimedPattern,
+  search: Search,
+): number {
+  const { stops, canBoard, canAlight, arrivals, departures, starts, rows, callCount } = pattern;
+  const { alighted, alightedByStop } = search;
+  const { seconds: ready, isMarked: isBoardable } = search.ready;
+  const { seconds: known, isMarked } = alighted;
+  const { nodeOfStop } = search.layer;
+  const { start } = search.query;
+
+  let run = boardedRun;
+  let runStart = starts[run]! - start;
+  let row = rows[run]!;
+  for (let call = firstCall; call < callCount; call++) {
+    const stop = stops[call]!;
+    const node = nodeOfStop[stop]!;
+    const seconds = runStart + arrivals[row + call]!;
+    if (seconds < alightedByStop[stop]! && canAlight[call]) {
+      alightedByStop[stop] = seconds;
+      if (seconds < known[node]!) {
+        known[node] = seconds;
+        if (!isMarked[node]) {
+          alighted.mark(node);
+        }
       }
-    });
+    }
+    if (isBoardable[node]) {
+      const readyAt = start + ready[node]!;
+      while (
+        run > 0 &&
+        starts[run - 1]! + departures[rows[run - 1]! + call]! >= readyAt &&
+        canBoard[call]
+      ) {
+        run--;
+        runStart = starts[run]! - start;
+        row = rows[run]!;
+      }
+    }
   }
+  return run;
 }

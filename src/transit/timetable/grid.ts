@@ -1,19 +1,20 @@
 import { range } from 'es-toolkit/math';
-import { getOrCreate, groupBy } from '../../collections';
-import { longitudeScale, METRES_PER_DEGREE, type Position } from '../../geo';
-import type { Pacer } from '../../Pacer';
-import { endToEnd, offsetsOf } from '../../timetable/columns';
-import type { Column, Footpaths, Network } from '../../timetable/types';
-import { MIN_CHANGE_SECONDS } from '../limits';
-import { toLayer, type Layer } from './layers';
+import { getOrCreate, groupBy } from '../collections';
+import { longitudeScale, METRES_PER_DEGREE, type Position } from '../geo';
+import type { Pacer } from '../Pacer';
+import { offsetsOf, toColumn } from './columns';
+import type { Column, Footpaths, Grid } from './types';
 
 /** Smaller cells give tighter bounds, but have more footpaths between them. */
-const CELL_METRES = 300;
+const CELL_METRES = 450;
 
 const NO_FOOTPATH = 0xff;
 
-/** Each change between two cells is as quick as the quickest between any of their stops. */
-export async function layerOfCells(network: Network, pacer: Pacer): Promise<Layer> {
+/** The builder stores this in the package. Format 1 has none, so there it is made on loading. */
+export async function buildGrid(
+  network: { stops: readonly Position[]; footpaths: Footpaths },
+  pacer: Pacer,
+): Promise<Grid> {
   const cellOfStop = assignCells(network.stops);
   const stopsByCell = groupBy(range(cellOfStop.length), stop => cellOfStop[stop]!);
   const shortest = new Uint8Array(stopsByCell.size).fill(NO_FOOTPATH);
@@ -22,29 +23,17 @@ export async function layerOfCells(network: Network, pacer: Pacer): Promise<Laye
   );
   const footpaths = {
     offsets: offsetsOf(lists.map(list => list.cells)),
-    targets: endToEnd(
-      lists.map(list => list.cells),
-      Uint32Array,
-    ),
-    lengths: endToEnd(
-      lists.map(list => list.lengths),
-      Uint8Array,
-    ),
+    targets: toColumn(lists.flatMap(list => list.cells)),
+    lengths: toColumn(lists.flatMap(list => list.lengths)),
   };
-  const quickRules = network.transferRules
-    .filter(({ minSeconds }) => minSeconds !== null && minSeconds < MIN_CHANGE_SECONDS)
-    .map(({ from, to }) => ({ from: cellOfStop[from]!, to: cellOfStop[to]!, minSeconds: 0 }));
-  const cellsOfPattern = await pacer.map(network.patterns, pattern =>
-    pattern.stops.map(stop => cellOfStop[stop]!),
-  );
-  return toLayer(cellOfStop, cellsOfPattern, footpaths, quickRules);
+  return { cellOfStop, footpaths };
 }
 
-function assignCells(stops: readonly Position[]): Uint32Array {
+function assignCells(stops: readonly Position[]): Column {
   const degrees = CELL_METRES / METRES_PER_DEGREE;
   const eastScale = longitudeScale(stops[0]!.lat);
   const cells = new Map<string, number>();
-  return new Uint32Array(
+  return toColumn(
     stops.map(({ lat, lon }) => {
       const key = `${Math.floor(lat / degrees)} ${Math.floor((lon * eastScale) / degrees)}`;
       return getOrCreate(cells, key, () => cells.size);
