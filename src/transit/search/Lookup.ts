@@ -1,23 +1,18 @@
 import { partition, uniqBy } from 'es-toolkit/array';
 import { itemAt, lastOf } from '../collections';
-import { toColumn } from '../timetable/columns';
+import { offsetsOf, toColumn } from '../timetable/columns';
 import { qualifiedId } from '../timetable/ids';
 import type { Timetable } from '../timetable/Timetable';
-import type { Column } from '../timetable/types';
 import { positionAt } from './grid';
 import { ENTRY_KINDS, type ResultKind } from './kinds';
-import {
-  WHOLE_WORD_POINTS,
-  type Match,
-  type Matcher,
-  type MatchOptions,
-  type WordHits,
-} from './Matcher';
+import { WHOLE_WORD_POINTS, type Match, type Matcher, type MatchOptions, worth } from './Matcher';
 import type { SearchIndex } from './SearchIndex';
 import { resultFor, type SearchResult } from './SearchResult';
 import { spacingsOf } from './spacings';
+import type { WordHits } from './Tally';
 import { mayBeUnfinished } from './typos';
 import { Vocabulary } from './Vocabulary';
+import type { EntryLists } from './wordPage';
 import { codeKey, isShorterThanPageKey, leadKey, searchWords } from './words';
 
 const WORD_START_POINTS = 18;
@@ -116,10 +111,11 @@ export class Lookup {
       .map(match => ({ ...match, score: match.score - penalty, isWholeName: false }));
   }
 
-  private async withStopId(id: string): Promise<Column> {
+  private async withStopId(id: string): Promise<EntryLists> {
     const { timetable } = this;
     const ids = timetable.info.feeds.map(({ name }) => qualifiedId(name, id));
-    return toColumn((await timetable.stationsByStopId(ids)).map(({ index }) => index));
+    const entries = (await timetable.stationsByStopId(ids)).map(({ index }) => index);
+    return { entries: toColumn(entries), offsets: offsetsOf([entries]) };
   }
 
   private hitsOf(word: string, typed: readonly string[], forgiveTypos: boolean): WordHits[] {
@@ -138,10 +134,6 @@ export class Lookup {
 function pointsForStart(word: string, typed: readonly string[]): number {
   const isInitial = word.length === 1 && typed.length > 1;
   return isInitial || /\d$/.test(word) ? UNLIKELY_START_POINTS : WORD_START_POINTS;
-}
-
-function worth(points: number, lists: readonly Column[]): WordHits[] {
-  return lists.map(entries => ({ entries, points }));
 }
 
 function bestOf(matches: Match[], limit: number): Match[] {

@@ -1,22 +1,17 @@
 import { sumBy } from 'es-toolkit/math';
-import { firstIndexWhere } from '../collections';
+import { firstIndexWhere, itemAt, lastOf } from '../collections';
 import { longitudeScale, METRES_PER_DEGREE, type Position } from '../geo';
-import type { Column } from '../timetable/types';
 import { STEPS_PER_DEGREE, toGrid } from './grid';
 import { ENTRY_KINDS, type EntryKind } from './kinds';
 import type { Entries } from './SearchIndex';
-
-/** Entries that have a typed word, and what that way of having it is worth. */
-export interface WordHits {
-  entries: Column;
-  points: number;
-}
+import { Tally, type WordHits } from './Tally';
+import type { EntryLists } from './wordPage';
 
 export interface Hits {
   /** For each typed word, best first. */
   byWord: WordHits[][];
   /** The entries whose names start as the typed text does. */
-  leading: Column[];
+  leading: EntryLists[];
 }
 
 export interface MatchOptions {
@@ -45,54 +40,27 @@ const OTHER_NAME = ENTRY_KINDS.indexOf('otherName');
 
 /** Finds and ranks the entries that have every typed word. */
 export class Matcher {
-  // By entry, and all zeros between matches. They are too large to allocate for each.
-  private readonly wordsFound: Uint8Array;
-  private readonly points: Uint16Array;
+  private readonly tally: Tally;
 
   constructor(private readonly entries: Entries) {
-    this.wordsFound = new Uint8Array(entries.kinds.length);
-    this.points = new Uint16Array(entries.kinds.length);
+    this.tally = new Tally(entries.kinds.length);
   }
 
   /** Best first. */
   match({ byWord, leading }: Hits, options: MatchOptions): Match[] {
-    // The rarest word goes first, since most texts that match nothing then end at once.
-    const [rarest = [], ...others] = [...byWord].sort((a, b) => countOf(a) - countOf(b));
-    const touched = this.tally(rarest, 0);
-    const complete = others.reduce(
-      (left, hits, before) => (left.length > 0 ? this.tally(hits, before + 1) : left),
-      touched,
-    );
-    const points = LEAD_POINTS * byWord.length;
-    this.tally(
-      leading.map(entries => ({ entries, points })),
-      byWord.length,
-    );
+    const { tally } = this;
+    // The rarest word leaves the fewest entries to look for under the others.
+    const rarestFirst = [...byWord].sort((a, b) => countOf(a) - countOf(b));
+    const complete = lastOf(rarestFirst.map(hits => tally.addWord(hits)));
+    tally.addWord(worth(LEAD_POINTS * byWord.length, leading));
     const matches = this.best(complete, byWord.length, options);
-    this.clear(touched);
+    tally.clear();
     return matches;
-  }
-
-  /** Counts one more word for the entries that have all the words before it, and returns them. */
-  private tally(hits: readonly WordHits[], wordsBefore: number): number[] {
-    const { wordsFound, points: totals } = this;
-    const found: number[] = [];
-    for (const { entries, points } of hits) {
-      for (let at = 0, end = entries.length; at < end; at++) {
-        const entry = entries[at]!;
-        if (wordsFound[entry] === wordsBefore) {
-          wordsFound[entry] = wordsBefore + 1;
-          totals[entry]! += points;
-          found.push(entry);
-        }
-      }
-    }
-    return found;
   }
 
   /** A common word matches thousands of entries, so this keeps a short list instead of sorting them. */
   private best(found: readonly number[], typedWords: number, options: MatchOptions): Match[] {
-    const { points } = this;
+    const { points } = this.tally;
     const { kinds, importance, wordCounts } = this.entries;
     const { limit, near, kind } = options;
     const wantedKind = kind && ENTRY_KINDS.indexOf(kind);
@@ -122,18 +90,14 @@ export class Matcher {
     });
     return top;
   }
+}
 
-  private clear(touched: readonly number[]): void {
-    const { wordsFound, points } = this;
-    touched.forEach(entry => {
-      wordsFound[entry] = 0;
-      points[entry] = 0;
-    });
-  }
+export function worth(points: number, lists: readonly EntryLists[]): WordHits[] {
+  return lists.map(({ entries, offsets }) => ({ entries, offsets, points }));
 }
 
 function countOf(hits: readonly WordHits[]): number {
-  return sumBy(hits, ({ entries }) => entries.length);
+  return sumBy(hits, ({ offsets }) => lastOf(offsets) - itemAt(offsets, 0));
 }
 
 function distancePenalty(

@@ -1,9 +1,8 @@
 import { uniq } from 'es-toolkit/array';
 import { getOrCreate } from '../collections';
-import type { Column } from '../timetable/types';
 import type { SearchIndex, WordPage } from './SearchIndex';
 import { correctionsIn } from './typos';
-import { entriesOfWord, entriesOfWordStart } from './wordPage';
+import { entriesOfWord, entriesOfWordStart, type EntryLists } from './wordPage';
 import { pageKey } from './words';
 
 /** The words that one search can see: the main page's, and those of the pages that it has loaded. */
@@ -22,15 +21,19 @@ export class Vocabulary {
   }
 
   /** The lists of entries that have this word. There are none for an unknown word. */
-  withWord(word: string): Column[] {
+  withWord(word: string): EntryLists[] {
     return this.pagesFor(word).flatMap(page => entriesOfWord(page, word));
   }
 
-  withWordStart(text: string): Column[] {
+  withWordStart(text: string): EntryLists[] {
     return this.pagesFor(text).flatMap(page => entriesOfWordStart(page, text));
   }
 
+  /** A word of an important name is taken to be meant as typed. */
   correctionsOf(word: string): string[] {
+    if (entriesOfWord(this.index.mainPage, word).length > 0) {
+      return [];
+    }
     return getOrCreate(this.corrections, word, () =>
       uniq(this.pagesFor(word).flatMap(page => correctionsIn(page.words, word))),
     );

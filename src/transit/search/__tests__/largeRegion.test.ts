@@ -35,6 +35,10 @@ test.each([
   expect(await searcher.search(text)).toMatchObject([{ name }]);
 });
 
+test('a rare word is found among the thousands of names that have a common one', async () => {
+  expect(await searcher.search('gallery 2999')).toMatchObject([{ name: 'Gallery 2999' }]);
+});
+
 test('searches that overlap in time keep their own results', async () => {
   const found = await Promise.all(['joes tea', 'skyline diner'].map(text => searcher.search(text)));
   expect(found).toMatchObject([[{ name: "Joe's Tea" }], [{ name: 'Skyline Diner' }]]);
