@@ -1,13 +1,6 @@
 import type Pbf from 'pbf';
 import type { StopEvent, StopUpdate } from '../../transit/live/tripUpdate';
-import {
-  checkLength,
-  readDelay,
-  readInstant,
-  readMessage,
-  readText,
-  type FieldReader,
-} from './fields';
+import { readDelay, readInstant, readMessage, readText, type FieldReader } from './fields';
 
 const RELATIONSHIPS: Partial<Record<number, StopUpdate['relationship']>> = {
   1: 'skipped',
@@ -79,8 +72,7 @@ function collectStopUpdate(field: number, updates: StopUpdate[], pbf: Pbf): void
 /** A refresh reads ten thousand of these, so this does without a callback for each field. */
 function readStopUpdate(pbf: Pbf): StopUpdate {
   const update = new EncodedStopUpdate(pbf, pbf.pos);
-  const end = pbf.readVarint() + pbf.pos;
-  checkLength(end <= pbf.length);
+  const end = Math.min(pbf.readVarint() + pbf.pos, pbf.length);
   while (pbf.pos < end) {
     const key = pbf.readVarint();
     if (key === STOP_ID_KEY) {

@@ -25,6 +25,9 @@ export interface Pairing {
   stopIds: readonly string[];
 }
 
+/** Matching one pattern can mean decoding dozens of trains. */
+const PATTERNS_PER_BATCH = 4;
+
 /** The most trusted first. */
 const MATCHERS: Record<NonNullable<LiveSource['match']>, Matcher[]> = {
   tripId: [byTripId],
@@ -57,10 +60,13 @@ export async function pairRuns(
       timetabled.filter(update => !taken.has(update)),
       feed,
     );
-    const rivals = await pacer.map(running, listed =>
-      candidatesIn(listed).map(match => ({ match, stopIds: listed.stopIds })),
+    const rivals: Pairing[] = [];
+    await pacer.inBatches(running, PATTERNS_PER_BATCH, batch =>
+      batch.forEach(listed =>
+        candidatesIn(listed).forEach(match => rivals.push({ match, stopIds: listed.stopIds })),
+      ),
     );
-    for (const pairing of rivals.flat().sort((a, b) => a.match.gap - b.match.gap)) {
+    for (const pairing of rivals.sort((a, b) => a.match.gap - b.match.gap)) {
       const { update, run } = pairing.match;
       if (!taken.has(update) && !taken.has(run)) {
         taken.add(update).add(run);

@@ -1,6 +1,6 @@
 import { groupBy } from '../collections';
 import { MINUTE, type Instant } from '../time/units';
-import { departureAt, isSameRun } from '../timetable/runs';
+import { departureAt, isSameRun, type Run } from '../timetable/runs';
 import { canBoard, type Visit } from '../timetable/visits';
 import { callOfRun } from './callOfRun';
 import type { FeedContext } from './FeedContext';
@@ -17,31 +17,24 @@ export async function unlistedCalls(
   listed: readonly LiveCall[],
   madeAt: Instant,
 ): Promise<LiveCall[]> {
-  const promisedUntil = madeAt + (source.promisedMinutes ?? -Infinity) * MINUTE;
+  const promisedUntil = source.promisedMinutes ? madeAt + source.promisedMinutes * MINUTE : 0;
   const callsByRoute = groupBy(listed, call => call.route);
   const boardings = groupBy(visits.filter(canBoard), visit => visit.pattern);
+  const running = await runs.around(patternsOf(visits), madeAt);
 
-  return (await runs.around(patternsOf(visits), madeAt)).flatMap(
-    ({ pattern, route, runs: named }) => {
-      const calls = (callsByRoute.get(route) ?? []).filter(
-        call => call.direction === pattern.direction,
-      );
-      const until = calls.reduce(
-        (last, call) => Math.max(last, call.departureAt ?? 0),
-        promisedUntil,
-      );
-      return (boardings.get(pattern) ?? []).flatMap(visit =>
-        named
-          .filter(({ run }) => {
-            const due = departureAt(run, visit.call);
-            return (
-              due >= madeAt &&
-              due <= until &&
-              !calls.some(({ runCall }) => runCall && isSameRun(runCall.run, run))
-            );
-          })
-          .map(({ run, name }) => callOfRun({ run, name, visit }, 'unlisted', madeAt)),
-      );
-    },
-  );
+  return running.flatMap(({ pattern, route, runs: timetabled }) => {
+    const sameWay =
+      callsByRoute.get(route)?.filter(call => call.direction === pattern.direction) ?? [];
+    const until = Math.max(promisedUntil, ...sameWay.map(call => call.departureAt ?? 0));
+    const isUnlisted = (run: Run, call: number): boolean =>
+      departureAt(run, call) >= madeAt &&
+      departureAt(run, call) <= until &&
+      !sameWay.some(({ runCall }) => runCall && isSameRun(runCall.run, run));
+
+    return (boardings.get(pattern) ?? []).flatMap(visit =>
+      timetabled
+        .filter(({ run }) => isUnlisted(run, visit.call))
+        .map(({ run, name }) => callOfRun({ run, name, visit }, 'unlisted', madeAt)),
+    );
+  });
 }
