@@ -41,9 +41,9 @@ test.each(['canceled', 'deleted'])('a %s run stays so after a restart offline', 
 });
 
 test('a cancellation is forgotten once its run is over', async () => {
-  const { live, store, start } = await afterRemoval();
+  const { live, feed, store } = await afterRemoval();
   live.now = at('08:41');
-  await start().cachedDepartures(['x:A']);
+  await feed.cachedDepartures(['x:A']);
   expect(store.saved).toEqual([]);
 });
 

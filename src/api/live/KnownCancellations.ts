@@ -13,8 +13,12 @@ export class KnownCancellations {
   constructor(
     private readonly clock: LiveServices['clock'],
     private readonly store = storeInMemory(),
-  ) {}
+  ) {
+    // A region with no live times would never get to forget another's.
+    this.current();
+  }
 
+  /** Forgets the runs that are over, and gives the rest. */
   current(): Cancellation[] {
     return this.revise([], () => false);
   }
