@@ -6,6 +6,7 @@ import { lightColors } from '../../src/theme/colors';
 import { line } from '../../tools/map/__tests__/line';
 import { happen, launch, pass } from '../support/app';
 import { town, townWith } from '../support/cities';
+import { watchReads } from '../support/phone';
 import { openStation, openTripTo, tap, text } from '../support/rider';
 import { metres } from '../support/tinyNetwork';
 
@@ -14,7 +15,7 @@ const CREDIT = '© OpenStreetMap contributors';
 const mappedTown = townWith({
   osm: [
     { tags: { highway: 'residential', name: 'Corn Street' }, line: line('-600,0 100,0 600,0') },
-    { tags: { natural: 'coastline' }, line: line('7000,-900 7000,7000') },
+    { tags: { natural: 'coastline' }, line: line('7000,-900 9000,7000') },
   ],
 });
 
@@ -53,6 +54,18 @@ test('a region with no streets draws its paths, and credits nobody', async () =>
   expect(text(CREDIT)).toBeNull();
 });
 
+test('a tile that cannot be read leaves the trip and its paths on the screen', async () => {
+  const phone = await launch(mappedTown, { prepare: watchReads });
+  phone.reads.mockImplementation(sql => {
+    if (sql.includes('map_tiles')) {
+      throw new Error('disk I/O error');
+    }
+  });
+  await openTripTo('Lighthouse');
+  expect(screen.queryByTestId('map-water-layer')).toBeNull();
+  expect(screen.getAllByTestId('map-path')).toHaveLength(4);
+});
+
 test('a rider who withholds their location has no dot', async () => {
   await launch(mappedTown, { location: 'denied' });
   await openTripTo('Lighthouse', { from: 'Market' });
@@ -64,6 +77,10 @@ describe("a trip's map", () => {
   beforeEach(async () => {
     phone = await launch(mappedTown);
     await openTripTo('Lighthouse');
+  });
+
+  test('shows the sea', () => {
+    expect(screen.getByTestId('map-water-layer')).toBeOnTheScreen();
   });
 
   test('frames a walk whose card is tapped, closely enough to name its street', async () => {

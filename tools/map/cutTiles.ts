@@ -17,7 +17,7 @@ export interface MapTile {
 }
 
 /** How far a simplified line may stray, in units. */
-const TOLERANCE = 2;
+const TOLERANCE = 2.5;
 
 /** Neighbours overlap by this many units, so that no seam shows in the sea. */
 const OVERLAP = 4;

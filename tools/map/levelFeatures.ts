@@ -18,10 +18,10 @@ export interface LayerTags extends TileTags {
 const CLOSEST_ZOOM = 17;
 
 /** An area that is smaller than this even in a level's closest view is a speck. */
-const MIN_AREA_POINTS = 14;
+const MIN_AREA_POINTS = 16;
 
-/** About 35 m. Shorter paths mostly lead to a door. */
-const MIN_PATH_DEGREES = 0.00035;
+/** About 45 m. Shorter paths mostly lead to a door. */
+const MIN_PATH_DEGREES = 0.00045;
 
 /** What one level of tiles holds, as GeoJSON. */
 export function levelFeatures({ areas, lines, names }: MapFeatures, level: Level): Feature[] {
