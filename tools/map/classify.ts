@@ -18,12 +18,12 @@ export interface NameKind {
 const NEVER = Infinity;
 export const BEYOND_ANY_VIEW = 20;
 
-const HIGHWAY: LineKind = { layer: 'highway', drawnFrom: 8, namedFrom: 12 };
+const HIGHWAY: LineKind = { layer: 'highway', drawnFrom: 8, namedFrom: 14 };
 const AVENUE: LineKind = { layer: 'avenue', drawnFrom: 10, namedFrom: 12 };
 const ROAD: LineKind = { layer: 'road', drawnFrom: 10, namedFrom: 12 };
 const MINOR_ROAD: LineKind = { layer: 'road', drawnFrom: 12, namedFrom: 14 };
 const STREET: LineKind = { layer: 'street', drawnFrom: 12, namedFrom: 14 };
-const RAMP: LineKind = { layer: 'street', drawnFrom: 12, namedFrom: NEVER };
+const RAMP: LineKind = { layer: 'street', drawnFrom: 14, namedFrom: NEVER };
 const LANE: LineKind = { layer: 'lane', drawnFrom: 14, namedFrom: 14 };
 const PATH: LineKind = { layer: 'path', drawnFrom: 14, namedFrom: NEVER };
 const RIVER: LineKind = { layer: 'river', drawnFrom: 10, namedFrom: 10 };
@@ -67,7 +67,7 @@ const PLACES = new Map(
 const ZOOMS_OF_A_PLACE = 4.5;
 
 const GREENS = Object.entries({
-  leisure: /^(park|garden|golf_course|common)$/,
+  leisure: /^(park|golf_course|common)$/,
   landuse: /^(forest|cemetery|recreation_ground|village_green|allotments)$/,
   natural: /^wood$/,
 });
@@ -97,7 +97,11 @@ export function areaLayerOf(tags: Tags): 'water' | 'park' | 'pier' | undefined {
   if (tags.man_made === 'pier') {
     return 'pier';
   }
-  return GREENS.some(([key, values]) => values.test(tags[key] ?? '')) ? 'park' : undefined;
+  // A garden with no name is mostly a flower bed or a back yard.
+  const isGarden = tags.leisure === 'garden' && tags.name !== undefined;
+  return isGarden || GREENS.some(([key, values]) => values.test(tags[key] ?? ''))
+    ? 'park'
+    : undefined;
 }
 
 export function nameKindOf({ place = '', natural }: Tags): NameKind | undefined {

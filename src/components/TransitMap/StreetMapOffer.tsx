@@ -17,10 +17,14 @@ export function StreetMapOffer(): ReactElement | null {
   }
   return (
     <Tappable onPress={() => allow(true)} style={styles.offer}>
-      <AppText variant="control" color="accentText" maxFontSizeMultiplier={MAX_SCALE}>
+      <AppText
+        variant="control"
+        color="accentText"
+        style={styles.text}
+        maxFontSizeMultiplier={MAX_SCALE}>
         Use Google Maps
       </AppText>
-      <AppText variant="tag" color="caption" style={styles.note} maxFontSizeMultiplier={MAX_SCALE}>
+      <AppText variant="tag" color="caption" style={styles.text} maxFontSizeMultiplier={MAX_SCALE}>
         Google sees the area shown
       </AppText>
     </Tappable>
@@ -33,9 +37,10 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 10,
+    paddingVertical: 4,
     borderRadius: radius.card,
     backgroundColor: colors.card,
     boxShadow: `0 2px 6px ${colors.shadow}`,
   },
-  note: { textAlign: 'center' },
+  text: { textAlign: 'center' },
 }));
