@@ -47,7 +47,7 @@ export const NAMED_LAYERS: { layer: Layer; kind: LabelKind; shownFrom: number }[
   { layer: 'waterName', kind: 'water', shownFrom: 0 },
   { layer: 'parkName', kind: 'park', shownFrom: 0 },
   { layer: 'street', kind: 'street', shownFrom: 0 },
-  { layer: 'highway', kind: 'street', shownFrom: 13 },
+  { layer: 'highway', kind: 'street', shownFrom: 0 },
   { layer: 'lane', kind: 'street', shownFrom: 15 },
 ];
 

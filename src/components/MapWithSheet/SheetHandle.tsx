@@ -12,13 +12,12 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 export function SheetHandle(): ReactElement {
   const styles = useStyles();
   const sheet = useBottomSheet();
+  const nearestSnap = (): number => Math.round(sheet.animatedIndex.get());
   const moveBy = (steps: number): void =>
-    sheet.snapToIndex(
-      clamp(Math.round(sheet.animatedIndex.get()) + steps, SNAP.lowered, SNAP.raised),
-    );
+    sheet.snapToIndex(clamp(nearestSnap() + steps, SNAP.lowered, SNAP.raised));
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .onStart(() => moveBy(Math.round(sheet.animatedIndex.get()) === SNAP.raised ? -1 : 1));
+    .onStart(() => (nearestSnap() === SNAP.raised ? moveBy(-1) : sheet.expand()));
   return (
     <GestureDetector gesture={tap}>
       <View
