@@ -33,7 +33,7 @@ async function readSearchIndex(database: Database, pacer: Pacer): Promise<Search
   const kinds = new Uint8Array(importance.length)
     .fill(ENTRY_KINDS.indexOf('station'))
     .fill(ENTRY_KINDS.indexOf('place'), stations.length);
-  const nameOf = ({ name }: { idx: number; name: string }): string => name;
+  const nameOf = (row: { idx: number; name: string }): string => row.name;
   const placeNames = rowReader(database, 'places', nameOf, NAMES_TO_KEEP);
 
   return {
