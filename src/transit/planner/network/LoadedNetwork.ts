@@ -19,8 +19,6 @@ export interface View {
   stops: Layer;
   cells: Layer;
   patterns: TimedPatterns;
-  /** The patterns with a run that riders can stay aboard after. */
-  joinedPatterns: number[];
 }
 
 /** Every run within the horizon of any time from `from` to `to`, but for the avoided ones. */
@@ -70,23 +68,13 @@ export class LoadedNetwork {
       avoid,
       pacer,
     );
-    const indexesWith = (joins: 'continuations' | 'predecessors'): number[] =>
-      listed.flatMap((pattern, index) => (pattern[joins].length > 0 ? index : []));
     this.period = {
       from,
       to,
       avoided,
       listed,
-      forward: {
-        ...this.layers,
-        patterns: { at: index => listed[index]! },
-        joinedPatterns: indexesWith('continuations'),
-      },
-      backward: {
-        ...this.mirroredLayers,
-        patterns: new MirroredPatterns(listed),
-        joinedPatterns: indexesWith('predecessors'),
-      },
+      forward: { ...this.layers, patterns: { at: index => listed[index]! } },
+      backward: { ...this.mirroredLayers, patterns: new MirroredPatterns(listed) },
     };
     return this.period;
   }

@@ -22,13 +22,15 @@ interface Options {
   marginSeconds: number;
   /** For the layer of stops: a search from the other end, which rules out those reached too late. */
   bounds?: Arrivals;
+  /** The only patterns of use for the last ride, the one before it, and so on. */
+  lastRides?: Uint8Array[];
 }
 
 /** RAPTOR for time alone. Each round scans the patterns at the marked nodes, then makes transfers. */
 export async function earliestArrivals(
   query: Query,
   layer: Layer,
-  { marginSeconds, bounds }: Options,
+  { marginSeconds, bounds, lastRides }: Options,
 ): Promise<Arrivals> {
   const ready = new NodeTimes(layer.nodeCount);
   const alighted = new NodeTimes(layer.nodeCount);
@@ -44,7 +46,7 @@ export async function earliestArrivals(
   // Where this search is ready to board, the one from the other end has just got off.
   walkFromStart(search, bounds?.alighted[MAX_RIDES]);
   for (let ridesLeft = MAX_RIDES - 1; ridesLeft >= 0; ridesLeft--) {
-    const usable = ridesLeft > 0 ? query.usable : patternsAtFarEnd(query);
+    const usable = lastRides?.[ridesLeft] ?? query.usable;
     alighted.clearMarks();
     patternsAt(layer, ready.marked(), usable).forEach(pattern => scanPattern(pattern, search));
     await query.pacer.yieldIfDue();
@@ -76,15 +78,6 @@ function walkFromStart({ query, layer, ready, limit }: Search, toGo?: Int32Array
       }
     }
   }
-}
-
-/** The last ride is of use only on patterns that reach the far end, or go on as others that may. */
-function patternsAtFarEnd({ ahead, lastWalks, usable }: Query): Uint8Array {
-  const atFarEnd = new Uint8Array(usable.length);
-  const stops = lastWalks.map(({ stop }) => stop);
-  patternsAt(ahead.stops, stops, usable).forEach(pattern => (atFarEnd[pattern] = 1));
-  ahead.joinedPatterns.forEach(pattern => (atFarEnd[pattern] = usable[pattern]!));
-  return atFarEnd;
 }
 
 function earliestAtFarEnd({ query, alightedByStop }: Search): number {
