@@ -9,7 +9,7 @@ import { endingAfter, fromFarEnd, startingAfter, type Query } from './query';
 const LIKELY_TRIP_SECONDS = 3 * HOUR;
 
 /** How much later than on the grid of cells the real arrival is looked for, nearest first. */
-const GRID_ERRORS_SECONDS = [8 * MINUTE, 20 * MINUTE, 45 * MINUTE];
+const GRID_ERRORS_SECONDS = [7, 12, 19, 30, 45].map(minutes => minutes * MINUTE);
 
 /** The stretch of time that all options lie in. */
 export interface Window {
