@@ -1,6 +1,7 @@
 import { distanceText, paceName, paceText } from './distances';
 
 test.each([
+  [2, 'kilometres', '10 m'],
   [994, 'kilometres', '990 m'],
   [996, 'kilometres', '1 km'],
   [1540, 'kilometres', '1.5 km'],

@@ -29,7 +29,7 @@ const PACES = [
 /** "350 m" and "1.5 km", or "400 ft" and "0.9 mi". */
 export function distanceText(metres: number, units: Units): string {
   const { short, shortLimit, long } = SYSTEMS[units];
-  const inShort = Math.round(metres / short.metres / 10) * 10;
+  const inShort = Math.max(Math.round(metres / short.metres / 10), 1) * 10;
   if (inShort <= shortLimit) {
     return `${inShort} ${short.symbol}`;
   }

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRegion } from '../../context/RegionContext';
 import { routesOf, type Ride } from '../../transit/planner/rides';
@@ -8,12 +8,18 @@ import { Row } from '../Row';
 import { LineBadge } from './LineBadge';
 import { LineLabel } from './LineLabel';
 
-/** What to board for a ride: its line, any other that will do, and the operator where that helps. */
-export function RideLines({ ride }: { ride: Ride }): ReactElement {
+/** What to board for a ride: its line, what `children` say of that line, then any other that will do. */
+export function RideLines({ ride, children }: PropsWithChildren<{ ride: Ride }>): ReactElement {
   const operator = operatorToName(ride.route, useRegion().timetable.info.feeds);
   return (
     <Row wraps gap={4} style={styles.shrinks}>
       <LineLabel route={ride.route} />
+      {operator && (
+        <AppText variant="small" color="secondary">
+          {operator}
+        </AppText>
+      )}
+      {children}
       {routesOf(ride)
         .slice(1)
         .map(route => (
@@ -24,11 +30,6 @@ export function RideLines({ ride }: { ride: Ride }): ReactElement {
             <LineBadge route={route} />
           </Fragment>
         ))}
-      {operator && (
-        <AppText variant="small" color="secondary">
-          {operator}
-        </AppText>
-      )}
     </Row>
   );
 }

@@ -30,10 +30,9 @@ export function RideCard({ ride, nextStop }: RideCardProps): ReactElement {
   const stops = counted(intermediateStops.length + 1, 'stop');
   return (
     <Card look="outlined">
-      <Row wraps>
-        <RideLines ride={ride.planned} />
+      <RideLines ride={ride.planned}>
         <AppText variant="row">to {headsign}</AppText>
-      </Row>
+      </RideLines>
       <Row wraps>
         <AppText variant="fact" color="caption">
           {facts(
