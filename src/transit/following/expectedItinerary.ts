@@ -26,7 +26,8 @@ export function expectedItinerary({ itinerary, reports }: ReportedTrip): Itinera
 
 function expectedLeg(planned: RideLeg, report: RunReport, before: Leg | undefined): RideLeg {
   const leg = report.divertedLeg ?? planned;
-  const heldUp = before ? secondsHeld(leg, before.arrive - leg.depart - report.departDelay) : 0;
+  const mayWait = before && !report.hasDeparted;
+  const heldUp = mayWait ? secondsHeld(leg, before.arrive - leg.depart - report.departDelay) : 0;
   const depart = leg.depart + report.departDelay + heldUp;
   // Stops still ahead take the arrival's delay, which live data keeps up to date.
   const delayed = (time: Instant): Instant => Math.max(time + report.arriveDelay + heldUp, depart);

@@ -1,6 +1,9 @@
+import { itemAt } from '../collections';
 import type { RideLeg } from '../planner/types';
+import type { Instant } from '../time/units';
 import { arrivalAt, departureAt } from '../timetable/runs';
 import { divertLeg } from './divertLeg';
+import { expectedItinerary } from './expectedItinerary';
 import { callsOfRun, type LiveView, type MatchedCall } from './LiveView';
 import { reportOn, type RunReport, type RunReports } from './runReport';
 import type { ReportedTrip } from './trip';
@@ -14,9 +17,26 @@ export async function readReports(
   const updated: RunReports = {};
   for (const leg of itinerary.legs.filter(each => each.kind === 'ride')) {
     const known = reportOn(leg, reports);
-    updated[leg.runId] = known.hasArrived ? known : await readReport(leg, known, view);
+    const report = known.hasArrived ? known : await readReport(leg, known, view);
+    const hasJustLeft = report.hasDeparted && !known.hasDeparted;
+    updated[leg.runId] = hasJustLeft
+      ? withItsWait(report, leg, { itinerary, reports: updated }, view.now)
+      : report;
   }
   return updated;
+}
+
+/** A vehicle that should wait for the leg before is taken to have done so, unless it has gone sooner. */
+function withItsWait(
+  report: RunReport,
+  leg: RideLeg,
+  { itinerary, reports }: ReportedTrip,
+  now: Instant,
+): RunReport {
+  const stillThere = { ...reports, [leg.runId]: { ...report, hasDeparted: false } };
+  const { legs } = expectedItinerary({ itinerary, reports: stillThere });
+  const waitedUntil = Math.min(itemAt(legs, itinerary.legs.indexOf(leg)).depart, now);
+  return { ...report, departDelay: waitedUntil - leg.depart };
 }
 
 async function readReport(leg: RideLeg, known: RunReport, view: LiveView): Promise<RunReport> {

@@ -63,15 +63,32 @@ describe('a trip with a walk of 4 minutes at each end and at its change', () => 
   });
 });
 
-test.each([
-  [5, { problems: [], arriveAt: at('08:35') }],
-  [6, { problems: [{ kind: 'missedChange' }], arriveAt: null }],
-])('a timed change with its first ride %i minutes late gives %j', async (minutes, state) => {
+describe('a timed change', () => {
   const trips = ['Red: A 08:10, B 08:20', 'Blue: B 08:20, C 08:30'];
   const tables = { 'transfers.txt': [{ from_stop_id: 'B', to_stop_id: 'B', transfer_type: 1 }] };
-  const trip = await followOn({ trips, tables }, 'A', 'C');
-  await trip.hear('08:00', { 'Red-08:10': lateBy(minutes) });
-  expect(trip.state()).toMatchObject(state);
+  let trip;
+  beforeEach(async () => {
+    trip = await followOn({ trips, tables }, 'A', 'C');
+  });
+
+  test.each([
+    [5, { problems: [], arriveAt: at('08:35') }],
+    [6, { problems: [{ kind: 'missedChange' }], arriveAt: null }],
+  ])('with its first ride %i minutes late gives %j', async (minutes, state) => {
+    await trip.hear('08:00', { 'Red-08:10': lateBy(minutes) });
+    expect(trip.state()).toMatchObject(state);
+  });
+
+  test('is missed once the second vehicle is seen to leave without waiting', async () => {
+    await trip.hear('08:21', { 'Red-08:10': lateBy(4), 'Blue-08:20': lateBy(0) });
+    expect(kindsOf(trip.state())).toEqual(['missedChange']);
+  });
+
+  test('that the app slept through is taken as made, and the live arrival stands', async () => {
+    await trip.hear('08:15', { 'Red-08:10': lateBy(4) });
+    await trip.hear('08:26', { 'Blue-08:20': lateBy(1) });
+    expect(trip.state()).toMatchObject({ problems: [], arriveAt: at('08:31') });
+  });
 });
 
 describe('a ride whose vehicle goes on as another trip', () => {
@@ -91,6 +108,12 @@ describe('a ride whose vehicle goes on as another trip', () => {
   test('carries a delay over, less its wait at the join', async () => {
     await trip.hear('08:00', { 'Red-08:10': lateBy(7) });
     expect(trip.state()).toMatchObject({ problems: [], arriveAt: at('08:35') });
+  });
+
+  test('has the live arrival once it is past the join and has made up time', async () => {
+    await trip.hear('08:00', { 'Red-08:10': lateBy(7) });
+    await trip.hear('08:25', { 'Red-08:10': lateBy(2), 'Blue-08:22': lateBy(0) });
+    expect(trip.state().arriveAt).toBe(at('08:30'));
   });
 
   test('ends at the join when the second trip is canceled', async () => {
