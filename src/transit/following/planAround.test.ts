@@ -65,6 +65,17 @@ describe('after a late first ride, the new change', () => {
     );
   });
 
+  test('is not onto a run that will have left early', async () => {
+    const trips = [
+      RED,
+      'Blue: B 08:15, C 08:25',
+      'Blue: B 08:32, C 08:42',
+      'Blue: B 08:45, C 08:55',
+    ];
+    const fates = { 'Red-08:00': lateBy(20), 'Blue-08:32': lateBy(-3) };
+    expect(await planAgain(trips, fates)).toMatch('Blue B 08:45');
+  });
+
   test("has the station's own time", async () => {
     const trips = [
       RED,

@@ -1,5 +1,6 @@
 import { minBy } from 'es-toolkit/array';
 import type { Planner } from '../planner/Planner';
+import type { RideLeg } from '../planner/types';
 import type { Instant } from '../time/units';
 import { wholeTrip, type OnwardRequest } from './keptRides';
 import type { LiveView } from './LiveView';
@@ -37,6 +38,7 @@ async function withoutBrokenRuns(
   planner: Pick<Planner, 'plan'>,
   view: LiveView,
 ): Promise<TriedRequest> {
+  const isKept = ({ runId }: RideLeg): boolean => first.kept?.reports[runId] !== undefined;
   let request = first;
   for (let tries = 0; tries < MAX_TRIES; tries++) {
     const outcome = await planner.plan({ ...request, fastestOnly: true });
@@ -48,11 +50,13 @@ async function withoutBrokenRuns(
     const reports = await readReports(trip, view);
     const { problems, itinerary } = tripState({ ...trip, reports }, view.now);
     // A late ride can still be taken, and its delay is in the arrival.
-    const causes = problems.filter(({ kind }) => kind !== 'late').map(({ cause }) => cause);
-    if (causes.length === 0) {
+    const breaks = problems.filter(({ kind }) => kind !== 'late');
+    if (breaks.length === 0) {
       return { request, arriveAt: itinerary.arriveAt };
     }
-    request = avoiding(request, runsOf(causes));
+    // A kept ride stays however late it is, so the ride that it misses has to go.
+    const unusable = breaks.map(({ cause, leg }) => (isKept(cause) ? leg : cause));
+    request = avoiding(request, runsOf(unusable));
   }
   return { request, arriveAt: Infinity };
 }
