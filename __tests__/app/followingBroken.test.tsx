@@ -1,8 +1,9 @@
+import { screen } from '@testing-library/react-native';
 import { MINUTE } from '../../src/transit/time/units';
 import { bringBack, launch, pass, restart, sendToBackground, setConnection } from '../support/app';
 import { alderport } from '../support/cities';
 import { lateBy, skipping } from '../support/following';
-import { followTripTo, options, returnTo, tap, text } from '../support/rider';
+import { followTripTo, options, planTo, returnTo, tap, text, toggle } from '../support/rider';
 import { warningsOn } from '../support/warnings';
 
 // Southfields to Eastwick, followed at 08:10: the M1 08:16 to 08:28, then the M2 08:38 to 08:48.
@@ -30,11 +31,15 @@ async function lookAgainAt(time) {
   await bringBack(at(time));
 }
 
-async function followNewPlan() {
-  await tap('Plan again');
+async function followFastest() {
   await tap(/^Fastest/);
   await tap('Follow trip');
   await pass(1);
+}
+
+async function followNewPlan() {
+  await tap('Plan again');
+  await followFastest();
 }
 
 const problemsTold = () =>
@@ -61,6 +66,27 @@ describe('from Southfields to Eastwick', () => {
     expect(warningsOn(phone)).toEqual({
       [CHANGE]: at('08:26'),
       'Get off at Eastwick': expect.any(Number),
+    });
+  });
+
+  describe('on Results after Plan again on board', () => {
+    beforeEach(async () => {
+      await lookAgainAt('08:20');
+      await hear(M2, 'canceled');
+      await tap('Plan again');
+    });
+
+    test('the time cannot be changed, since the ride in progress sets it', () => {
+      expect(screen.queryByRole('button', { name: 'Change the time' })).toBeNull();
+    });
+
+    test.each([
+      ['Later', () => tap('Later')],
+      ['a mode switch', () => toggle('Bus')],
+    ])('%s keeps the ride in progress', async (_, act) => {
+      await act();
+      await followFastest();
+      expect(warningsOn(phone)).toMatchObject({ [CHANGE]: at('08:26') });
     });
   });
 
@@ -168,4 +194,15 @@ test('an only ride that is 30 minutes late before boarding brings a notice and a
 
   await tap('Plan again');
   expect(options()[0]).toMatch('leave 08:51');
+});
+
+test('a trip that was found with Earlier is planned again for the deadline that was asked', async () => {
+  phone = await launch(alderport, { now: at('08:00'), location: 'denied' });
+  await planTo('Eastwick', { from: 'Stadium', when: ['Arrive by', '2027-01-08 09:00'] });
+  await tap('Earlier');
+  await followFastest();
+  await hear(M2, 'canceled');
+
+  await tap('Plan again');
+  expect(text(/Arrive by 09:00/)).toBeOnTheScreen();
 });

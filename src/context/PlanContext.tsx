@@ -1,4 +1,5 @@
 import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import type { OnwardRequest } from '../transit/following/keptRides';
 import type { ChosenTrip } from '../transit/following/trip';
 import type { Mode } from '../transit/modes';
 import { askedAgain, type Question, type When } from '../transit/planner/question';
@@ -6,6 +7,9 @@ import type { TripEnd } from '../transit/planner/types';
 import { useRegion } from './RegionContext';
 import { requiredContext } from './requiredContext';
 import { useServices } from './ServicesContext';
+
+/** After "Plan again", it can start where some kept rides end. */
+export type OnwardQuestion = Question & Pick<OnwardRequest, 'kept'>;
 
 /** A plan in the making. It lives in memory only, and is gone when the app closes. */
 export interface PlanState {
@@ -15,7 +19,7 @@ export interface PlanState {
   when: When;
   modesOff: Mode[];
   /** What Results answers, with the modes that are on and the rider's walking speed. */
-  question: Question | null;
+  question: OnwardQuestion | null;
   /** What Trip shows. */
   chosen: ChosenTrip | null;
 }

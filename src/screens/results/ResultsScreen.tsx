@@ -32,6 +32,8 @@ export function ResultsScreen(): ReactElement {
   const { origin, destination, mode, time, steps } = question;
   const direction = directionOf(question);
   const asked = `${mode === 'arriveBy' ? 'Arrive by' : 'Depart at'} ${timeInSentence(zone, time, clock.now())}`;
+  // Kept rides end when they end, and the rest of the trip has to start then.
+  const isTimeFree = question.kept === undefined;
   const askAt = (when: When): void =>
     change({
       when,
@@ -48,11 +50,13 @@ export function ResultsScreen(): ReactElement {
             caption={`From ${origin.name}\n${facts(asked, direction && STEP_NAMES[direction], zoneNote)}`}
             leading={<BackButton />}
             trailing={
-              <IconButton
-                icon={isPickingTime ? 'chevron-up' : 'clock-edit-outline'}
-                label={isPickingTime ? 'Hide the time' : 'Change the time'}
-                onPress={() => setIsPickingTime(!isPickingTime)}
-              />
+              isTimeFree && (
+                <IconButton
+                  icon={isPickingTime ? 'chevron-up' : 'clock-edit-outline'}
+                  label={isPickingTime ? 'Hide the time' : 'Change the time'}
+                  onPress={() => setIsPickingTime(!isPickingTime)}
+                />
+              )
             }
           />
           <SideScroller>
@@ -60,7 +64,7 @@ export function ResultsScreen(): ReactElement {
           </SideScroller>
         </>
       }>
-      {isPickingTime && <WhenPicker when={whenOf(question)} onChange={askAt} />}
+      {isTimeFree && isPickingTime && <WhenPicker when={whenOf(question)} onChange={askAt} />}
       <TimetableNotice travelAt={steps?.at(-1)?.time ?? time} />
       <TripOptions question={question} />
     </LongTitleScreen>

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Message } from '../../components/Message';
 import { Notice } from '../../components/Notice';
 import { Waiting } from '../../components/Waiting';
-import { usePlan } from '../../context/PlanContext';
+import { usePlan, type OnwardQuestion } from '../../context/PlanContext';
 import { useRegion } from '../../context/RegionContext';
 import { usePlanOutcome } from '../../hooks/planning/usePlanner';
 import { useSetting } from '../../hooks/saved/useSetting';
@@ -12,14 +12,14 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { itemAt } from '../../transit/collections';
 import { wholeTrip, type OnwardRequest } from '../../transit/following/keptRides';
 import { MODES } from '../../transit/modes';
-import { atLastStep, type Question } from '../../transit/planner/question';
+import { atLastStep, directionOf } from '../../transit/planner/question';
 import type { Itinerary } from '../../transit/planner/types';
 import { keptText } from '../../wording/following';
 import { NoRoute } from './NoRoute';
 import { OptionCard } from './OptionCard';
 import { StepButtons } from './StepButtons';
 
-export function TripOptions({ question }: { question: Question }): ReactElement {
+export function TripOptions({ question }: { question: OnwardQuestion }): ReactElement {
   const navigation = useAppNavigation();
   const { region } = useRegion();
   const { modesOff, change } = usePlan();
@@ -53,8 +53,10 @@ export function TripOptions({ question }: { question: Question }): ReactElement 
   }
 
   const { itineraries } = outcome;
+  // Earlier searches by a deadline of its own, which "Plan again" must not take for the rider's.
+  const toAskAgain = directionOf(question) === 'earlier' ? asked : request;
   const open = (itinerary: Itinerary): void => {
-    change({ chosen: { regionId: region.id, ...wholeTrip(request, itinerary) } });
+    change({ chosen: { regionId: region.id, ...wholeTrip(toAskAgain, itinerary) } });
     navigation.navigate('Trip', { which: 'chosen' });
   };
 
