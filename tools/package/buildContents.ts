@@ -60,7 +60,7 @@ export async function buildContents(
   feeds: readonly Feed[],
   context: ContentsContext,
 ): Promise<PackageContents> {
-  const { definition, days, places } = context;
+  const { definition, days, places, extracts, reporter } = context;
   checkForService(feeds, context);
   const running = feeds.filter(feed => hasService(feed, days));
   const zone = regionTimeZone(itemAt(feeds, 0), feeds.slice(1), days);
@@ -87,18 +87,21 @@ export async function buildContents(
       ),
   });
   const stations = buildStations(stopNumbering, transfers, built.patterns, countDailyCalls(trips));
-  const osm = await readExtracts(context.extracts, stops, context.reporter);
-  const { streetTiles, ground } = buildStreets(osm, stops, context.reporter);
+  const osm = await readExtracts(extracts, stops, reporter);
+  const { streetTiles, ground } = buildStreets(osm, stops, reporter);
+  reporter.progress('Measuring the walks between stops');
   const footpaths = await buildFootpaths(stations, ground);
+  reporter.progress('Indexing names and addresses');
+  const search = buildSearch({ stations, routes, osm, places });
 
   return {
     ...built,
     routes,
-    search: buildSearch({ stations, routes, osm, places }),
+    search,
     footpaths,
     grid: await buildGrid({ stops, footpaths }, new UnpausedPacer()),
     streetTiles,
-    baseMap: buildBaseMap(osm, context.reporter),
+    baseMap: buildBaseMap(osm, reporter),
     stations,
     transferRules: buildTransferRules(stops, footpaths, transfers),
     info: {

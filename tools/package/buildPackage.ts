@@ -56,7 +56,7 @@ export async function buildPackage(
     feeds.push(feed);
   }
 
-  reporter.progress('Finding patterns, stations and footpaths');
+  reporter.progress('Finding patterns and stations');
   const contents = await buildContents(feeds, { definition, days, places, extracts, reporter });
   reporter.progress(
     `${contents.stations.length} stations, ${contents.tripNames.length} trips, ${places.length} places`,

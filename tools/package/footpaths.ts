@@ -23,7 +23,9 @@ export async function buildFootpaths(
         ...inside,
         metresTo: to => (platforms.has(to) ? inside : outside).metresTo(to),
       };
-      northward[from.index] = stopsInReach(walks, stops).filter(({ stop }) => stop >= from.index);
+      northward[from.index] = stopsInReach(walks, stops.slice(from.index)).map(
+        ({ stop, metres }) => ({ stop: from.index + stop, metres }),
+      );
     }
   }
   return bothWays(northward);
