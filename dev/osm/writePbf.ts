@@ -9,7 +9,7 @@ import {
   type RawWay,
 } from '../../tools/osm/Block';
 import { PLAIN_FEATURES } from '../../tools/osm/fileBlocks';
-import { UNITS_PER_DEGREE } from '../../tools/osm/NodeTable';
+import { toUnits } from '../../tools/osm/NodeTable';
 import type { OsmNode, Tags } from '../../tools/osm/types';
 import { Numbering } from '../../tools/package/Numbering';
 
@@ -83,8 +83,8 @@ function denseNodes(nodes: readonly OsmNode[], strings: Strings): Uint8Array {
   const words = nodes.flatMap(node => [...numbered(node.tags, strings).flat(), 0]);
   return message(pbf => {
     pbf.writePackedSVarint(1, deltas(nodes.map(node => node.id)));
-    pbf.writePackedSVarint(8, deltas(nodes.map(node => Math.round(node.lat * UNITS_PER_DEGREE))));
-    pbf.writePackedSVarint(9, deltas(nodes.map(node => Math.round(node.lon * UNITS_PER_DEGREE))));
+    pbf.writePackedSVarint(8, deltas(nodes.map(node => toUnits(node.lat))));
+    pbf.writePackedSVarint(9, deltas(nodes.map(node => toUnits(node.lon))));
     pbf.writePackedVarint(10, words);
   });
 }

@@ -34,7 +34,7 @@ export function collectFeatures(osm: OsmData, { west, south, east, north }: Boun
   const features: MapFeatures = { areas: [], lines: [], names: [] };
   const coastlines: Xy[][] = [];
   const drySpots: Xy[] = [];
-  for (const way of osm.ways) {
+  for (const way of osm.ways()) {
     addLine(features, way);
     addArea(features, way);
     if (way.tags.natural === 'coastline') {
@@ -44,7 +44,7 @@ export function collectFeatures(osm: OsmData, { west, south, east, north }: Boun
     }
   }
   osm.relations.forEach(relation => addArea(features, relation));
-  for (const node of osm.nodes) {
+  for (const node of osm.nodes(['name'])) {
     const kind = nameKindOf(node.tags);
     if (kind && node.tags.name) {
       features.names.push({ ...kind, name: node.tags.name, point: toXy(node) });

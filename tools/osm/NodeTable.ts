@@ -4,6 +4,10 @@ import type { WayNode } from './types';
 
 export const UNITS_PER_DEGREE = 1e7;
 
+export function toUnits(degrees: number): number {
+  return Math.round(degrees * UNITS_PER_DEGREE);
+}
+
 /** Where each node of an extract lies, in 16 bytes a node. */
 export class NodeTable {
   private readonly lats: Int32Array;
@@ -16,8 +20,8 @@ export class NodeTable {
 
   place({ id, lat, lon }: WayNode): void {
     const index = this.ids.indexOf(id);
-    this.lats[index] = Math.round(lat * UNITS_PER_DEGREE);
-    this.lons[index] = Math.round(lon * UNITS_PER_DEGREE);
+    this.lats[index] = toUnits(lat);
+    this.lons[index] = toUnits(lon);
   }
 
   find(id: number): WayNode | null {

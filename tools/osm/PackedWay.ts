@@ -1,20 +1,40 @@
+import Pbf from 'pbf';
+import { toUnits, UNITS_PER_DEGREE } from './NodeTable';
 import type { OsmWay, Tags, WayNode } from './types';
 
-const NUMBERS_PER_NODE = 3;
-
-/** Each node's id, latitude and longitude, which are NaN for a node that the extract lacks. */
-export function packNodes(nodes: readonly (WayNode | null)[]): number[] {
-  const numbers: number[] = [];
-  nodes.forEach(node => numbers.push(node?.id ?? NaN, node?.lat ?? NaN, node?.lon ?? NaN));
-  return numbers;
+export interface PlacedWay {
+  id: number;
+  tags: Tags;
+  /** Null for a node that the extract lacks. */
+  nodes: (WayNode | null)[];
 }
 
-/** A way that holds its nodes as one list of numbers, in a quarter of the memory of objects. */
+/** For each node: whether the extract holds it, then the steps from the last one's id and position. */
+export function writeNodes(pbf: Pbf, nodes: PlacedWay['nodes']): void {
+  let last = { id: 0, lat: 0, lon: 0 };
+  for (const node of nodes) {
+    pbf.writeBoolean(node !== null);
+    if (node) {
+      pbf.writeSVarint(node.id - last.id);
+      pbf.writeSVarint(toUnits(node.lat) - toUnits(last.lat));
+      pbf.writeSVarint(toUnits(node.lon) - toUnits(last.lon));
+      last = node;
+    }
+  }
+}
+
+/** A way that holds its nodes as `writeNodes` wrote them, in about 8 bytes each. */
 export class PackedWay implements OsmWay {
+  static of({ id, tags, nodes }: PlacedWay): PackedWay {
+    const pbf = new Pbf();
+    writeNodes(pbf, nodes);
+    return new PackedWay(id, tags, pbf.finish());
+  }
+
   constructor(
     readonly id: number,
     readonly tags: Tags,
-    readonly numbers: ArrayLike<number>,
+    private readonly bytes: Uint8Array,
   ) {}
 
   nodes(): WayNode[] {
@@ -23,15 +43,18 @@ export class PackedWay implements OsmWay {
   }
 
   stretches(): WayNode[][] {
-    const { numbers } = this;
+    const pbf = new Pbf(this.bytes);
     let stretch: WayNode[] = [];
     const stretches = [stretch];
-    for (let at = 0; at < numbers.length; at += NUMBERS_PER_NODE) {
-      if (Number.isNaN(numbers[at])) {
+    for (let id = 0, lat = 0, lon = 0; pbf.pos < pbf.length;) {
+      if (pbf.readBoolean()) {
+        id += pbf.readSVarint();
+        lat += pbf.readSVarint();
+        lon += pbf.readSVarint();
+        stretch.push({ id, lat: lat / UNITS_PER_DEGREE, lon: lon / UNITS_PER_DEGREE });
+      } else {
         stretch = [];
         stretches.push(stretch);
-      } else {
-        stretch.push({ id: numbers[at]!, lat: numbers[at + 1]!, lon: numbers[at + 2]! });
       }
     }
     return stretches.filter(nodes => nodes.length > 0);

@@ -1,19 +1,13 @@
+import { itemAt } from '../../src/transit/collections';
 import type { Position } from '../../src/transit/geo';
 import type { RawRelation } from './Block';
-import { PackedWay, packNodes } from './PackedWay';
+import { PackedWay, type PlacedWay } from './PackedWay';
 import type { Scope } from './Scope';
-import type { OsmData, OsmNode, OsmRelation, Tags, WayNode } from './types';
+import type { OsmData, OsmNode, OsmRelation, WayNode } from './types';
 import { WayStore } from './WayStore';
 
 /** The relations that stand for one thing on the ground, unlike routes and turn restrictions. */
 const RELATION_TYPES = /^(multipolygon|boundary|site|building|associatedStreet)$/;
-
-export interface PlacedWay {
-  id: number;
-  tags: Tags;
-  /** Null for a node that the extract lacks. */
-  nodes: (WayNode | null)[];
-}
 
 /** Keeps the elements that a region needs. What two extracts share counts once. */
 export class Selection {
@@ -23,7 +17,7 @@ export class Selection {
   private earlierNodes = this.nodes.ids();
   private earlierWays = this.ways.ids();
   /** These wait until the end, since another extract may hold them whole. */
-  private readonly partialWays = new Map<number, PackedWay>();
+  private readonly partialWays = new Map<number, PlacedWay>();
   private readonly relations = new Map<number, RawRelation>();
   /** The members of those relations. Each is null until it is found. */
   private readonly memberNodes = new Map<number, OsmNode | null>();
@@ -45,10 +39,10 @@ export class Selection {
   }
 
   offerNodes(nodes: readonly OsmNode[]): void {
-    const kept: PackedWay[] = [];
+    const kept: PlacedWay[] = [];
     for (const node of nodes) {
       if (this.scope.includes(node.tags, [node]) && !this.earlierNodes.has(node.id)) {
-        kept.push(new PackedWay(node.id, node.tags, packNodes([node])));
+        kept.push({ id: node.id, tags: node.tags, nodes: [node] });
         if (this.memberNodes.has(node.id)) {
           this.memberNodes.set(node.id, node);
         }
@@ -58,19 +52,20 @@ export class Selection {
   }
 
   offerWays(ways: readonly PlacedWay[]): void {
-    const kept: PackedWay[] = [];
-    for (const { id, tags, nodes } of ways) {
-      const outline = nodes.filter(node => node !== null);
-      const packed = (): PackedWay => new PackedWay(id, tags, packNodes(nodes));
-      if (this.scope.includes(tags, outline) && !this.earlierWays.has(id)) {
-        if (outline.length === nodes.length) {
-          kept.push(packed());
-        } else {
-          keepFullest(this.partialWays, packed());
+    const kept: PlacedWay[] = [];
+    for (const way of ways) {
+      const outline = outlineOfWay(way);
+      if (this.scope.includes(way.tags, outline) && !this.earlierWays.has(way.id)) {
+        const partial = this.partialWays.get(way.id);
+        if (outline.length === way.nodes.length) {
+          kept.push(way);
+        } else if (!partial || outline.length > outlineOfWay(partial).length) {
+          this.partialWays.set(way.id, way);
         }
       }
-      if (this.memberWays.has(id) && outline.length > 0) {
-        keepFullest(this.memberWays, packed());
+      const member = this.memberWays.get(way.id);
+      if (member !== undefined && outline.length > (member?.nodes().length ?? 0)) {
+        this.memberWays.set(way.id, PackedWay.of(way));
       }
     }
     this.ways.add(kept);
@@ -82,10 +77,11 @@ export class Selection {
   }
 
   finish(): Pick<OsmData, 'nodes' | 'ways' | 'relations'> {
-    this.ways.add([...this.partialWays.values()].filter(way => !this.earlierWays.has(way.id)));
+    const { nodes, ways } = this;
+    ways.add([...this.partialWays.values()].filter(way => !this.earlierWays.has(way.id)));
     return {
-      nodes: asNodes(this.nodes),
-      ways: this.ways,
+      nodes: keys => asNodes(nodes.read(keys)),
+      ways: keys => ways.read(keys),
       relations: [...this.relations.values()]
         .map(relation => this.withMembers(relation))
         .filter(relation => this.scope.includes(relation.tags, outlineOf(relation))),
@@ -107,21 +103,15 @@ export class Selection {
   }
 }
 
-function keepFullest(ways: Map<number, PackedWay | null>, way: PackedWay): void {
-  const known = ways.get(way.id);
-  if (!known || known.nodes().length < way.nodes().length) {
-    ways.set(way.id, way);
-  }
+function outlineOfWay({ nodes }: PlacedWay): WayNode[] {
+  return nodes.filter(node => node !== null);
 }
 
-function asNodes(store: WayStore): Iterable<OsmNode> {
-  return {
-    *[Symbol.iterator]() {
-      for (const { id, tags, numbers } of store) {
-        yield { id, lat: numbers[1]!, lon: numbers[2]!, tags };
-      }
-    },
-  };
+function* asNodes(ways: Iterable<PackedWay>): Generator<OsmNode> {
+  for (const way of ways) {
+    const { id, lat, lon } = itemAt(way.nodes(), 0);
+    yield { id, lat, lon, tags: way.tags };
+  }
 }
 
 export function outlineOf({ ways, nodes }: OsmRelation): Position[] {

@@ -1,8 +1,10 @@
-import { offsetsOf, toColumn } from '../../src/transit/timetable/columns';
+import Pbf from 'pbf';
+import { toColumn } from '../../src/transit/timetable/columns';
 import type { Column } from '../../src/transit/timetable/types';
 import { Numbering } from '../package/Numbering';
-import { PackedWay } from './PackedWay';
-import { endToEnd, SortedIds } from './SortedIds';
+import { PackedWay, writeNodes, type PlacedWay } from './PackedWay';
+import { SortedIds } from './SortedIds';
+import type { Tags } from './types';
 
 /** Some thousands of ways, as columns. */
 interface Batch {
@@ -12,32 +14,36 @@ interface Batch {
   /** Indexes into `strings`: a key, then its value. */
   words: Column;
   wordOffsets: Column;
-  numbers: Float64Array;
-  numberOffsets: Column;
+  nodes: Uint8Array;
+  nodeOffsets: Column;
 }
 
 /** Holds millions of ways outside the JavaScript heap, which as objects they would overflow. */
-export class WayStore implements Iterable<PackedWay> {
+export class WayStore {
   private readonly batches: Batch[] = [];
 
-  add(ways: readonly PackedWay[]): void {
+  add(ways: readonly PlacedWay[]): void {
     const strings = new Numbering<string>();
     const words: number[] = [];
     const wordOffsets = [0];
-    for (const { tags } of ways) {
+    const pbf = new Pbf();
+    const nodeOffsets = [0];
+    for (const { tags, nodes } of ways) {
       for (const key of Object.keys(tags)) {
         words.push(strings.indexOf(key), strings.indexOf(tags[key]!));
       }
       wordOffsets.push(words.length);
+      writeNodes(pbf, nodes);
+      nodeOffsets.push(pbf.pos);
     }
-    const numberLists = ways.map(way => way.numbers);
     this.batches.push({
       ids: new Float64Array(ways.map(way => way.id)),
       strings: Buffer.from(JSON.stringify(strings.values())),
       words: toColumn(words),
       wordOffsets: toColumn(wordOffsets),
-      numbers: endToEnd(numberLists),
-      numberOffsets: offsetsOf(numberLists),
+      // A copy, without the writer's spare room.
+      nodes: pbf.finish().slice(),
+      nodeOffsets: toColumn(nodeOffsets),
     });
   }
 
@@ -46,16 +52,35 @@ export class WayStore implements Iterable<PackedWay> {
     return new SortedIds(this.batches.map(batch => batch.ids));
   }
 
-  *[Symbol.iterator](): Iterator<PackedWay> {
-    for (const { ids, strings, words, wordOffsets, numbers, numberOffsets } of this.batches) {
+  /** All its ways, or those with a tag of one of these keys. */
+  *read(keys?: readonly string[]): Generator<PackedWay> {
+    for (const batch of this.batches) {
+      const { ids, strings, nodes, nodeOffsets } = batch;
       const texts = JSON.parse(strings.toString()) as string[];
-      for (const [way, id] of ids.entries()) {
-        const tags: Record<string, string> = {};
-        for (let word = wordOffsets[way]!; word < wordOffsets[way + 1]!; word += 2) {
-          tags[texts[words[word]!]!] = texts[words[word + 1]!]!;
+      const keyWords = keys?.map(key => texts.indexOf(key));
+      for (let way = 0; way < ids.length; way++) {
+        if (!keyWords || hasKey(batch, way, keyWords)) {
+          const bytes = nodes.subarray(nodeOffsets[way], nodeOffsets[way + 1]);
+          yield new PackedWay(ids[way]!, tagsOf(batch, way, texts), bytes);
         }
-        yield new PackedWay(id, tags, numbers.subarray(numberOffsets[way], numberOffsets[way + 1]));
       }
     }
   }
+}
+
+function hasKey({ words, wordOffsets }: Batch, way: number, keyWords: readonly number[]): boolean {
+  for (let word = wordOffsets[way]!; word < wordOffsets[way + 1]!; word += 2) {
+    if (keyWords.includes(words[word]!)) {
+      return true;
+    }
+  }
+  return false;
+}
+
+function tagsOf({ words, wordOffsets }: Batch, way: number, texts: readonly string[]): Tags {
+  const tags: Record<string, string> = {};
+  for (let word = wordOffsets[way]!; word < wordOffsets[way + 1]!; word += 2) {
+    tags[texts[words[word]!]!] = texts[words[word + 1]!]!;
+  }
+  return tags;
 }

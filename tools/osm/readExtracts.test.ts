@@ -22,25 +22,32 @@ const nodes = (...ids) => ({ nodes: ids.map(id => ({ id, ...metres(id % 100), ta
 const path = (...nodeIds) => ({ ways: [{ id: 1, tags: { highway: 'path' }, nodeIds }] });
 const extractOf = (...blocks) => fileOf(writePbf(blocks));
 /** The node ids of each stretch of each way. */
-const stretchesOf = ({ ways }) =>
-  Array.from(ways, each => each.stretches().map(stretch => stretch.map(node => node.id)));
+const stretchesOf = osm =>
+  Array.from(osm.ways(), each => each.stretches().map(stretch => stretch.map(node => node.id)));
 
 describe('what is kept', () => {
   test('a node keeps its position and tags', async () => {
     const tags = { amenity: 'cafe', name: 'Café Ørn' };
     const osm = await read(drawn(HIGH_STREET, { tags, at: [30, 40] }));
-    expect([...osm.nodes]).toMatchObject([{ ...metres(30, 40), tags }]);
+    expect([...osm.nodes()]).toMatchObject([{ ...metres(30, 40), tags }]);
+  });
+
+  test('ways can be asked for by a key, which a value does not match', async () => {
+    const wall = way({ barrier: 'wall', name: 'Town Wall' }, [0, 50], [100, 50]);
+    const reef = way({ reef: 'barrier', name: 'Long Reef' }, [0, 90], [100, 90]);
+    const osm = await read(drawn(HIGH_STREET, wall, reef));
+    expect(namesOf(osm.ways(['barrier']))).toEqual(['Town Wall']);
   });
 
   test('a side street out of walking range of every stop is left out', async () => {
     const osm = await read(drawn(HIGH_STREET, street('Far Lane', [9000, 0], [9100, 0])));
-    expect(namesOf(osm.ways)).toEqual(['High Street']);
+    expect(namesOf(osm.ways())).toEqual(['High Street']);
   });
 
   test('a coast is kept between the stops, and not far outside the region', async () => {
     const coast = (name, east) => way({ natural: 'coastline', name }, [east, 0], [east, 900]);
     const osm = await read(drawn(HIGH_STREET, coast('Between', 9000), coast('Beyond', 90_000)));
-    expect(namesOf(osm.ways)).toEqual(['High Street', 'Between']);
+    expect(namesOf(osm.ways())).toEqual(['High Street', 'Between']);
   });
 
   test('a relation comes with its distant members', async () => {
@@ -77,7 +84,7 @@ describe('extracts as they come', () => {
   test('what two extracts share counts once', async () => {
     const extract = drawn(HIGH_STREET, { tags: { name: 'Pump' }, at: [5, 5] });
     const osm = await read(extract, extract);
-    expect(namesOf([...osm.nodes, ...osm.ways])).toEqual(['Pump', 'High Street']);
+    expect(namesOf([...osm.nodes(), ...osm.ways()])).toEqual(['Pump', 'High Street']);
   });
 
   test('a way that one extract cuts short comes whole from another', async () => {

@@ -43,8 +43,8 @@ export interface OsmData {
   bounds: Bounds;
   /** The box that each extract was cut to. A region with no extracts has none. */
   extractBounds: Bounds[];
-  /** Those with tags. There are millions, so go through them once and keep only what is needed. */
-  nodes: Iterable<OsmNode>;
-  ways: Iterable<OsmWay>;
+  /** Those with a tag of one of the keys, or with any tag. There are millions, so ask for few. */
+  nodes(keys?: readonly string[]): Iterable<OsmNode>;
+  ways(keys?: readonly string[]): Iterable<OsmWay>;
   relations: OsmRelation[];
 }

@@ -10,11 +10,11 @@ export interface MappedAddress extends Position {
 
 export function addressesOf(osm: OsmData): MappedAddress[] {
   const addresses: MappedAddress[] = [];
-  for (const { tags, outline } of featuresOf(osm)) {
+  for (const { tags, outline } of featuresOf(osm, ['addr:housenumber'])) {
     const number = tags['addr:housenumber'];
     const street = tags['addr:street'] ?? tags['addr:place'];
     if (number && street) {
-      const { lat, lon } = circleAround(outline());
+      const { lat, lon } = circleAround(outline);
       addresses.push({ street, number, lat, lon });
     }
   }

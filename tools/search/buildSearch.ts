@@ -45,7 +45,7 @@ export function buildSearch({ stations, routes, osm, places }: SearchSources): S
   const entries = [
     ...stations.map(station => stationEntry(station, routes)),
     ...byName(collectStreets(osm)).flatMap(streetEntries),
-    ...byName(collectPlaces(featuresOf(osm), places)).flatMap(place =>
+    ...byName(collectPlaces(featuresOf(osm, ['name']), places)).flatMap(place =>
       placeEntries(place, stations),
     ),
   ];

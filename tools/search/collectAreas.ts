@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
 import { round } from 'es-toolkit/math';
 import { getOrCreate, itemAt } from '../../src/transit/collections';
 import type { Position } from '../../src/transit/geo';
@@ -37,12 +39,11 @@ const SHARE_INSIDE = 0.995;
 export function collectAreas(osm: OsmData): Area[] {
   const towns = new Towns(osm.relations);
   const areas: Area[] = [];
-  const postal = new Map<string, Position[]>();
-  for (const { tags, outline } of featuresOf(osm)) {
+  for (const { tags, outline } of featuresOf(osm, ['place', 'boundary'])) {
     const usualMetres = METRES_BY_PLACE.get(tags.place ?? '');
     if (usualMetres !== undefined) {
       const names = namesIn(tags);
-      const circle = circleAround(outline());
+      const circle = circleAround(outline);
       const radiusMetres = circle.radiusMetres || usualMetres;
       areas.push({
         name: names[0],
@@ -51,23 +52,30 @@ export function collectAreas(osm: OsmData): Area[] {
       });
     }
     if (tags.boundary === 'administrative' && tags.name) {
-      areas.push(areaAround(namesIn(tags), outline()));
+      areas.push(areaAround(namesIn(tags), outline));
     }
-    const values = POSTAL_TAGS.flatMap(key => tags[key] ?? []).map(keyOf);
-    const spot = values.length > 0 ? outline().slice(0, 1) : [];
-    values.forEach(value => getOrCreate(postal, value, (): Position[] => []).push(...spot));
   }
-  return [...areas, ...postalAreas(postal)]
+  return [...areas, ...postalAreas(osm)]
     .filter(({ keys }) => keys.length > 0)
     .sort((a, b) => a.lat - b.lat);
 }
 
-function postalAreas(housesByValue: Map<string, Position[]>): Area[] {
-  return [...housesByValue]
+function postalAreas(osm: OsmData): Area[] {
+  return [...housesByPostalKey(osm)]
     .filter(([key, houses]) => /\d/.test(key) || houses.length >= MIN_HOUSES_IN_TOWN)
     .sort(([, a], [, b]) => b.length - a.length)
     .slice(0, MAX_POSTAL_AREAS)
     .map(([value, houses]) => areaAround([value], houses));
+}
+
+function housesByPostalKey(osm: OsmData): Map<string, Position[]> {
+  const houses = new Map<string, Position[]>();
+  const housesIn = memoize((value: string) => getOrCreate(houses, keyOf(value), () => []));
+  for (const { tags, outline } of featuresOf(osm, POSTAL_TAGS)) {
+    const { lat, lon } = itemAt(outline, 0);
+    compact(POSTAL_TAGS.map(key => tags[key])).forEach(value => housesIn(value).push({ lat, lon }));
+  }
+  return houses;
 }
 
 /** Takes in all but the farthest few of some positions, since those may be mistagged. */

@@ -1,4 +1,4 @@
-import { getOrCreate, groupBy } from '../../src/transit/collections';
+import { groupBy } from '../../src/transit/collections';
 import type { Corner } from '../../src/transit/search/SearchIndex';
 import type { Street } from './collectStreets';
 import { spacedApart } from './features';
@@ -12,10 +12,11 @@ export function collectCorners(streets: ReadonlyMap<number, Street>): Corner[] {
   const corners: Corner[] = [];
   streets.forEach(({ ways }, otherStreet) => {
     for (const { id, lat, lon } of ways.flatMap(way => way.nodes())) {
-      const earlier = getOrCreate(streetsAtNode, id, (): number[] => []);
+      const earlier = streetsAtNode.get(id) ?? [];
       if (!earlier.includes(otherStreet)) {
         corners.push(...earlier.map(street => ({ street, otherStreet, lat, lon })));
-        earlier.push(otherStreet);
+        // `push` would leave spare room in each of a million small arrays.
+        streetsAtNode.set(id, earlier.concat([otherStreet]));
       }
     }
   });

@@ -35,10 +35,7 @@ export function collectPlaces(
   mapped.sort((a, b) => b.importance - a.importance);
 
   const added = listed.map(({ name, tags, ...point }) =>
-    toPlace(
-      { tags: { ...tags, name }, outline: () => [point] },
-      classifyPlace(tags ?? {}) ?? UNTAGGED,
-    ),
+    toPlace({ tags: { ...tags, name }, outline: [point] }, classifyPlace(tags ?? {}) ?? UNTAGGED),
   );
   const places = [...mapped, ...added].filter(({ names }) => names.length > 0);
   return [...groupBy(places, ({ names }) => nameKey(itemAt(names, 0))).values()].flatMap(merged);
@@ -47,7 +44,7 @@ export function collectPlaces(
 function toPlace({ tags, outline }: Feature, placeClass: PlaceClass): MappedPlace {
   return {
     ...placeClass,
-    ...circleAround(outline()),
+    ...circleAround(outline),
     names: namesIn(tags),
     importance: placeClass.importance + fameOf(tags),
   };

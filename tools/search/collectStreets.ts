@@ -32,7 +32,7 @@ const MAX_ADDRESSES_OF_A_SLIP = 2;
 
 /** A street is the ways and addresses of one name that lie together. */
 export function collectStreets(osm: OsmData): Street[] {
-  const drafts = draftsFrom(osm.ways);
+  const drafts = draftsFrom(osm.ways(['name']));
   const strays = attach(addressesOf(osm), drafts);
   const keyed = drafts.map(({ names: [name = ''], footprint }) => ({
     key: spellingKey(name),

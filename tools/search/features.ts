@@ -8,7 +8,7 @@ import type { OsmData, Tags } from '../osm/types';
 /** A node, way or relation, or a point of a places file. */
 export interface Feature {
   tags: Tags;
-  outline: () => Position[];
+  outline: Position[];
 }
 
 export interface Circle extends Position {
@@ -17,15 +17,16 @@ export interface Circle extends Position {
 
 const OTHER_NAME_TAGS = ['name:en', 'short_name', 'alt_name', 'loc_name', 'official_name', 'iata'];
 
-export function* featuresOf({ nodes, ways, relations }: OsmData): Generator<Feature> {
-  for (const node of nodes) {
-    yield { tags: node.tags, outline: () => [node] };
+/** Those with a tag of one of the keys. */
+export function* featuresOf(osm: OsmData, keys: readonly string[]): Generator<Feature> {
+  for (const node of osm.nodes(keys)) {
+    yield { tags: node.tags, outline: [node] };
   }
-  for (const way of ways) {
-    yield { tags: way.tags, outline: () => way.nodes() };
+  for (const way of osm.ways(keys)) {
+    yield { tags: way.tags, outline: way.nodes() };
   }
-  for (const relation of relations) {
-    yield { tags: relation.tags, outline: () => outlineOf(relation) };
+  for (const relation of osm.relations.filter(({ tags }) => keys.some(key => key in tags))) {
+    yield { tags: relation.tags, outline: outlineOf(relation) };
   }
 }
 

@@ -28,7 +28,7 @@ export function housesAt(addresses: readonly MappedAddress[]): House[] {
   const hasRanges = notRanges.length <= hyphenated.length * MIN_SHARE_NOT_RANGES;
 
   const houses = listed.flatMap(({ text, lat, lon }) =>
-    numbersIn(text, hasRanges).map(number => ({ ...number, lat, lon })),
+    numbersIn(text, hasRanges).map(number => ({ lat, lon, ...number })),
   );
   return [...groupBy(houses, houseNumberText).values()]
     .flatMap(alike => spacedApart(alike, SAME_HOUSE_METRES))

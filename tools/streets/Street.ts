@@ -35,7 +35,7 @@ export function streetsByJunction(streets: readonly Street[]): Map<Junction, Str
   const byJunction = new Map<Junction, Street[]>();
   // `push` would leave spare room in each of a million small arrays.
   const add = (junction: Junction, street: Street): unknown =>
-    byJunction.set(junction, (byJunction.get(junction) ?? []).concat(street));
+    byJunction.set(junction, (byJunction.get(junction) ?? []).concat([street]));
   for (const street of streets) {
     add(street.from, street);
     add(street.to, street);

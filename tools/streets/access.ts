@@ -7,6 +7,9 @@ const FOR_VEHICLES = /^(motorway|motorway_link|busway|bus_guideway|raceway)$/;
 /** Their `access` tag is meant for drivers. */
 const STOPS_ONLY_VEHICLES = /^(bollard|block|lift_gate|swing_gate|chain|kerb|cycle_barrier)$/;
 
+/** No way is walkable without one of these. */
+export const WALKABLE_KEYS = ['highway', 'man_made', 'railway', 'public_transport'];
+
 /** Roads, paths, steps, lifts, piers, platforms and squares, unless closed to people on foot. */
 export function isWalkable(tags: Tags): boolean {
   const { highway = '' } = tags;

@@ -9,7 +9,7 @@ import type { OsmData } from '../osm/types';
 import { cutTiles } from './cutTiles';
 import { dropScraps } from './dropScraps';
 import { mergeJunctions } from './mergeJunctions';
-import { readGround } from './readGround';
+import { readShores, readStreets } from './readGround';
 import type { Street } from './Street';
 import { dropDoubles, dropStubs, joinEndToEnd } from './thinOut';
 
@@ -39,7 +39,7 @@ export function buildStreets(
     return { streetTiles: [], ground: openGround() };
   }
   reporter.progress('Joining up the streets');
-  const streetTiles = cutTiles(THINNING.reduce((streets, thin) => thin(streets), realStreets(osm)));
+  const streetTiles = cutTiles(thinnedStreets(osm));
   const tiles = new Map(streetTiles.map(tile => [tile.key, tile]));
 
   const onMap = stops.filter(stop => joinsOf(tiles, stop).length > 0).length;
@@ -54,7 +54,12 @@ export function buildStreets(
   };
 }
 
-function realStreets(osm: OsmData): Street[] {
-  const { streets, shores } = readGround(osm);
-  return dropScraps(streets, shores);
+function thinnedStreets(osm: OsmData): Street[] {
+  // One variable, so that each step frees the streets of the last.
+  let streets = readStreets(osm);
+  streets = dropScraps(streets, readShores(osm));
+  for (const thin of THINNING) {
+    streets = thin(streets);
+  }
+  return streets;
 }

@@ -1,40 +1,56 @@
 import type { Position } from '../../src/transit/geo';
 import type { OsmData, OsmWay, Tags, WayNode } from '../osm/types';
-import { isLockedGate, isOnGround, isWalkable } from './access';
+import { isLockedGate, isOnGround, isWalkable, WALKABLE_KEYS } from './access';
 import type { Junction, Street } from './Street';
 
 interface Stretch extends Pick<Street, 'name' | 'isOnGround'> {
   nodes: WayNode[];
 }
 
-/** The walkable ways, cut at each junction and locked gate, and the lines where land meets water. */
-export function readGround(osm: OsmData): { streets: Street[]; shores: Position[][] } {
-  const stretches: Stretch[] = [];
+/** The walkable ways, cut at each junction and locked gate. */
+export function readStreets(osm: OsmData): Street[] {
+  // Reading them twice takes less memory than holding them.
+  const junctionIds = sharedIds(walkableStretches(osm));
+  return cutAtJunctions(walkableStretches(osm), junctionIds, lockedGates(osm));
+}
+
+/** The lines where land meets water. */
+export function readShores(osm: OsmData): Position[][] {
   const shores: Position[][] = [];
-  const read = (way: OsmWay, tags: Tags): void => {
-    if (isWalkable(tags)) {
-      // A platform is named after its station or its tracks.
-      const name = tags.public_transport || tags.railway === 'platform' ? '' : (tags.name ?? '');
-      way
-        .stretches()
-        .forEach(nodes => stretches.push({ nodes, name, isOnGround: isOnGround(tags) }));
-    } else if (tags.natural === 'coastline' || tags.natural === 'water') {
+  for (const { way, tags } of waysAndOutlines(osm, ['natural'])) {
+    if (tags.natural === 'coastline' || tags.natural === 'water') {
       shores.push(...way.stretches());
     }
-  };
-  for (const way of osm.ways) {
-    read(way, way.tags);
   }
-  osm.relations
-    .filter(({ tags }) => tags.type === 'multipolygon')
-    .forEach(({ ways, tags }) => ways.forEach(({ way }) => read(way, tags)));
+  return shores;
+}
 
-  return { streets: cutAtJunctions(stretches, lockedGates(osm)), shores };
+function* walkableStretches(osm: OsmData): Generator<Stretch> {
+  for (const { way, tags } of waysAndOutlines(osm, WALKABLE_KEYS)) {
+    // A platform is named after its station or its tracks.
+    const name = tags.public_transport || tags.railway === 'platform' ? '' : (tags.name ?? '');
+    for (const nodes of isWalkable(tags) ? way.stretches() : []) {
+      yield { nodes, name, isOnGround: isOnGround(tags) };
+    }
+  }
+}
+
+/** The ways of a multipolygon come with its tags. */
+function* waysAndOutlines(
+  osm: OsmData,
+  keys: readonly string[],
+): Generator<{ way: OsmWay; tags: Tags }> {
+  for (const way of osm.ways(keys)) {
+    yield { way, tags: way.tags };
+  }
+  for (const { ways, tags } of osm.relations.filter(each => each.tags.type === 'multipolygon')) {
+    yield* ways.map(({ way }) => ({ way, tags }));
+  }
 }
 
 function lockedGates(osm: OsmData): Set<number> {
   const ids = new Set<number>();
-  for (const { id, tags } of osm.nodes) {
+  for (const { id, tags } of osm.nodes(['barrier'])) {
     if (isLockedGate(tags)) {
       ids.add(id);
     }
@@ -42,9 +58,13 @@ function lockedGates(osm: OsmData): Set<number> {
   return ids;
 }
 
-function cutAtJunctions(stretches: readonly Stretch[], gates: ReadonlySet<number>): Street[] {
+function cutAtJunctions(
+  stretches: Iterable<Stretch>,
+  junctionIds: Float64Array,
+  gates: ReadonlySet<number>,
+): Street[] {
   const junctions = new Map<number, Junction | null>();
-  sharedIds(stretches).forEach(id => junctions.set(id, null));
+  junctionIds.forEach(id => junctions.set(id, null));
   const junctionAt = (node: WayNode): Junction => {
     if (gates.has(node.id)) {
       // Each side of a gate is a dead end of its own.
@@ -71,7 +91,11 @@ function cutAtJunctions(stretches: readonly Stretch[], gates: ReadonlySet<number
 }
 
 /** Found by sorting, since a large region has more nodes than a Set can hold. */
-function sharedIds(stretches: readonly Stretch[]): Float64Array {
-  const ids = new Float64Array(stretches.flatMap(({ nodes }) => nodes.map(node => node.id))).sort();
-  return ids.filter((id, index) => id === ids[index - 1]);
+function sharedIds(stretches: Iterable<Stretch>): Float64Array {
+  const ids: number[] = [];
+  for (const { nodes } of stretches) {
+    nodes.forEach(node => ids.push(node.id));
+  }
+  const sorted = new Float64Array(ids).sort();
+  return sorted.filter((id, index) => id === sorted[index - 1]);
 }
