@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type { FollowedTrip } from '../transit/following/trip';
 import { MODES } from '../transit/modes';
 import { TRIP_LABELS } from '../transit/planner/types';
-import { placeFields } from './recordSchemas';
+import { placeFields, tripEndSchema } from './recordSchemas';
 
 const mode = v.picklist(MODES);
 const stopFields = {
@@ -65,16 +65,11 @@ const runReport = v.object({
   divertedLeg: v.nullable(ride),
 });
 
-const tripEnd = v.object({
-  ...placeFields,
-  stops: v.optional(v.array(v.object({ lat: v.number(), lon: v.number() }))),
-});
-
 export const followedTripSchema: v.GenericSchema<FollowedTrip> = v.object({
   regionId: v.string(),
   request: v.object({
-    origin: tripEnd,
-    destination: tripEnd,
+    origin: tripEndSchema,
+    destination: tripEndSchema,
     mode: v.picklist(['departAt', 'arriveBy']),
     time: v.number(),
     modes: v.array(mode),

@@ -1,9 +1,11 @@
 import * as v from 'valibot';
 import { catalogEntrySchema } from '../api/catalog';
+import type { Cancellation } from '../transit/live/cancellations';
 import { MODE_FILTERS } from '../transit/modes';
 import type { CachedAlerts } from '../transit/saved/cachedAlerts';
 import type { FollowedLine } from '../transit/saved/lines';
 import type { PinnedStop } from '../transit/saved/pins';
+import type { SavedPlace } from '../transit/saved/places';
 import { HOUR_CYCLES } from '../transit/time/zone';
 import {
   DEFAULT_WALK_SPEED_MPS,
@@ -35,7 +37,19 @@ export const installedPackageSchema = v.object({
 });
 export type InstalledPackage = v.InferOutput<typeof installedPackageSchema>;
 
-export const placeFields = { name: v.string(), lat: v.number(), lon: v.number() };
+const positionFields = { lat: v.number(), lon: v.number() };
+export const placeFields = { name: v.string(), ...positionFields };
+
+export const tripEndSchema = v.object({
+  ...placeFields,
+  stops: v.optional(v.array(v.object(positionFields))),
+});
+
+export const savedPlaceSchema: v.GenericSchema<SavedPlace> = v.object({
+  regionId: v.string(),
+  label: v.string(),
+  place: tripEndSchema,
+});
 
 export const pinSchema: v.GenericSchema<PinnedStop> = v.object({
   ...placeFields,
@@ -72,4 +86,11 @@ export const cachedAlertsSchema: v.GenericSchema<unknown, CachedAlerts> = v.obje
       fetchedAt: v.number(),
     }),
   ),
+});
+
+export const cancellationSchema: v.GenericSchema<Cancellation> = v.object({
+  routeId: v.string(),
+  runId: v.string(),
+  isDeleted: v.boolean(),
+  endsAt: v.number(),
 });

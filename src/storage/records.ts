@@ -1,16 +1,16 @@
 import * as v from 'valibot';
 import type { KeyValueStore } from '../services/KeyValueStore';
-import { cancellationSchema } from './cancellationSchema';
 import { followedTripFromFormat1 } from './followedTripMigration';
 import { followedTripSchema } from './followedTripSchema';
 import {
   cachedAlertsSchema,
+  cancellationSchema,
   followedLineSchema,
   installedPackageSchema,
   pinSchema,
+  savedPlaceSchema,
   settingsSchema,
 } from './recordSchemas';
-import { savedPlaceSchema } from './savedPlaceSchema';
 import { loadRecord, type RecordDefinition, type StoredRecord } from './StoredRecord';
 
 /** Every record that the app keeps. Each is stored under `whistlestop.<name>`. */

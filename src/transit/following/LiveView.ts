@@ -19,7 +19,7 @@ export interface LiveView {
 export type MatchedCall = LiveCall & { runCall: RunCall };
 
 /** What is known about a leg's own run at some stops. An unlisted run may well come anyway. */
-export async function callsOfRun(
+export async function callsOfLeg(
   { runId }: RideLeg,
   stopIds: readonly string[],
   { liveFeed, now }: LiveView,

@@ -3,7 +3,7 @@ import type { RunCall } from '../departures/types';
 import { rideLeg } from '../planner/rideLeg';
 import type { RideLeg } from '../planner/types';
 import { arrivalAt } from '../timetable/runs';
-import { callsOfRun, type LiveView } from './LiveView';
+import { callsOfLeg, type LiveView } from './LiveView';
 import type { RunReport } from './runReport';
 
 /**
@@ -19,7 +19,7 @@ export async function divertLeg(
 ): Promise<RideLeg | null> {
   const { timetable, now } = view;
   const stopIds = (await timetable.namedStops([...run.pattern.stops])).map(stop => stop.id);
-  const liveCalls = await callsOfRun(leg, stopIds, view);
+  const liveCalls = await callsOfLeg(leg, stopIds, view);
   const live = new Map(liveCalls.map(call => [call.runCall.call, call]));
   const isSkipped = (call: number): boolean =>
     call === plannedCall ? skipsTo : live.get(call)?.status === 'skipped';

@@ -21,7 +21,7 @@ export const DELAY_PROBLEMS = ['late', 'tightChange', 'missedChange'] as const;
 
 export interface TripProblem {
   kind: ServiceFault | (typeof DELAY_PROBLEMS)[number];
-  /** As planned. For a change, the leg that it leads to. */
+  /** For a change, the leg that it leads to. */
   leg: RideLeg;
   /** The leg whose run is to blame, and how late that is. */
   cause: RideLeg;

@@ -4,7 +4,7 @@ import type { Instant } from '../time/units';
 import { arrivalAt, departureAt } from '../timetable/runs';
 import { divertLeg } from './divertLeg';
 import { expectedItinerary } from './expectedItinerary';
-import { callsOfRun, type LiveView, type MatchedCall } from './LiveView';
+import { callsOfLeg, type LiveView, type MatchedCall } from './LiveView';
 import { reportOn, type RunReport, type RunReports } from './runReport';
 import type { ReportedTrip } from './trip';
 import { withLiveTimes, type EndCalls } from './withLiveTimes';
@@ -72,7 +72,7 @@ async function readReport(leg: RideLeg, known: RunReport, view: LiveView): Promi
 /** The timetable's time tells a loop's two visits apart. */
 async function readEndCalls(leg: RideLeg, view: LiveView): Promise<EndCalls> {
   const { from, to, depart, arrive } = leg;
-  const calls = await callsOfRun(leg, [from.id, to.id], view);
+  const calls = await callsOfLeg(leg, [from.id, to.id], view);
   return {
     boarding: calls.find(
       ({ stopId, runCall }) =>
