@@ -89,7 +89,10 @@ export default defineConfig(
         {
           patterns: [
             OUTSIDE_THE_APP,
-            { regex: '^(?!\\.|valibot$|flatqueue$|es-toolkit/)', message: 'transit/ is plain TypeScript.' },
+            {
+              regex: '^(?!\\.|valibot$|flatqueue$|es-toolkit/)',
+              message: 'transit/ is plain TypeScript.',
+            },
           ],
         },
       ],
