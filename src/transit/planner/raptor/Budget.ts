@@ -1,4 +1,3 @@
-import type { Column } from '../../timetable/types';
 import type { Arrivals } from './earliestArrivals';
 import type { EndWalk, Query } from './query';
 
@@ -23,8 +22,6 @@ export class Budget {
   ridesLeft: number;
   /** The most that a tail may cost, leaving room for the shortest walk from the origin. */
   tailCost: number;
-  /** The index of each stop in the bounds. */
-  readonly nodeOfStop: Column;
   private readonly firstWalkCost: number;
 
   constructor(
@@ -35,7 +32,6 @@ export class Budget {
     this.ridesLeft = limits.rides;
     this.firstWalkCost = weights.walkFactor * shortestOf(query.firstWalks);
     this.tailCost = limits.cost - this.firstWalkCost;
-    this.nodeOfStop = limits.bounds.nodeOfStop;
   }
 
   /** Lowers the budget to a whole trip's cost. False if the trip is over it. */

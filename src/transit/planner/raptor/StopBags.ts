@@ -67,10 +67,6 @@ export class StopBags {
     }
   }
 
-  newestAt(stop: number): Entry | undefined {
-    return this.newest[stop];
-  }
-
   /** Visits the tails that the current round has given a stop. */
   forEachFresh(stop: number, visit: (tail: Tail) => void): void {
     for (let entry = this.newest[stop]; entry?.round === this.round; entry = entry.older) {

@@ -22,24 +22,38 @@ export async function cheapestJourneys(
 ): Promise<Journey[]> {
   const endWalksCost =
     weights.walkFactor * (shortestOf(query.firstWalks) + shortestOf(query.lastWalks));
-  const leastByRides = limits.bounds.totals
-    .slice(1, limits.rides + 1)
-    .map(
-      (total, changes) => Math.max(total, limits.earliestArrival) + changes * weights.changeSeconds,
-    );
-  const least = Math.min(...leastByRides) + endWalksCost;
+  const least = leastCostOfRides(weights, limits) + endWalksCost;
 
-  let cost = least - 1;
-  let trips: Tail[] = [];
-  for (let spare = FIRST_SPARE_COST; trips.length === 0 && cost < limits.cost; spare *= GROWTH) {
-    cost = Math.min(least + Math.round(spare), limits.cost);
+  for (const cost of growingCosts(least, limits.cost)) {
     const inTime = endingAfter(query, cost - endWalksCost);
-    trips = await searchTails(inTime, new Budget(query, weights, { ...limits, cost }));
+    const trips = await searchTails(inTime, new Budget(query, weights, { ...limits, cost }));
+    if (trips.length > 0) {
+      // Of trips that are otherwise equal, the one that leaves last comes first.
+      return trips
+        .sort((a, b) => a.seconds - b.seconds)
+        .map(trip => toJourney(trip, query.back.patterns));
+    }
   }
-  // Of trips that are otherwise equal, the one that leaves last comes first.
-  return trips
-    .sort((a, b) => a.seconds - b.seconds)
-    .map(trip => toJourney(trip, query.back.patterns));
+  return [];
+}
+
+function leastCostOfRides(
+  { changeSeconds }: Weights,
+  { bounds, rides, earliestArrival }: Limits,
+): number {
+  const costs = bounds.totals
+    .slice(1, rides + 1)
+    .map((total, changes) => Math.max(total, earliestArrival) + changes * changeSeconds);
+  return Math.min(...costs);
+}
+
+/** They end with the most. There are none where even the least is more. */
+function growingCosts(least: number, most: number): number[] {
+  const costs: number[] = [];
+  for (let spare = FIRST_SPARE_COST; least + spare < most; spare *= GROWTH) {
+    costs.push(least + Math.floor(spare));
+  }
+  return least <= most ? [...costs, most] : [];
 }
 
 function toJourney(trip: Tail, mirrored: TimedPatterns): Journey {

@@ -22,15 +22,13 @@ interface Options {
   marginSeconds: number;
   /** For the layer of stops: a search from the other end, which rules out those reached too late. */
   bounds?: Arrivals;
-  /** The only patterns of use for the last ride, the one before it, and so on. */
-  lastRides?: Uint8Array[];
 }
 
 /** RAPTOR for time alone. Each round scans the patterns at the marked nodes, then makes transfers. */
 export async function earliestArrivals(
   query: Query,
   layer: Layer,
-  { marginSeconds, bounds, lastRides }: Options,
+  { marginSeconds, bounds }: Options,
 ): Promise<Arrivals> {
   const ready = new NodeTimes(layer.nodeCount);
   const alighted = new NodeTimes(layer.nodeCount);
@@ -46,9 +44,10 @@ export async function earliestArrivals(
   // Where this search is ready to board, the one from the other end has just got off.
   walkFromStart(search, bounds?.alighted[MAX_RIDES]);
   for (let ridesLeft = MAX_RIDES - 1; ridesLeft >= 0; ridesLeft--) {
-    const usable = lastRides?.[ridesLeft] ?? query.usable;
     alighted.clearMarks();
-    patternsAt(layer, ready.marked(), usable).forEach(pattern => scanPattern(pattern, search));
+    patternsAt(layer, ready.marked(), query.usable).forEach(pattern =>
+      scanPattern(pattern, search),
+    );
     await query.pacer.yieldIfDue();
 
     const total = earliestAtFarEnd(search);
@@ -115,12 +114,13 @@ function makeTransfers(
 
   for (let at = offsets[node]!; at < end; at++) {
     const target = targets[at]!;
-    const walkSeconds = walkSecondsByLength[lengths[at]!]!;
-    // Few footpaths pass this test, and only they are worth looking up a rule for.
-    if (arrival + walkSeconds <= (toGo ? limit - toGo[target]! : known[target]!)) {
+    const latest = toGo ? limit - toGo[target]! : known[target]!;
+    // Few footpaths pass this test, and only they are worth looking up a length and a rule for.
+    if (arrival <= latest) {
+      const walkSeconds = walkSecondsByLength[lengths[at]!]!;
       const minimum = minimums?.get(target) ?? MIN_CHANGE_SECONDS;
       const seconds = arrival + (walkSeconds > minimum ? walkSeconds : minimum);
-      if (seconds < known[target]! && seconds + (toGo?.[target] ?? 0) <= limit) {
+      if (seconds <= latest && seconds <= limit && seconds < known[target]!) {
         known[target] = seconds;
         if (!isMarked[target]) {
           ready.mark(target);

@@ -2,7 +2,6 @@ import { lastOf } from '../../collections';
 import { HOUR, MINUTE } from '../../time/units';
 import { firstRunStarting } from '../network/timedPatterns';
 import { earliestArrivals, type Arrivals } from './earliestArrivals';
-import { patternsForLastRides } from './lastRides';
 import { endingAfter, fromFarEnd, startingAfter, type Query } from './query';
 
 /** Most trips end within this time, and many of a network's patterns do not run in it. */
@@ -58,10 +57,7 @@ export async function findWindow(
 async function findFastest(query: Query, windowSeconds: number): Promise<Fastest> {
   const { cells, stops } = query.ahead;
   const marginSeconds = lastOf(GRID_ERRORS_SECONDS) + windowSeconds;
-  const onGrid = await earliestArrivals(query, cells, {
-    marginSeconds,
-    lastRides: patternsForLastRides(query),
-  });
+  const onGrid = await earliestArrivals(query, cells, { marginSeconds });
   if (lastOf(onGrid.totals) === Infinity) {
     return { fastest: onGrid, bounds: onGrid, leaveBy: 0 };
   }

@@ -53,7 +53,7 @@ function rideFrom(
 ): number {
   const { stops, canBoard, canAlight, arrivals, departures, starts, rows, callCount } = pattern;
   const { alighted, alightedByStop } = search;
-  const { seconds: ready, isMarked: isBoardable } = search.ready;
+  const { seconds: ready } = search.ready;
   const { seconds: known, isMarked } = alighted;
   const { nodeOfStop } = search.layer;
   const { start } = search.query;
@@ -61,6 +61,8 @@ function rideFrom(
   let run = boardedRun;
   let runStart = starts[run]! - start;
   let row = rows[run]!;
+  let earlierStart = (starts[run - 1] ?? -Infinity) - start;
+  let earlierRow = rows[run - 1] ?? 0;
   for (let call = firstCall; call < callCount; call++) {
     const stop = stops[call]!;
     const node = nodeOfStop[stop]!;
@@ -74,17 +76,12 @@ function rideFrom(
         }
       }
     }
-    if (isBoardable[node]) {
-      const readyAt = start + ready[node]!;
-      while (
-        run > 0 &&
-        starts[run - 1]! + departures[rows[run - 1]! + call]! >= readyAt &&
-        canBoard[call]
-      ) {
-        run--;
-        runStart = starts[run]! - start;
-        row = rows[run]!;
-      }
+    while (earlierStart + departures[earlierRow + call]! >= ready[node]! && canBoard[call]) {
+      run--;
+      runStart = earlierStart;
+      row = earlierRow;
+      earlierStart = (starts[run - 1] ?? -Infinity) - start;
+      earlierRow = rows[run - 1] ?? 0;
     }
   }
   return run;

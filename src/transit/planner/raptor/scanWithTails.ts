@@ -30,20 +30,23 @@ export function scanWithTails(index: number, search: TailSearch): void {
   const { stops, canBoard, canAlight, callCount } = pattern;
   const { isMarked } = search.ready;
   let riders: Rider[] = [];
+  let call = 0;
 
-  for (let call = 0; call < callCount; call++) {
+  const pickUp = (tail: Tail): void => {
+    const run = runWorthTaking(riders, tail, pattern, call, search);
+    if (run !== null) {
+      riders = riders.filter(other => other.last.run < run || !ranksAsHigh(tail, other.tail));
+      riders.push(riderOn({ pattern: index, run, before: null }, pattern, call, tail, search));
+    }
+  };
+
+  for (; call < callCount; call++) {
     const stop = stops[call]!;
     if (riders.length > 0 && canAlight[call]) {
       setDown(riders, pattern, call, stop, search);
     }
     if (isMarked[stop] && canBoard[call]) {
-      for (
-        let entry = search.ready.newestAt(stop);
-        entry?.round === search.ready.round;
-        entry = entry.older
-      ) {
-        riders = pickUp(riders, entry.tail, index, pattern, call, search);
-      }
+      search.ready.forEachFresh(stop, pickUp);
     }
   }
   if (pattern.continuations.length > 0) {
@@ -51,15 +54,14 @@ export function scanWithTails(index: number, search: TailSearch): void {
   }
 }
 
-function pickUp(
-  riders: Rider[],
+/** The run that a tail catches, unless a rider beats it or nobody from the origin can be on it. */
+function runWorthTaking(
+  riders: readonly Rider[],
   tail: Tail,
-  index: number,
   pattern: TimedPattern,
   call: number,
-  search: TailSearch,
-): Rider[] {
-  const { starts, rows, departures } = pattern;
+  { query, budget }: TailSearch,
+): number | null {
   // An earlier run is earlier at every stop, so a newcomer is of use only on a run that comes
   // before those of all riders who rank as high.
   let runToBeat = pattern.runCount;
@@ -69,25 +71,15 @@ function pickUp(
       runToBeat = other.last.run;
     }
   }
-  const readyAt = search.query.start + tail.seconds;
-  if (
-    runToBeat === 0 ||
-    starts[runToBeat - 1]! + departures[rows[runToBeat - 1]! + call]! < readyAt
-  ) {
-    return riders;
+  const readyAt = query.start + tail.seconds;
+  if (runToBeat === 0 || departureOf(pattern, runToBeat - 1, call) < readyAt) {
+    return null;
   }
+
   const run = firstRunFrom(pattern, call, readyAt);
-  const { budget, query } = search;
+  const secondsLeft = query.start + query.horizonSeconds - departureOf(pattern, run, call);
   const fromOrigin = budget.limits.bounds.alighted[budget.affordableRides(tail.cost) + 1]!;
-  if (
-    departureOf(pattern, run, call) + fromOrigin[pattern.stops[call]!]! >
-    query.start + query.horizonSeconds
-  ) {
-    return riders;
-  }
-  const kept = riders.filter(other => other.last.run < run || !ranksAsHigh(tail, other.tail));
-  kept.push(riderOn({ pattern: index, run, before: null }, pattern, call, tail, search));
-  return kept;
+  return fromOrigin[pattern.stops[call]!]! <= secondsLeft ? run : null;
 }
 
 function riderOn(
@@ -117,7 +109,7 @@ function setDown(
   stop: number,
   { query, budget, alighted }: TailSearch,
 ): void {
-  const node = budget.nodeOfStop[stop]!;
+  const node = budget.limits.bounds.nodeOfStop[stop]!;
   for (let at = 0; at < riders.length; at++) {
     const rider = riders[at]!;
     const seconds = rider.runStart + pattern.arrivals[rider.row + call]!;

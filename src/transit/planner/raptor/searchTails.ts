@@ -101,15 +101,13 @@ function walksFromOrigin({ query, budget, alighted }: TailSearch): Tail[] {
 }
 
 function makeTransfers(stop: number, rest: Tail, { query, budget, ready }: TailSearch): void {
-  const {
-    nodeOfStop,
-    limits: { bounds },
-    weights: { changeSeconds, walkFactor },
-  } = budget;
+  const { bounds } = budget.limits;
+  const { changeSeconds, walkFactor } = budget.weights;
   const secondsLeft = query.horizonSeconds - rest.seconds;
   const mostRides = budget.affordableRides(rest.cost);
+  const node = bounds.nodeOfStop[stop]!;
   let fewestRides = 1;
-  while (fewestRides <= mostRides && bounds.ready[fewestRides]![nodeOfStop[stop]!]! > secondsLeft) {
+  while (fewestRides <= mostRides && bounds.ready[fewestRides]![node]! > secondsLeft) {
     fewestRides++;
   }
   if (fewestRides > mostRides) {
@@ -124,18 +122,19 @@ function makeTransfers(stop: number, rest: Tail, { query, budget, ready }: TailS
   const { offsets, targets, lengths } = query.ahead.stops.footpaths;
   const end = offsets[stop + 1]!;
   for (let at = offsets[stop]!; at < end; at++) {
-    if (lengths[at]! < tooLong) {
+    const length = lengths[at]!;
+    // Few footpaths pass this test, and only they are worth the exact one.
+    if (
+      length < tooLong &&
+      walkSecondsByLength[length]! + fromOrigin[targets[at]!]! <= secondsLeft
+    ) {
       const target = targets[at]!;
-      const walkSeconds = walkSecondsByLength[lengths[at]!]!;
-      if (walkSeconds + fromOrigin[target]! <= secondsLeft) {
-        const seconds = Math.max(walkSeconds, minimums?.get(target) ?? MIN_CHANGE_SECONDS);
-        const walkCost = walkFactor * walkSeconds;
-        if (
-          seconds + bounds.alighted[budget.affordableRides(rest.cost + walkCost)]![target]! <=
-          secondsLeft
-        ) {
-          ready.offer(target, afterWalk(seconds, walkSeconds, changeSeconds + walkCost, rest));
-        }
+      const walkSeconds = walkSecondsByLength[length]!;
+      const seconds = Math.max(walkSeconds, minimums?.get(target) ?? MIN_CHANGE_SECONDS);
+      const walkCost = walkFactor * walkSeconds;
+      const rides = budget.affordableRides(rest.cost + walkCost);
+      if (seconds + bounds.alighted[rides]![target]! <= secondsLeft) {
+        ready.offer(target, afterWalk(seconds, walkSeconds, changeSeconds + walkCost, rest));
       }
     }
   }
