@@ -50,7 +50,6 @@ export async function divertLeg(
     run,
     boardCall,
     alightCall,
-    changeSeconds: leg.changeSeconds,
   });
   const skippedIds = stopIds.filter((_, call) => isSkipped(call));
   const served = intermediateStops.filter(({ id }) => !skippedIds.includes(id));

@@ -18,12 +18,7 @@ export async function buildItinerary(
   const legs =
     journey.rides.length > 0 ? await legsOf(inputs, query, journey) : [wholeWalk(inputs, query)];
   return {
-    id: legs
-      .map(
-        leg =>
-          `${leg.kind === 'ride' ? leg.tripId : toPoint(leg.to).join()}@${leg.depart}-${leg.arrive}`,
-      )
-      .join(' '),
+    id: legs.map(idOf).join(' '),
     labels,
     departAt: legs[0]!.depart,
     arriveAt: lastOf(legs).arrive,
@@ -33,28 +28,23 @@ export async function buildItinerary(
   };
 }
 
+function idOf(leg: Leg): string {
+  return `${leg.kind === 'ride' ? leg.tripId : toPoint(leg.to).join()}@${leg.depart}-${leg.arrive}`;
+}
+
 async function legsOf(inputs: PlanInputs, query: Query, journey: Journey): Promise<Leg[]> {
   const rides = outlineOf(inputs, journey);
-  const legsByRide = await Promise.all(
-    rides.map((ride, at) => rideLegs(inputs, ride, frequencyOf(inputs, query.usable, rides, at))),
-  );
-
-  const legs: Leg[] = [firstWalk(inputs, rides[0]!, legsByRide[0]![0]!)];
-  for (const [at, ownLegs] of legsByRide.entries()) {
-    const next = rides[at + 1];
-    legs.push(
-      ...ownLegs,
-      next
-        ? await changeWalk(
-            inputs,
-            rides[at]!,
-            next,
-            lastOf(ownLegs).to,
-            legsByRide[at + 1]![0]!.from,
-          )
-        : lastWalk(inputs, rides[at]!, lastOf(ownLegs)),
-    );
+  const legs: Leg[] = [];
+  for (const [at, ride] of rides.entries()) {
+    const onBoard = await rideLegs(inputs, ride, frequencyOf(inputs, query.usable, rides, at));
+    const before = rides[at - 1];
+    const { from } = onBoard[0]!;
+    const walk = before
+      ? await changeWalk(inputs, before, ride, lastOf(legs).to, from)
+      : firstWalk(inputs, ride, from);
+    legs.push(walk, ...onBoard);
   }
+  legs.push(lastWalk(inputs, lastOf(rides), lastOf(legs).to));
   return legs.filter(leg => leg.kind === 'ride' || leg.arrive > leg.depart);
 }
 
@@ -74,7 +64,7 @@ function rideLegs(
         trips[stretch.run]!,
         starts[stretch.run]!,
       );
-      const leg = await rideLeg(timetable, { ...stretch, run, changeSeconds: 0 });
+      const leg = await rideLeg(timetable, { ...stretch, run });
       return at === 0
         ? { ...leg, changeSeconds, isTimedChange, frequency }
         : { ...leg, staysAboard: true };

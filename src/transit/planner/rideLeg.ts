@@ -18,13 +18,12 @@ interface RunStretch {
   run: Run;
   boardCall: number;
   alightCall: number;
-  changeSeconds: number;
 }
 
 /** Adds names, stops and a path. Only the trips that are shown pay for reading them. */
 export async function rideLeg(
   timetable: Timetable,
-  { run, boardCall, alightCall, changeSeconds }: RunStretch,
+  { run, boardCall, alightCall }: RunStretch,
 ): Promise<RideLeg> {
   const { pattern } = run;
   const calls = range(boardCall, alightCall + 1).filter(
@@ -50,7 +49,7 @@ export async function rideLeg(
     to,
     depart: departureAt(run, boardCall),
     arrive: arrivalAt(run, alightCall),
-    changeSeconds,
+    changeSeconds: 0,
     intermediateStops: stops
       .map((stop, at) => ({ ...stop, arrive: arrivalAt(run, calls[at]!) }))
       .slice(1, -1),

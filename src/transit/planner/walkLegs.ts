@@ -9,7 +9,7 @@ import { ordinaryWalkMetres } from '../walking/rule';
 import type { OutlinedRide } from './outline';
 import type { Query } from './raptor/query';
 import type { PlanInputs } from './toQuery';
-import type { RideLeg, WalkLeg } from './types';
+import type { WalkLeg } from './types';
 
 // A walk's minutes are those that the search used. The ground adds only its path.
 
@@ -18,20 +18,20 @@ type Way = Pick<WalkLeg, 'metres' | 'streets' | 'shapeSlice'>;
 export function firstWalk(
   { request, fromOrigin }: PlanInputs,
   ride: OutlinedRide,
-  { from }: RideLeg,
+  stop: Place,
 ): WalkLeg {
   const depart = ride.depart - ride.walkSecondsBefore;
-  return walkLeg(request.origin, from, depart, ride.walkSecondsBefore, wayTo(from, fromOrigin));
+  return walkLeg(request.origin, stop, depart, ride.walkSecondsBefore, wayTo(stop, fromOrigin));
 }
 
 export function lastWalk(
   { request, fromDestination }: PlanInputs,
   ride: OutlinedRide,
-  { to }: RideLeg,
+  stop: Place,
 ): WalkLeg {
-  const { metres, streets, shapeSlice } = wayTo(to, fromDestination);
+  const { metres, streets, shapeSlice } = wayTo(stop, fromDestination);
   const way = { metres, streets: [...streets].reverse(), shapeSlice: [...shapeSlice].reverse() };
-  return walkLeg(to, request.destination, ride.arrive, ride.walkSecondsAfter, way);
+  return walkLeg(stop, request.destination, ride.arrive, ride.walkSecondsAfter, way);
 }
 
 export async function changeWalk(
