@@ -42,10 +42,12 @@ export class Planner {
     const winners = fastestOnly
       ? awardLabels([fastest], ['fastest'])
       : awardLabels(await shortlist(window, fastest), TRIP_LABELS);
+    // The window leaves out the patterns that are idle in it, but a ride's next run may be on one.
+    const withIdlePatterns = { ...window.query, usable: query.usable };
     const itineraries: Itinerary[] = [];
     for (const [journey, labels] of winners) {
       await inputs.pacer.yieldIfDue();
-      itineraries.push(await buildItinerary(inputs, window.query, journey, labels));
+      itineraries.push(await buildItinerary(inputs, withIdlePatterns, journey, labels));
     }
     return { kind: 'trips', itineraries };
   }

@@ -9,7 +9,7 @@ import type { OutlinedRide } from './outline';
 import type { PlanInputs } from './toQuery';
 
 /** Another way of making a ride. */
-interface Alternative {
+export interface Alternative {
   route: Route;
   depart: Instant;
   arrive: Instant;
@@ -32,33 +32,25 @@ export function alternativesTo(
   for (const stop of platformsBeside(ride.fromStop, network)) {
     for (const index of patternsAt(view.stops, [stop], usable)) {
       const pattern = view.patterns.at(index);
-      const { route, stops } = network.patterns[index]!;
-      const boardCall = stops.indexOf(stop);
+      const { stops } = pattern;
+      const alightCall = callAtAny(ends, index, stops.indexOf(stop), view);
+      // A loop is boarded at its last visit to the stop, as the ride itself is.
+      const boardCall = stops.subarray(0, alightCall ?? stops.length - 1).lastIndexOf(stop);
       const mayGoOn = ride.stretches.length > 1 && pattern.continuations.length > 0;
-      if (
-        !pattern.canBoard[boardCall] ||
-        !(mayGoOn || callAtAny(ends, index, boardCall, view) >= 0)
-      ) {
+      if (!pattern.canBoard[boardCall] || (alightCall === null && !mayGoOn)) {
         continue;
       }
 
+      const route = parts.timetable.routes[network.patterns[index]!.route]!;
+      const firstRun = firstRunFrom(pattern, boardCall, from);
       const lastRun = firstRunFrom(pattern, boardCall, ride.depart + HORIZON_SECONDS + 1) - 1;
       let laterCount = 0;
-      for (
-        let run = firstRunFrom(pattern, boardCall, from);
-        run <= lastRun && laterCount < count;
-        run++
-      ) {
+      for (let run = firstRun; run <= lastRun && laterCount < count; run++) {
         const end = endOfRide({ pattern: index, run, boardCall }, ends, ride, view, usable);
         const depart = departureOf(pattern, run, boardCall);
         if (end) {
           const hasSameStops = stop === ride.fromStop && end.stop === ride.toStop;
-          found.push({
-            route: parts.timetable.routes[route]!,
-            depart,
-            arrive: end.arrive,
-            hasSameStops,
-          });
+          found.push({ route, depart, arrive: end.arrive, hasSameStops });
           laterCount += depart > ride.depart ? 1 : 0;
         }
       }
@@ -84,7 +76,7 @@ function endOfRide(
 
   for (const stretch of [boarded, ...onward.map(next => ({ ...next, boardCall: 0 }))]) {
     const call = callAtAny(ends, stretch.pattern, stretch.boardCall, view);
-    if (call >= 0) {
+    if (call !== null) {
       const stop = view.patterns.at(stretch.pattern).stops[call]!;
       return { stop, arrive: arrivalOf(view.patterns.at(stretch.pattern), stretch.run, call) };
     }
@@ -92,18 +84,18 @@ function endOfRide(
   return null;
 }
 
-/** The first call after another where a pattern sets down at one of some stops, or -1. */
+/** The first call after another where a pattern sets down at one of some stops. */
 function callAtAny(
   ends: readonly number[],
   pattern: number,
   afterCall: number,
   view: View,
-): number {
+): number | null {
   const { stops, canAlight } = view.patterns.at(pattern);
   const calls = ends
     .map(stop => stops.indexOf(stop, afterCall + 1))
     .filter(call => canAlight[call]);
-  return calls.length > 0 ? Math.min(...calls) : -1;
+  return calls.length > 0 ? Math.min(...calls) : null;
 }
 
 /** The stops of a stop's station, itself included. */
