@@ -1,6 +1,17 @@
 import { launch, restart } from '../support/app';
 import { townWith } from '../support/cities';
-import { choose, departures, findStop, heading, openTab, text } from '../support/rider';
+import {
+  choose,
+  departures,
+  findStop,
+  heading,
+  openTab,
+  options,
+  planTo,
+  tap,
+  text,
+  toggle,
+} from '../support/rider';
 import { at } from '../support/tinyNetwork';
 
 const ENDED = 'Metro timetable ended 12 Jan';
@@ -36,6 +47,22 @@ describe('two days after the subway has ended, in a package that runs for weeks 
   test('a subway station names the timetable as the cause', async () => {
     await findStop('Market');
     expect(text(`${ENDED}. Services may well be running.`)).toBeOnTheScreen();
+  });
+
+  describe('a plan with the buses off', () => {
+    beforeEach(async () => {
+      await planTo('Hill');
+      await toggle('Bus');
+    });
+
+    test('names the timetable as the cause', () => {
+      expect(text(/^The timetable of an operator/)).toBeOnTheScreen();
+    });
+
+    test('offers the modes that are off', async () => {
+      await tap('Use all modes');
+      expect(options()).toHaveLength(1);
+    });
   });
 
   test('Settings does not call the city valid', async () => {

@@ -9,6 +9,12 @@ import { timingFor, type Question } from '../../transit/planner/question';
 import type { NoRouteCause } from '../../transit/planner/types';
 import { dateText } from '../../transit/time/format';
 
+const MAY_NEED_ANOTHER_MODE: (NoRouteCause | null)[] = [
+  'modesSwitchedOff',
+  'operatorOutsideTimetable',
+  'tooLateToLeave',
+];
+
 export interface NoRouteProps {
   cause: NoRouteCause | null;
   question: Question;
@@ -18,11 +24,13 @@ export function NoRoute({ cause, question }: NoRouteProps): ReactElement {
   const navigation = useAppNavigation();
   const { clock } = useServices();
   const { firstDay, lastDay } = useRegion().timetable.info;
-  const { change, switchOff } = usePlan();
+  const { modesOff, change, switchOff } = usePlan();
+  const mayNeedMode = modesOff.length > 0 && MAY_NEED_ANOTHER_MODE.includes(cause);
 
   const explanations: Record<NoRouteCause, string> = {
     outsideTimetable: `The timetable on this phone runs from ${dateText(firstDay)} to ${dateText(lastDay)}.`,
-    operatorOutsideTimetable: 'An operator that you may need has no timetable for that day.',
+    operatorOutsideTimetable:
+      'The timetable of an operator that you may need does not cover this trip.',
     noStopNearOrigin: 'There is no stop within walking range of the start.',
     noStopNearDestination: 'There is no stop within walking range of the destination.',
     modesSwitchedOff: 'This trip needs a mode that you have switched off.',
@@ -34,9 +42,7 @@ export function NoRoute({ cause, question }: NoRouteProps): ReactElement {
       icon="map-marker-remove-outline"
       title="No route found in the next 24 hours."
       body={cause && explanations[cause]}>
-      {cause === 'modesSwitchedOff' && (
-        <Button label="Use all modes" onPress={() => switchOff([])} />
-      )}
+      {mayNeedMode && <Button label="Use all modes" onPress={() => switchOff([])} />}
       {cause === 'tooLateToLeave' && (
         <Button
           label="Leave now instead"

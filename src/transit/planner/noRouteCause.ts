@@ -2,7 +2,6 @@ import { isAmong, MODES } from '../modes';
 import type { Instant } from '../time/units';
 import { localDay } from '../time/zone';
 import { missingTimetables } from '../timetable/expiry';
-import type { Route, TimetableInfo } from '../timetable/types';
 import { findWindow } from './raptor/findWindow';
 import type { Query } from './raptor/query';
 import { toQuery, type PlanInputs } from './toQuery';
@@ -31,31 +30,17 @@ export async function findNoRouteCause(inputs: PlanInputs): Promise<NoRouteCause
   if (lastWalks.length === 0) {
     return 'noStopNearDestination';
   }
-  if (isModeMissing(info, routes, request)) {
+  const { horizonSeconds } = queryWith({});
+  const horizon = request.time + (isArriveBy ? -horizonSeconds : horizonSeconds);
+  const routesOn = routes.filter(route => isAmong(route, request.modes));
+  const searched = [request.time, horizon].filter(isCovered);
+  if (searched.some(instant => missingTimetables(info, routesOn, instant))) {
     return 'operatorOutsideTimetable';
   }
   if (usable.includes(0) && (await hasTrip(queryWith({ modes: MODES })))) {
     return 'modesSwitchedOff';
   }
-  const { horizonSeconds } = queryWith({});
-  return isCovered(request.time + (isArriveBy ? -horizonSeconds : horizonSeconds))
-    ? null
-    : 'outsideTimetable';
-}
-
-/** An operator of the chosen modes has no timetable for the day, which is not the rider's doing. */
-function isModeMissing(
-  info: TimetableInfo,
-  routes: readonly Route[],
-  { modes, time }: PlanRequest,
-): boolean {
-  return (
-    missingTimetables(
-      info,
-      routes.filter(route => isAmong(route, modes)),
-      time,
-    ) !== null
-  );
+  return isCovered(horizon) ? null : 'outsideTimetable';
 }
 
 async function hasTrip(query: Query): Promise<boolean> {

@@ -58,3 +58,22 @@ test('says when a mode that is off would get there', async () => {
 test('does not blame the modes when no mode gets there', async () => {
   expect(await causeOf('B', 'A', { modes: ['subway'] })).toBeNull();
 });
+
+describe("with only the subway on, whose timetable ends on 12 January before the buses'", () => {
+  const subway = {
+    trips: [['Metro: C 08:00, D 08:05', { service_id: 'dated' }]],
+    routes: { Metro: { route_type: 1 } },
+    tables: {
+      'calendar_dates.txt': [{ service_id: 'dated', date: '20270112', exception_type: 1 }],
+    },
+  };
+
+  test.each([
+    ['on a later day', at('08:00', '2027-01-14')],
+    ['on its last evening', at('22:00', '2027-01-12')],
+  ])('the timetable is the cause %s', async (_, time) => {
+    const request = { modes: ['subway'], time };
+    const { outcome } = await planOn({ ...network, otherFeeds: { subway } }, 'A', 'B', request);
+    expect(outcome.cause).toBe('operatorOutsideTimetable');
+  });
+});
