@@ -13,7 +13,7 @@ const PLAIN_LETTERS: Record<string, string> = {
 
 // Latin accents only: stripping every mark would turn ガ into カ.
 const LATIN_ACCENTS = /[\u0300-\u036f]/g;
-const APOSTROPHES = /['’`ʻ]/g;
+const APOSTROPHES = /['‘’`´ʻʼ′＇]/g;
 
 // Anything but a digit or a letter, of an alphabet or of Chinese, Japanese or Korean.
 const SEPARATORS = /[^0-9a-z\u00f8-\u1fff\u3005\u3041-\u30fa\u30fc-\ud7ff]+/;
@@ -24,12 +24,12 @@ export const SMALL_WORDS = ['the', 'and', 'at', 'of'];
 /** Splits a name or typed text into words with no case, accents or punctuation. */
 export function searchWords(text: string): string[] {
   return text
+    .replace(APOSTROPHES, '')
     .normalize('NFKD')
     .replace(LATIN_ACCENTS, '')
     .normalize('NFC')
     .toLowerCase()
     .replace(/[ıßøłæœđðþ]/g, letter => PLAIN_LETTERS[letter] ?? letter)
-    .replace(APOSTROPHES, '')
     .split(SEPARATORS)
     .filter(word => word !== '');
 }

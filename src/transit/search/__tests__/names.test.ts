@@ -154,3 +154,9 @@ test('text past the limit is refused', async () => {
     'limited to 120',
   );
 });
+
+test.each(['’', '‘', 'ʼ', '´', '′'])('%s is read as an apostrophe', async mark => {
+  expect(await namesFound(stopsNamed("St John's Wood"), `john${mark}s wood`)).toEqual([
+    "St John's Wood",
+  ]);
+});
