@@ -8,6 +8,7 @@ export const RESULT_KINDS: Record<ResultKind, { name: string; icon: IconName }> 
   street: { name: 'Street', icon: 'road-variant' },
   neighbourhood: { name: 'Neighbourhood', icon: 'home-group' },
   town: { name: 'Town', icon: 'city-variant-outline' },
+  postcode: { name: 'Middle of postcode', icon: 'mailbox-outline' },
   place: { name: 'Place', icon: 'map-marker-outline' },
   airport: { name: 'Airport', icon: 'airplane' },
   landmark: { name: 'Landmark', icon: 'camera-outline' },

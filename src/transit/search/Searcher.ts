@@ -4,14 +4,16 @@ import { Pacer, type CancelSignal } from '../Pacer';
 import type { RegionPackage } from '../RegionPackage';
 import type { Timetable } from '../timetable/Timetable';
 import { Areas, isInArea } from './Areas';
+import { attemptsAt, type Attempt } from './attempts';
 import { findAddresses } from './findAddresses';
 import { findCorners } from './findCorners';
 import { findNames } from './findNames';
 import { Lookup, type LookupOptions } from './Lookup';
 import { Matcher } from './Matcher';
-import { attemptsAt, type Attempt, type Locality, type Reading } from './readings';
+import type { Locality, Reading } from './readings';
 import type { SearchIndex } from './SearchIndex';
 import type { ScoredResult, SearchResult } from './SearchResult';
+import { searchWords } from './words';
 
 /** The longest station names have about 80 characters. */
 export const MAX_SEARCH_LENGTH = 120;
@@ -52,14 +54,29 @@ export class Searcher {
     if (text.length > MAX_SEARCH_LENGTH) {
       throw new RangeError(`Search text is limited to ${MAX_SEARCH_LENGTH} characters`);
     }
+    const results = await this.find(text, options);
+    return results.map(result => ({ ...result, area: this.areaOf(result) }));
+  }
+
+  private async find(text: string, options: SearchOptions): Promise<SearchResult[]> {
     const lookup = new Lookup(this.index, this.matcher, this.timetable);
     for (const attempt of attemptsAt(text, this.areas)) {
-      const found = await make(attempt, lookup, options);
+      const found = await resultsOf(attempt, lookup, options);
       if (found.length > 0) {
-        return shortlist(found).map(result => ({ ...result, area: this.areaOf(result) }));
+        return shortlist(found);
       }
     }
-    return [];
+    return options.stationsOnly ? [] : this.postcodesCalled(text);
+  }
+
+  private postcodesCalled(text: string): SearchResult[] {
+    const areas = /\d/.test(text) ? this.areas.called(searchWords(text)) : [];
+    return areas.map(({ lat, lon }) => ({
+      name: text.trim().toUpperCase(),
+      kind: 'postcode',
+      lat,
+      lon,
+    }));
   }
 
   private areaOf(result: SearchResult): string | undefined {
@@ -68,7 +85,7 @@ export class Searcher {
   }
 }
 
-async function make(
+async function resultsOf(
   { readings, as, forgiveTypos }: Attempt,
   lookup: Lookup,
   { near = null, stationsOnly = false }: SearchOptions,

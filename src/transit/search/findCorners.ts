@@ -5,7 +5,8 @@ import type { Match } from './Matcher';
 import type { ScoredResult } from './SearchResult';
 import { CORNER_MARK, wordsOf, type Token } from './tokens';
 
-const CORNER_WORD = /^(and|at)$/i;
+/** "14th St between 5th and 6th" is found as the first of its corners. */
+const CORNER_WORD = /^(and|at|between|btwn)$/i;
 
 /** Added to the mean of the two streets' scores. */
 const CORNER_POINTS = 12;
@@ -25,13 +26,13 @@ export async function findCorners(
   if (joinerAt < 1 || joinerAt === subject.length - 1) {
     return [];
   }
-  const streetsCalled = async (tokens: readonly Token[]): Promise<Map<number, Match>> => {
+  const streetsCalled = async (words: readonly string[]): Promise<Map<number, Match>> => {
     const asStreet: LookupOptions = { ...options, kind: 'street', limit: STREETS_PER_SIDE };
-    const matches = await lookup.byName(wordsOf(tokens), asStreet);
+    const matches = await lookup.byName(words, asStreet);
     return new Map(matches.map(match => [match.entry, match]));
   };
-  const firsts = await streetsCalled(subject.slice(0, joinerAt));
-  const seconds = await streetsCalled(subject.slice(joinerAt + 1));
+  const firsts = await streetsCalled(withoutCornerOf(wordsOf(subject.slice(0, joinerAt))));
+  const seconds = await streetsCalled(wordsOf(subject.slice(joinerAt + 1)));
   const corners = await lookup.index.readCorners([...firsts.keys(), ...seconds.keys()]);
 
   const found = corners
@@ -53,4 +54,10 @@ export async function findCorners(
     const name = `${itemAt(names, 2 * at)} & ${itemAt(names, 2 * at + 1)}`;
     return { score, result: { name, kind: 'corner', lat, lon } };
   });
+}
+
+/** Leaves the street of "the north corner of Elm St". */
+function withoutCornerOf(words: readonly string[]): readonly string[] {
+  const cornerAt = words.findIndex((word, at) => word === 'corner' && words[at + 1] === 'of');
+  return cornerAt < 0 ? words : words.slice(cornerAt + 2);
 }

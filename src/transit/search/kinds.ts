@@ -34,4 +34,4 @@ export const ENTRY_KINDS = ['otherName', 'station', 'street', ...PLACE_KINDS] as
 
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 
-export type ResultKind = Exclude<EntryKind, 'otherName'> | 'address' | 'corner';
+export type ResultKind = Exclude<EntryKind, 'otherName'> | 'address' | 'corner' | 'postcode';

@@ -1,9 +1,8 @@
-import { uniq, uniqBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
-import { groupBy, itemAt } from '../collections';
+import { itemAt } from '../collections';
 import type { Area, Areas } from './Areas';
-import { essentialWords } from './spacings';
-import { textsOf, tokensOf, wordsOf, type Token } from './tokens';
+import { parseHouseNumber } from './houseNumber';
+import { textsOf, wordsOf, type Token } from './tokens';
 
 /** One way to understand typed text. */
 export interface Reading {
@@ -21,42 +20,30 @@ export interface Locality {
   areas: Area[];
 }
 
-/** Readings that are as good as each other, and what to try them as. */
-export interface Attempt {
-  readings: Reading[];
-  as: readonly ('name' | 'address' | 'corner')[];
-  forgiveTypos: boolean;
+/** A reading whose subject is one run of the typed tokens. */
+export interface Cut extends Reading {
+  /** Whether nothing, a divider or an area follows the subject. */
+  isNatural: boolean;
 }
-
-const ANYTHING = ['name', 'address', 'corner'] as const;
 
 const MAX_TOKENS_IN_AREA = 4;
 
-/** After one of these, the name or address has ended. */
-const DIVIDER = /^(,|#.*|(apt|apartment|suite|ste|unit|floor|fl|flat)\.?)$/i;
+/** The number after one of these is a door's inside the house. */
+const UNIT = /^(#|apt|apartment|suite|ste|unit|floor|fl|flat)\.?$/i;
 
-/** With fewer, what is left says too little: "newark airport" is not any airport. */
-const MIN_WORDS_TO_SPARE_ONE = 3;
+const BEFORE_AREA = /^(in|near)$/i;
 
-/** What to try for typed text, from the most faithful on, until something is found. */
-export function* attemptsAt(text: string, areas: Areas): Generator<Attempt> {
-  const tokens = tokensOf(text);
-  const cuts = startsOf(tokens).flatMap(start =>
-    range(tokens.length, start, -1).map(end => cut(tokens, start, end, areas)),
+/** Every way to divide typed text into what to find, where it is, and the rest. */
+export function cutsOf(tokens: readonly Token[], areas: Areas): Cut[] {
+  return startsOf(tokens).flatMap(start => cutsFrom(tokens, start, areas));
+}
+
+/** An address that follows other words with no comma: "Jane Doe 245 Dean St". */
+export function cutsAtHouseNumber(tokens: readonly Token[], areas: Areas): Cut[] {
+  const start = tokens.findIndex(
+    ({ text }, at) => parseHouseNumber(text) !== null && !UNIT.test(tokens[at - 1]?.text ?? ''),
   );
-
-  const natural = cuts.filter(({ isNatural }) => isNatural);
-  for (const readings of byWordsIgnored(natural)) {
-    yield { readings, as: ANYTHING, forgiveTypos: false };
-    yield { readings, as: ANYTHING, forgiveTypos: true };
-  }
-  yield { readings: withAreaBegun(tokens, areas), as: ANYTHING, forgiveTypos: false };
-  // An address says enough by itself, whatever follows it.
-  for (const readings of byWordsIgnored(cuts.filter(({ isNatural }) => !isNatural))) {
-    yield { readings, as: ['address', 'corner'], forgiveTypos: false };
-  }
-  const [fullest = []] = byWordsIgnored(natural);
-  yield { readings: fullest.flatMap(withOneWordLess), as: ['name'], forgiveTypos: false };
+  return start > 0 ? cutsFrom(tokens, start, areas).filter(({ isNatural }) => isNatural) : [];
 }
 
 /** An address may follow something else: "Flat 2, 10 High St", or "2/10 High St". */
@@ -67,31 +54,37 @@ function startsOf(tokens: readonly Token[]): number[] {
   return address > 0 ? [0, address] : [0];
 }
 
-/** Takes some tokens as the subject. The cut is natural if nothing, a divider or an area follows. */
-function cut(
-  tokens: readonly Token[],
-  start: number,
-  end: number,
-  areas: Areas,
-): Reading & { isNatural: boolean } {
+function cutsFrom(tokens: readonly Token[], start: number, areas: Areas): Cut[] {
+  return range(tokens.length, start, -1).map(end => cut(tokens, start, end, areas));
+}
+
+function cut(tokens: readonly Token[], start: number, end: number, areas: Areas): Cut {
   const localities: Locality[] = [];
   const ignored = tokens.slice(0, start);
   for (let at = end; at < tokens.length;) {
-    const named = areaNameAt(tokens, at, areas);
+    const token = itemAt(tokens, at);
+    const nameStart = BEFORE_AREA.test(token.text) ? at + 1 : at;
+    const named = areaNameAt(tokens, nameStart, areas);
     if (named.length > 0) {
       localities.push({ texts: textsOf(named), areas: areas.called(wordsOf(named)) });
+      at = nameStart + named.length;
     } else {
-      ignored.push(itemAt(tokens, at));
+      ignored.push(token);
+      at++;
     }
-    at += Math.max(named.length, 1);
   }
   const next = tokens[end];
   return {
     subject: withoutCommas(tokens.slice(start, end)),
     localities,
     ignored: textsOf(ignored),
-    isNatural: !next || DIVIDER.test(next.text) || !ignored.includes(next),
+    isNatural: !next || isDivider(next) || !ignored.includes(next),
   };
+}
+
+/** At one of these, the name or address has ended. */
+function isDivider({ text }: Token): boolean {
+  return text === ',' || text.startsWith('#') || UNIT.test(text);
 }
 
 /** The longest run of tokens from one on that names an area. Empty if none does. */
@@ -101,7 +94,7 @@ function areaNameAt(tokens: readonly Token[], start: number, areas: Areas): Toke
 }
 
 /** "starbucks chel", on the way to "starbucks chelsea". */
-function withAreaBegun(tokens: readonly Token[], areas: Areas): Reading[] {
+export function withAreaBegun(tokens: readonly Token[], areas: Areas): Reading[] {
   return range(Math.max(tokens.length - 2, 1), tokens.length)
     .filter(end => /^[a-z]{2}/.test(wordsOf(tokens.slice(end)).join(' ')))
     .map(end => {
@@ -114,25 +107,4 @@ function withAreaBegun(tokens: readonly Token[], areas: Areas): Reading[] {
 
 function withoutCommas(tokens: readonly Token[]): Token[] {
   return tokens.filter(({ text }) => text !== ',');
-}
-
-/** Groups the readings, fewest ignored words first. Cuts either side of a comma count once. */
-function byWordsIgnored(readings: readonly Reading[]): Reading[][] {
-  const distinct = uniqBy(readings, ({ subject }) => wordsOf(subject).join(' '));
-  distinct.sort((a, b) => a.ignored.length - b.ignored.length);
-  return [...groupBy(distinct, ({ ignored }) => ignored.length).values()];
-}
-
-/** "metropolitan museum art" for Metropolitan Museum. Without its number, a name is another place. */
-function withOneWordLess({ subject, localities, ignored }: Reading): Reading[] {
-  if (uniq(essentialWords(wordsOf(subject))).length < MIN_WORDS_TO_SPARE_ONE) {
-    return [];
-  }
-  return subject
-    .filter(({ text, words }) => essentialWords(words).length === 1 && !/\d/.test(text))
-    .map(spared => ({
-      subject: subject.filter(token => token !== spared),
-      localities,
-      ignored: [spared.text, ...ignored],
-    }));
 }

@@ -9,7 +9,16 @@ export interface Token {
 
 export const CORNER_MARK = /^[&@+/]$/;
 
-const TOKEN = /1\/2\b|[,&@+/]|[^\s,&@+/]+/g;
+/** Quotes, and the invisible marks that come with a copied contact, count as spaces. */
+const TOKEN = /1\/2\b|[,&@+/]|[^\s"“”\u200b\u200e\u200f\u202a-\u202e,&@+/]+/g;
+const MARK = /^[,#&@+/]$/;
+
+/** A pasted address may have its parts on lines of their own, or in brackets. */
+const LIKE_COMMAS = /[\n，、;|()]/g;
+const LIKE_HYPHENS = /[\u2010-\u2015−]/g;
+
+/** It asks for nothing more, since the nearer of two equals always comes first. */
+const NEAR_THE_RIDER = /\s(near me|nearby)\s*$/i;
 
 /** A ward, a district, then block and house numbers, with no spaces: 新宿区西新宿2-8-1. */
 const JAPANESE_ADDRESS = /^(.*[区市])?([\u3005-\u9fff]{2,})([0-9０-９]+[-−－丁].*)$/;
@@ -17,9 +26,13 @@ const JAPANESE_ADDRESS = /^(.*[区市])?([\u3005-\u9fff]{2,})([0-9０-９]+[-−
 export function tokensOf(typed: string): Token[] {
   // Only the district can be found, so it goes first.
   const inOrder = typed.replace(JAPANESE_ADDRESS, '$2, $1 $3');
-  // A pasted address may have its parts on lines of their own.
-  const texts = inOrder.replace(/[\n，、]/g, ',').match(TOKEN) ?? [];
-  return texts.map(text => ({ text, words: searchWords(text) }));
+  const plain = inOrder
+    .replace(NEAR_THE_RIDER, '')
+    .replace(LIKE_COMMAS, ',')
+    .replace(LIKE_HYPHENS, '-');
+  return (plain.match(TOKEN) ?? [])
+    .map(text => ({ text, words: searchWords(text) }))
+    .filter(({ text, words }) => words.length > 0 || MARK.test(text));
 }
 
 export function wordsOf(tokens: readonly Token[]): string[] {

@@ -10,6 +10,14 @@ test.each([
   ['no direction', '12 33rd st', '12', 'West 33rd Street', '12 West 33rd Street'],
   ['an ordinal in words', '350 fifth avenue', '350', '5th Avenue', '350 5th Avenue'],
   ['an ordinal in figures', '350 5th ave', '350', 'Fifth Avenue', '350 Fifth Avenue'],
+  ['a long ordinal', '12 w forty-second st', '12', 'West 42nd Street', '12 West 42nd Street'],
+  ['its number in words', 'Two Broadway', '2', 'Broadway', '2 Broadway'],
+  ['no space after the direction', '12 W42nd St', '12', 'West 42nd Street', '12 West 42nd Street'],
+  ['quotes around it', '“12 Elm St”', '12', 'Elm Street', '12 Elm Street'],
+  ['an emoji', '📍 12 Elm St', '12', 'Elm Street', '12 Elm Street'],
+  ['invisible direction marks', '\u202a12 Elm St\u202c', '12', 'Elm Street', '12 Elm Street'],
+  ['a non-breaking hyphen', '22\u201118 35th rd', '22-18', '35th Road', '22-18 35th Road'],
+  ['spaces around its hyphen', '22 - 18 35th rd', '22-18', '35th Road', '22-18 35th Road'],
   ['an unfinished street', '12 marlb', '12', 'Marlborough Road', '12 Marlborough Road'],
   ['a typo in the street', '12 braodway', '12', 'Broadway', '12 Broadway'],
   ['a small letter', 'storgata 8a', '8A', 'Storgata', 'Storgata 8A'],
@@ -23,6 +31,26 @@ test.each([
 ])('finds an address typed with %s', async (_, text, number, streetName, name) => {
   const [first] = await search(townWith(house(number, streetName, [300, 40])), text);
   expect(first).toEqual({ name, kind: 'address', ignored: [], ...lyingAt(300, 40) });
+});
+
+test.each([
+  ['Jane Doe 12 Elm St', ['Jane', 'Doe']],
+  ['Apt 4B 12 Elm St', ['Apt', '4B']],
+  ['#4B 12 Elm St', ['#4B']],
+  ['12 Elm St (side door)', ['side', 'door']],
+])('"%s" finds the address inside it, and says that it ignores %j', async (text, ignored) => {
+  const town = townWith(house('12', 'Elm Street', [0, 0]));
+  expect(await search(town, text)).toMatchObject([{ name: '12 Elm Street', ignored }]);
+});
+
+test('the apartment of an unknown address is not taken for a house', async () => {
+  const town = townWith(house('4', 'Brooklyn Avenue', [0, 0]));
+  expect(await search(town, '245 Dean St Apt 4 Brooklyn')).toEqual([]);
+});
+
+test('a name that starts with a number in words is not taken for a house', async () => {
+  const town = { ...townWith(house('7', 'Sisters Road', [0, 0])), ...stopsNamed('Seven Sisters') };
+  expect(await namesFound(town, 'seven sisters')).toEqual(['Seven Sisters']);
 });
 
 test('a hyphenated number is one house, and not a range', async () => {

@@ -40,6 +40,29 @@ test("a place typed with its town is that town's", async () => {
   expect(await search(twoTowns, 'bean there new cross')).toMatchObject([lyingAt(6400, 100)]);
 });
 
+test.each(['in', 'near'])('a town may follow "%s"', async word => {
+  expect(await search(twoTowns, `bean there ${word} new cross`)).toMatchObject([
+    { ignored: [], ...lyingAt(6400, 100) },
+  ]);
+});
+
+test('"near me" lists the nearest first, and ignores nothing', async () => {
+  expect(await search(twoTowns, 'bean there near me', { near: metres(6000) })).toMatchObject([
+    { ignored: [], ...lyingAt(6400, 100) },
+    lyingAt(100, 100),
+  ]);
+});
+
+test('a postcode alone finds the middle of its houses', async () => {
+  expect(await search(twoTowns, '10550')).toMatchObject([
+    { name: '10550', kind: 'postcode', area: 'New Cross' },
+  ]);
+});
+
+test('a search for stops finds no postcode', async () => {
+  expect(await search(twoTowns, '10550', { stationsOnly: true })).toEqual([]);
+});
+
 test('a result outside the typed town says that it ignores the town', async () => {
   expect(await search(twoTowns, 'corner books, New Cross')).toMatchObject([
     { name: 'Corner Books', ignored: ['New', 'Cross'] },

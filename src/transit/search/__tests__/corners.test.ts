@@ -11,8 +11,16 @@ test.each([
   ['broadway and w 72 st', 'Broadway & West 72nd Street'],
   ['broadway/72', 'Broadway & West 72nd Street'],
   ['72nd at broadway', 'West 72nd Street & Broadway'],
+  ['the corner of Broadway and 72nd', 'Broadway & West 72nd Street'],
+  ['broadway and seventy second', 'Broadway & West 72nd Street'],
 ])('"%s" finds the corner', async (text, name) => {
   expect(await search(grid, text)).toMatchObject([{ name, kind: 'corner', ...lyingAt(300, 100) }]);
+});
+
+test('a block finds its first corner, and says that it ignores the second', async () => {
+  expect(await search(grid, 'broadway between 72nd and 73rd')).toMatchObject([
+    { name: 'Broadway & West 72nd Street', ignored: ['73rd'] },
+  ]);
 });
 
 test('streets that never meet have no corner', async () => {
