@@ -6,6 +6,7 @@ import type { Timetable } from '../timetable/Timetable';
 import { Areas, isInArea } from './Areas';
 import { attemptsAt, type Attempt } from './attempts';
 import { findAddresses } from './findAddresses';
+import { findBeside } from './findBeside';
 import { findCorners } from './findCorners';
 import { findNames } from './findNames';
 import { Lookup, type LookupOptions } from './Lookup';
@@ -22,7 +23,12 @@ const MAX_RESULTS = 25;
 /** "East Harlem" is likelier to be a name than something called East that lies in Harlem. */
 const PENALTY_FOR_LOCALITY = 10;
 
-const FINDERS = { name: findNames, address: findAddresses, corner: findCorners };
+const FINDERS = {
+  name: findNames,
+  address: findAddresses,
+  corner: findCorners,
+  beside: findBeside,
+};
 
 export interface SearchOptions {
   near?: Position | null;

@@ -9,7 +9,7 @@ import { tokensOf, wordsOf } from './tokens';
 /** Readings that are as good as each other, and what to try them as. */
 export interface Attempt {
   readings: Reading[];
-  as: readonly ('name' | 'address' | 'corner')[];
+  as: readonly ('name' | 'address' | 'corner' | 'beside')[];
   forgiveTypos: boolean;
 }
 
@@ -26,6 +26,7 @@ export function* attemptsAt(text: string, areas: Areas): Generator<Attempt> {
   for (const readings of byWordsIgnored(natural)) {
     yield* asTypedThenInFigures(readings, ANYTHING);
     yield { readings, as: ANYTHING, forgiveTypos: true };
+    yield { readings, as: ['beside'], forgiveTypos: false };
   }
   yield { readings: withAreaBegun(tokens, areas), as: ANYTHING, forgiveTypos: false };
   // An address says enough by itself, whatever follows it.

@@ -25,7 +25,7 @@ export function addressesIn(tokens: readonly Token[]): TypedAddress[] {
   return splits.flatMap(({ numberTokens, street, isNumberFirst }) =>
     numbersIn(numberTokens.map(({ text }) => text).join(' '))
       .map(number => ({ number, streetWords: wordsOf(street), isNumberFirst }))
-      .filter(({ streetWords }) => namesAStreet(streetWords)),
+      .filter(({ streetWords }) => isMoreThanStreetType(streetWords)),
   );
 }
 
@@ -37,7 +37,8 @@ function numbersIn(text: string): HouseNumber[] {
   );
 }
 
-function namesAStreet(words: readonly string[]): boolean {
+/** False for "St" or "West" alone, whole or begun. */
+export function isMoreThanStreetType(words: readonly string[]): boolean {
   const [first = '', ...others] = words;
   const isCommon = [...STREET_TYPES, ...DIRECTIONS].some(word => word.startsWith(first));
   return !isCommon || essentialWords(others).length > 0;
