@@ -12,8 +12,9 @@ import { useModeFilter } from '../../hooks/boards/useModeFilter';
 import { useNextDepartureText } from '../../hooks/boards/useNextDepartureText';
 import { BOARD_MINUTES } from '../../transit/departures/board';
 import { NEARBY_METRES, type StationBoard } from '../../transit/departures/nearby';
+import { isServedUnder } from '../../transit/departures/schedule';
 import type { Position } from '../../transit/geo';
-import { passesFilter, type ModeFilter } from '../../transit/modes';
+import type { ModeFilter } from '../../transit/modes';
 import type { Instant } from '../../transit/time/units';
 import { distanceText } from '../../wording/distances';
 import { departuresNoun, MODE_NAMES } from '../../wording/lines';
@@ -56,9 +57,7 @@ export function EmptyFilter({ boards, now, filter, position }: EmptyFilterProps)
       </Message>
     );
   }
-  if (
-    schedules.some(({ boardings }) => boardings.some(({ route }) => passesFilter(route, filter)))
-  ) {
+  if (schedules.some(schedule => isServedUnder(schedule, filter))) {
     const title = `No ${departuresNoun(filter)} in the next ${BOARD_MINUTES} minutes`;
     return (
       <Message icon="clock-outline" title={title} body={next}>

@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyBoardNote, type EmptyBoardNoteProps } from '../../components/EmptyBoardNote';
 import { NearestStation } from '../../components/StationCard';
-import { passesFilter } from '../../transit/modes';
+import { isServedUnder } from '../../transit/departures/schedule';
 import { placeOf } from '../../transit/timetable/stations';
 
 export interface EmptyStopProps extends EmptyBoardNoteProps {
@@ -13,7 +13,7 @@ export interface EmptyStopProps extends EmptyBoardNoteProps {
 /** Says why the board is empty and, under a mode that never leaves from here, points next door. */
 export function EmptyStop({ onShowAll, ...board }: EmptyStopProps): ReactElement {
   const { schedule, filter } = board;
-  const isServed = schedule.boardings.some(({ route }) => passesFilter(route, filter));
+  const isServed = isServedUnder(schedule, filter);
   return (
     <>
       <Card look="outlined">

@@ -9,7 +9,7 @@ import type { Walks } from '../walking/Ground';
 import { metresToNearest } from '../walking/reach';
 import { WALK_RANGE_METRES } from '../walking/rule';
 import { buildBoard, filterBoard } from './board';
-import { readSchedules } from './schedule';
+import { isServedUnder, readSchedules } from './schedule';
 import type { LineBoard, StationSchedule } from './types';
 
 export const NEARBY_METRES = 1000;
@@ -46,8 +46,8 @@ export async function readNearest(
   const served = (await walkableStations(timetable, walks, WALK_RANGE_METRES)).filter(station =>
     station.routes.some(route => passesFilter(itemAt(timetable.routes, route), filter)),
   );
-  const onFoot = (await readSchedules(timetable, served)).find(({ boardings }) =>
-    boardings.some(({ route }) => passesFilter(route, filter)),
+  const onFoot = (await readSchedules(timetable, served)).find(schedule =>
+    isServedUnder(schedule, filter),
   );
   if (onFoot) {
     return onFoot;

@@ -1,4 +1,5 @@
 import { uniq } from 'es-toolkit/array';
+import { passesFilter, type ModeFilter } from '../modes';
 import { Pacer } from '../Pacer';
 import type { Instant } from '../time/units';
 import { readPatterns } from '../timetable/readAllPatterns';
@@ -58,4 +59,9 @@ export function scheduledDepartures(
     }
   }
   return departures;
+}
+
+/** Whether anything under a chip ever leaves from a station. */
+export function isServedUnder({ boardings }: StationSchedule, filter: ModeFilter): boolean {
+  return boardings.some(({ route }) => passesFilter(route, filter));
 }

@@ -8,20 +8,20 @@ import type { Departure, RunCall } from './types';
 // Twins are one vehicle that the timetable lists twice: under two trips, two route ids or two feeds.
 
 /** A departure or a live call, at the one station that all of them share. */
-export type Row = Pick<Departure, 'route' | 'runCall'>;
+type Listing = Pick<Departure, 'route' | 'runCall'>;
 
 /** Keeps the first of each set of twins. */
-export function withoutTwins<T extends Row>(rows: readonly T[]): T[] {
-  return Array.from(groupBy(rows, timetabledAt).values()).flatMap(together =>
+export function withoutTwins<T extends Listing>(listings: readonly T[]): T[] {
+  return Array.from(groupBy(listings, timetabledAt).values()).flatMap(together =>
     together.length > 1 ? uniqWith(together, areTwins) : together,
   );
 }
 
-export function timetabledAt({ runCall }: Row): number | null {
+export function timetabledAt({ runCall }: Listing): number | null {
   return runCall && departureAt(runCall.run, runCall.call);
 }
 
-export function areTwins(a: Row, b: Row): boolean {
+export function areTwins(a: Listing, b: Listing): boolean {
   const isSameLine = lineName(a.route) === lineName(b.route) && a.route.vehicle === b.route.vehicle;
   if (!a.runCall || !b.runCall || !isSameLine || timetabledAt(a) !== timetabledAt(b)) {
     return false;
@@ -33,7 +33,7 @@ export function areTwins(a: Row, b: Row): boolean {
     : headsignAndEnd(a.runCall) === headsignAndEnd(b.runCall);
 }
 
-export function areInOneFeed(a: Row, b: Row): boolean {
+export function areInOneFeed(a: Listing, b: Listing): boolean {
   return feedOf(a.route.id) === feedOf(b.route.id);
 }
 
