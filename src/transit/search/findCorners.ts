@@ -3,10 +3,7 @@ import { itemAt } from '../collections';
 import type { Lookup, LookupOptions } from './Lookup';
 import type { Match } from './Matcher';
 import type { ScoredResult } from './SearchResult';
-import { CORNER_MARK, wordsOf, type Token } from './tokens';
-
-/** "14th St between 5th and 6th" is found as the first of its corners. */
-const CORNER_WORD = /^(and|at|between|btwn)$/i;
+import { joinsStreets, wordsOf, type Token } from './tokens';
 
 /** Added to the mean of the two streets' scores. */
 const CORNER_POINTS = 12;
@@ -20,9 +17,7 @@ export async function findCorners(
   subject: readonly Token[],
   options: LookupOptions,
 ): Promise<ScoredResult[]> {
-  const joinerAt = subject.findIndex(
-    ({ text }) => CORNER_MARK.test(text) || CORNER_WORD.test(text),
-  );
+  const joinerAt = subject.findIndex(joinsStreets);
   if (joinerAt < 1 || joinerAt === subject.length - 1) {
     return [];
   }

@@ -8,6 +8,8 @@ export interface Token {
 }
 
 export const CORNER_MARK = /^[&@+/]$/;
+/** "14th St between 5th and 6th" is found as the first of its corners. */
+const CORNER_WORD = /^(and|at|between|btwn)$/i;
 
 /** Quotes, and the invisible marks that come with a copied contact, count as spaces. */
 const TOKEN = /1\/2\b|[,&@+/]|[^\s"“”\u200b\u200e\u200f\u202a-\u202e,&@+/]+/g;
@@ -33,6 +35,10 @@ export function tokensOf(typed: string): Token[] {
   return (plain.match(TOKEN) ?? [])
     .map(text => ({ text, words: searchWords(text) }))
     .filter(({ text, words }) => words.length > 0 || MARK.test(text));
+}
+
+export function joinsStreets({ text }: Token): boolean {
+  return CORNER_MARK.test(text) || CORNER_WORD.test(text);
 }
 
 export function wordsOf(tokens: readonly Token[]): string[] {

@@ -1,6 +1,6 @@
 import { parseHouseNumber, parseRange, plainNumber, type HouseNumber } from './houseNumber';
 import { essentialWords } from './spacings';
-import { CORNER_MARK, wordsOf, type Token } from './tokens';
+import { CORNER_MARK, joinsStreets, wordsOf, type Token } from './tokens';
 
 export interface TypedAddress {
   number: HouseNumber;
@@ -14,7 +14,7 @@ const DIRECTIONS = ['north', 'south', 'east', 'west'];
 
 /** The ways to read text as a number and a street, likeliest first. */
 export function addressesIn(tokens: readonly Token[]): TypedAddress[] {
-  if (tokens.some(({ text }) => CORNER_MARK.test(text))) {
+  if (isCorner(tokens)) {
     return [];
   }
   // A number of one token comes first, since "9 e 86th st" is seldom house 9E.
@@ -27,6 +27,15 @@ export function addressesIn(tokens: readonly Token[]): TypedAddress[] {
       .map(number => ({ number, streetWords: wordsOf(street), isNumberFirst }))
       .filter(({ streetWords }) => isMoreThanStreetType(streetWords)),
   );
+}
+
+/** "72 and Broadway" is no house, but "12 Lewis and Clark Way" is. */
+function isCorner(tokens: readonly Token[]): boolean {
+  const isNumber = (at: number): boolean => /^\d+$/.test(tokens[at]?.text ?? '');
+  const joinsNumber = (token: Token, at: number): boolean =>
+    joinsStreets(token) && (isNumber(at - 1) || isNumber(at + 1));
+  // The last word may be unfinished: "at" can become Atlantic.
+  return tokens.some(({ text }) => CORNER_MARK.test(text)) || tokens.slice(0, -1).some(joinsNumber);
 }
 
 /** "10-18" is one house in Queens, and elsewhere a building that starts at number 10. */

@@ -19,6 +19,7 @@ test.each([
   ['a non-breaking hyphen', '22\u201118 35th rd', '22-18', '35th Road', '22-18 35th Road'],
   ['spaces around its hyphen', '22 - 18 35th rd', '22-18', '35th Road', '22-18 35th Road'],
   ['an unfinished street', '12 marlb', '12', 'Marlborough Road', '12 Marlborough Road'],
+  ['"and" in its street', '12 fox and hen way', '12', 'Fox and Hen Way', '12 Fox and Hen Way'],
   ['a typo in the street', '12 braodway', '12', 'Broadway', '12 Broadway'],
   ['a small letter', 'storgata 8a', '8A', 'Storgata', 'Storgata 8A'],
   ['a space before the last letter', 'storgata 8 a', '8A', 'Storgata', 'Storgata 8A'],

@@ -11,6 +11,7 @@ test.each([
   ['broadway and w 72 st', 'Broadway & West 72nd Street'],
   ['broadway/72', 'Broadway & West 72nd Street'],
   ['72nd at broadway', 'West 72nd Street & Broadway'],
+  ['72 and broadway', 'West 72nd Street & Broadway'],
   ['the corner of Broadway and 72nd', 'Broadway & West 72nd Street'],
   ['broadway and seventy second', 'Broadway & West 72nd Street'],
 ])('"%s" finds the corner', async (text, name) => {
