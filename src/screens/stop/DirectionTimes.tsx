@@ -52,7 +52,7 @@ export function DirectionTimes({
   return (
     <View>
       <Row gap={0}>
-        <Row wraps gap={0} style={styles.words}>
+        <Row wraps rowGap={0} style={styles.words}>
           <AppText variant="row" style={styles.shrinks}>
             {destination}
           </AppText>
@@ -117,7 +117,7 @@ function Mark({ text }: { text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1, alignItems: 'baseline', columnGap: 8 },
+  words: { flex: 1, alignItems: 'baseline' },
   shrinks: { flexShrink: 1 },
   times: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', rowGap: 4 },
   cell: { alignItems: 'flex-start' },

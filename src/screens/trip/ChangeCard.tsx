@@ -42,7 +42,7 @@ export function ChangeCard(props: ChangeCardProps): ReactElement {
           Change at {from.to.name}
         </AppText>
       </Row>
-      <Row wraps gap={2} style={styles.apart}>
+      <Row wraps gap={12} rowGap={2} style={styles.apart}>
         <AppText variant="small">{walk ? walkText(walk) : 'No walk'}</AppText>
         <AppText variant="fact" color="secondary">
           {spareText(change)}
@@ -86,5 +86,5 @@ function IfMissed({ request, state, change, planned }: ChangeCardProps): ReactEl
 const styles = StyleSheet.create({
   card: { gap: 8 },
   title: { flex: 1 },
-  apart: { justifyContent: 'space-between', columnGap: 12 },
+  apart: { justifyContent: 'space-between' },
 });
