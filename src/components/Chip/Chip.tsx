@@ -23,13 +23,13 @@ export function Chip({ label, icon, role, isOn, onPress, style }: ChipProps): Re
       aria-label={label}
       aria-checked={isOn}
       onPress={onPress}
-      style={[styles.chip, isOn && styles.on, style]}>
+      style={[styles.chip, role === 'switch' && styles.withMark, isOn && styles.on, style]}>
       {icon && <Icon name={icon} size={16} color={color} />}
       <AppText variant="control" color={color}>
         {label}
       </AppText>
       {role === 'switch' && (
-        <Icon name={isOn ? 'check-circle' : 'circle-outline'} size={16} color={color} />
+        <Icon name={isOn ? 'check-circle' : 'circle-outline'} size={14} color={color} />
       )}
     </Tappable>
   );
@@ -48,5 +48,6 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.divider,
     backgroundColor: colors.card,
   },
+  withMark: { paddingRight: 6 },
   on: { borderColor: colors.accent, backgroundColor: colors.accentTint },
 }));

@@ -1,32 +1,26 @@
+import { xor } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { usePlan } from '../../context/PlanContext';
 import { useRegion } from '../../context/RegionContext';
 import { MODE_NAMES } from '../../wording/lines';
-import { Chip, type ChipProps } from '../Chip';
-import { MODE_ICONS } from '../Icon';
+import { Chip } from '../Chip';
+import { SideScroller } from '../SideScroller';
 
-export interface ModeSwitchesProps {
-  hasIcons?: boolean;
-  chipStyle?: ChipProps['style'];
-}
-
-/** One chip for each mode that the region has. The caller lays them out. */
-export function ModeSwitches({ hasIcons, chipStyle }: ModeSwitchesProps): ReactElement[] {
+/** One chip for each mode that the region has. */
+export function ModeSwitches(): ReactElement {
   const { modesOff, switchOff } = usePlan();
-  return useRegion().timetable.info.modes.map(mode => {
-    const isOn = !modesOff.includes(mode);
-    return (
-      <Chip
-        key={mode}
-        role="switch"
-        label={MODE_NAMES[mode]}
-        icon={hasIcons ? MODE_ICONS[mode] : undefined}
-        isOn={isOn}
-        style={chipStyle}
-        onPress={() =>
-          switchOff(isOn ? [...modesOff, mode] : modesOff.filter(other => other !== mode))
-        }
-      />
-    );
-  });
+  const { modes } = useRegion().timetable.info;
+  return (
+    <SideScroller>
+      {modes.map(mode => (
+        <Chip
+          key={mode}
+          role="switch"
+          label={MODE_NAMES[mode]}
+          isOn={!modesOff.includes(mode)}
+          onPress={() => switchOff(xor(modesOff, [mode]))}
+        />
+      ))}
+    </SideScroller>
+  );
 }

@@ -1,20 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { GroupLabel } from '../../components/GroupLabel';
 import { Heading } from '../../components/Heading';
 import { Message } from '../../components/Message';
 import { ModeSwitches } from '../../components/ModeSwitches';
 import { NearerCityNotice } from '../../components/NearerCityNotice';
-import { Row } from '../../components/Row';
 import { Screen, ScreenFooter, ScreenScroll } from '../../components/Screen';
 import { WhenPicker } from '../../components/WhenPicker';
 import { usePlan } from '../../context/PlanContext';
 import { useRegion } from '../../context/RegionContext';
 import { useLocation } from '../../hooks/app/useLocation';
 import { useStartPlan } from '../../hooks/planning/useStartPlan';
-import { useRoom } from '../../theme';
 import { SavedPlaces } from './SavedPlaces';
 import { TripEnds } from './TripEnds';
 
@@ -23,7 +20,6 @@ export function PlanScreen(): ReactElement {
   const { reading, position } = useLocation(useIsFocused());
   const { planAsFilledIn, planFromHereNow } = useStartPlan(position);
   const { when, change } = usePlan();
-  const isCramped = useRoom() === 'cramped';
 
   return (
     <Screen header={<Heading title="Plan" caption="On this phone, with or without signal" />}>
@@ -34,9 +30,7 @@ export function PlanScreen(): ReactElement {
             <TripEnds reading={reading} />
             <WhenPicker when={when} onChange={picked => change({ when: picked })} />
             <GroupLabel label="Travel by" />
-            <Row wraps>
-              <ModeSwitches hasIcons chipStyle={!isCramped && styles.halfWidth} />
-            </Row>
+            <ModeSwitches />
             <SavedPlaces onChoose={planFromHereNow} />
           </>
         ) : (
@@ -53,5 +47,3 @@ export function PlanScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ halfWidth: { flexBasis: '40%' } });

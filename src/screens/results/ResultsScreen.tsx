@@ -6,7 +6,6 @@ import { Heading } from '../../components/Heading';
 import { IconButton } from '../../components/IconButton';
 import { ModeSwitches } from '../../components/ModeSwitches';
 import { LongTitleScreen } from '../../components/Screen';
-import { SideScroller } from '../../components/SideScroller';
 import { WhenPicker } from '../../components/WhenPicker';
 import { usePlan } from '../../context/PlanContext';
 import { useRegion } from '../../context/RegionContext';
@@ -59,9 +58,7 @@ export function ResultsScreen(): ReactElement {
               )
             }
           />
-          <SideScroller>
-            <ModeSwitches />
-          </SideScroller>
+          <ModeSwitches />
         </>
       }>
       {isTimeFree && isPickingTime && <WhenPicker when={whenOf(question)} onChange={askAt} />}
