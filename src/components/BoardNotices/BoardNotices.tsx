@@ -11,7 +11,7 @@ import { Notice } from '../Notice';
 export function TimetableNotice({ travelAt }: { travelAt?: Instant }): ReactElement | null {
   const now = useNow(HOUR);
   const { region, timetable } = useRegion();
-  const warning = timetableWarning(timetable.info, travelAt ?? now);
+  const warning = timetableWarning(timetable.info, now, travelAt);
   const { update, isUpdating } = useUpdateRegion(region.id);
   return (
     warning && (

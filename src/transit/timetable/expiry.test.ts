@@ -61,7 +61,17 @@ test('a ferry that ended long ago does not hide the end of the subway', () => {
 });
 
 test('a ferry that ended long ago does not hide the end of the whole package', () => {
-  expect(warningOn('12-10', [['Ferry', '09-01']]).text).toMatch('Timetable ends 12 Dec');
+  expect(warningOn('12-10', [['Ferry', '09-01']]).text).toBe(
+    'Ferry timetable ended 1 Sep. The rest ends 12 Dec',
+  );
+});
+
+test.each([
+  ['11-27', 'Subway timetable ends 25 Nov'],
+  ['12-14', 'Timetable ends 12 Dec'],
+])('an end before a trip on %s is still to come on 10 Nov', (day, text) => {
+  const info = infoWith([['Subway', '11-25']]);
+  expect(timetableWarning(info, eveningOf('11-10'), eveningOf(day)).text).toBe(text);
 });
 
 describe('an operator whose timetable starts after the package', () => {

@@ -9,7 +9,7 @@ const WARN_DAYS_AHEAD = 7;
 
 export interface TimetableWarning {
   text: string;
-  /** True when the package has nothing at all for today. */
+  /** True when the package has nothing at all for the day of travel. */
   isUnusable: boolean;
 }
 
@@ -22,17 +22,22 @@ interface End {
 export function timetableWarning(
   { zone, firstDay, lastDay, feeds }: TimetableInfo,
   now: Instant,
+  travelAt = now,
 ): TimetableWarning | null {
   const today = localDay(zone, now);
-  if (today > lastDay) {
-    return { text: `Timetable ended ${dateText(lastDay)}`, isUnusable: true };
+  const travelDay = localDay(zone, travelAt);
+  if (travelDay > lastDay) {
+    return { text: endText({ subject: 'Timetable', day: lastDay }, today), isUnusable: true };
   }
-  if (today < firstDay) {
+  if (travelDay < firstDay) {
     return { text: `Timetable starts ${dateText(firstDay)}`, isUnusable: true };
   }
 
-  const ends = [...earlyEnds(feeds, lastDay), { subject: 'Timetable', day: lastDay }];
-  const sentences = [...startsAhead(feeds, today), ...endsNear(ends, today)];
+  // Every end that is near or past is named, so that an old one does not hide the others.
+  const early = earlyEnds(feeds, lastDay);
+  const last = { subject: early.length > 0 ? 'The rest' : 'Timetable', day: lastDay };
+  const ends = [...early, last].filter(({ day }) => day - travelDay <= WARN_DAYS_AHEAD);
+  const sentences = [...startsAhead(feeds, travelDay), ...ends.map(end => endText(end, today))];
   return sentences.length > 0 ? { text: sentences.join('. '), isUnusable: false } : null;
 }
 
@@ -45,7 +50,8 @@ export function missingTimetables(
   const today = localDay(zone, now);
   const theirs = feeds.filter(({ name }) => routes.some(({ id }) => feedOf(id) === name));
   const ended = theirs.filter(feed => feed.lastDay < today);
-  const sentences = [...startsAhead(theirs, today), ...endsNear(earlyEnds(ended, lastDay), today)];
+  const ends = earlyEnds(ended, lastDay).map(end => endText(end, today));
+  const sentences = [...startsAhead(theirs, today), ...ends];
   return sentences.length > 0 ? sentences.join('. ') : null;
 }
 
@@ -67,9 +73,6 @@ function earlyEnds(feeds: readonly FeedInfo[], lastDay: Day): End[] {
   return uniqBy(ends, ({ subject }) => subject);
 }
 
-/** Names every end that is near or past, so that an old one does not hide the others. */
-function endsNear(ends: readonly End[], today: Day): string[] {
-  return ends
-    .filter(({ day }) => day - today <= WARN_DAYS_AHEAD)
-    .map(({ subject, day }) => `${subject} ${day < today ? 'ended' : 'ends'} ${dateText(day)}`);
+function endText({ subject, day }: End, today: Day): string {
+  return `${subject} ${day < today ? 'ended' : 'ends'} ${dateText(day)}`;
 }
