@@ -23,6 +23,10 @@ describe('a vehicle that is five minutes late', () => {
     }
   });
 
+  test('has one tag for all of its live times', () => {
+    expect(screen.getAllByText('live')).toHaveLength(1);
+  });
+
   test('shows a stop that it has left as passed, with no time that it did not keep', async () => {
     await pass(12 * MINUTE);
     expect(text('passed')).toBeOnTheScreen();

@@ -20,7 +20,7 @@ export function LineBadges({ routes }: { routes: readonly Route[] }): ReactEleme
   return (
     <Row wraps gap={4}>
       {shown.map(route => (
-        <LineBadge key={lineName(route)} route={route} />
+        <LineBadge key={lineName(route)} route={route} isBrief />
       ))}
       {shown.length < lines.length && (
         <AppText variant="fact" color="caption">

@@ -1,24 +1,25 @@
 import { Fragment, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useRegion } from '../../context/RegionContext';
 import { routesOf, type Ride } from '../../transit/planner/rides';
-import { operatorToName } from '../../wording/rides';
 import { AppText } from '../AppText';
 import { Row } from '../Row';
 import { LineBadge } from './LineBadge';
-import { LineLabel } from './LineLabel';
+import { LineLabel, type LineLabelProps } from './LineLabel';
+
+export interface RideLinesProps extends PropsWithChildren, Omit<LineLabelProps, 'route'> {
+  ride: Ride;
+}
 
 /** What to board for a ride: its line, what `children` say of that line, then any other that will do. */
-export function RideLines({ ride, children }: PropsWithChildren<{ ride: Ride }>): ReactElement {
-  const operator = operatorToName(ride.route, useRegion().timetable.info.feeds);
+export function RideLines({
+  ride,
+  isBrief,
+  namesOperator,
+  children,
+}: RideLinesProps): ReactElement {
   return (
     <Row wraps gap={4} style={styles.shrinks}>
-      <LineLabel route={ride.route} />
-      {operator && (
-        <AppText variant="small" color="secondary">
-          {operator}
-        </AppText>
-      )}
+      <LineLabel route={ride.route} isBrief={isBrief} namesOperator={namesOperator} />
       {children}
       {routesOf(ride)
         .slice(1)
@@ -27,7 +28,7 @@ export function RideLines({ ride, children }: PropsWithChildren<{ ride: Ride }>)
             <AppText variant="small" color="secondary">
               or
             </AppText>
-            <LineBadge route={route} />
+            <LineBadge route={route} isBrief={isBrief} />
           </Fragment>
         ))}
     </Row>

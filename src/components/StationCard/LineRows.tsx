@@ -42,7 +42,7 @@ export const LineRows = memo(function Rows({
       <View style={styles.rows}>
         {route && !fitsBeside && (
           <View aria-hidden style={styles.above}>
-            <LineLabel route={route} />
+            <LineLabel route={route} namesOperator />
           </View>
         )}
         {rows.map(row => {

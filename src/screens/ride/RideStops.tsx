@@ -11,6 +11,7 @@ import { Heading } from '../../components/Heading';
 import { LineLabel } from '../../components/LineBadge';
 import { Row } from '../../components/Row';
 import { LongTitleScreen } from '../../components/Screen';
+import { useRegion } from '../../context/RegionContext';
 import { useNow } from '../../hooks/app/useClock';
 import { useLiveCalls } from '../../hooks/live/useLiveCalls';
 import { useZoneNote } from '../../hooks/region/useZoneNote';
@@ -22,7 +23,9 @@ import {
   type RideReference,
 } from '../../transit/departures/ride';
 import { MINUTE } from '../../transit/time/units';
+import { lineName } from '../../transit/timetable/lineName';
 import { counted, facts } from '../../wording/phrases';
+import { operatorToName } from '../../wording/rides';
 import { RideCallRow } from './RideCallRow';
 
 export interface RideStopsProps {
@@ -34,6 +37,7 @@ export function RideStops({
   ride: { route, run, stops },
   reference,
 }: RideStopsProps): ReactElement {
+  const { feeds } = useRegion().timetable.info;
   const now = useNow(MINUTE / 2);
   const [showsEarlier, setShowsEarlier] = useState(false);
 
@@ -53,7 +57,9 @@ export function RideStops({
     0,
   );
   const shown = showsEarlier ? calls : calls.slice(earlierCount);
-  const hasLiveTimes = calls.some(call => call.estimatedAt !== null);
+  const ahead = shown.filter(call => !call.isPassed && !call.isCanceled);
+  const hasLiveTimes = ahead.some(call => call.estimatedAt !== null);
+  const isMixed = hasLiveTimes && ahead.some(call => call.estimatedAt === null);
 
   return (
     <LongTitleScreen
@@ -61,7 +67,11 @@ export function RideStops({
         <Heading
           title={`To ${reference.headsign}`}
           variant="sheetTitle"
-          caption={facts(route.longName, useZoneNote())}
+          caption={facts(
+            operatorToName(route, feeds),
+            route.longName !== lineName(route) && route.longName,
+            useZoneNote(),
+          )}
           leading={<BackButton />}
         />
       }>
@@ -69,7 +79,7 @@ export function RideStops({
       <Card>
         <Row wraps style={styles.title}>
           <LineLabel route={route} />
-          {calls.length > 0 && !hasLiveTimes && <SourceTag isLive={false} />}
+          {ahead.length > 0 && !isMixed && <SourceTag isLive={hasLiveTimes} />}
         </Row>
         {shown.length < calls.length && (
           <Button
@@ -91,7 +101,7 @@ export function RideStops({
             <RideCallRow
               key={index}
               call={call}
-              hasOwnTag={hasLiveTimes}
+              hasOwnTag={isMixed}
               lineColor={lineColor(route)}
               isFirst={call === calls[0]}
               isLast={call === calls.at(-1)}

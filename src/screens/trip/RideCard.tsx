@@ -30,7 +30,7 @@ export function RideCard({ ride, nextStop }: RideCardProps): ReactElement {
   const stops = counted(intermediateStops.length + 1, 'stop');
   return (
     <Card look="outlined">
-      <RideLines ride={ride.planned}>
+      <RideLines ride={ride.planned} namesOperator>
         <AppText variant="row">to {headsign}</AppText>
       </RideLines>
       <Row wraps>
