@@ -18,14 +18,14 @@ export function StreetMapOffer(): ReactElement | null {
   return (
     <Tappable onPress={() => allow(true)} style={styles.offer}>
       <AppText
-        variant="control"
+        variant="tag"
         color="accentText"
         style={styles.text}
         maxFontSizeMultiplier={MAX_SCALE}>
         Use Google Maps
       </AppText>
       <AppText variant="tag" color="caption" style={styles.text} maxFontSizeMultiplier={MAX_SCALE}>
-        Google sees the area shown
+        It sees this area
       </AppText>
     </Tappable>
   );

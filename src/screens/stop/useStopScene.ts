@@ -1,5 +1,6 @@
-import { uniq, uniqBy } from 'es-toolkit/array';
+import { intersection, uniq, uniqBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
+import { useRegion } from '../../context/RegionContext';
 import { usePackageQuery } from '../../hooks/region/usePackageQuery';
 import type { MapScene } from '../../services/StreetMap';
 import { lineColor, useColors, visibleOn } from '../../theme';
@@ -9,7 +10,7 @@ import type { StationSchedule } from '../../transit/departures/types';
 import { boundsOf, widened, type Point } from '../../transit/geo';
 import { lineName } from '../../transit/timetable/lineName';
 import type { Timetable } from '../../transit/timetable/Timetable';
-import type { Place } from '../../transit/timetable/types';
+import type { Place, Route } from '../../transit/timetable/types';
 import type { Visit } from '../../transit/timetable/visits';
 import { clauses, facts } from '../../wording/phrases';
 
@@ -34,6 +35,7 @@ export function useStopScene(
   picked: readonly Visit[],
 ): { scene: MapScene; kerbs: Place[] | undefined } {
   const colors = useColors();
+  const { routes } = useRegion().timetable;
   const ways = usePackageQuery(['stopWays', station.index], ({ timetable }) =>
     readWays(timetable, boardings),
   );
@@ -69,14 +71,18 @@ export function useStopScene(
     ];
     return {
       scene: { bounds, paths, markers },
-      kerbs: hasKerbs ? groupByKerb(drawn).map(namedKerb) : undefined,
+      kerbs: hasKerbs ? groupByKerb(drawn).map(kerb => namedKerb(kerb, routes)) : undefined,
     };
-  }, [station, boardings, picked, ways, bounds, hasKerbs, colors]);
+  }, [station, boardings, picked, ways, bounds, hasKerbs, colors, routes]);
 }
 
-function namedKerb(boardings: Visit[]): Place {
+function namedKerb(boardings: Visit[], routes: readonly Route[]): Place {
   const { lat, lon, platform } = itemAt(boardings, 0).stop;
-  const lines = uniq(boardings.map(({ route }) => lineName(route)));
+  const inBoardOrder = intersection(
+    routes,
+    boardings.map(({ route }) => route),
+  );
+  const lines = uniq(inBoardOrder.map(lineName));
   return { lat, lon, name: facts(platform, clauses(...lines)) };
 }
 

@@ -3,8 +3,8 @@ import type { MapMarker, MapScene } from '../../services/StreetMap';
 import { lineColor, visibleOn, type Colors } from '../../theme';
 import { itemAt, lastOf } from '../../transit/collections';
 import { boundsOf, toPosition, widened } from '../../transit/geo';
-import { ridesOf } from '../../transit/planner/rides';
-import type { Itinerary, RideLeg } from '../../transit/planner/types';
+import { ridesOf, type Ride } from '../../transit/planner/rides';
+import type { Itinerary } from '../../transit/planner/types';
 import type { Place } from '../../transit/timetable/types';
 
 const MARGIN_METRES = 50;
@@ -14,10 +14,11 @@ const MAX_STOP_DOTS = 30;
 
 export function tripScene(itinerary: Itinerary, colors: Colors): MapScene {
   const { legs } = itinerary;
-  const rides = legs.filter(leg => leg.kind === 'ride');
+  const rides = ridesOf(itinerary);
   const isCrowded = rides.flatMap(ride => ride.intermediateStops).length > MAX_STOP_DOTS;
-  const colorOf = ({ route }: RideLeg): string => visibleOn(colors.mapLand, lineColor(route));
-  const stopsOf = (ride: RideLeg): MapMarker[] => {
+  const colorOf = ({ route }: Pick<Ride, 'route'>): string =>
+    visibleOn(colors.mapLand, lineColor(route));
+  const stopsOf = (ride: Ride): MapMarker[] => {
     const paint = { fill: colors.card, ring: colorOf(ride) };
     const passed = isCrowded ? [] : ride.intermediateStops;
     return [
