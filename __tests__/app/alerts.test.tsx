@@ -78,7 +78,7 @@ describe('an alert on a followed line', () => {
     await publish([{ start: at('08:20') }]);
     await openTab('Nearby');
     await openStation('Market');
-    expect(text('1 upcoming alert on these lines')).toBeOnTheScreen();
+    expect(text('1 upcoming alert')).toBeOnTheScreen();
   });
 
   test('stops being upcoming when it starts, offline too', async () => {

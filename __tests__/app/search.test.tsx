@@ -20,7 +20,7 @@ const town = townWith({
 test.each([
   ['its kind and neighbourhood', 'bean', 'Café · Riverside'],
   ['its distance', 'bean', '300 m'],
-  ['a number that the map lacks', '14 elm st', 'No 14 on the map, nearest number shown'],
+  ['a number that the map lacks', '14 elm st', '14 is not on the map. This is the nearest'],
   ['a word that it ignores', 'bean there roastery', 'Ignores “roastery”'],
 ])('a result names %s', async (_, typed, words) => {
   await launch(town);

@@ -5,7 +5,7 @@ import type { Instant } from '../transit/time/units';
 import type { TimeZone } from '../transit/time/zone';
 import { lineName } from '../transit/timetable/lineName';
 import type { Route } from '../transit/timetable/types';
-import { clauses, counted } from './phrases';
+import { counted } from './phrases';
 
 export function periodText(
   { activeFrom, activeTo, hasNoStart }: ServiceAlert,
@@ -20,14 +20,13 @@ export function periodText(
   return `From ${start} ${activeTo === null ? 'until' : 'to'} ${end}`;
 }
 
-/** "2 alerts on these lines, and 1 upcoming" */
+/** "2 alerts on these lines", or "2 alerts now, 1 upcoming" */
 export function alertCountText(current: number, upcoming: number): string {
-  return current === 0
-    ? `${counted(upcoming, 'upcoming alert')} on these lines`
-    : clauses(
-        `${counted(current, 'alert')} on these lines`,
-        upcoming > 0 && `and ${upcoming} upcoming`,
-      );
+  if (current === 0) {
+    return counted(upcoming, 'upcoming alert');
+  }
+  const alerts = counted(current, 'alert');
+  return upcoming === 0 ? `${alerts} on these lines` : `${alerts} now, ${upcoming} upcoming`;
 }
 
 export function lineList(routes: readonly Route[]): string {

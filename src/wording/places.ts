@@ -4,9 +4,9 @@ import { facts } from './phrases';
 
 /** How a result differs from what was typed. Empty where it does not. */
 export function mismatchText({ kind, missingNumber, ignored = [] }: SearchResult): string {
-  const instead = kind === 'address' ? 'nearest number shown' : 'street shown';
+  const instead = kind === 'address' ? 'the nearest' : 'its street';
   return facts(
-    missingNumber && `No ${missingNumber} on the map, ${instead}`,
+    missingNumber && `${missingNumber} is not on the map. This is ${instead}`,
     ignored.length > 0 && `Ignores “${ignored.join(' ')}”`,
   );
 }
