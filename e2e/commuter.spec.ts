@@ -90,3 +90,21 @@ test('with location denied, a stop is found by its name', async ({ rider }) => {
   await rider.search('Eastwick');
   await expect(rider.departures('M2').first()).toBeVisible();
 });
+
+test('a saved Home is one tap from a plan after a restart', async ({ rider }) => {
+  await rider.tap('Plan', 'tab');
+  await rider.tap(/^Set Home/);
+  await rider.search('Alderport Lighthouse');
+  await expect(rider.button(/^Plan to Home/)).toBeVisible();
+
+  await rider.launch();
+  await rider.tap('Plan', 'tab');
+  await rider.tap('Plan to Home, Alderport Lighthouse');
+  await expect(rider.heading('To Home')).toBeVisible();
+  await expect(rider.button(/^Fastest/)).toBeVisible();
+});
+
+test('Home and Work are on the first screen of Plan', async ({ rider }) => {
+  await rider.tap('Plan', 'tab');
+  await expect(rider.button(/^Set Work/)).toBeInViewport({ ratio: 1 });
+});

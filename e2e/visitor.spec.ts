@@ -20,6 +20,15 @@ test('a mistyped destination is still found', async ({ rider }) => {
   await expect(rider.button('To: Alderport Lighthouse')).toBeVisible();
 });
 
+test('a trip to a typed address ends with the walk to its door', async ({ rider }) => {
+  await rider.chooseEnd('From', 'Northgate');
+  await rider.tap(/^To:/);
+  await rider.search('10 warden st', /^10 Warden Street/);
+  await rider.tap('Plan');
+  await rider.tap(/^Fastest/);
+  await expect(rider.text(/^Walk \d+ min to 10 Warden Street$/)).toBeVisible();
+});
+
 test('each of the three labels is on one option', async ({ rider }) => {
   await rider.planTo('Alderport Lighthouse');
   for (const label of [/Fastest/, /Fewest changes/, /Least walking/]) {
