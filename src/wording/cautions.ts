@@ -17,7 +17,8 @@ export function deadlineNote(
     return null;
   }
   if (arriveAt > time) {
-    return `Arrives ${durationText(Math.max(minutesBetween(time, arriveAt), 1))} late`;
+    const minutesLate = minutesBetween(time, arriveAt);
+    return `Arrives ${minutesLate === 0 ? 'seconds' : durationText(minutesLate)} late`;
   }
   const minutes = minutesBetween(arriveAt, time);
   return minutes >= NOTABLY_EARLY_MINUTES ? `Arrives ${durationText(minutes)} early` : null;

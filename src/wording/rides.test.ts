@@ -4,7 +4,7 @@ import { frequencyText, operatorToName } from './rides';
 const ZONE = { name: 'UTC', offset: 0, changes: [] };
 
 test.each([
-  [[3, 8, 12, 16], 'every 4 min'],
+  [[3, 8, 12, 16], 'every\u00a04\u00a0min'],
   [[40, 80, 120, 160], 'then 00:40'],
   [[5, 10, 15, 300], 'then 00:05'],
   [[1440], 'then 00:00 tomorrow'],

@@ -13,7 +13,7 @@ const FREQUENT_SECONDS = 20 * MINUTE;
 /** Such as Q, 14 or Bx12-SBS: what a vehicle shows on its front. */
 const LINE_CODE = /^(\S{1,3}|\S*\d\S*)$/;
 
-/** "every 4 min", or "then 08:40" for a rare line or one that is about to stop. */
+/** "every 4 min" on one line, or "then 08:40" for a rare line or one that is about to stop. */
 export function frequencyText({ depart, legs }: Ride, zone: TimeZone): string | null {
   const later = itemAt(legs, 0).frequency?.nextDepartures ?? [];
   const [next] = later;
@@ -24,7 +24,7 @@ export function frequencyText({ depart, legs }: Ride, zone: TimeZone): string | 
     later.length > 2 && neighbours([depart, ...later]).every(([a, b]) => b - a <= FREQUENT_SECONDS);
   const minutes = Math.round((lastOf(later) - depart) / later.length / MINUTE);
   return isFrequent
-    ? `every ${Math.max(minutes, 1)} min`
+    ? `every\u00a0${Math.max(minutes, 1)}\u00a0min`
     : `then ${timeInSentence(zone, next, depart)}`;
 }
 

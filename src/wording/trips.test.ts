@@ -1,6 +1,6 @@
 import { MINUTE, parseInstant } from '../transit/time/units';
 import { deadlineNote } from './cautions';
-import { effortText, leaveText, otherDayNote, tradeOff, tripMinutes } from './trips';
+import { effortText, leaveText, otherDayNote, timeSpan, tradeOff, tripMinutes } from './trips';
 import { wayOnText } from './wayOn';
 
 const ZONE = { name: 'UTC', offset: 0, changes: [] };
@@ -40,7 +40,25 @@ test.each([
   ['Leave 10 min earlier, 2 more changes', 'arriveBy', { departAt: at('07:50'), changes: 3 }],
   ['Same departure, 1 min more walking', 'arriveBy', { walkSeconds: 780 }],
 ])('an option is set against the fastest as "%s"', (words, mode, differences) => {
-  expect(tradeOff(trip(differences), trip(), mode)).toBe(words);
+  const option = trip(differences);
+  expect(tradeOff(option, [trip(), option], mode)).toBe(words);
+});
+
+test.each([
+  ['08:15', '08:35', 'Arrives first'],
+  ['08:00', '08:35', null],
+  ['08:15', '08:30', null],
+])('beside an option from %s to %s, the fastest from 08:00 to 08:30 says %j', (from, to, words) => {
+  const options = [trip(), trip({ departAt: at(from), arriveAt: at(to) })];
+  expect(tradeOff(options[0], options, 'departAt')).toBe(words);
+});
+
+test.each([
+  [24, '12:10', '10:45 – 12:10'],
+  [12, '11:37', '10:45 – 11:37\u00a0am'],
+  [12, '12:10', '10:45\u00a0am – 12:10\u00a0pm'],
+])('on a %i-hour clock, 10:45 to %s reads "%s"', (hourCycle, to, words) => {
+  expect(timeSpan({ ...ZONE, hourCycle }, at('10:45'), at(to))).toBe(words);
 });
 
 test.each([
@@ -61,8 +79,14 @@ test.each([
   expect(deadlineNote(trip(), { mode, time: at(time) })).toBe(note);
 });
 
+test('an arrival that shows as the deadline itself is seconds late', () => {
+  const deadline = { mode: 'arriveBy', time: at('08:30') };
+  expect(deadlineNote(trip({ arriveAt: at('08:30:30') }), deadline)).toBe('Arrives seconds late');
+});
+
 test.each([
   ['1 change · 12 min walk', {}],
+  ['1 change · No walking', { walkSeconds: 0 }],
   ['No changes · 12 min walk', { changes: 0 }],
   ['Walk all the way', { legs: [WALK] }],
 ])('the effort of a trip reads "%s"', (words, differences) => {

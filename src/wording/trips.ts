@@ -1,10 +1,13 @@
+import { itemAt } from '../transit/collections';
 import { MAX_COUNTDOWN_MINUTES } from '../transit/departures/countdown';
 import { ridesOf } from '../transit/planner/rides';
 import type { Itinerary, PlanRequest, TripLabel } from '../transit/planner/types';
 import {
+  clockDigits,
   clockTime,
   dayAndTime,
   durationText,
+  isMorning,
   isSameDay,
   minutesBetween,
   timeInSentence,
@@ -20,8 +23,11 @@ export const LABEL_NAMES: Record<TripLabel, string> = {
   leastWalking: 'Least walking',
 };
 
-export function timeSpan({ departAt, arriveAt }: Itinerary, zone: TimeZone): string {
-  return `${clockTime(zone, departAt)} – ${clockTime(zone, arriveAt)}`;
+/** "08:05 – 08:40". On a 12-hour clock, an am or pm that the two share is said once. */
+export function timeSpan(zone: TimeZone, from: Instant, to: Instant): string {
+  const start =
+    isMorning(zone, from) === isMorning(zone, to) ? clockDigits(zone, from) : clockTime(zone, from);
+  return `${start} – ${clockTime(zone, to)}`;
 }
 
 export function tripMinutes({ departAt, arriveAt }: Itinerary): number {
@@ -43,12 +49,12 @@ export function otherDayNote(
 /** What an option costs and saves against the fastest: "6 min later, 9 min less walking". */
 export function tradeOff(
   trip: Itinerary,
-  fastest: Itinerary,
+  options: readonly Itinerary[],
   mode: PlanRequest['mode'],
 ): string | null {
+  const fastest = itemAt(options, 0);
   if (trip === fastest) {
-    // Before a deadline, the fastest need not be the shortest.
-    return mode === 'arriveBy' ? 'Leaves latest' : null;
+    return whyFastest(fastest, options, mode);
   }
   const extraChanges = trip.changes - fastest.changes;
   const extraWalk = (trip.walkSeconds - fastest.walkSeconds) / MINUTE;
@@ -58,6 +64,23 @@ export function tradeOff(
       counted(Math.abs(extraChanges), extraChanges > 0 ? 'more change' : 'fewer change'),
     extraWalk !== 0 && `${Math.abs(extraWalk)} min ${extraWalk > 0 ? 'more' : 'less'} walking`,
   );
+}
+
+/** The fastest need not be the shortest. */
+function whyFastest(
+  fastest: Itinerary,
+  options: readonly Itinerary[],
+  mode: PlanRequest['mode'],
+): string | null {
+  if (mode === 'arriveBy') {
+    return 'Leaves latest';
+  }
+  const looksSlower = options.some(
+    other =>
+      tripMinutes(other) < tripMinutes(fastest) &&
+      minutesBetween(fastest.arriveAt, other.arriveAt) > 0,
+  );
+  return looksSlower ? 'Arrives first' : null;
 }
 
 function timeCost(trip: Itinerary, fastest: Itinerary, mode: PlanRequest['mode']): string {
@@ -75,7 +98,8 @@ export function effortText(itinerary: Itinerary): string {
     return 'Walk all the way';
   }
   const changes = itinerary.changes === 0 ? 'No changes' : counted(itinerary.changes, 'change');
-  return facts(changes, `${itinerary.walkSeconds / MINUTE} min walk`);
+  const walkMinutes = itinerary.walkSeconds / MINUTE;
+  return facts(changes, walkMinutes === 0 ? 'No walking' : `${walkMinutes} min walk`);
 }
 
 /** "Leave in 4 min", for a trip that starts within the hour. */
@@ -97,7 +121,7 @@ export function boardingText(itinerary: Itinerary, zone: TimeZone): string | nul
   const [first] = ridesOf(itinerary);
   return first
     ? clauses(
-        `Catch the ${clockTime(zone, first.depart)} from ${first.from.name}`,
+        `Catch the ${clockDigits(zone, first.depart)} from ${first.from.name}`,
         frequencyText(first, zone),
       )
     : null;

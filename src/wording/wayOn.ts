@@ -23,9 +23,10 @@ export function lastOneNote(trip: Itinerary, ifMissed: PlanOutcome, zone: TimeZo
   if (minutesLost < LAST_ONE_MINUTES) {
     return null;
   }
+  const boardAt = ridesOf(next)[0]?.depart ?? next.departAt;
   return minutesBetween(trip.departAt, next.departAt) < LAST_ONE_MINUTES
     ? `Missing it costs ${durationText(minutesLost)}`
-    : `Last one until ${timeInSentence(zone, next.departAt, trip.departAt)}`;
+    : `Last one until ${timeInSentence(zone, boardAt, trip.departAt)}`;
 }
 
 /** The next way on after a missed change, and what it costs against the plan. */

@@ -32,7 +32,8 @@ import { useCautions } from './useCautions';
 
 export interface OptionCardProps {
   itinerary: Itinerary;
-  fastest: Itinerary;
+  /** All that are on offer, the fastest first. */
+  options: Itinerary[];
   /** What the rider asked, and what the planner was asked after any steps from it. */
   asked: PlanRequest;
   request: PlanRequest;
@@ -41,7 +42,7 @@ export interface OptionCardProps {
 
 export function OptionCard({
   itinerary,
-  fastest,
+  options,
   asked,
   request,
   onPress,
@@ -54,7 +55,7 @@ export function OptionCard({
 
   const labels = itinerary.labels.map(label => LABEL_NAMES[label]);
   const walkMinutes = itinerary.walkSeconds / MINUTE;
-  const cost = tradeOff(itinerary, fastest, request.mode);
+  const cost = tradeOff(itinerary, options, request.mode);
   const boarding = boardingText(itinerary, zone);
   const leave = useClockValue(time => leaveText(itinerary, time) ?? false);
   const cautions = useCautions(itinerary, asked, now);
@@ -87,7 +88,7 @@ export function OptionCard({
           ))}
         </Row>
         <Row wraps style={styles.apart}>
-          <AppText variant="figure">{timeSpan(itinerary, zone)}</AppText>
+          <AppText variant="figure">{timeSpan(zone, departAt, arriveAt)}</AppText>
           <AppText variant="smallFigure">{durationText(tripMinutes(itinerary))}</AppText>
         </Row>
         <LegChain legs={itinerary.legs} />
@@ -98,7 +99,7 @@ export function OptionCard({
         )}
         <Divider />
         <View style={styles.figures}>
-          <Row wraps gap={2} style={styles.apart}>
+          <Row wraps rowGap={2} style={styles.apart}>
             <AppText variant="fact" color="caption">
               {effortText(itinerary)}
             </AppText>
@@ -122,6 +123,6 @@ export function OptionCard({
 
 const styles = StyleSheet.create({
   card: { gap: 8 },
-  apart: { justifyContent: 'space-between', columnGap: 8 },
+  apart: { justifyContent: 'space-between' },
   figures: { gap: 2 },
 });

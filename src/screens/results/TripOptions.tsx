@@ -9,7 +9,6 @@ import { useRegion } from '../../context/RegionContext';
 import { usePlanOutcome } from '../../hooks/planning/usePlanner';
 import { useSetting } from '../../hooks/saved/useSetting';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { itemAt } from '../../transit/collections';
 import { wholeTrip, type OnwardRequest } from '../../transit/following/keptRides';
 import { MODES } from '../../transit/modes';
 import { atLastStep, directionOf } from '../../transit/planner/question';
@@ -67,7 +66,7 @@ export function TripOptions({ question }: { question: OnwardQuestion }): ReactEl
         <OptionCard
           key={itinerary.id}
           itinerary={itinerary}
-          fastest={itemAt(itineraries, 0)}
+          options={itineraries}
           asked={asked}
           request={request}
           onPress={() => open(itinerary)}

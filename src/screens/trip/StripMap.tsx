@@ -35,7 +35,10 @@ export function StripMap({ itinerary, isBroken }: StripMapProps): ReactElement {
     <View
       accessible
       role="img"
-      aria-label={clauses('Strip map', !isBroken && timeSpan(itinerary, zone))}>
+      aria-label={clauses(
+        'Strip map',
+        !isBroken && timeSpan(zone, itinerary.departAt, itinerary.arriveAt),
+      )}>
       <Row style={styles.times}>
         <AppText variant="smallFigure">{clockTime(zone, itinerary.departAt)}</AppText>
         {!isBroken && (

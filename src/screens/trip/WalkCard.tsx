@@ -5,7 +5,8 @@ import { ListRow } from '../../components/ListRow';
 import { useRegion } from '../../context/RegionContext';
 import { useUnits } from '../../context/UnitsContext';
 import type { WalkLeg } from '../../transit/planner/types';
-import { clockTime, minutesBetween } from '../../transit/time/format';
+import { minutesBetween } from '../../transit/time/format';
+import { timeSpan } from '../../wording/trips';
 import { directionsText } from '../../wording/walks';
 
 export function WalkCard({ walk }: { walk: WalkLeg }): ReactElement {
@@ -18,7 +19,7 @@ export function WalkCard({ walk }: { walk: WalkLeg }): ReactElement {
         icon="walk"
         tone="neutral"
         title={`Walk ${minutesBetween(depart, arrive)} min to ${to.name}`}
-        caption={`${clockTime(zone, depart)} – ${clockTime(zone, arrive)}`}>
+        caption={timeSpan(zone, depart, arrive)}>
         <AppText variant="small">{directionsText(walk, units)}</AppText>
       </ListRow>
     </Card>

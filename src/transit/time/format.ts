@@ -12,9 +12,13 @@ const NEAR_DAYS = new Map([
 
 /** "08:05", or "8:05 am" with a space that does not break. */
 export function clockTime(zone: TimeZone, instant: Instant): string {
-  const halfOfDay = clockSeconds(zone, instant) < 12 * HOUR ? 'am' : 'pm';
+  const halfOfDay = isMorning(zone, instant) ? 'am' : 'pm';
   const digits = clockDigits(zone, instant);
   return zone.hourCycle === 12 ? `${digits}\u00a0${halfOfDay}` : digits;
+}
+
+export function isMorning(zone: TimeZone, instant: Instant): boolean {
+  return clockSeconds(zone, instant) < 12 * HOUR;
 }
 
 /** "08:05" or "8:05". Seconds are dropped, so an arrival cannot read later than its departure. */
