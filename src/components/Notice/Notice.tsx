@@ -23,13 +23,15 @@ export function Notice({ icon, text, tone = 'warning', action }: NoticeProps): R
           {text}
         </AppText>
       </Row>
-      {action && <Button look="card" size="small" {...action} />}
+      {action && <Button look="card" size="small" style={styles.action} {...action} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { paddingVertical: 10, paddingHorizontal: 14, borderRadius: radius.field },
-  message: { flexGrow: 1, flexBasis: 170 },
+  // The button keeps its size beside the message, and fills the line when it wraps under it.
+  message: { flexGrow: 1000, flexBasis: 170 },
+  action: { flexGrow: 1 },
   text: { flex: 1 },
 });

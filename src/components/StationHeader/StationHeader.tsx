@@ -42,7 +42,7 @@ export function WalkTime({ walk: { metres, minutes } }: { walk: WalkTo }): React
     <Row gap={1}>
       {minutes !== null && <Icon name="walk" size={18} color="accentText" />}
       <AppText variant="control" color="accentText">
-        {minutes === null ? distanceText(metres, units) : `${minutes} min`}
+        {minutes === null ? `${distanceText(metres, units)} away` : `${minutes} min`}
       </AppText>
     </Row>
   );
