@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact, uniq } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { round } from 'es-toolkit/math';
 import { getOrCreate, itemAt } from '../../src/transit/collections';
@@ -8,6 +8,7 @@ import { searchWords } from '../../src/transit/search/words';
 import type { OsmData } from '../osm/types';
 import { circleAround, namesIn, type Circle, featuresOf } from './features';
 import { Towns } from './Towns';
+import { townForms } from './wordForms';
 
 /** A `place` is mostly mapped as a point, so its kind has to tell how far it reaches. */
 const METRES_BY_PLACE = new Map(
@@ -96,7 +97,7 @@ function keyOf(name: string): string {
 
 function toArea(names: readonly string[], { lat, lon, radiusMetres }: Circle): Area {
   return {
-    keys: names.map(keyOf).filter(key => key !== ''),
+    keys: uniq(compact(names.map(keyOf)).flatMap(townForms)),
     lat: round(lat, 4),
     lon: round(lon, 4),
     radiusMetres: Math.ceil(radiusMetres),

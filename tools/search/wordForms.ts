@@ -62,8 +62,8 @@ const SYNONYMS = [
   '12 twelfth',
 ].map(row => row.split(' '));
 
-/** Words that sources cut short to fit a column, and that nobody would type so. */
-const CUT_SHORT = new Map(
+/** Words that sources cut short to fit a column. The full word finds the cut one. */
+const CUTS = new Map(
   Object.entries({
     airport: 'arprt',
     beach: 'bch',
@@ -88,7 +88,10 @@ const CUT_SHORT = new Map(
     'staten island': 'si',
     terminal: 'tml trml',
     'theater theatre': 'thtr',
-  }).flatMap(([full, cuts]) => cuts.split(' ').map(cut => [cut, full.split(' ')])),
+  }).map(([full, cuts]) => [full, cuts.split(' ')]),
+);
+const IN_FULL = new Map(
+  [...CUTS].flatMap(([full, cuts]) => cuts.map(cut => [cut, full.split(' ')])),
 );
 
 const ORDINAL = /^(\d+)(st|nd|rd|th)$/;
@@ -99,11 +102,16 @@ export function wordForms(written: string): string[] {
   const synonyms = [word, ...SYNONYMS.filter(row => row.includes(word)).flat()];
   return [
     ...synonyms,
-    ...(CUT_SHORT.get(word) ?? []),
+    ...(IN_FULL.get(word) ?? []),
     ...synonyms.filter(form => /^\d{1,3}$/.test(form)).map(ordinalOf),
     // German joins "Straße" to the name and often cuts it short: Friedrichstr.
     word.replace(/str$/, 'strasse'),
   ];
+}
+
+/** A town's name and how people cut it short in an address: "Bklyn". */
+export function townForms(key: string): string[] {
+  return [key, ...(CUTS.get(key) ?? [])];
 }
 
 /** Is the same for "W 33 St" and "West 33rd Street", or for "Mc Guinness" and "McGuinness". */

@@ -79,6 +79,17 @@ test.each([
   expect(await search(twoTowns, text)).toMatchObject([{ ignored, ...lyingAt(6500, 0) }]);
 });
 
+test("a town's usual short form picks that town", async () => {
+  const town = townWith(
+    place('Brooklyn', { place: 'suburb' }, [6500, 300]),
+    ...highStreet(0),
+    ...highStreet(6500),
+  );
+  expect(await search(town, '5 High St, Bklyn', { near: metres(0) })).toMatchObject([
+    { ignored: [], ...lyingAt(6500, 0) },
+  ]);
+});
+
 test('a town need only be begun', async () => {
   expect(await search(twoTowns, 'bean there new cr')).toMatchObject([lyingAt(6400, 100)]);
 });
