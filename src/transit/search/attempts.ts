@@ -4,7 +4,8 @@ import type { Areas } from './Areas';
 import { inFigures } from './figures';
 import { cutsAtHouseNumber, cutsOf, withAreaBegun, type Reading } from './readings';
 import { essentialWords } from './spacings';
-import { tokensOf, wordsOf } from './tokens';
+import { joinsStreets, tokensOf, wordsOf } from './tokens';
+import { STREET_TYPES } from './words';
 
 /** Readings that are as good as each other, and what to try them as. */
 export interface Attempt {
@@ -29,11 +30,12 @@ export function* attemptsAt(text: string, areas: Areas): Generator<Attempt> {
     yield { readings, as: ['beside'], forgiveTypos: false };
   }
   yield { readings: withAreaBegun(tokens, areas), as: ANYTHING, forgiveTypos: false };
+  const [fullest = []] = byWordsIgnored(natural);
+  yield { readings: fullest.flatMap(withStreetsJoined), as: ['corner'], forgiveTypos: false };
   // An address says enough by itself, whatever follows it.
   for (const readings of byWordsIgnored(abrupt)) {
     yield* asTypedThenInFigures(readings, ['address', 'corner']);
   }
-  const [fullest = []] = byWordsIgnored(natural);
   yield { readings: fullest.flatMap(withOneWordLess), as: ['name'], forgiveTypos: false };
   for (const readings of byWordsIgnored(cutsAtHouseNumber(tokens, areas))) {
     yield* asTypedThenInFigures(readings, ['address']);
@@ -58,6 +60,18 @@ function byWordsIgnored(readings: readonly Reading[]): Reading[][] {
   const distinct = uniqBy(readings, ({ subject }) => wordsOf(subject).join(' '));
   distinct.sort((a, b) => a.ignored.length - b.ignored.length);
   return [...groupBy(distinct, ({ ignored }) => ignored.length).values()];
+}
+
+/** Puts the "&" into "bleecker st macdougal st", or between just two words. */
+function withStreetsJoined(reading: Reading): Reading[] {
+  const { subject } = reading;
+  const typeAt = subject.findIndex(({ words }) => STREET_TYPES.includes(words.join(' ')));
+  const end = typeAt < 0 && subject.length === 2 ? 1 : typeAt + 1;
+  if (end === 0 || end === subject.length || subject.some(joinsStreets)) {
+    return [];
+  }
+  const joined = [...subject.slice(0, end), ...tokensOf('&'), ...subject.slice(end)];
+  return [{ ...reading, subject: joined }];
 }
 
 /** "metropolitan museum art" for Metropolitan Museum. Without its number, a name is another place. */

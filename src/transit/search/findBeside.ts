@@ -5,6 +5,7 @@ import type { Lookup, LookupOptions } from './Lookup';
 import type { ScoredResult } from './SearchResult';
 import { tokensOf, wordsOf, type Token } from './tokens';
 import { isMoreThanStreetType } from './typedAddress';
+import { STREET_TYPES } from './words';
 
 const NEAR_METRES = 300;
 /** Half the way between two bus stops, and short of the next avenue. */
@@ -13,7 +14,7 @@ const ON_STREET_METRES = 125;
 const MAX_LANDMARKS = 80;
 
 const WITH_PREPOSITION = /^(\D.*?) (?:near|by|on|at) (.{3,})$/;
-const STREET_TYPE = '(?:st|street|ave?|avenue|rd|road)';
+const STREET_TYPE = `(?:${STREET_TYPES.join('|')})`;
 const WITH_STREET = new RegExp(`^(\\D+?) ((?:(?:e|w|east|west) )?\\S+ ${STREET_TYPE})$`);
 const ENDS_AS_STREET = new RegExp(` ${STREET_TYPE}$`);
 

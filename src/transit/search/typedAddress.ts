@@ -1,6 +1,7 @@
 import { parseHouseNumber, parseRange, plainNumber, type HouseNumber } from './houseNumber';
 import { essentialWords } from './spacings';
 import { CORNER_MARK, joinsStreets, wordsOf, type Token } from './tokens';
+import { STREET_TYPES } from './words';
 
 export interface TypedAddress {
   number: HouseNumber;
@@ -8,8 +9,6 @@ export interface TypedAddress {
   isNumberFirst: boolean;
 }
 
-/** These name no street by themselves: "34 St" is a station, and not house 34 of every street. */
-const STREET_TYPES = ['street', 'avenue', 'road', 'rd'];
 const DIRECTIONS = ['north', 'south', 'east', 'west'];
 
 /** The ways to read text as a number and a street, likeliest first. */
@@ -46,7 +45,7 @@ function numbersIn(text: string): HouseNumber[] {
   );
 }
 
-/** False for "St" or "West" alone, whole or begun. */
+/** False for "St" or "West" alone: "34 St" is a station, and not house 34 of every street. */
 export function isMoreThanStreetType(words: readonly string[]): boolean {
   const [first = '', ...others] = words;
   const isCommon = [...STREET_TYPES, ...DIRECTIONS].some(word => word.startsWith(first));

@@ -21,6 +21,9 @@ const SEPARATORS = /[^0-9a-z\u00f8-\u1fff\u3005\u3041-\u30fa\u30fc-\ud7ff]+/;
 /** Words that people put in or leave out as they please. */
 export const SMALL_WORDS = ['the', 'and', 'at', 'of'];
 
+/** The commonest last words of streets, as people type them. */
+export const STREET_TYPES = ['st', 'street', 'av', 'ave', 'avenue', 'rd', 'road'];
+
 /** Splits a name or typed text into words with no case, accents or punctuation. */
 export function searchWords(text: string): string[] {
   return text

@@ -12,6 +12,8 @@ test.each([
   ['broadway/72', 'Broadway & West 72nd Street'],
   ['72nd at broadway', 'West 72nd Street & Broadway'],
   ['72 and broadway', 'West 72nd Street & Broadway'],
+  ['broadway 72nd', 'Broadway & West 72nd Street'],
+  ['w 72nd st broadway', 'West 72nd Street & Broadway'],
   ['the corner of Broadway and 72nd', 'Broadway & West 72nd Street'],
   ['broadway and seventy second', 'Broadway & West 72nd Street'],
 ])('"%s" finds the corner', async (text, name) => {
