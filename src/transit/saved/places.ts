@@ -4,7 +4,6 @@ import { searchWords } from '../search/words';
 import type { Place } from '../timetable/types';
 
 export const USUAL_LABELS = ['Home', 'Work'] as const;
-export type UsualLabel = (typeof USUAL_LABELS)[number];
 
 export const MAX_LABEL_LENGTH = 40;
 
