@@ -49,13 +49,19 @@ export async function readTiny({ trips = ONE_TRIP, files, definition, ...network
 }
 
 /** Builds a package, from Monday 4 January 2027, of tiny networks by feed name. */
-export async function buildFeeds(networks, definition = {}) {
+export async function buildFeeds(networks, definition = {}, extracts = []) {
   const feeds = Object.entries(networks).map(([name, network]) => ({
     name,
     open: async () => memorySource(`${name}.zip`, tinyGtfs({ trips: ONE_TRIP, ...network })),
   }));
   const reporter = recordingReporter();
-  const recipe = { definition: definitionWith(definition), feeds, places: [], firstDay: MONDAY };
+  const recipe = {
+    definition: definitionWith(definition),
+    feeds,
+    extracts,
+    places: [],
+    firstDay: MONDAY,
+  };
   const built = await buildPackage(recipe, reporter);
   const parts = await openPackage(sqlJsDatabase(await initSqlJs(), built.bytes));
   return { ...built, ...parts, warnings: reporter.warnings, steps: reporter.steps };

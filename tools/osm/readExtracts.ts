@@ -12,25 +12,31 @@ import type { ExtractInput, OsmData } from './types';
 const BLOCKS_PER_REPORT = 500;
 
 interface Reading {
-  scope: Scope;
+  /** Each extract must have a way within its walking range. */
+  expected: Scope;
   selection: Selection;
   reporter: Reporter;
 }
 
-/** Reads what a region needs of its extracts, for its walks, its map and its search alike. */
+/**
+ * Reads what a region needs of its extracts, for its walks, its map and its search alike.
+ * `idleStops` are those of feeds with no service. An extract that covers only them is no mistake.
+ */
 export async function readExtracts(
   extracts: readonly ExtractInput[],
   stops: readonly Position[],
   reporter: Reporter,
+  idleStops: readonly Position[] = [],
 ): Promise<OsmData> {
   const scope = new Scope(stops);
+  const expected = new Scope([...stops, ...idleStops]);
   const selection = new Selection(scope);
   const extractBounds: Bounds[] = [];
   for (const extract of extracts) {
     const { name } = extract;
     reporter.progress(`Reading ${name} (${extractBounds.length + 1} of ${extracts.length})`);
     try {
-      extractBounds.push(await readExtract(extract, { scope, selection, reporter }));
+      extractBounds.push(await readExtract(extract, { expected, selection, reporter }));
     } catch (error) {
       throw error instanceof InputError
         ? error
@@ -43,7 +49,7 @@ export async function readExtracts(
 /** Some extracts are unsorted, so each kind of element takes a pass of its own. Returns its box. */
 async function readExtract(
   extract: ExtractInput,
-  { scope, selection, reporter }: Reading,
+  { expected, selection, reporter }: Reading,
 ): Promise<Bounds> {
   const header: { bounds: Bounds | null } = { bounds: null };
   let blockCount = 0;
@@ -83,7 +89,7 @@ async function readExtract(
       .ways()
       .map(({ id, tags, nodeIds }) => ({ id, tags, nodes: nodeIds.map(node => table.find(node)) }));
     selection.offerWays(ways);
-    return ways.some(way => way.nodes.some(node => node && scope.isInWalkingRange(node)));
+    return ways.some(way => way.nodes.some(node => node && expected.isInWalkingRange(node)));
   });
   if (!blocksNearStops.includes(true)) {
     throw new InputError(extract.name, "covers none of the region's stops");

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { difference, uniq } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { getOrCreate, itemAt, lastOf } from '../../src/transit/collections';
 import { boundsOf } from '../../src/transit/geo';
@@ -87,7 +87,8 @@ export async function buildContents(
       ),
   });
   const stations = buildStations(stopNumbering, transfers, built.patterns, countDailyCalls(trips));
-  const osm = await readExtracts(extracts, stops, reporter);
+  const idleStops = difference(feeds, running).flatMap(feed => feed.stops);
+  const osm = await readExtracts(extracts, stops, reporter, idleStops);
   const { streetTiles, ground } = buildStreets(osm, stops, reporter);
   reporter.progress('Measuring the walks between stops');
   const footpaths = await buildFootpaths(stations, ground);

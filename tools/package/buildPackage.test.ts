@@ -1,5 +1,8 @@
 import { createHash } from 'node:crypto';
 import { range } from 'es-toolkit/math';
+import { street } from '../../__tests__/support/streets';
+import { tinyFeature } from '../../__tests__/support/tinyNetwork';
+import { drawnExtract } from '../../dev/osm/drawnExtract';
 import { parseCatalog } from '../../src/api/catalog';
 import { isoDay, parseInstant } from '../../src/transit/time/units';
 import { buildFeeds, feedSettings, ONE_TRIP } from '../__tests__/support';
@@ -98,6 +101,15 @@ describe('dates', () => {
     expect((await buildFeeds({ x: {}, y: onlyOn('20261212') })).warnings).toEqual([
       'y.zip (ended 2026-12-12): no service from 2027-01-04 to 2027-02-07',
     ]);
+  });
+
+  test('an extract that only a feed with no service needs does not stop the build', async () => {
+    const extractAt = east =>
+      drawnExtract(`${east}`, [tinyFeature(street('High Street', [east, 0], [east, 500]))]);
+    const ended = { ...onlyOn('20261212'), stops: { A: [30_000, 0] } };
+    const feeds = { x: { stops: { A: [0, 0] } }, y: ended };
+    const { ground } = await buildFeeds(feeds, {}, [extractAt(0), extractAt(30_000)]);
+    expect(ground.hasStreets).toBe(true);
   });
 
   test('a feed that starts late is a warning', async () => {
