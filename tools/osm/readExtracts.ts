@@ -43,7 +43,12 @@ export async function readExtracts(
         : new InputError(name, `cannot be read (${messageOf(error)})`);
     }
   }
-  return { bounds: scope.bounds, extractBounds, ...selection.finish() };
+  return {
+    bounds: scope.bounds,
+    isInWalkingRange: position => scope.isInWalkingRange(position),
+    extractBounds,
+    ...selection.finish(),
+  };
 }
 
 /** Some extracts are unsorted, so each kind of element takes a pass of its own. Returns its box. */

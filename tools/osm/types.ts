@@ -41,6 +41,8 @@ export interface OsmRelation {
 export interface OsmData {
   /** The region's box: its stops, with a margin. */
   bounds: Bounds;
+  /** Beyond this range there are only the large features. */
+  isInWalkingRange: (position: Position) => boolean;
   /** The box that each extract was cut to. A region with no extracts has none. */
   extractBounds: Bounds[];
   /** Those with a tag of one of the keys, or with any tag. There are millions, so ask for few. */

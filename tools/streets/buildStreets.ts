@@ -10,7 +10,7 @@ import { cutTiles } from './cutTiles';
 import { dropScraps } from './dropScraps';
 import { mergeJunctions } from './mergeJunctions';
 import { readShores, readStreets } from './readGround';
-import type { Street } from './Street';
+import { lineOf, type Street } from './Street';
 import { dropDoubles, dropStubs, joinEndToEnd } from './thinOut';
 
 /** Together these leave a quarter of the nodes. Each makes new work for the others, so some run twice. */
@@ -58,6 +58,8 @@ function thinnedStreets(osm: OsmData): Street[] {
   // One variable, so that each step frees the streets of the last.
   let streets = readStreets(osm);
   streets = dropScraps(streets, readShores(osm));
+  // Further out there are only main roads, and walks between those would seem to be cut off.
+  streets = streets.filter(street => lineOf(street).some(osm.isInWalkingRange));
   for (const thin of THINNING) {
     streets = thin(streets);
   }

@@ -4,6 +4,7 @@ import {
   RIVER_BANKS,
   street,
   walkedMetres,
+  way,
 } from '../../../../__tests__/support/streets';
 import { metres } from '../../../../__tests__/support/tinyNetwork';
 
@@ -56,6 +57,13 @@ test.each([
 
 test('a door 190 m from a street is still bound by the streets', async () => {
   expect(await walkedMetres(RIVER_BANKS, [0, 340], SOUTH)).toBeNull();
+});
+
+test('a walk far from every stop is not bound by the main roads that the map keeps there', async () => {
+  const avenue = north => way({ highway: 'primary' }, [4000, north], [5500, north]);
+  const sideStreet = street('Side Street', [4000, 150], [4000, -150]);
+  const osm = [...RIVER_BANKS, avenue(150), avenue(-150), sideStreet];
+  expect(await walkedMetres(osm, ...sideStreet.line)).toBe(ORDINARY);
 });
 
 test('every walk is ordinary in a region with no streets', async () => {
