@@ -81,6 +81,12 @@ function turnsLeft(a: Position, b: Position, c: Position): boolean {
   return (b.lon - a.lon) * (c.lat - a.lat) > (b.lat - a.lat) * (c.lon - a.lon);
 }
 
+/** Where a line from the origin to (run, rise) comes nearest to (x, y), from 0 to 1. */
+export function shareAlong(x: number, y: number, run: number, rise: number): number {
+  const share = (x * run + y * rise) / (run * run + rise * rise || 1);
+  return Math.min(Math.max(share, 0), 1);
+}
+
 const COMPASS = [
   'north',
   'north-east',

@@ -2,6 +2,7 @@ import { minBy, partition } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
 import { clipPolyline, type BoundingBox } from 'lineclip';
 import { itemAt, lastOf, neighbours } from '../../src/transit/collections';
+import { shareAlong } from '../../src/transit/geo';
 import { closeCoast, cornersOf, isOnEdge } from './closeCoast';
 import { joinLines } from './joinLines';
 import {
@@ -22,7 +23,7 @@ export interface Sea {
   shores: Xy[][];
 }
 
-/** About 500 m. A gap in the coast costs the sea in a box of this size. */
+/** About 500 m. Around a gap in the coast, a box of this size is left without sea. */
 const SMALLEST_BOX_DEGREES = 0.005;
 
 const DRY_SPOTS_TO_TRY = 40;
@@ -94,12 +95,14 @@ function isAtSea(point: Xy, coast: readonly Xy[][]): boolean {
 /** Stops just short of the stretch's ends, so that at a headland the side facing the point wins. */
 function distanceTo([from, to]: [Xy, Xy], point: Xy): number {
   const length = distance(from, to);
-  const along =
-    (distance(from, point) ** 2 - distance(to, point) ** 2 + length ** 2) / (2 * length);
-  const hair = 1e-8;
-  return length === 0
-    ? Infinity
-    : distance(point, between(from, to, clamp(along, hair, length - hair) / length));
+  const share = shareAlong(
+    point[0] - from[0],
+    point[1] - from[1],
+    to[0] - from[0],
+    to[1] - from[1],
+  );
+  const hair = 1e-8 / length;
+  return length === 0 ? Infinity : distance(point, between(from, to, clamp(share, hair, 1 - hair)));
 }
 
 function floods(water: readonly Polygon[], drySpots: readonly Xy[]): boolean {

@@ -28,7 +28,7 @@ export class SortedIds {
   }
 }
 
-export function endToEnd(lists: readonly ArrayLike<number>[]): Float64Array {
+function endToEnd(lists: readonly ArrayLike<number>[]): Float64Array {
   const all = new Float64Array(sumBy(lists, list => list.length));
   let filled = 0;
   for (const list of lists) {

@@ -3,6 +3,7 @@ import { itemAt, lastOf, neighbours } from '../../src/transit/collections';
 import {
   longitudeScale,
   METRES_PER_DEGREE,
+  shareAlong,
   type Point,
   type Position,
 } from '../../src/transit/geo';
@@ -116,8 +117,7 @@ function isLoopAt(stop: Spot, end: Spot[]): boolean {
 function nearestOn([start, end]: Segment, spot: Spot): Spot {
   const dx = end.x - start.x;
   const dy = end.y - start.y;
-  const along = ((spot.x - start.x) * dx + (spot.y - start.y) * dy) / (dx * dx + dy * dy || 1);
-  const share = Math.min(Math.max(along, 0), 1);
+  const share = shareAlong(spot.x - start.x, spot.y - start.y, dx, dy);
   return { x: start.x + dx * share, y: start.y + dy * share };
 }
 

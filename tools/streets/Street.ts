@@ -1,6 +1,6 @@
 import { metresBetween, type Position } from '../../src/transit/geo';
 
-/** Streets meet where they end in the same object. A bridge shares only a position with the road below. */
+/** Compared by identity, so that a bridge does not meet the road below it at the same position. */
 export type Junction = Position;
 
 /** A stretch of a walkable way, from one junction to the next. */

@@ -123,7 +123,7 @@ function layOut(
   return new StreetTile(key, columns, names.values());
 }
 
-/** A node on a corner may lie in four tiles. Each then names the next by key, and the last the first. */
+/** A node on a corner may lie in four tiles. They link in a ring: each to the next by rising key. */
 function bordersOf(
   key: number,
   nodes: readonly Position[],

@@ -14,9 +14,9 @@ import {
 import { WALK_RANGE_METRES } from '../../src/transit/walking/rule';
 import { lengthOf, lineOf, otherEnd, streetsByJunction, type Street } from './Street';
 
-/** So many streets are a town, whatever lies beside them. */
+/** A network this long is kept, whatever lies beside it. */
 const TOWN_METRES = 20_000;
-/** Fewer than this lead nowhere, unless they are an island's. */
+/** A shorter network near a larger one is a scrap, unless water lies between them. */
 const HAMLET_METRES = 1000;
 /** A gap this narrow is a gate or a link that the map lacks, and no real divide. */
 const NARROW_GAP_METRES = 50;

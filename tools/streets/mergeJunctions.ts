@@ -4,7 +4,7 @@ import { lengthOf, otherEnd, streetsByJunction, type Junction, type Street } fro
 
 /** From the middle of a wide crossroads to its corners. */
 const CROSSROADS_METRES = 20;
-/** The same on foot. Junctions that no such short walk links stay apart, however near they are. */
+/** The longest walk from its middle to a corner. Junctions further apart on foot are not merged. */
 const CROSSROADS_WALK_METRES = 35;
 
 /**

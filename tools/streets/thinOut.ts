@@ -2,10 +2,10 @@ import { neighbours } from '../../src/transit/collections';
 import {
   longitudeScale,
   METRES_PER_DEGREE,
+  shareAlong,
   type Position,
   type Segment,
 } from '../../src/transit/geo';
-import { shareAlong } from '../../src/transit/walking/joins';
 import {
   lengthOf,
   lineOf,
@@ -15,7 +15,7 @@ import {
   type Street,
 } from './Street';
 
-/** A door at the end of a shorter path joins the street at its start just as well. */
+/** Dead ends up to this long are dropped, since a door there joins the street just as well. */
 const STUB_METRES = 30;
 /** How far a sidewalk lies from the middle of a wide street. */
 const SIDEWALK_METRES = 20;

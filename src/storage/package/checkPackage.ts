@@ -21,6 +21,7 @@ export async function checkPackage(database: Database): Promise<RegionPackage> {
   await checkTimetable(parts.timetable, pacer);
   await checkSearch(await parts.places.readSearchIndex(pacer));
   await parts.ground.walksFrom((await centralStation(parts.timetable)).stops);
+  // No tile has this index, and a map may have no tiles. It shows that the table is there.
   await parts.baseMap?.tiles([0]);
   return parts;
 }

@@ -17,10 +17,10 @@ export const DRAWN_LAYERS = [
 ] as const;
 
 /** Layers of points, which only carry names. */
-export const NAME_LAYERS = ['districtName', 'waterName', 'parkName'] as const;
+type NameLayer = 'districtName' | 'waterName' | 'parkName';
 
 export type DrawnLayer = (typeof DRAWN_LAYERS)[number];
-export type Layer = DrawnLayer | (typeof NAME_LAYERS)[number];
+export type Layer = DrawnLayer | NameLayer;
 
 /** The zooms at which tiles are cut, each with the zoom of the widest view that it serves. */
 export const LEVELS = [

@@ -1,5 +1,12 @@
 import { firstIndexWhere } from '../collections';
-import { boundsAround, longitudeScale, METRES_PER_DEGREE, type Point, type Position } from '../geo';
+import {
+  boundsAround,
+  longitudeScale,
+  METRES_PER_DEGREE,
+  shareAlong,
+  type Point,
+  type Position,
+} from '../geo';
 import { JOIN_SLACK_METRES, OFF_MAP_METRES } from './rule';
 import {
   MAX_RISE_STEPS,
@@ -96,12 +103,6 @@ function addJoins(joins: Join[], tile: StreetTile, position: Position, reach: nu
 
 function countEdgesSouthOf(y: number, { columns: { starts, ys } }: StreetTile): number {
   return firstIndexWhere(starts.length, edge => ys[starts[edge]!]! > y);
-}
-
-/** Where a line from the origin to (run, rise) comes nearest to (x, y), from 0 to 1. */
-export function shareAlong(x: number, y: number, run: number, rise: number): number {
-  const share = (x * run + y * rise) / (run * run + rise * rise || 1);
-  return Math.min(Math.max(share, 0), 1);
 }
 
 export function spotOf({ tile, start, end, share }: Join): Point {
