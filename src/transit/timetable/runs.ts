@@ -41,13 +41,10 @@ export function forEachRun(
   let day = firstIndexWhere(dayStarts.length, index => dayStarts[index]! >= earliestDayStart);
   for (; day < dayStarts.length && dayStarts[day]! <= to; day++) {
     const dayStart = dayStarts[day]!;
-    for (let trip = firstTripFrom(from - dayStart); trip < tripCount; trip++) {
-      const start = dayStart + tripStarts[trip]!;
-      if (start > to) {
-        break;
-      }
+    const end = firstTripFrom(Math.floor(to - dayStart) + 1);
+    for (let trip = firstTripFrom(from - dayStart); trip < end; trip++) {
       if (services[tripServices[trip]!]![day] === '1') {
-        visit(trip, start, firstDay + day);
+        visit(trip, dayStart + tripStarts[trip]!, firstDay + day);
       }
     }
   }
