@@ -65,6 +65,18 @@ test('the last trip for an hour or more says when the next one leaves', async ()
   expect(options()[0]).toMatch('Last one until 09:05');
 });
 
+test('the last train is called the last, though a later bus would also reach it', async () => {
+  const trips = [
+    'Red: Market 08:05, Junction 08:15',
+    '7: Chapel 08:15, Junction 08:25',
+    'Blue: Junction 08:30, Harbour 09:00',
+    'Blue: Junction 12:30, Harbour 13:00',
+  ];
+  await launch(townWith({ trips }));
+  await planTo('Harbour');
+  expect(options()[0]).toMatch('Last one until 12:30');
+});
+
 test('a trip with another within the hour is not called the last', async () => {
   await launch(
     townWith({ trips: ['Red: Market 08:05, Mill 08:10', 'Red: Market 09:04, Mill 09:09'] }),

@@ -10,8 +10,13 @@ import { leadsElsewhere, walkText } from './walks';
 /** A trip is the last one for a while if missing it costs this much. */
 const LAST_ONE_MINUTES = 60;
 
-/** "Last one until 05:28", from the best trip for a rider who misses this one. */
-export function lastOneNote(trip: Itinerary, ifMissed: PlanOutcome, zone: TimeZone): string | null {
+/** "Last one until 05:28", from the best way on for a rider who misses the trip at some moment. */
+export function lastOneNote(
+  trip: Itinerary,
+  missedAt: Instant,
+  ifMissed: PlanOutcome,
+  zone: TimeZone,
+): string | null {
   if (ifMissed.kind === 'noRoute') {
     return ifMissed.cause === 'outsideTimetable' ? null : 'Last one for 24 hours';
   }
@@ -24,7 +29,7 @@ export function lastOneNote(trip: Itinerary, ifMissed: PlanOutcome, zone: TimeZo
     return null;
   }
   const boardAt = ridesOf(next)[0]?.depart ?? next.departAt;
-  return minutesBetween(trip.departAt, next.departAt) < LAST_ONE_MINUTES
+  return minutesBetween(missedAt, next.departAt) < LAST_ONE_MINUTES
     ? `Missing it costs ${durationText(minutesLost)}`
     : `Last one until ${timeInSentence(zone, boardAt, trip.departAt)}`;
 }

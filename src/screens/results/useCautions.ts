@@ -14,13 +14,14 @@ import { lastOneNote } from '../../wording/wayOn';
 export function useCautions(itinerary: Itinerary, asked: PlanRequest, now: Instant): string[] {
   const { zone } = useRegion();
   const canBeMissed = ridesOf(itinerary).length > 0;
-  const ifMissed = usePlanOutcome(canBeMissed ? ifTripMissed(asked, itinerary) : null);
+  const missed = ifTripMissed(asked, itinerary);
+  const wayOn = usePlanOutcome(canBeMissed ? missed : null);
   return compact([
     otherDayNote(itinerary, zone, now),
     deadlineNote(itinerary, asked),
     canBeMissed && hasLeft(itinerary, now) && 'Already left',
     clockChangeNote(zone, itinerary.departAt, itinerary.arriveAt),
     tightChangeNote(itinerary),
-    ifMissed && lastOneNote(itinerary, ifMissed, zone),
+    wayOn && lastOneNote(itinerary, missed.time, wayOn, zone),
   ]);
 }

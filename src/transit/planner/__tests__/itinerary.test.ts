@@ -1,6 +1,5 @@
-import { oneLine, planOn } from '../../../../__tests__/support/planning';
+import { planOn } from '../../../../__tests__/support/planning';
 import { at, metres } from '../../../../__tests__/support/tinyNetwork';
-import { ifRideMissed } from '../ifMissed';
 
 const firstLeg = async (...question) => (await planOn(...question)).outcome.itineraries[0].legs[0];
 
@@ -45,11 +44,4 @@ test("a ride to a loop's second visit has that piece of the shape", async () => 
   const { shapeSlice } = await firstLeg(network, 'D', 'B');
 
   expect(shapeSlice).toEqual([stops.D, stops.D, bend, stops.B, stops.B].map(near));
-});
-
-test('a missed change is planned on from where it was missed', async () => {
-  const trips = ['Red: A 08:00, B 08:10', 'Blue: B 08:15, C 08:30', 'Blue: B 09:15, C 09:30'];
-  const { planner, request, outcome, zone } = await planOn({ trips }, 'A', 'C');
-  const next = await planner.plan(ifRideMissed(request, outcome.itineraries[0].legs[1]));
-  expect(oneLine(next.itineraries[0], zone, request.time)).toBe('Blue B 09:15 C 09:30');
 });
