@@ -1,7 +1,7 @@
 import { MINUTE, parseInstant } from '../transit/time/units';
 import { deadlineNote } from './cautions';
 import { effortText, leaveText, otherDayNote, timeSpan, tradeOff, tripMinutes } from './trips';
-import { wayOnText } from './wayOn';
+import { lastOneNote, wayOnText } from './wayOn';
 
 const ZONE = { name: 'UTC', offset: 0, changes: [] };
 const at = (time, day = '08') => parseInstant(`2027-01-${day}T${time}Z`);
@@ -123,4 +123,25 @@ test.each([
 
 test('a change with no other way on says so', () => {
   expect(wayOnText({ kind: 'noRoute' }, trip(), ZONE, at('08:00'))).toMatch('no other way on');
+});
+
+test("a way on that lies past an operator's timetable is not said to be missing", () => {
+  const outcome = { kind: 'noRoute', cause: 'operatorOutsideTimetable' };
+  expect(wayOnText(outcome, trip(), ZONE, at('08:00'))).toMatch('does not cover');
+});
+
+test.each([
+  [null, 'Last one for 24 hours'],
+  ['outsideTimetable', 'May be the last one'],
+  ['operatorOutsideTimetable', 'May be the last one'],
+])('a trip with none after it, for the cause %j, says "%s"', (cause, note) => {
+  expect(lastOneNote(trip(), at('08:00'), { kind: 'noRoute', cause }, ZONE)).toBe(note);
+});
+
+test('a trip whose next way on leaves soon but is slow says what missing it costs', () => {
+  const slow = trip({ departAt: at('09:20'), arriveAt: at('11:30') });
+  const outcome = { kind: 'trips', itineraries: [slow] };
+  expect(lastOneNote(trip({ arriveAt: at('10:00') }), at('09:10'), outcome, ZONE)).toBe(
+    'Missing it costs 1 h 30',
+  );
 });

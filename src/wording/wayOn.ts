@@ -1,5 +1,5 @@
 import { ridesOf } from '../transit/planner/rides';
-import type { Itinerary, PlanOutcome } from '../transit/planner/types';
+import type { Itinerary, NoRouteCause, PlanOutcome } from '../transit/planner/types';
 import { clockTime, durationText, minutesBetween, timeInSentence } from '../transit/time/format';
 import type { Instant } from '../transit/time/units';
 import type { TimeZone } from '../transit/time/zone';
@@ -18,7 +18,7 @@ export function lastOneNote(
   zone: TimeZone,
 ): string | null {
   if (ifMissed.kind === 'noRoute') {
-    return ifMissed.cause === 'outsideTimetable' ? null : 'Last one for 24 hours';
+    return lacksTimetable(ifMissed.cause) ? 'May be the last one' : 'Last one for 24 hours';
   }
   const [next] = ifMissed.kind === 'trips' ? ifMissed.itineraries : [];
   if (!next) {
@@ -41,7 +41,7 @@ export function wayOnText(
   zone: TimeZone,
   now: Instant,
 ): string {
-  if (outcome.kind === 'noRoute' && outcome.cause === 'outsideTimetable') {
+  if (outcome.kind === 'noRoute' && lacksTimetable(outcome.cause)) {
     return 'The timetable on this phone does not cover the next way on.';
   }
   const [way] = outcome.kind === 'trips' ? outcome.itineraries : [];
@@ -70,4 +70,9 @@ export function wayOnText(
       ? `${walkText(start)} for the ${vehicle}`
       : `Take the ${vehicle}`;
   return `${clauses(take, ...others.map(ride => `then the ${lineName(ride.route)}`))}. ${arrival}.`;
+}
+
+/** Missing data must not read as missing service. */
+function lacksTimetable(cause: NoRouteCause | null): boolean {
+  return cause === 'outsideTimetable' || cause === 'operatorOutsideTimetable';
 }
