@@ -7,7 +7,7 @@ test.each([
   [[3, 8, 12, 16], 'every\u00a04\u00a0min'],
   [[40, 80, 120, 160], 'then 00:40'],
   [[5, 10, 15, 300], 'then 00:05'],
-  [[1440], 'then 00:00 tomorrow'],
+  [[1440], 'then 00:00 next day'],
   [[], null],
 ])('a midnight ride that runs again after %j minutes reads %j', (minutes, words) => {
   const frequency = { nextDepartures: minutes.map(each => each * MINUTE) };

@@ -1,6 +1,6 @@
 import { itemAt, lastOf, neighbours } from '../transit/collections';
 import { routesOf, type Ride } from '../transit/planner/rides';
-import { timeInSentence } from '../transit/time/format';
+import { timeAfter } from '../transit/time/format';
 import { MINUTE } from '../transit/time/units';
 import type { TimeZone } from '../transit/time/zone';
 import { feedOf } from '../transit/timetable/ids';
@@ -25,7 +25,7 @@ export function frequencyText({ depart, legs }: Ride, zone: TimeZone): string | 
   const minutes = Math.round((lastOf(later) - depart) / later.length / MINUTE);
   return isFrequent
     ? `every\u00a0${Math.max(minutes, 1)}\u00a0min`
-    : `then ${timeInSentence(zone, next, depart)}`;
+    : `then ${timeAfter(zone, next, depart)}`;
 }
 
 /** "2 or 3" */

@@ -1,6 +1,12 @@
 import { ridesOf } from '../transit/planner/rides';
 import type { Itinerary, NoRouteCause, PlanOutcome } from '../transit/planner/types';
-import { clockTime, durationText, minutesBetween, timeInSentence } from '../transit/time/format';
+import {
+  clockTime,
+  durationText,
+  minutesBetween,
+  timeAfter,
+  timeInSentence,
+} from '../transit/time/format';
 import type { Instant } from '../transit/time/units';
 import type { TimeZone } from '../transit/time/zone';
 import { lineName } from '../transit/timetable/lineName';
@@ -31,7 +37,7 @@ export function lastOneNote(
   const boardAt = ridesOf(next)[0]?.depart ?? next.departAt;
   return minutesBetween(missedAt, next.departAt) < LAST_ONE_MINUTES
     ? `Missing it costs ${durationText(minutesLost)}`
-    : `Last one until ${timeInSentence(zone, boardAt, trip.departAt)}`;
+    : `Last one until ${timeAfter(zone, boardAt, trip.departAt)}`;
 }
 
 /** The next way on after a missed change, and what it costs against the plan. */

@@ -64,6 +64,12 @@ export function timeInSentence(zone: TimeZone, instant: Instant, now: Instant): 
   return daysAhead === 0 ? time : `${time} ${day}`;
 }
 
+/** "05:12 next day", for a time within a day after another, which need not be today. */
+export function timeAfter(zone: TimeZone, instant: Instant, earlier: Instant): string {
+  const time = clockTime(zone, instant);
+  return isSameDay(zone, instant, earlier) ? time : `${time} next day`;
+}
+
 /** The minutes between two times as their clock times show them, so that figures on a card add up. */
 export function minutesBetween(from: Instant, to: Instant): number {
   return Math.floor(to / MINUTE) - Math.floor(from / MINUTE);
