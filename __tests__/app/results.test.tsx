@@ -160,6 +160,11 @@ describe('on the night that the clocks go back', () => {
     expect(text(NOTE)).toBeOnTheScreen();
   });
 
+  test('a plan for the afternoon says nothing of it', async () => {
+    await planTo('Mill', { when: ['Depart at', '2026-11-01 15:00'] });
+    expect(text(NOTE)).toBeNull();
+  });
+
   test('a trip across the change says so', async () => {
     await planTo('Mill');
     expect(options()[0]).toMatch(NOTE);

@@ -26,7 +26,7 @@ export interface WhenPickerProps {
 export function WhenPicker({ when, onChange }: WhenPickerProps): ReactElement {
   const { clock, DateTimePicker } = useServices();
   const { zone } = useRegion();
-  const zoneNote = useZoneNote();
+  const zoneNote = useZoneNote(when.mode === 'now' ? {} : { from: when.time });
   const [isPicking, setIsPicking] = useState(false);
 
   const chooseMode = (mode: When['mode']): void => {

@@ -9,13 +9,13 @@ import { useClockValue } from '../app/useClock';
 
 /**
  * "New York time" while the phone's clock shows another, and a word on any clock change in a period:
- * a board's, unless one is given. Null where clock times need no note.
+ * from now and as long as a board's, unless given. Null where clock times need no note.
  */
-export function useZoneNote(period?: { from: Instant; to: Instant }): string | null {
+export function useZoneNote(period: { from?: Instant; to?: Instant } = {}): string | null {
   const { clock } = useServices();
   const { region, zone } = useRegion();
   const note = useClockValue(now => {
-    const { from, to } = period ?? { from: now, to: now + BOARD_MINUTES * MINUTE };
+    const { from = now, to = from + BOARD_MINUTES * MINUTE } = period;
     const isElsewhere = offsetAt(zone, now) !== clock.utcOffset();
     return facts(isElsewhere && `${region.name} time`, clockChangeNote(zone, from, to));
   });

@@ -21,8 +21,8 @@ const STEP_NAMES = { earlier: 'Earlier trips', later: 'Later trips' };
 export function ResultsScreen(): ReactElement {
   const { zone } = useRegion();
   const { clock } = useServices();
-  const zoneNote = useZoneNote();
   const { question, change } = usePlan();
+  const zoneNote = useZoneNote({ from: question?.time });
   const [isPickingTime, setIsPickingTime] = useState(false);
   if (!question) {
     return <Gone title="This plan was for another city" />;
