@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { parseInstant, MINUTE } from '../../src/transit/time/units';
 import { launch, pass } from '../support/app';
 import { townWith } from '../support/cities';
@@ -45,6 +45,16 @@ test('"now" is the time of the latest mode switch', async () => {
   await pass(10 * MINUTE);
   await toggle('Bus');
   expect(options()[0]).toMatch('leave 08:23');
+});
+
+test('a mode that is on has a tick, so that colour is not the only sign', async () => {
+  const isTicked = name =>
+    within(screen.getByRole('switch', { name })).UNSAFE_queryAllByProps({ name: 'check-circle' })
+      .length > 0;
+  await launch();
+  await planTo('Harbour');
+  await toggle('Bus');
+  expect(['Subway', 'Bus'].filter(isTicked)).toEqual(['Subway']);
 });
 
 test('the time can be changed on Results', async () => {
@@ -107,6 +117,17 @@ describe('an operator whose lines have names', () => {
     await planTo('Island');
     expect(screen.getAllByText('Bay Shuttle')).toHaveLength(1);
   });
+});
+
+test('a line whose name does not say what to board is given with its operator', async () => {
+  const boats = {
+    trips: ['Quayside: Pier 08:05, Island 08:20'],
+    stops: { Pier: [0, 100] },
+    tables: { 'agency.txt': [{ agency_name: 'Bay Ferry', agency_timezone: 'America/New_York' }] },
+  };
+  await launch(townWith({ otherFeeds: { boats } }));
+  await planTo('Island');
+  expect(options()[0]).toMatch('Bay Ferry Quayside');
 });
 
 describe('a change of exactly two minutes', () => {
