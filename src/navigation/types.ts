@@ -12,10 +12,10 @@ export type RootRoutes = {
   Stop: { stopId: string; filter?: ModeFilter; lines?: string[] };
   Ride: { packageKey: string; ride: RideReference };
   Pins: undefined;
-  /** With `save` and a label, what the rider chooses is saved under it at once. */
-  Search: { purpose: 'origin' | 'destination' | 'stop' | 'save'; label?: string };
-  /** The label is that of a place that is saved already. */
-  SavePlace: { place: TripEnd; label?: string };
+  /** With `save` and a nickname, what the rider chooses is saved under it at once. */
+  Search: { purpose: 'origin' | 'destination' | 'stop' | 'save'; nickname?: string };
+  /** The nickname is that of a place that is saved already. */
+  SavePlace: { place: TripEnd; nickname?: string };
   Results: undefined;
   Trip: { which: 'chosen' | 'followed' };
   Regions: undefined;

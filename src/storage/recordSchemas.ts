@@ -47,7 +47,7 @@ export const tripEndSchema = v.object({
 
 export const savedPlaceSchema: v.GenericSchema<SavedPlace> = v.object({
   regionId: v.string(),
-  label: v.string(),
+  nickname: v.string(),
   place: tripEndSchema,
 });
 

@@ -1,4 +1,4 @@
-import { MAX_LABEL_LENGTH } from '../transit/saved/places';
+import { MAX_NICKNAME_LENGTH } from '../transit/saved/places';
 import type { SearchResult } from '../transit/search/SearchResult';
 import { facts } from './phrases';
 
@@ -12,9 +12,11 @@ export function mismatchText({ kind, missingNumber, ignored = [] }: SearchResult
 }
 
 /** Why a place cannot be saved under a name, if it cannot. */
-export function labelProblem(label: string): string | null {
-  if (label === '') {
+export function nicknameProblem(nickname: string): string | null {
+  if (nickname === '') {
     return 'Give it a name.';
   }
-  return label.length > MAX_LABEL_LENGTH ? `Use up to ${MAX_LABEL_LENGTH} characters.` : null;
+  return nickname.length > MAX_NICKNAME_LENGTH
+    ? `Use up to ${MAX_NICKNAME_LENGTH} characters.`
+    : null;
 }

@@ -12,12 +12,14 @@ const ICONS = new Map<string, IconName>([
   ['Work', 'briefcase-outline'],
 ]);
 
-export function iconForLabel(label: string): IconName {
-  return ICONS.get(label) ?? 'bookmark-outline';
+export function iconForNickname(nickname: string): IconName {
+  return ICONS.get(nickname) ?? 'bookmark-outline';
 }
 
 export function SavedPlaceRow({ saved, ...control }: SavedPlaceRowProps): ReactElement {
-  const { label, place } = saved;
-  const caption = place.name === label ? undefined : place.name;
-  return <ListRow icon={iconForLabel(label)} title={label} caption={caption} {...control} />;
+  const { nickname, place } = saved;
+  const caption = place.name === nickname ? undefined : place.name;
+  return (
+    <ListRow icon={iconForNickname(nickname)} title={nickname} caption={caption} {...control} />
+  );
 }

@@ -1,1 +1,1 @@
-export { iconForLabel, SavedPlaceRow } from './SavedPlaceRow';
+export { iconForNickname, SavedPlaceRow } from './SavedPlaceRow';

@@ -7,47 +7,47 @@ import { GroupLabel } from '../../components/GroupLabel';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Row';
-import { iconForLabel, SavedPlaceRow } from '../../components/SavedPlaceRow';
+import { iconForNickname, SavedPlaceRow } from '../../components/SavedPlaceRow';
 import { useSavedPlaces } from '../../hooks/saved/useSavedPlaces';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { TripEnd } from '../../transit/planner/types';
-import { savedAs, tripEndOf, USUAL_LABELS } from '../../transit/saved/places';
+import { savedAs, tripEndOf, USUAL_NICKNAMES } from '../../transit/saved/places';
 
 /** The rider's places, with rows that invite them to set Home and Work. */
 export function SavedPlaces({ onChoose }: { onChoose: (end: TripEnd) => void }): ReactElement {
   const navigation = useAppNavigation();
   const { saved } = useSavedPlaces();
-  const labels = union<string>(
-    USUAL_LABELS,
-    saved.map(({ label }) => label),
+  const nicknames = union<string>(
+    USUAL_NICKNAMES,
+    saved.map(({ nickname }) => nickname),
   );
-  const findPlace = (label?: string): void =>
-    navigation.navigate('Search', { purpose: 'save', label });
+  const findPlace = (nickname?: string): void =>
+    navigation.navigate('Search', { purpose: 'save', nickname });
 
-  const rowFor = (label: string): ReactElement => {
-    const found = savedAs(saved, label);
+  const rowFor = (nickname: string): ReactElement => {
+    const found = savedAs(saved, nickname);
     return found ? (
       <Row gap={4}>
         <SavedPlaceRow
           saved={found}
-          aria-label={`Plan to ${label}, ${found.place.name}`}
+          aria-label={`Plan to ${nickname}, ${found.place.name}`}
           onPress={() => onChoose(tripEndOf(found))}
           style={styles.place}
         />
         <IconButton
           isBare
           icon="pencil-outline"
-          label={`Edit ${label}`}
-          onPress={() => navigation.navigate('SavePlace', { place: found.place, label })}
+          label={`Edit ${nickname}`}
+          onPress={() => navigation.navigate('SavePlace', { place: found.place, nickname })}
         />
       </Row>
     ) : (
       <ListRow
-        icon={iconForLabel(label)}
+        icon={iconForNickname(nickname)}
         tone="neutral"
-        title={`Set ${label}`}
+        title={`Set ${nickname}`}
         caption="Plan there with one tap"
-        onPress={() => findPlace(label)}
+        onPress={() => findPlace(nickname)}
       />
     );
   };
@@ -59,10 +59,10 @@ export function SavedPlaces({ onChoose }: { onChoose: (end: TripEnd) => void }):
         action={{ label: 'Add a place', onPress: () => findPlace() }}
       />
       <Card>
-        {labels.map((label, index) => (
-          <Fragment key={label}>
+        {nicknames.map((nickname, index) => (
+          <Fragment key={nickname}>
             {index > 0 && <Divider />}
-            {rowFor(label)}
+            {rowFor(nickname)}
           </Fragment>
         ))}
       </Card>

@@ -9,29 +9,34 @@ import { Heading } from '../../components/Heading';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
-import { iconForLabel } from '../../components/SavedPlaceRow';
+import { iconForNickname } from '../../components/SavedPlaceRow';
 import { Screen, ScreenFooter, ScreenScroll } from '../../components/Screen';
 import { useSavedPlaces } from '../../hooks/saved/useSavedPlaces';
 import type { ScreenProps } from '../../navigation/types';
-import { MAX_LABEL_LENGTH, savedAs, tidyLabel, USUAL_LABELS } from '../../transit/saved/places';
-import { labelProblem } from '../../wording/places';
+import {
+  MAX_NICKNAME_LENGTH,
+  savedAs,
+  tidyNickname,
+  USUAL_NICKNAMES,
+} from '../../transit/saved/places';
+import { nicknameProblem } from '../../wording/places';
 import { NameField } from './NameField';
 
 /** Names a new saved place, or renames or removes one. */
 export function SavePlaceScreen({ navigation, route }: ScreenProps<'SavePlace'>): ReactElement {
-  const { place, label: oldLabel = '' } = route.params;
+  const { place, nickname: oldNickname = '' } = route.params;
   const { saved, save, remove } = useSavedPlaces();
   // As it was on opening, so that the screen holds still while it closes.
   const [savedBefore] = useState(saved);
-  const edited = savedAs(savedBefore, oldLabel);
-  const [text, setText] = useState(edited?.label ?? place.name.slice(0, MAX_LABEL_LENGTH));
-  const label = tidyLabel(text);
-  const problem = labelProblem(label);
-  const namesake = savedAs(savedBefore, label);
+  const edited = savedAs(savedBefore, oldNickname);
+  const [text, setText] = useState(edited?.nickname ?? place.name.slice(0, MAX_NICKNAME_LENGTH));
+  const nickname = tidyNickname(text);
+  const problem = nicknameProblem(nickname);
+  const namesake = savedAs(savedBefore, nickname);
 
   const submit = (): void => {
     if (problem === null) {
-      save(label, place, edited);
+      save(nickname, place, edited);
       navigation.goBack();
     }
   };
@@ -52,13 +57,13 @@ export function SavePlaceScreen({ navigation, route }: ScreenProps<'SavePlace'>)
             <Divider />
             <NameField text={text} problem={problem} onChange={setText} onSubmit={submit} />
             <Row role="radiogroup">
-              {USUAL_LABELS.map(usual => (
+              {USUAL_NICKNAMES.map(usual => (
                 <Chip
                   key={usual}
                   role="radio"
                   label={usual}
-                  icon={iconForLabel(usual)}
-                  isOn={label === usual}
+                  icon={iconForNickname(usual)}
+                  isOn={nickname === usual}
                   onPress={() => setText(usual)}
                 />
               ))}
@@ -68,7 +73,7 @@ export function SavePlaceScreen({ navigation, route }: ScreenProps<'SavePlace'>)
             <Notice
               icon="swap-horizontal"
               tone="warning"
-              text={`This replaces ${namesake.place.name} as ${namesake.label}.`}
+              text={`This replaces ${namesake.place.name} as ${namesake.nickname}.`}
             />
           )}
           {edited && (

@@ -26,14 +26,14 @@ export function ResultList({
   const { saved } = useSavedPlaces();
 
   const bookmarkFor = (result: SearchResult): ReactElement => {
-    const label = savedAt(saved, result)?.label;
+    const nickname = savedAt(saved, result)?.nickname;
     return (
       <IconButton
         isBare
-        icon={label ? 'bookmark' : 'bookmark-outline'}
-        label={label ? `Edit ${label}` : `Save ${result.name}`}
-        isActive={label !== undefined}
-        onPress={() => navigation.navigate('SavePlace', { place: tripEndAt(result), label })}
+        icon={nickname ? 'bookmark' : 'bookmark-outline'}
+        label={nickname ? `Edit ${nickname}` : `Save ${result.name}`}
+        isActive={nickname !== undefined}
+        onPress={() => navigation.navigate('SavePlace', { place: tripEndAt(result), nickname })}
       />
     );
   };

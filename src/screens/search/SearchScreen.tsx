@@ -34,7 +34,7 @@ const FOR_PLACES = {
 };
 
 export function SearchScreen(props: ScreenProps<'Search'>): ReactElement {
-  const { purpose, label } = props.route.params;
+  const { purpose, nickname } = props.route.params;
   const { position } = useLocation(true);
   const { saved } = useSavedPlaces();
   const [text, setText] = useState('');
@@ -43,7 +43,7 @@ export function SearchScreen(props: ScreenProps<'Search'>): ReactElement {
 
   const isForTrip = purpose === 'origin' || purpose === 'destination';
   const isBlank = text.trim() === '';
-  const prompt = label ? `Where is ${label}?` : PROMPTS[purpose];
+  const prompt = nickname ? `Where is ${nickname}?` : PROMPTS[purpose];
   const { invitation, advice } = purpose === 'stop' ? FOR_STOPS : FOR_PLACES;
   const shortcuts = isForTrip ? savedCalled(saved, text) : [];
   const list = { position, hasBookmarks: isForTrip, onChoose: chooseResult };

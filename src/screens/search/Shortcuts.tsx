@@ -23,7 +23,7 @@ export function Shortcuts({ offersHere, saved, onChoose }: ShortcutsProps): Reac
         <ListRow icon="crosshairs-gps" title="Current location" onPress={() => onChoose('here')} />
       )}
       {saved.map((place, index) => (
-        <Fragment key={place.label}>
+        <Fragment key={place.nickname}>
           {(offersHere || index > 0) && <Divider />}
           <SavedPlaceRow saved={place} onPress={() => onChoose(tripEndOf(place))} />
         </Fragment>

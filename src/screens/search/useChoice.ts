@@ -20,17 +20,17 @@ export function useChoice(
   { navigation, route }: ScreenProps<'Search'>,
   position: Position | null,
 ): Choice {
-  const { purpose, label } = route.params;
+  const { purpose, nickname } = route.params;
   const plan = usePlan();
   const { save } = useSavedPlaces();
   const namedPosition = useNamedPosition(purpose === 'save' ? position : null);
   const isForTrip = purpose === 'origin' || purpose === 'destination';
 
   const keep = (place: TripEnd): void => {
-    if (label === undefined) {
+    if (nickname === undefined) {
       navigation.replace('SavePlace', { place });
     } else {
-      save(label, place);
+      save(nickname, place);
       navigation.goBack();
     }
   };
