@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { Planner } from '../../src/transit/planner/Planner';
 import { HOUR } from '../../src/transit/time/units';
 import { launch, pass } from '../support/app';
@@ -147,6 +148,14 @@ test('a deadline that can no longer be met offers to leave now', async () => {
   await planTo('Harbour', { when: ['Arrive by', '2027-01-08 08:15'] });
   await tap('Leave now instead');
   expect(options()[0]).toMatch('leave 08:03');
+});
+
+test('leaving now in place of a missed deadline changes the form too', async () => {
+  await launch();
+  await planTo('Harbour', { when: ['Arrive by', '2027-01-08 08:15'] });
+  await tap('Leave now instead');
+  await tap('Back');
+  expect(screen.getByRole('radio', { name: 'Leave now' })).toBeChecked();
 });
 
 test("tomorrow's trip says that it is tomorrow's", async () => {

@@ -2,7 +2,7 @@ import { useMemo, useState, type PropsWithChildren, type ReactElement } from 're
 import type { OnwardRequest } from '../transit/following/keptRides';
 import type { ChosenTrip } from '../transit/following/trip';
 import type { Mode } from '../transit/modes';
-import { askedAgain, type Question, type When } from '../transit/planner/question';
+import { askedAgain, askedAt, type Question, type When } from '../transit/planner/question';
 import type { TripEnd } from '../transit/planner/types';
 import { useRegion } from './RegionContext';
 import { requiredContext } from './requiredContext';
@@ -28,6 +28,8 @@ interface Plan extends PlanState {
   change: (changes: Partial<PlanState>) => void;
   /** Asks the question again too, since its "now" may be long past. */
   switchOff: (modes: Mode[]) => void;
+  /** Asks for another time, on Results and in the form. */
+  askAt: (when: When) => void;
 }
 
 const BLANK: PlanState = {
@@ -53,7 +55,9 @@ export function PlanProvider({ children }: PropsWithChildren): ReactElement {
       setByRegion(all => ({ ...all, [regionId]: { ...(all[regionId] ?? BLANK), ...changes } }));
     const switchOff: Plan['switchOff'] = modesOff =>
       change({ modesOff, question: state.question && askedAgain(state.question, clock.now()) });
-    return { ...state, change, switchOff };
+    const askAt: Plan['askAt'] = when =>
+      change({ when, question: state.question && askedAt(state.question, when, clock.now()) });
+    return { ...state, change, switchOff, askAt };
   }, [byRegion, regionId, clock]);
   return <PlanContext value={plan}>{children}</PlanContext>;
 }

@@ -3,9 +3,7 @@ import { Button } from '../../components/Button';
 import { Message } from '../../components/Message';
 import { usePlan } from '../../context/PlanContext';
 import { useRegion } from '../../context/RegionContext';
-import { useServices } from '../../context/ServicesContext';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { timingFor, type Question } from '../../transit/planner/question';
 import type { NoRouteCause } from '../../transit/planner/types';
 import { dateText } from '../../transit/time/format';
 
@@ -15,16 +13,10 @@ const MAY_NEED_ANOTHER_MODE: (NoRouteCause | null)[] = [
   'tooLateToLeave',
 ];
 
-export interface NoRouteProps {
-  cause: NoRouteCause | null;
-  question: Question;
-}
-
-export function NoRoute({ cause, question }: NoRouteProps): ReactElement {
+export function NoRoute({ cause }: { cause: NoRouteCause | null }): ReactElement {
   const navigation = useAppNavigation();
-  const { clock } = useServices();
   const { firstDay, lastDay } = useRegion().timetable.info;
-  const { modesOff, change, switchOff } = usePlan();
+  const { modesOff, askAt, switchOff } = usePlan();
   const mayNeedMode = modesOff.length > 0 && MAY_NEED_ANOTHER_MODE.includes(cause);
 
   const explanations: Record<NoRouteCause, string> = {
@@ -44,14 +36,7 @@ export function NoRoute({ cause, question }: NoRouteProps): ReactElement {
       body={cause && explanations[cause]}>
       {mayNeedMode && <Button label="Use all modes" onPress={() => switchOff([])} />}
       {cause === 'tooLateToLeave' && (
-        <Button
-          label="Leave now instead"
-          onPress={() =>
-            change({
-              question: { ...question, ...timingFor({ mode: 'now' }, clock.now()) },
-            })
-          }
-        />
+        <Button label="Leave now instead" onPress={() => askAt({ mode: 'now' })} />
       )}
       <Button label="Change the plan" look="card" onPress={() => navigation.goBack()} />
     </Message>

@@ -11,7 +11,7 @@ import { usePlan } from '../../context/PlanContext';
 import { useRegion } from '../../context/RegionContext';
 import { useServices } from '../../context/ServicesContext';
 import { useZoneNote } from '../../hooks/region/useZoneNote';
-import { directionOf, timingFor, whenOf, type When } from '../../transit/planner/question';
+import { directionOf, whenOf } from '../../transit/planner/question';
 import { timeInSentence } from '../../transit/time/format';
 import { facts } from '../../wording/phrases';
 import { TripOptions } from './TripOptions';
@@ -21,7 +21,7 @@ const STEP_NAMES = { earlier: 'Earlier trips', later: 'Later trips' };
 export function ResultsScreen(): ReactElement {
   const { zone } = useRegion();
   const { clock } = useServices();
-  const { question, change } = usePlan();
+  const { question, askAt } = usePlan();
   const zoneNote = useZoneNote({ from: question?.time });
   const [isPickingTime, setIsPickingTime] = useState(false);
   if (!question) {
@@ -33,11 +33,6 @@ export function ResultsScreen(): ReactElement {
   const asked = `${mode === 'arriveBy' ? 'Arrive by' : 'Depart at'} ${timeInSentence(zone, time, clock.now())}`;
   // Kept rides end when they end, and the rest of the trip has to start then.
   const isTimeFree = question.kept === undefined;
-  const askAt = (when: When): void =>
-    change({
-      when,
-      question: { origin, destination, avoid: question.avoid, ...timingFor(when, clock.now()) },
-    });
 
   return (
     <LongTitleScreen

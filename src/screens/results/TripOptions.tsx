@@ -45,7 +45,7 @@ export function TripOptions({ question }: { question: OnwardQuestion }): ReactEl
   if (outcome.kind === 'noRoute') {
     return (
       <>
-        <NoRoute cause={outcome.cause} question={question} />
+        <NoRoute cause={outcome.cause} />
         <StepButtons question={question} isOnward={isOnward} itineraries={[]} />
       </>
     );

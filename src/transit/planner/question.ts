@@ -35,6 +35,12 @@ export function askedAgain(question: Question, now: Instant): Question {
   return { ...question, ...timingFor(whenOf(question), now), steps: stepsAhead };
 }
 
+/** The same trip at a time that the rider has picked. */
+export function askedAt(question: Question, when: When, now: Instant): Question {
+  const { origin, destination, avoid } = question;
+  return { origin, destination, avoid, ...timingFor(when, now) };
+}
+
 /** What the planner is asked. A step back may show trips that have already left. */
 export function atLastStep(request: PlanRequest, { steps }: Question): PlanRequest {
   const step = steps?.at(-1);
