@@ -47,6 +47,15 @@ test('"now" is the time of the latest mode switch', async () => {
   expect(options()[0]).toMatch('leave 08:23');
 });
 
+test('after Plan again, "now" is the time of the latest mode switch', async () => {
+  await launch(townWith(), { trips: { 'x:Blue-08:20': 'canceled' } });
+  await openTripTo('Harbour');
+  await tap('Plan again');
+  await pass(10 * MINUTE);
+  await toggle('Bus');
+  expect(text(/Depart at 08:10/)).toBeOnTheScreen();
+});
+
 test('a mode that is on has a tick, so that colour is not the only sign', async () => {
   const isTicked = name =>
     within(screen.getByRole('switch', { name })).UNSAFE_queryAllByProps({ name: 'check-circle' })

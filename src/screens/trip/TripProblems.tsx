@@ -33,8 +33,13 @@ export function TripProblems({ trip, problems }: TripProblemsProps): ReactElemen
   const planAgain = (loaded: Planner): void =>
     // Given here, it is not called once the rider has left the screen.
     mutate(loaded, {
-      onSuccess: question => {
-        change({ question, modesOff: MODES.filter(mode => !question.modes.includes(mode)) });
+      onSuccess: request => {
+        const leavesNow =
+          request.mode === 'departAt' && !request.kept && request.time <= liveView().now;
+        change({
+          question: { ...request, leavesNow },
+          modesOff: MODES.filter(mode => !request.modes.includes(mode)),
+        });
         navigation.popTo('Results');
       },
     });
