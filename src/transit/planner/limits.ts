@@ -3,7 +3,7 @@ import { HOUR, MINUTE } from '../time/units';
 /** Four changes. */
 export const MAX_RIDES = 5;
 
-/** Unless the feed has a rule of its own for the two stops. */
+/** Only a timed transfer needs less, since its vehicle waits. */
 export const MIN_CHANGE_SECONDS = 2 * MINUTE;
 
 export const HORIZON_SECONDS = 24 * HOUR;

@@ -33,6 +33,7 @@ export async function fastestJourney(window: Window): Promise<Journey | null> {
   const { query, fastest, fastestSeconds } = window;
   const candidates = walkAllTheWay(window);
   if (fastestSeconds <= Math.min(query.horizonSeconds, query.directWalkSeconds)) {
+    // The window knows only the arrival and the fewest rides. This finds the trip that makes them.
     const rides = fastest.totals.indexOf(fastestSeconds);
     const cost = fastestSeconds + (rides - 1) * SPARING_CHANGES.changeSeconds;
     const limits = { cost, rides, earliestArrival: fastestSeconds, bounds: fastest };
@@ -47,11 +48,11 @@ export async function fastestJourney(window: Window): Promise<Journey | null> {
 export async function shortlist(window: Window, fastest: Journey): Promise<Journey[]> {
   const known = [fastest, ...walkAllTheWay(window)];
   // Only a trip with fewer rides can beat the fastest on changes.
-  const direct = await withCheaper(known, window, SPARING_CHANGES, fastest.rides.length - 1);
-  const fewChanges = bestOf(direct, [byCost(SPARING_CHANGES), byChanges, byWalking]);
+  const forChanges = await withCheaper(known, window, SPARING_CHANGES, fastest.rides.length - 1);
+  const fewChanges = bestOf(forChanges, [byCost(SPARING_CHANGES), byChanges, byWalking]);
 
-  const restful = await withCheaper(direct, window, SPARING_WALKS, MAX_RIDES);
-  const littleWalking = bestOf(restful, [byCost(SPARING_WALKS), byWalking, byArrival]);
+  const forWalking = await withCheaper(forChanges, window, SPARING_WALKS, MAX_RIDES);
+  const littleWalking = bestOf(forWalking, [byCost(SPARING_WALKS), byWalking, byArrival]);
   return [fastest, fewChanges, littleWalking];
 }
 
