@@ -56,7 +56,11 @@ export function encodeTimes({
 }
 
 /** Each footpath is the same both ways, so only its southern stop lists it. */
-export function encodeFootpaths({ offsets, targets, lengths }: Footpaths): Uint8Array {
+export function encodeFootpaths({
+  offsets,
+  targets,
+  lengths,
+}: Footpaths): Record<'offsets' | 'steps' | 'lengths', Uint8Array> {
   const northward = Array.from(offsets.subarray(1), (end, south) => {
     const first = targets.indexOf(south, offsets[south]);
     return {
@@ -64,11 +68,11 @@ export function encodeFootpaths({ offsets, targets, lengths }: Footpaths): Uint8
       lengths: Array.from(lengths.subarray(first, end)),
     };
   });
-  return packColumns(FOOTPATH_COLUMNS, {
-    offsets,
-    targetSteps: toSteps(northward.map(list => list.stopsAhead)),
+  return {
+    offsets: packColumns(FOOTPATH_COLUMNS, { offsets }),
+    steps: toSteps(northward.map(list => list.stopsAhead)),
     lengths: Uint8Array.from(northward.flatMap(list => list.lengths)),
-  });
+  };
 }
 
 /** Rows of rising numbers as the steps from each to the next, starting from zero. */

@@ -109,7 +109,9 @@ function rowsOf(contents: PackageContents): Record<string, SqlValue[][]> {
       data,
     ]),
     blobs: [
-      ...blobParts('footpaths', encodeFootpaths(contents.footpaths)),
+      ...Object.entries(encodeFootpaths(contents.footpaths)).flatMap(([name, bytes]) =>
+        blobParts(`footpath_${name}`, bytes),
+      ),
       ...blobParts(
         'grid',
         packColumns(GRID_COLUMNS, { ...contents.grid, ...contents.grid.footpaths }),

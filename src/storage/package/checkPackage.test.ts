@@ -19,6 +19,7 @@ test.each([
   ['DELETE FROM stations', /stops|station/],
   ['DELETE FROM patterns', 'patterns'],
   ['DELETE FROM patterns WHERE idx = 0', 'patterns'],
+  ["DELETE FROM blobs WHERE name = 'footpath_lengths'", 'footpaths'],
 ])('a package is refused after %s', async (sql, reason) => {
   await expect(check(await alteredPackage(town, sql))).rejects.toThrow(reason);
 });

@@ -12,7 +12,10 @@ export function blobText(base64: string): string {
 }
 
 export function blobBytes(base64: string): Uint8Array {
-  const text = blobText(base64);
+  return bytesOfText(blobText(base64));
+}
+
+export function bytesOfText(text: string): Uint8Array {
   const { length } = text;
   const bytes = new Uint8Array(length);
   for (let index = 0; index < length; index++) {

@@ -16,7 +16,7 @@ export const PATTERN_COLUMNS = [
 
 export const GRID_COLUMNS = ['cellOfStop', 'offsets', 'targets', 'lengths'] as const;
 
-export const FOOTPATH_COLUMNS = ['offsets', 'targetSteps', 'lengths'] as const;
+export const FOOTPATH_COLUMNS = ['offsets'] as const;
 
 /**
  * Rising numbers are stored as the steps between them, a byte each. This step only carries its

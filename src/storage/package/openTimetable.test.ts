@@ -9,6 +9,7 @@ import {
 import { sqlJsDatabase } from '../../../tools/sqlite/sqlJsDatabase';
 import { boundsAround } from '../../transit/geo';
 import { CanceledError, Pacer } from '../../transit/Pacer';
+import { SHORT_FOOTPATH_LENGTH } from '../../transit/walking/footpathLengths';
 import { openPackage } from './openPackage';
 
 const TOWN = {
@@ -105,8 +106,29 @@ describe("the planner's network", () => {
       stops: Object.fromEntries(ids.map((id, north) => [id, [0, north]])),
     });
     const { offsets, targets } = (await timetable.readNetwork(new Pacer())).footpaths;
-    const lists = ids.map((_, stop) => targets.subarray(offsets[stop], offsets[stop + 1]).join());
+    const lists = ids.map((_, stop) =>
+      targets
+        .subarray(offsets[stop], offsets[stop + 1])
+        .toSorted()
+        .join(),
+    );
     expect(new Set(lists)).toEqual(new Set([range(500).join()]));
+  });
+
+  test("a stop's short footpaths come before its long ones, whichever way they lead", async () => {
+    const timetable = await tinyNetwork({
+      trips: ['Red: A 08:00, B 08:05, C 08:10, D 08:15, E 08:20'],
+      stops: { A: [0, -600], B: [0, -100], C: [0, 0], D: [0, 100], E: [0, 600] },
+    });
+    const { offsets, lengths } = (await timetable.readNetwork(new Pacer())).footpaths;
+    const fromC = [...lengths.subarray(offsets[2], offsets[3])];
+    expect(fromC.map(length => length <= SHORT_FOOTPATH_LENGTH)).toEqual([
+      true,
+      true,
+      true,
+      false,
+      false,
+    ]);
   });
 
   test('a footpath links stops that have hundreds of others numbered between them', async () => {

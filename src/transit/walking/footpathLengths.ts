@@ -8,6 +8,9 @@ import { MAX_WALK_METRES, walkMinutes } from './rule';
  */
 const STEP_METRES = 6;
 
+/** A stop's footpaths of up to this length come first. Most changes can afford no longer one. */
+export const SHORT_FOOTPATH_LENGTH = 390 / STEP_METRES;
+
 export function toFootpathLength(walkMetres: number): number {
   return Math.ceil(walkMetres / STEP_METRES);
 }

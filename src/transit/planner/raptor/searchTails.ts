@@ -1,4 +1,4 @@
-import { firstIndexWhere } from '../../collections';
+import { SHORT_FOOTPATH_LENGTH } from '../../walking/footpathLengths';
 import { MIN_CHANGE_SECONDS } from '../limits';
 import { patternsAt } from '../network/layers';
 import { departureOf, firstRunFrom } from '../network/timedPatterns';
@@ -116,20 +116,18 @@ function makeTransfers(stop: number, rest: Tail, { query, budget, ready }: TailS
 
   const { walkSecondsByLength } = query;
   const spareCost = budget.tailCost - rest.cost - fewestRides * changeSeconds;
-  const tooLong = firstLengthOver(walkFactor === 0 ? Infinity : spareCost / walkFactor, query);
+  const longestWalk = walkFactor === 0 ? Infinity : spareCost / walkFactor;
+  const isShortOnly = longestWalk < walkSecondsByLength[SHORT_FOOTPATH_LENGTH + 1]!;
+  const lastLength = isShortOnly ? SHORT_FOOTPATH_LENGTH : Infinity;
   const fromOrigin = bounds.alighted[mostRides]!;
   const minimums = query.ahead.stops.minimumsFrom.get(stop);
   const { offsets, targets, lengths } = query.ahead.stops.footpaths;
   const end = offsets[stop + 1]!;
-  for (let at = offsets[stop]!; at < end; at++) {
-    const length = lengths[at]!;
+  for (let at = offsets[stop]!; at < end && lengths[at]! <= lastLength; at++) {
+    const walkSeconds = walkSecondsByLength[lengths[at]!]!;
     // Few footpaths pass this test, and only they are worth the exact one.
-    if (
-      length < tooLong &&
-      walkSecondsByLength[length]! + fromOrigin[targets[at]!]! <= secondsLeft
-    ) {
+    if (walkSeconds <= longestWalk && walkSeconds + fromOrigin[targets[at]!]! <= secondsLeft) {
       const target = targets[at]!;
-      const walkSeconds = walkSecondsByLength[length]!;
       const seconds = Math.max(walkSeconds, minimums?.get(target) ?? MIN_CHANGE_SECONDS);
       const walkCost = walkFactor * walkSeconds;
       const rides = budget.affordableRides(rest.cost + walkCost);
@@ -138,13 +136,6 @@ function makeTransfers(stop: number, rest: Tail, { query, budget, ready }: TailS
       }
     }
   }
-}
-
-function firstLengthOver(seconds: number, { walkSecondsByLength }: Query): number {
-  return firstIndexWhere(
-    walkSecondsByLength.length,
-    length => walkSecondsByLength[length]! > seconds,
-  );
 }
 
 function afterWalk(seconds: number, walkSeconds: number, cost: number, rest: Tail): Tail {
