@@ -4,6 +4,7 @@ import { NodeTimes, UNREACHED } from './NodeTimes';
 import type { Query } from './query';
 import { scanPattern, type Search } from './scanPattern';
 
+export const PATTERNS_PER_BATCH = 500;
 const NODES_PER_BATCH = 2000;
 
 /** What a search found, in seconds from its start. Each list is by the most rides allowed. */
@@ -45,10 +46,10 @@ export async function earliestArrivals(
   walkFromStart(search, bounds?.alighted[MAX_RIDES]);
   for (let ridesLeft = MAX_RIDES - 1; ridesLeft >= 0; ridesLeft--) {
     alighted.clearMarks();
-    patternsAt(layer, ready.marked(), query.usable).forEach(pattern =>
-      scanPattern(pattern, search),
+    const patterns = patternsAt(layer, ready.marked(), query.usable);
+    await query.pacer.inBatches(patterns, PATTERNS_PER_BATCH, batch =>
+      batch.forEach(pattern => scanPattern(pattern, search)),
     );
-    await query.pacer.yieldIfDue();
 
     const total = earliestAtFarEnd(search);
     found.ready.push(ready.seconds.slice());

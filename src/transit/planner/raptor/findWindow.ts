@@ -1,7 +1,8 @@
+import { range } from 'es-toolkit/math';
 import { lastOf } from '../../collections';
 import { HOUR, MINUTE } from '../../time/units';
 import { firstRunStarting } from '../network/timedPatterns';
-import { earliestArrivals, type Arrivals } from './earliestArrivals';
+import { earliestArrivals, PATTERNS_PER_BATCH, type Arrivals } from './earliestArrivals';
 import { endingAfter, fromFarEnd, startingAfter, type Query } from './query';
 
 /** Most trips end within this time, and many of a network's patterns do not run in it. */
@@ -32,7 +33,7 @@ export async function findWindow(
   windowSeconds: number,
   reachSeconds = LIKELY_TRIP_SECONDS + windowSeconds,
 ): Promise<Window> {
-  const query = withoutIdlePatterns(endingAfter(whole, reachSeconds));
+  const query = await withoutIdlePatterns(endingAfter(whole, reachSeconds));
   const { fastest, bounds, leaveBy } = await findFastest(query, windowSeconds);
   const fastestSeconds = lastOf(fastest.totals);
 
@@ -82,16 +83,17 @@ function searchBack(query: Query, bounds: Arrivals): Promise<Arrivals> {
   return earliestArrivals(fromFarEnd(query), query.back.stops, { marginSeconds: Infinity, bounds });
 }
 
-function withoutIdlePatterns(query: Query): Query {
-  const { ahead, start, horizonSeconds } = query;
+async function withoutIdlePatterns(query: Query): Promise<Query> {
+  const { ahead, start, horizonSeconds, pacer } = query;
   const usable = query.usable.slice();
-  const patternCount = usable.length;
-  for (let index = 0; index < patternCount; index++) {
-    const pattern = ahead.patterns.at(index);
-    const nextStart = pattern.starts[firstRunStarting(pattern, start - pattern.longestSeconds)];
-    if (nextStart === undefined || nextStart > start + horizonSeconds) {
-      usable[index] = 0;
-    }
-  }
+  await pacer.inBatches(range(usable.length), PATTERNS_PER_BATCH, batch =>
+    batch.forEach(index => {
+      const pattern = ahead.patterns.at(index);
+      const nextStart = pattern.starts[firstRunStarting(pattern, start - pattern.longestSeconds)];
+      if (nextStart === undefined || nextStart > start + horizonSeconds) {
+        usable[index] = 0;
+      }
+    }),
+  );
   return { ...query, usable };
 }

@@ -7,7 +7,7 @@ import { fromFarEnd, type EndWalk, type Query } from './query';
 import { scanWithTails, type TailSearch } from './scanWithTails';
 import { StopBags, type Tail } from './StopBags';
 
-const ITEMS_PER_BATCH = 300;
+const ITEMS_PER_BATCH = 100;
 
 /**
  * Multi-criteria RAPTOR, from the destination back to the origin. Going that way, a trip's arrival
