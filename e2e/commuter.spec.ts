@@ -17,9 +17,10 @@ test('the app opens on departures with no taps', async ({ rider }) => {
 });
 
 test('stops are listed by the walk to them', async ({ rider }) => {
-  await expect(rider.stations().nth(2)).toBeAttached();
+  // The sixth is folded, since it adds no line, and is drawn after the first screen.
+  await expect(rider.stations().nth(5)).toBeAttached();
   const signs = await rider.stations().allInnerTexts();
-  const minutes = signs.map(sign => Number(/(\d+) min$/.exec(sign)?.[1]));
+  const minutes = signs.map(sign => Number(/(\d+) min\b/.exec(sign)?.[1]));
   expect(minutes).toEqual(minutes.filter(Number.isFinite).sort((a, b) => a - b));
 });
 
