@@ -2,6 +2,9 @@ import { uniq } from 'es-toolkit/array';
 import QuickLRU from 'quick-lru';
 import type { Database } from '../../services/Database';
 import { itemAt } from '../../transit/collections';
+import type { Pacer } from '../../transit/Pacer';
+
+const ROWS_PER_QUERY = 2000;
 
 type RowDecoder<Row, Value> = (row: Row) => Value;
 
@@ -20,6 +23,23 @@ export async function selectNumber(
   parameters?: string[],
 ): Promise<number> {
   return itemAt(await selectRows<{ value: number }>(database, sql, parameters), 0).value;
+}
+
+/** Some columns of every row of a long table, in order, with pauses for touches. */
+export async function selectWholeTable<Row>(
+  database: Database,
+  table: string,
+  columns: string,
+  pacer: Pacer,
+): Promise<Row[]> {
+  const count = await selectNumber(database, `SELECT count(*) AS value FROM ${table}`);
+  const rows: Row[] = [];
+  for (let first = 0; first < count; first += ROWS_PER_QUERY) {
+    const sql = `SELECT ${columns} FROM ${table} WHERE idx >= ${first} ORDER BY idx LIMIT ${ROWS_PER_QUERY}`;
+    rows.push(...(await selectRows<Row>(database, sql)));
+    await pacer.yieldIfDue();
+  }
+  return rows;
 }
 
 /** Reads a table's rows by index, and caches the most recently used, decoded. */

@@ -7,11 +7,10 @@ import type { Places } from '../../../transit/search/Places';
 import type { SearchIndex } from '../../../transit/search/SearchIndex';
 import { unpackColumns } from '../columnBytes';
 import { readBlob } from '../readBlob';
-import { rowReader, selectRows } from '../rows';
+import { rowReader, selectRows, selectWholeTable } from '../rows';
 
 const SEARCH_COLUMNS = ['offsets', 'entries', 'importance', 'wordCounts'] as const;
 const NAMES_TO_KEEP = 1000;
-const POSITIONS_PER_QUERY = 2000;
 
 /** Format 1 has stations and places only, and all their words on one page. */
 export function openFormat1Places(database: Database): Places {
@@ -28,8 +27,8 @@ async function readSearchIndex(database: Database, pacer: Pacer): Promise<Search
     SEARCH_COLUMNS,
     await readBlob(database, 'search', pacer),
   );
-  const stations = await readPositions(database, 'stations', pacer);
-  const places = await readPositions(database, 'places', pacer);
+  const stations = await selectWholeTable<Position>(database, 'stations', 'lat, lon', pacer);
+  const places = await selectWholeTable<Position>(database, 'places', 'lat, lon', pacer);
   const kinds = new Uint8Array(importance.length)
     .fill(ENTRY_KINDS.indexOf('station'))
     .fill(ENTRY_KINDS.indexOf('place'), stations.length);
@@ -45,14 +44,4 @@ async function readSearchIndex(database: Database, pacer: Pacer): Promise<Search
     readHouses: () => Promise.resolve(new Map()),
     readCorners: () => Promise.resolve([]),
   };
-}
-
-async function readPositions(database: Database, table: string, pacer: Pacer): Promise<Position[]> {
-  const positions: Position[] = [];
-  for (let first = 0; first === positions.length; first += POSITIONS_PER_QUERY) {
-    const sql = `SELECT lat, lon FROM ${table} WHERE idx >= ${first} ORDER BY idx LIMIT ${POSITIONS_PER_QUERY}`;
-    positions.push(...(await selectRows<Position>(database, sql)));
-    await pacer.yieldIfDue();
-  }
-  return positions;
 }
