@@ -3,7 +3,7 @@ import type { Instant } from '../time/units';
 import { localDay } from '../time/zone';
 import { missingTimetables } from '../timetable/expiry';
 import { findWindow } from './raptor/findWindow';
-import type { Query } from './raptor/query';
+import { fromFarEnd, type Query } from './raptor/query';
 import { toQuery, type PlanInputs } from './toQuery';
 import type { NoRouteCause, PlanRequest } from './types';
 
@@ -23,14 +23,15 @@ export async function findNoRouteCause(inputs: PlanInputs): Promise<NoRouteCause
   if (isArriveBy && request.notBefore && (await hasTrip(queryWith({ notBefore: undefined })))) {
     return 'tooLateToLeave';
   }
-  const { firstWalks, lastWalks, usable } = queryWith({ mode: 'departAt' });
+  const query = toQuery(inputs);
+  const { horizonSeconds, usable } = query;
+  const { firstWalks, lastWalks } = isArriveBy ? fromFarEnd(query) : query;
   if (firstWalks.length === 0) {
     return 'noStopNearOrigin';
   }
   if (lastWalks.length === 0) {
     return 'noStopNearDestination';
   }
-  const { horizonSeconds } = queryWith({});
   const horizon = request.time + (isArriveBy ? -horizonSeconds : horizonSeconds);
   const routesOn = routes.filter(route => isAmong(route, request.modes));
   const searched = [request.time, horizon].filter(isCovered);

@@ -1,4 +1,3 @@
-import { firstIndexWhere } from '../../collections';
 import type { Pacer } from '../../Pacer';
 import type { Instant } from '../../time/units';
 import type { Column, Pattern } from '../../timetable/types';
@@ -138,10 +137,7 @@ export function firstRunStarting({ starts, runCount }: TimedPattern, instant: In
   return low;
 }
 
-function findRun({ starts, trips }: ListedPattern, trip: number, start: Instant): number {
-  const run = trips.indexOf(
-    trip,
-    firstIndexWhere(starts.length, at => starts[at]! >= start),
-  );
-  return starts[run] === start ? run : -1;
+function findRun(pattern: ListedPattern, trip: number, start: Instant): number {
+  const run = pattern.trips.indexOf(trip, firstRunStarting(pattern, start));
+  return pattern.starts[run] === start ? run : -1;
 }
